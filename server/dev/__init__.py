@@ -1,0 +1,1 @@
+"""The development entry point, with its fakes, test logins and demo data. The wheel does not include it."""

@@ -1,0 +1,51 @@
+"""Creation of development and test databases on a running PostgreSQL server."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path
+from tempfile import TemporaryDirectory
+from uuid import uuid4
+
+import psycopg
+from psycopg import sql
+from sqlalchemy import make_url
+
+from heshu.core.settings import Settings
+from heshu.migrations.runner import migrate_database
+
+
+def prepare_storage(settings: Settings) -> None:
+    """Create the database and the files directory if they are absent, and migrate the database."""
+    database_name = str(make_url(settings.database_url).database)
+    with _connect_to_server(settings.database_url) as connection:
+        if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [database_name]).fetchone():
+            statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
+            connection.execute(statement.format(sql.Identifier(database_name)))
+    migrate_database(settings.database_url)
+    settings.files_directory.mkdir(parents=True, exist_ok=True)
+
+
+@contextmanager
+def create_temporary_storage(settings: Settings) -> Iterator[Settings]:
+    """Yield `settings` with a new migrated database and a new files directory, and remove both afterwards."""
+    database_name = f"heshu_test_{uuid4().hex}"
+    database_url = make_url(settings.database_url).set(database=database_name).render_as_string(hide_password=False)
+    with TemporaryDirectory(prefix="heshu-files-") as files_directory:
+        temporary_settings = settings.model_copy(
+            update={"database_url": database_url, "files_directory": Path(files_directory)}
+        )
+        try:
+            prepare_storage(temporary_settings)
+            yield temporary_settings
+        finally:
+            with _connect_to_server(database_url) as connection:
+                statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
+                connection.execute(statement.format(sql.Identifier(database_name)))
+
+
+def _connect_to_server(database_url: str) -> psycopg.Connection:
+    try:
+        return psycopg.connect(database_url, dbname="postgres", autocommit=True, connect_timeout=5)
+    except psycopg.OperationalError as error:
+        cause = str(error).splitlines()[0]
+        raise SystemExit(f"Cannot connect to PostgreSQL; start it or set DATABASE_URL ({cause})") from None

@@ -1,0 +1,32 @@
+import asyncio
+from uuid import uuid4
+
+from heshu.core.schemas import ApiModel
+from heshu.sms.gateway import SmsRejectedError
+
+
+class RecordedSms(ApiModel):
+    phone: str
+    text: str
+    provider_id: str
+
+
+class FakeSmsGateway:
+    """Records and prints each message instead of sending it."""
+
+    def __init__(self) -> None:
+        self.messages: list[RecordedSms] = []
+        self.failing_phones: set[str] = set()
+        self.delay_seconds = 0.0
+
+    async def send(self, phone: str, text: str) -> str:
+        await asyncio.sleep(self.delay_seconds)
+        if phone in self.failing_phones:
+            raise SmsRejectedError("phone is in failing_phones")
+        message = RecordedSms(phone=phone, text=text, provider_id=f"fake-{uuid4().hex}")
+        self.messages.append(message)
+        print(f"SMS to {phone}: {text}", flush=True)
+        return message.provider_id
+
+    def get_texts(self, phone: str) -> list[str]:
+        return [message.text for message in self.messages if message.phone == phone]

@@ -1,0 +1,1 @@
+"""The demo agency. All names and numbers are invented."""

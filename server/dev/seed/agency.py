@@ -1,0 +1,38 @@
+"""Loading of every feature's demo data, in one transaction."""
+
+from dev.seed.access import seed_access
+from dev.seed.context import SeedContext
+from dev.seed.dining import seed_dining
+from dev.seed.directory import seed_directory
+from dev.seed.documents import seed_documents
+from dev.seed.meetings import seed_meetings
+from dev.seed.vehicles import seed_vehicles
+from dev.settings import ADMIN_NAME, ADMIN_PHONE
+from heshu.core.clock import SystemClock
+from heshu.core.context import create_app_context
+from heshu.core.settings import Settings
+from heshu.directory.people import create_admin
+from heshu.directory.queries import find_person_by_phone
+
+LOGIN_NAMES_BY_ROLE = {
+    "Leader": "陈致远",
+    "Office administrator": "林晓雯",
+    "Staff member": "赵文静",
+    "General-affairs manager": "何建华",
+    "Driver": "马长顺",
+}
+
+
+async def seed_demo_agency(settings: Settings) -> None:
+    app_context = create_app_context(settings, clock=SystemClock())
+    async with app_context.db_session_factory.begin() as db_session:
+        context = SeedContext(db_session, settings, app_context.clock.get_time())
+        if not await find_person_by_phone(db_session, ADMIN_PHONE):
+            await create_admin(db_session, name=ADMIN_NAME, phone=ADMIN_PHONE, now=context.now)
+        for seed_feature in (seed_directory, seed_documents, seed_meetings, seed_vehicles, seed_dining, seed_access):
+            await seed_feature(context)
+    await app_context.engine.dispose()
+
+    print("Loaded the demo agency. Test logins:")
+    for role, name in LOGIN_NAMES_BY_ROLE.items():
+        print(f"  {context.people_by_name[name].phone}  {name}  {role}")

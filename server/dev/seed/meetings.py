@@ -1,0 +1,5 @@
+from dev.seed.context import SeedContext
+
+
+async def seed_meetings(context: SeedContext) -> None:
+    pass

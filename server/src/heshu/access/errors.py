@@ -1,0 +1,5 @@
+from enum import StrEnum, auto
+
+
+class AccessErrorCode(StrEnum):
+    DUPLICATE_DOOR_NAME = auto()

@@ -1,0 +1,52 @@
+from http import HTTPStatus
+
+from fastapi import APIRouter, Request, Response
+
+from heshu.api.dependencies import CurrentAuthSession, CurrentPerson, DbSession, Now, ProcessSettings
+from heshu.api.errors import create_error_response
+from heshu.auth import codes, sessions
+from heshu.auth.errors import AuthErrorCode
+from heshu.auth.rate_limits import CODE_REQUEST_INTERVAL
+from heshu.auth.schemas import CodeRequest, CodeRequestResponse, CodeVerification, SignInResponse
+from heshu.core.errors import AuthenticationError, NotFoundError
+from heshu.directory.schemas import PersonResponse
+
+router = APIRouter(tags=["auth"])
+
+
+@router.post("/auth/request-code", response_model=CodeRequestResponse)
+async def request_code(
+    body: CodeRequest, request: Request, db_session: DbSession, settings: ProcessSettings, now: Now
+) -> CodeRequestResponse | Response:
+    client_address = request.client.host if request.client else ""
+    is_registered = await codes.request_code(
+        db_session, phone=body.phone, client_address=client_address, secret_key=settings.secret_key, now=now
+    )
+    if not is_registered:
+        return create_error_response(NotFoundError("no active person holds phone", AuthErrorCode.NOT_REGISTERED))
+    return CodeRequestResponse(
+        expires_in_seconds=codes.CODE_LIFETIME.seconds, retry_after_seconds=CODE_REQUEST_INTERVAL.seconds
+    )
+
+
+@router.post("/auth/verify", response_model=SignInResponse)
+async def verify_code(
+    body: CodeVerification, db_session: DbSession, settings: ProcessSettings, now: Now
+) -> SignInResponse | Response:
+    person = await codes.verify_code(
+        db_session, phone=body.phone, code=body.code, secret_key=settings.secret_key, now=now
+    )
+    if person is None:
+        return create_error_response(AuthenticationError(AuthErrorCode.INVALID_CODE, "code is wrong, used or expired"))
+    token = sessions.create_auth_session(db_session, person=person, device_name=body.device_name, now=now)
+    return SignInResponse(token=token, person=PersonResponse.model_validate(person))
+
+
+@router.post("/auth/sign-out", status_code=HTTPStatus.NO_CONTENT)
+async def revoke_current_auth_session(db_session: DbSession, auth_session: CurrentAuthSession, now: Now) -> None:
+    await sessions.revoke_auth_session(db_session, auth_session=auth_session, actor=auth_session.person, now=now)
+
+
+@router.get("/me")
+async def get_current_person(actor: CurrentPerson) -> PersonResponse:
+    return PersonResponse.model_validate(actor)

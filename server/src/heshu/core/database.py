@@ -1,0 +1,89 @@
+"""The declarative base, the engine, and row and advisory lock helpers."""
+
+from datetime import datetime
+from enum import StrEnum
+from typing import Any, ClassVar, TypeVar
+from uuid import UUID, uuid4
+
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, func, make_url, select
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+
+from heshu.core.errors import NotFoundError
+from heshu.core.settings import Settings
+
+DbSessionFactory = async_sessionmaker[AsyncSession]
+
+
+def create_enum_type(enum_class: type[StrEnum]) -> Enum:
+    """Store an enum's values as text, so that a new member needs no migration."""
+    return Enum(enum_class, native_enum=False, length=40, values_callable=lambda members: list(map(str, members)))
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        StrEnum: create_enum_type(StrEnum),
+    }
+
+
+class Entity(Base):
+    """A table with a UUID primary key. The default id is assigned at flush."""
+
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
+
+
+EntityT = TypeVar("EntityT", bound=Entity)
+
+
+def get_driver_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(settings: Settings) -> AsyncEngine:
+    return create_async_engine(
+        get_driver_url(settings.database_url),
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        # Parameters include phone numbers and titles, which must not reach the logs.
+        hide_parameters=True,
+        connect_args={"options": "-c timezone=UTC", "connect_timeout": 5},
+    )
+
+
+def create_db_session_factory(engine: AsyncEngine) -> DbSessionFactory:
+    return async_sessionmaker(engine, expire_on_commit=False)
+
+
+async def get_entity(db_session: AsyncSession, model: type[EntityT], entity_id: UUID) -> EntityT:
+    """Return the row with `entity_id`, or raise `NotFoundError`."""
+    entity = await db_session.get(model, entity_id)
+    if entity is None:
+        raise NotFoundError(f"{model.__name__} id={entity_id} does not exist")
+    return entity
+
+
+async def lock_entity(db_session: AsyncSession, model: type[EntityT], entity_id: UUID) -> EntityT:
+    """Lock the row until the transaction ends and return its current values, or raise `NotFoundError`."""
+    statement = select(model).where(model.id == entity_id).with_for_update(key_share=True)
+    entity = await db_session.scalar(statement.execution_options(populate_existing=True))
+    if entity is None:
+        raise NotFoundError(f"{model.__name__} id={entity_id} does not exist")
+    return entity
+
+
+async def acquire_transaction_lock(db_session: AsyncSession, lock_name: str) -> None:
+    """Serialize transactions on `lock_name`, for an invariant that has no single row to lock."""
+    await db_session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0))))

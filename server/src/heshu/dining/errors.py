@@ -1,0 +1,5 @@
+from enum import StrEnum, auto
+
+
+class DiningErrorCode(StrEnum):
+    CUTOFF_PASSED = auto()

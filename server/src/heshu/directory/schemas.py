@@ -1,0 +1,74 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field
+
+from heshu.core.phone import Phone
+from heshu.core.schemas import ApiModel
+from heshu.directory.models import Role
+
+
+def normalize_roles(roles: list[Role]) -> list[Role]:
+    """Add the staff role, remove duplicates and sort in declaration order."""
+    return [role for role in Role if role is Role.STAFF or role in roles]
+
+
+DepartmentName = Annotated[str, Field(min_length=1, max_length=40)]
+PersonName = Annotated[str, Field(min_length=1, max_length=30)]
+JobTitle = Annotated[str, Field(max_length=40)]
+OfficePhone = Annotated[str, Field(max_length=30)]
+Duties = Annotated[str, Field(max_length=100)]
+Roles = Annotated[list[Role], Field(max_length=len(Role)), AfterValidator(normalize_roles)]
+
+
+class DepartmentCreate(ApiModel):
+    name: DepartmentName
+    parent_id: UUID | None = None
+
+
+class DepartmentResponse(ApiModel):
+    id: UUID
+    name: str
+    sort_order: int
+    parent_id: UUID | None
+
+
+class PersonCreate(ApiModel):
+    name: PersonName
+    phone: Phone
+    department_id: UUID
+    title: JobTitle = ""
+    office_phone: OfficePhone = ""
+    duties: Duties = ""
+    is_leader: bool = False
+    roles: Roles = Field(default_factory=lambda: [Role.STAFF])
+
+
+class PersonSummary(ApiModel):
+    """A person as other features embed them."""
+
+    id: UUID
+    name: str
+    phone: str | None
+    title: str
+    department_name: str
+    is_leader: bool
+    active: bool
+
+
+class PersonResponse(PersonSummary):
+    name_pinyin: list[str]
+    department_id: UUID | None
+    sort_order: int
+    office_phone: str
+    duties: str
+    roles: list[Role]
+    updated_at: datetime
+
+
+class DirectoryResponse(ApiModel):
+    """Departments in depth-first order, and active people in rank order."""
+
+    departments: list[DepartmentResponse]
+    people: list[PersonResponse]

@@ -1,0 +1,24 @@
+"""The directory's part of the Home screen."""
+
+from sqlalchemy import exists, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from heshu.core.schemas import ApiModel
+from heshu.directory.models import Department, Person, Role
+
+
+class DirectorySummary(ApiModel):
+    person_count: int
+    department_count: int
+    has_affairs_manager: bool
+
+
+async def get_directory_summary(db_session: AsyncSession) -> DirectorySummary:
+    result = await db_session.execute(
+        select(
+            select(func.count()).where(Person.active).label("person_count"),
+            select(func.count(Department.id)).label("department_count"),
+            exists().where(Person.active, Person.roles.contains([Role.AFFAIRS_MANAGER])).label("has_affairs_manager"),
+        )
+    )
+    return DirectorySummary.model_validate(result.one())

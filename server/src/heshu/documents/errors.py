@@ -1,0 +1,5 @@
+from enum import StrEnum, auto
+
+
+class DocumentErrorCode(StrEnum):
+    FILE_TOO_LARGE = auto()

@@ -1,0 +1,14 @@
+"""The production entry point of the web process."""
+
+from fastapi import FastAPI
+
+from heshu.api.app import create_app
+from heshu.core.clock import SystemClock
+from heshu.core.context import create_app_context
+from heshu.core.logging import configure_logging
+from heshu.core.settings import Settings
+
+
+def create_production_app() -> FastAPI:
+    configure_logging()
+    return create_app(create_app_context(Settings(), clock=SystemClock()))

@@ -1,0 +1,5 @@
+from enum import StrEnum, auto
+
+
+class MeetingErrorCode(StrEnum):
+    MEETING_STARTED = auto()

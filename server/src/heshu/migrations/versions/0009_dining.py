@@ -1,0 +1,8 @@
+"""Create the tables of `dining`."""
+
+revision = "0009"
+down_revision = "0008"
+
+
+def upgrade() -> None:
+    pass

@@ -1,0 +1,5 @@
+from enum import StrEnum, auto
+
+
+class PersonnelErrorCode(StrEnum):
+    ROSTER_TOO_LARGE = auto()

@@ -1,0 +1,28 @@
+from datetime import datetime
+
+from httpx import ASGITransport, AsyncClient
+
+# A Monday morning. The clock of every test starts here and keeps running.
+START_TIME = datetime.fromisoformat("2027-01-11T09:00:00+08:00")
+
+
+class PersonClient(AsyncClient):
+    """An in-process HTTP client that is signed in as `person`."""
+
+    def __init__(self, app, person, token):
+        super().__init__(
+            transport=ASGITransport(app), base_url="http://localhost", headers={"Authorization": f"Bearer {token}"}
+        )
+        self.person = person
+        self.person_id = str(person.id)
+
+
+def get_body(response):
+    """Return the JSON body of a response that must have succeeded."""
+    assert response.is_success, f"status={response.status_code} body={response.text}"
+    return response.json()
+
+
+def get_error(response):
+    """Return the status code and the error code."""
+    return response.status_code, response.json().get("code")
