@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BrandHeader } from '@/components/auth/BrandHeader';
+import { SignInLayout } from '@/components/auth/SignInLayout';
+import { SupportButton } from '@/components/auth/SupportButton';
+import { Button, FormField, IconText, PhoneField, TextButton, Typography } from '@/components/ui';
+import { getSignInErrorMessage, useRequestCode } from '@/hooks/auth/useSignIn';
+import { useServices } from '@/hooks/useServices';
+import { createFormResolver } from '@/services/api/formResolver';
+import { validateCodeRequest } from '@/services/api/generated/validators.gen';
+import type { StackScreenProps } from '@/types/navigation';
+
+export function PhoneEntryScreen({ navigation }: StackScreenProps<'PhoneEntry'>): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { updatePreferences } = useServices().preferences;
+  const requestCode = useRequestCode();
+  const { control, handleSubmit, setError } = useForm({
+    resolver: createFormResolver(validateCodeRequest),
+    defaultValues: { phone: '' },
+  });
+
+  const submitForm = handleSubmit(({ phone }) =>
+    requestCode.mutate(phone, {
+      onSuccess: (resendAt) => navigation.navigate('CodeEntry', { phone, resendAt }),
+      onError: (error) => setError('phone', { message: getSignInErrorMessage(error) }),
+    }),
+  );
+
+  return (
+    <SignInLayout
+      headerEnd={
+        <TextButton
+          icon="language-outline"
+          label={t('auth.otherLanguage')}
+          onPress={() => updatePreferences({ language: i18n.language === 'en' ? 'zh-CN' : 'en' })}
+        />
+      }
+    >
+      <BrandHeader />
+      <FormField
+        control={control}
+        name="phone"
+        component={PhoneField}
+        label={t('auth.phoneLabel')}
+        placeholder={t('auth.phonePlaceholder')}
+        autoComplete="tel"
+        onSubmitEditing={() => submitForm()}
+      />
+      <Button label={t('auth.requestCode')} isLoading={requestCode.isPending} onPress={submitForm} />
+      <Typography variant="bodySmall" color="textSecondary" isCentered>
+        {t('auth.phoneHint')}
+      </Typography>
+      <View style={styles.footer}>
+        <SupportButton />
+        <IconText icon="shield-checkmark-outline" variant="caption">
+          {t('auth.securityNotice')}
+        </IconText>
+      </View>
+    </SignInLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-end' },
+});

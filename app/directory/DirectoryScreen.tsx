@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/ui';
+
+export function DirectoryScreen(): ReactElement {
+  return (
+    <Screen kind="tab" title="Directory">
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function AuditLogTile(): null {
+  return null;
+}

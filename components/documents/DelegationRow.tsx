@@ -1,0 +1,3 @@
+export function DelegationRow(): null {
+  return null;
+}

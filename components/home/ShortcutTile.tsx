@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Card, IconContainer, Touchable, Typography, type Glyph } from '@/components/ui';
+import { spacing, type ColorToken, type Tone } from '@/constants/theme';
+
+// Below this width, in points at the default text size, the icon moves above the label.
+const MIN_HORIZONTAL_LAYOUT_WIDTH = 360;
+
+interface ShortcutTileProps {
+  icon: Glyph;
+  tone: Tone;
+  label: string;
+  status: string;
+  statusColor?: ColorToken;
+  onPress: () => void;
+}
+
+/** One cell of a `ShortcutGrid`. */
+export function ShortcutTile({
+  icon,
+  tone,
+  label,
+  status,
+  statusColor = 'textSecondary',
+  onPress,
+}: ShortcutTileProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  return (
+    <Touchable onPress={onPress} style={styles.cell}>
+      <Card style={[styles.card, width / fontScale >= MIN_HORIZONTAL_LAYOUT_WIDTH && styles.horizontalCard]}>
+        <IconContainer icon={icon} tone={tone} />
+        <View style={styles.text}>
+          <Typography variant="bodyStrong">{label}</Typography>
+          <Typography variant="caption" color={statusColor}>
+            {status}
+          </Typography>
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { width: '50%', padding: spacing.sm },
+  card: { flexGrow: 1, minHeight: 76, gap: 10, padding: spacing.lg },
+  horizontalCard: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
+  text: { flexShrink: 1, gap: spacing.xxs },
+});

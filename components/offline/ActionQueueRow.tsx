@@ -1,0 +1,3 @@
+export function ActionQueueRow(): null {
+  return null;
+}

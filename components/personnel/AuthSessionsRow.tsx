@@ -1,0 +1,3 @@
+export function AuthSessionsRow(): null {
+  return null;
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+  role?: 'button' | 'tab';
+}
+
+export function Chip({ label, isSelected, onPress, role = 'button' }: ChipProps): ReactElement {
+  const { colors } = useTheme();
+  const fill = isSelected
+    ? { backgroundColor: colors.primary, borderColor: colors.primary }
+    : { backgroundColor: colors.surfaceVariant, borderColor: colors.border };
+  return (
+    <Touchable
+      role={role}
+      aria-selected={role === 'tab' ? isSelected : undefined}
+      onPress={() => onPress()}
+      style={styles.touchTarget}
+    >
+      <View style={[styles.chip, fill]}>
+        <Typography variant="controlLabel" color={isSelected ? 'onPrimary' : 'textPrimary'} isStrong={isSelected}>
+          {label}
+        </Typography>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: { maxWidth: '100%', paddingVertical: spacing.xs },
+  chip: {
+    minHeight: 36,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    borderWidth: 1,
+    borderRadius: radii.full,
+  },
+});

@@ -1,0 +1,82 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+
+import { radii, spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import type { Confirmation } from '@/services/feedback';
+
+import { Button } from './Button';
+import { Card } from './Card';
+import { Row } from './Row';
+import { Typography } from './Typography';
+
+export function ConfirmationDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  respond,
+}: Confirmation): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      respond(false);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [respond]);
+
+  return (
+    <View
+      aria-modal
+      role="alertdialog"
+      aria-label={title}
+      style={[StyleSheet.absoluteFill, styles.backdrop, { backgroundColor: colors.overlay }]}
+    >
+      <Card style={styles.dialog}>
+        <Typography role="heading" variant="titleMedium" isCentered>
+          {title}
+        </Typography>
+        <ScrollView alwaysBounceVertical={false} style={styles.message}>
+          <Typography variant="controlLabel" color="textSecondary" isCentered selectable>
+            {message}
+          </Typography>
+        </ScrollView>
+        <Row gap={spacing.lg}>
+          {cancelLabel !== null && (
+            <Button
+              grow={1}
+              variant="secondary"
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={() => respond(false)}
+            />
+          )}
+          <Button
+            grow={1}
+            variant={isDestructive ? 'destructiveFilled' : 'primary'}
+            label={confirmLabel}
+            onPress={() => respond(true)}
+          />
+        </Row>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
+  dialog: {
+    width: '100%',
+    maxWidth: 340,
+    maxHeight: '80%',
+    gap: spacing.md,
+    padding: spacing.xxl,
+    borderRadius: radii.bottomSheet,
+  },
+  message: { flexGrow: 0, marginBottom: spacing.lg },
+});

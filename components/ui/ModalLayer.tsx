@@ -1,0 +1,53 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { useTheme } from '@/hooks/useTheme';
+import { feedbackStore } from '@/services/feedback';
+
+import { FeedbackHost } from './FeedbackHost';
+
+interface ModalLayerProps {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A native modal whose content slides up over a dimmed backdrop. It is open while it is mounted. */
+export function ModalLayer({ label, onClose, children }: ModalLayerProps): ReactElement {
+  const { colors } = useTheme();
+  const offset = useSharedValue(useWindowDimensions().height / 2);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  useEffect(() => offset.set(withTiming(0, { duration: 220, easing: Easing.out(Easing.cubic) })), [offset]);
+
+  // Android sends the back button to the modal, not to the dialog's BackHandler listener.
+  function closeTopmostLayer(): void {
+    const { confirmation } = feedbackStore.getState();
+    if (confirmation) {
+      confirmation.respond(false);
+    } else {
+      onClose();
+    }
+  }
+
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={closeTopmostLayer}
+    >
+      <FeedbackHost>
+        <View style={[styles.fill, { backgroundColor: colors.overlay }]}>
+          <Animated.View style={[styles.fill, slideStyle]}>{children}</Animated.View>
+        </View>
+      </FeedbackHost>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

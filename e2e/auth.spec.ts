@@ -1,0 +1,61 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support/fixtures';
+import { getVisibleText, openTab, pressButton } from './support/preview';
+
+async function requestCode(page: Page, phone: string) {
+  await page.getByLabel('手机号码').fill(phone);
+  await pressButton(page, '获取验证码');
+}
+
+test('acceptance 1: an unlisted number sees "Not registered"', async ({ page, openApp }) => {
+  await openApp();
+  await pressButton(page, 'English');
+
+  await page.getByLabel('Phone number').fill('19900000099');
+  await pressButton(page, 'Get code');
+
+  await expect(page.getByRole('alert')).toContainText('Not registered. Contact your office administrator');
+});
+
+test('the code from the SMS opens Home', async ({ page, server, openApp }) => {
+  const person = await server.createPerson();
+  await openApp();
+
+  const code = await server.receiveCode(person.phone, () => requestCode(page, `+86 ${person.phone}`));
+  await page.getByRole('textbox', { name: '验证码' }).fill(code);
+
+  await expect(getVisibleText(page, person.name)).toBeVisible();
+});
+
+test('a wrong code shows an error', async ({ page, server, openApp }) => {
+  const person = await server.createPerson();
+  await openApp();
+
+  const code = await server.receiveCode(person.phone, () => requestCode(page, person.phone));
+  await page.getByRole('textbox', { name: '验证码' }).fill(code === '000000' ? '000001' : '000000');
+
+  await expect(page.getByRole('alert')).toContainText('验证码不正确或已过期');
+});
+
+test('an unreachable server shows an error and keeps the number', async ({ page, context, openApp }) => {
+  await openApp();
+  await page.getByLabel('手机号码').waitFor();
+  await context.setOffline(true);
+
+  await requestCode(page, '19900000001');
+
+  await expect(page.getByRole('alert')).toContainText('需要联网才能登录');
+  await expect(page.getByLabel('手机号码')).toHaveValue('199 0000 0001');
+});
+
+test('the chosen language survives a restart', async ({ page, server, openApp }) => {
+  await openApp(await server.createAccount());
+  await openTab(page, '我的');
+  await pressButton(page, /^语言/);
+  await page.getByRole('radio', { name: 'English' }).click();
+
+  await page.reload();
+
+  await expect(page.getByRole('heading', { name: 'Shortcuts' })).toBeVisible();
+});

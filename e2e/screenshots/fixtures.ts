@@ -1,0 +1,63 @@
+import { test as base, expect } from '@playwright/test';
+
+import { openPreview } from '../support/preview';
+import { startTestServer, type Account, type TestServer } from '../support/testServer';
+
+const DEMO_PHONES = {
+  leader: '19900000002',
+  officeAdmin: '19900000012',
+  staff: '19900000015',
+  affairsManager: '19900000060',
+  driver: '19900000071',
+};
+
+// The last variant is the one in which the tests navigate.
+const VARIANTS = [
+  { language: 'en', colorScheme: 'dark', width: 320, height: 640 },
+  { language: 'zh-CN', colorScheme: 'light', width: 390, height: 844 },
+] as const;
+
+interface ScreenshotFixtures {
+  /** Open the demo agency, signed in with a role's login or signed out. */
+  openDemo: (role?: keyof typeof DEMO_PHONES) => Promise<Account | undefined>;
+  /** Save the current screen in each variant, as screenshots/<variant>/<name>.png. */
+  captureScreen: (name: string) => Promise<void>;
+}
+
+const accountsByPhone = new Map<string, Account>();
+
+export const test = base.extend<ScreenshotFixtures, { server: TestServer }>({
+  server: [
+    async ({}, provide) => {
+      const server = await startTestServer({ hasDemoData: true });
+      await provide(server);
+      await server.stopServer();
+    },
+    { scope: 'worker' },
+  ],
+  openDemo: async ({ page, server }, provide) => {
+    async function getAccount(phone: string) {
+      accountsByPhone.set(phone, accountsByPhone.get(phone) ?? (await server.signIn(phone)));
+      return accountsByPhone.get(phone);
+    }
+    await provide(async (role) => {
+      const account = role && (await getAccount(DEMO_PHONES[role]));
+      await openPreview(page, server, account);
+      return account;
+    });
+  },
+  captureScreen: async ({ page }, provide) => {
+    await provide(async (name) => {
+      if (!name.endsWith('loading')) {
+        await expect(page.getByRole('progressbar', { name: '正在加载' }).first()).not.toBeInViewport();
+      }
+      for (const { language, colorScheme, width, height } of VARIANTS) {
+        await page.setViewportSize({ width, height });
+        await page.evaluate((changes) => window.updatePreferences(changes), { language, appearance: colorScheme });
+        // Virtualized lists measure their rows over several frames after a resize.
+        await page.waitForTimeout(300);
+        await page.screenshot({ path: `screenshots/${language}-${colorScheme}-${width}/${name}.png` });
+      }
+    });
+  },
+});

@@ -1,0 +1,44 @@
+import { test } from './fixtures';
+import { getVisibleText, openPreview, openTab, pressButton } from '../support/preview';
+import { startTestServer } from '../support/testServer';
+
+test('sign-in', async ({ page, openDemo, captureScreen }) => {
+  await openDemo();
+  await page.getByLabel('手机号码').fill('19900000099');
+  await pressButton(page, '获取验证码');
+  await page.getByRole('alert').waitFor();
+  await captureScreen('auth-not-registered');
+  await page.getByLabel('手机号码').fill('19900000003');
+  await pressButton(page, '获取验证码');
+  await page.getByRole('textbox', { name: '验证码' }).fill('4827');
+  await captureScreen('auth-code');
+});
+
+for (const role of ['leader', 'officeAdmin', 'affairsManager', 'driver'] as const) {
+  test(`Home of ${role}`, async ({ page, openDemo, captureScreen }) => {
+    await openDemo(role);
+    await getVisibleText(page, '常用功能').hover();
+    await captureScreen(`home-${role}`);
+    await page.mouse.wheel(0, 2000);
+    await captureScreen(`home-${role}-end`);
+  });
+}
+
+test('first run', async ({ page, captureScreen }) => {
+  const server = await startTestServer();
+  await openPreview(page, server, server.admin);
+  await getVisibleText(page, '添加部门').waitFor();
+  await captureScreen('home-first-run');
+  await server.stopServer();
+});
+
+test('profile', async ({ page, openDemo, captureScreen }) => {
+  await openDemo('officeAdmin');
+  await openTab(page, '我的');
+  await captureScreen('profile');
+  await pressButton(page, /^外观/);
+  await captureScreen('profile-appearance');
+  await pressButton(page, '关闭');
+  await pressButton(page, /^关于合署/);
+  await captureScreen('profile-about');
+});

@@ -1,0 +1,42 @@
+import type { Page } from '@playwright/test';
+
+import type { Account, TestServer } from './testServer';
+
+export async function openPreview(page: Page, server: TestServer, account?: Account) {
+  const storedValues = {
+    serverUrl: server.url,
+    ...(account && {
+      'secure.token': account.token,
+      'record.person': JSON.stringify({ ...account, api: undefined, token: undefined }),
+    }),
+  };
+  // Any file of the preview's origin gives access to its storage without starting the app.
+  await page.goto('/metadata.json');
+  await page.evaluate((values) => {
+    localStorage.clear();
+    Object.assign(localStorage, values);
+  }, storedValues);
+  await page.goto('/');
+}
+
+/** Covered screens stay in the DOM, so text is matched among visible elements only. */
+export function getVisibleText(page: Page, text: string | RegExp) {
+  return page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
+}
+
+/** Press a button of the topmost dialog or sheet, or else of the screen. A string must match the whole label. */
+export async function pressButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', { name, exact: true }).last().click();
+}
+
+export async function openTab(page: Page, label: string) {
+  await page.getByRole('tablist').last().getByRole('tab', { name: label }).click();
+}
+
+/** Return the arguments with which the app called a device function that has no browser equivalent. */
+export function getDeviceCalls(page: Page, functionName: string) {
+  return page.evaluate(
+    (name) => window.deviceCalls.filter((call) => call.name === name).map((call) => call.argument),
+    functionName,
+  );
+}

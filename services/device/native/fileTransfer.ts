@@ -1,0 +1,16 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { LocalFile, SharedFile } from '@/services/device/types';
+
+export async function createFilePart({ uri, name, mimeType }: LocalFile): Promise<Blob> {
+  // React Native's FormData streams a file from this descriptor, which the DOM types do not declare.
+  return { uri, name, type: mimeType } as unknown as Blob;
+}
+
+export async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
+  const file = new File(Paths.cache, 'exports', name);
+  file.create({ intermediates: true, overwrite: true });
+  await file.write(content);
+  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}

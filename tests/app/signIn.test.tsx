@@ -1,0 +1,32 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { App } from '@/app/App';
+import { startTestServer, type TestServer } from '@/e2e/support/testServer';
+import { createAppServices } from '@/services/appServices';
+import { createFakeServices } from '@/tests/support/fakeServices';
+
+const WAIT_OPTIONS = { timeout: 20_000 };
+
+let server: TestServer;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+
+afterAll(() => server.stopServer());
+
+test('signing in stores the token in secure storage and opens Home', async () => {
+  const person = await server.createPerson();
+  const device = createFakeServices(server.url);
+  await render(<App services={createAppServices(device)} />);
+
+  const code = await server.receiveCode(person.phone, async () => {
+    await fireEvent.changeText(await screen.findByLabelText('手机号码'), person.phone);
+    await fireEvent.press(screen.getByRole('button', { name: '获取验证码' }));
+    await screen.findByLabelText('验证码', {}, WAIT_OPTIONS);
+  });
+  await fireEvent.changeText(screen.getByLabelText('验证码'), code);
+
+  expect(await screen.findByText(person.name, {}, WAIT_OPTIONS)).toBeOnTheScreen();
+  expect(await device.secureStorage.getItem('token')).toEqual(expect.any(String));
+});

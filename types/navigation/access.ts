@@ -1,0 +1,1 @@
+export type AccessRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type AuditRoutes = Record<never, never>;

@@ -1,0 +1,3 @@
+export type DiningRoutes = {
+  Dining: undefined;
+};

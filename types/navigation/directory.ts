@@ -1,0 +1,4 @@
+export type DirectoryRoutes = {
+  PersonAdmin: undefined;
+  DepartmentAdmin: undefined;
+};

@@ -1,0 +1,3 @@
+export type DocumentsRoutes = Record<never, never>;
+
+export type DocumentInboxParams = { tab: 'toSign' } | undefined;

@@ -1,0 +1,1 @@
+export type OfflineRoutes = Record<never, never>;

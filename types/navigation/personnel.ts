@@ -1,0 +1,1 @@
+export type PersonnelRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type SmsRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type VehiclesRoutes = Record<never, never>;

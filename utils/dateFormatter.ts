@@ -1,0 +1,54 @@
+import { format } from 'date-fns/format';
+import { enUS } from 'date-fns/locale/en-US';
+import { zhCN } from 'date-fns/locale/zh-CN';
+import type { TFunction } from 'i18next';
+
+import { getDayOffset, toAgencyTime, type DateInput } from '@/utils/dates';
+
+/** Formats in Beijing time, whatever the phone's time zone. */
+export interface DateFormatter {
+  /** With a date-fns pattern. */
+  formatPattern(input: DateInput, pattern: string): string;
+  /** 15:00 */
+  formatClockTime(input: DateInput): string;
+  /** 1月11日, with the year when it is not the current one. */
+  formatDay(input: DateInput): string;
+  /** 2027年1月11日 */
+  formatFullDay(input: DateInput): string;
+  /** 2027年1月 */
+  formatMonth(input: DateInput): string;
+  /** 周一 */
+  formatWeekday(input: DateInput): string;
+  /** 1月11日（周一） */
+  formatDayWithWeekday(input: DateInput): string;
+  /** 今天, 明天 or 昨天; null for any other day. */
+  getRelativeDayName(input: DateInput): string | null;
+  /** 今天 15:00, or 1月15日 15:00 */
+  formatInstant(input: DateInput): string;
+}
+
+export function createDateFormatter(t: TFunction, language: string): DateFormatter {
+  const locale = language === 'en' ? enUS : zhCN;
+  const formatPattern = (input: DateInput, pattern: string): string => format(toAgencyTime(input), pattern, { locale });
+
+  const formatter: DateFormatter = {
+    formatPattern,
+    formatClockTime: (input) => formatPattern(input, 'HH:mm'),
+    formatDay(input) {
+      const isCurrentYear = toAgencyTime(input).getFullYear() === toAgencyTime(Date.now()).getFullYear();
+      return formatPattern(input, t(isCurrentYear ? 'dates.dayPattern' : 'dates.fullDayPattern'));
+    },
+    formatFullDay: (input) => formatPattern(input, t('dates.fullDayPattern')),
+    formatMonth: (input) => formatPattern(input, t('dates.monthPattern')),
+    formatWeekday: (input) => formatPattern(input, 'EEE'),
+    formatDayWithWeekday: (input) =>
+      t('dates.dayWithWeekday', { day: formatter.formatDay(input), weekday: formatter.formatWeekday(input) }),
+    getRelativeDayName(input) {
+      const key = (['yesterday', 'today', 'tomorrow'] as const)[getDayOffset(input, Date.now()) + 1];
+      return key ? t(`dates.${key}`) : null;
+    },
+    formatInstant: (input) =>
+      `${formatter.getRelativeDayName(input) ?? formatter.formatDay(input)} ${formatter.formatClockTime(input)}`,
+  };
+  return formatter;
+}
