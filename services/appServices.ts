@@ -26,7 +26,7 @@ export function createAppServices(device: DeviceServices): AppServices {
 
   onlineManager.subscribe(() => void actionQueue.replayQueuedActions());
   session.store.subscribe((current) => {
-    void actionQueue.loadQueue(current?.person.id ?? null);
+    void actionQueue.loadQueue(current).then(actionQueue.replayQueuedActions);
     if (!current) {
       queryClient.clear();
     }

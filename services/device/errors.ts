@@ -1,7 +1,11 @@
-export type DeviceErrorCode = 'camera_permission_denied' | 'calendar_permission_denied';
+export type DeviceErrorCode =
+  'camera_permission_denied' | 'calendar_permission_denied' | 'download_failed' | 'attachment_missing';
 
 export class DeviceError extends Error {
-  constructor(readonly code: DeviceErrorCode) {
-    super(`device operation failed with code=${code}`);
+  constructor(
+    readonly code: DeviceErrorCode,
+    options?: ErrorOptions,
+  ) {
+    super(`device operation failed with code=${code}`, options);
   }
 }

@@ -2,114 +2,175 @@ import { onlineManager, type QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
 
-import { isTransientError, parseFailure, type Failure } from '@/services/api/errors';
-import type { DeviceServices } from '@/services/device/types';
+import { parseFailure, type Failure } from '@/services/api/errors';
+import type { SignInResponse } from '@/services/api/generated';
+import type { DeviceServices, LocalFile } from '@/services/device/types';
 import { showError } from '@/services/feedback';
-import { readJson, writeJson } from '@/services/jsonStorage';
-import type { ActionContext } from '@/services/offline/actionTypes';
-import { actionSenders, type ActionPayload, type ActionType } from '@/services/offline/actions';
+import { coalesceCalls, createSerialExecutor } from '@/utils/concurrency';
 
-export interface NewAction<Type extends ActionType = ActionType> {
-  type: Type;
-  payload: ActionPayload<Type>;
-  /** What the action is about, for the list of waiting actions: a document's title, a destination. */
-  subject: string;
+import { loadAttachment, readActions, storeAttachment, writeActions, type QueuedAction } from './actionStorage';
+import type { ActionContext } from './actionTypes';
+import { actionSenders, type ActionType } from './actions';
+import { classifyError, getRetryDelayMs, MAX_SERVER_ERROR_COUNT } from './retryPolicy';
+
+export type { QueuedAction };
+
+export interface NewAction<Type extends ActionType = ActionType> extends Pick<
+  QueuedAction<Type>,
+  'type' | 'payload' | 'subject'
+> {
+  attachment?: LocalFile;
 }
 
-export interface QueuedAction<Type extends ActionType = ActionType> extends NewAction<Type> {
-  id: string;
-  createdAt: string;
-  /** Set when the server has rejected the action, which is then no longer sent. */
-  failure?: Failure;
+interface ActionQueueState {
+  /** Oldest first, rejected actions included. */
+  actions: QueuedAction[];
+  uploadProgress: { actionId: string; fraction: number } | null;
 }
 
 export interface ActionQueue {
-  store: StoreApi<{ actions: QueuedAction[] }>;
-  /** Switch to the stored queue of `personId`, or to none. */
-  loadQueue(personId: string | null): Promise<void>;
+  store: StoreApi<ActionQueueState>;
+  /** Switch to the stored queue of the session's person, or to none. A request in flight is aborted. */
+  loadQueue(session: SignInResponse | null): Promise<void>;
   /** Resolve to the action's id once it is stored. It is sent afterwards. */
   enqueueAction<Type extends ActionType>(action: NewAction<Type>): Promise<string>;
+  /** Send the waiting actions in order. Resolves when none is left, or when a retry has been scheduled. */
   replayQueuedActions(): Promise<void>;
+  /** Send a rejected action again. */
+  retryAction(actionId: string): Promise<void>;
+  removeActions(actionIds: string[]): Promise<void>;
 }
 
 export function createActionQueue(device: DeviceServices, queryClient: QueryClient): ActionQueue {
-  const store = createStore<{ actions: QueuedAction[] }>(() => ({ actions: [] }));
-  let storageKey: string | null = null;
-  let isReplaying = false;
-  let lastUpdate: Promise<unknown> = Promise.resolve();
+  const store = createStore<ActionQueueState>(() => ({ actions: [], uploadProgress: null }));
+  const runSerially = createSerialExecutor();
+  const replayQueuedActions = coalesceCalls(sendWaitingActions);
+  let currentSession: SignInResponse | null = null;
+  let activeRequest: { actionId: string; controller: AbortController } | null = null;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let retryCount = 0;
+  let serverErrorCount = 0;
 
-  function updateActions(key: string, update: (actions: QueuedAction[]) => QueuedAction[]): Promise<void> {
-    const result = lastUpdate.then(async () => {
-      const actions = update((await readJson<QueuedAction[]>(device.recordStorage, key)) ?? []);
-      await writeJson(device.recordStorage, key, actions);
-      if (key === storageKey) {
+  function requireSession(): SignInResponse {
+    if (!currentSession) {
+      throw new Error('the action queue cannot be changed while signed out');
+    }
+    return currentSession;
+  }
+
+  function resetRetries(): void {
+    clearTimeout(retryTimer);
+    retryCount = 0;
+    serverErrorCount = 0;
+  }
+
+  function updateActions(
+    session: SignInResponse,
+    update: (actions: QueuedAction[]) => QueuedAction[] | Promise<QueuedAction[]>,
+  ): Promise<void> {
+    return runSerially(async () => {
+      const actions = await update(await readActions(device, session.person.id));
+      await writeActions(device, session.person.id, actions);
+      if (session === currentSession) {
         store.setState({ actions });
       }
     });
-    lastUpdate = result.catch(() => undefined);
-    return result;
   }
 
-  /** Return false if the action must be sent again later. */
-  async function sendAction(key: string, action: QueuedAction): Promise<boolean> {
-    const send = actionSenders[action.type] as (payload: unknown, context: ActionContext) => Promise<unknown>;
+  function setFailure(session: SignInResponse, actionId: string, failure: Failure | undefined): Promise<void> {
+    return updateActions(session, (actions) =>
+      actions.map((action) => (action.id === actionId ? { ...action, failure } : action)),
+    );
+  }
+
+  async function sendRequest(session: SignInResponse, action: QueuedAction): Promise<void> {
+    const sender = actionSenders[action.type] as (payload: unknown, context: ActionContext) => Promise<unknown>;
+    const controller = new AbortController();
+    activeRequest = { actionId: action.id, controller };
     try {
-      await send(action.payload, { actionId: action.id, createdAt: action.createdAt, device });
+      await sender(action.payload, {
+        actionId: action.id,
+        createdAt: action.createdAt,
+        device,
+        requestOptions: { auth: session.token, signal: controller.signal },
+        attachment: await loadAttachment(device, session.person.id, action),
+        reportProgress: (fraction) => store.setState({ uploadProgress: { actionId: action.id, fraction } }),
+      });
+    } finally {
+      activeRequest = null;
+      store.setState({ uploadProgress: null });
+    }
+  }
+
+  async function sendAction(session: SignInResponse, action: QueuedAction): Promise<'settled' | 'needsRetry'> {
+    try {
+      await sendRequest(session, action);
     } catch (error) {
-      const failure = parseFailure(error);
-      if (isTransientError(error) || failure.code === 'unauthenticated') {
-        return false;
+      const errorKind = classifyError(error);
+      serverErrorCount += errorKind === 'serverError' ? 1 : 0;
+      if (errorKind !== 'rejection' && serverErrorCount < MAX_SERVER_ERROR_COUNT) {
+        return 'needsRetry';
       }
       showError(error);
-      await updateActions(key, (actions) =>
-        actions.map((item) => (item.id === action.id ? { ...item, failure } : item)),
-      );
-      return true;
+      await setFailure(session, action.id, parseFailure(error));
+      void queryClient.invalidateQueries();
+      return 'settled';
     }
+    // Screens overlay the action until it is removed, so their data is refetched first.
     await queryClient.invalidateQueries();
-    await updateActions(key, (actions) => actions.filter((item) => item.id !== action.id));
-    return true;
+    await updateActions(session, (actions) => actions.filter(({ id }) => id !== action.id));
+    return 'settled';
   }
 
-  async function replayQueuedActions(): Promise<void> {
-    if (isReplaying) {
-      return;
-    }
-    isReplaying = true;
-    try {
-      while (storageKey && onlineManager.isOnline()) {
-        const action = store.getState().actions.find((item) => !item.failure);
-        if (!action || !(await sendAction(storageKey, action))) {
-          return;
-        }
+  async function sendWaitingActions(): Promise<void> {
+    clearTimeout(retryTimer);
+    while (currentSession && onlineManager.isOnline()) {
+      const session = currentSession;
+      const action = store.getState().actions.find(({ failure }) => !failure);
+      if (!action) {
+        return;
       }
-    } finally {
-      isReplaying = false;
+      const outcome = await sendAction(session, action);
+      if (outcome === 'needsRetry' && session === currentSession) {
+        retryTimer = setTimeout(replayQueuedActions, getRetryDelayMs(retryCount++));
+        return;
+      }
+      resetRetries();
     }
   }
 
   return {
     store,
     replayQueuedActions,
-    async loadQueue(personId) {
-      storageKey = personId && `actionQueue.${personId}`;
+    async loadQueue(session) {
+      currentSession = session;
+      activeRequest?.controller.abort();
+      resetRetries();
       store.setState({ actions: [] });
-      if (storageKey) {
-        await updateActions(storageKey, (actions) => actions);
-        void replayQueuedActions();
+      if (session) {
+        await updateActions(session, (actions) => actions);
       }
     },
-    async enqueueAction(action) {
-      if (!storageKey) {
-        throw new Error(`cannot enqueue type=${action.type} while signed out`);
-      }
+    async enqueueAction({ attachment: file, ...fields }) {
+      const session = requireSession();
       const id = randomUUID();
-      await updateActions(storageKey, (actions) => [
-        ...actions,
-        { ...action, id, createdAt: new Date().toISOString() },
-      ]);
+      const createdAt = new Date().toISOString();
+      await updateActions(session, async (actions) => {
+        const attachment = file && (await storeAttachment(device, session.person.id, id, file));
+        return [...actions, { ...fields, id, createdAt, attachment }];
+      });
       void replayQueuedActions();
       return id;
+    },
+    async retryAction(actionId) {
+      await setFailure(requireSession(), actionId, undefined);
+      void replayQueuedActions();
+    },
+    async removeActions(actionIds) {
+      await updateActions(requireSession(), (actions) => actions.filter(({ id }) => !actionIds.includes(id)));
+      if (activeRequest && actionIds.includes(activeRequest.actionId)) {
+        activeRequest.controller.abort();
+      }
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { DeviceServices } from '@/services/device/types';
+import type { DeviceServices, LocalFile } from '@/services/device/types';
 
 export interface ActionContext {
   /** Stable across attempts. A create sends it as the record's id. */
@@ -6,4 +6,10 @@ export interface ActionContext {
   /** When the user acted, as an ISO 8601 instant on the phone's clock. */
   createdAt: string;
   device: DeviceServices;
+  /** Spread into the request. It holds the token of the person who acted, whoever is signed in by then. */
+  requestOptions: { auth: string; signal: AbortSignal };
+  /** The queue's copy of the file that was enqueued with the action. */
+  attachment: LocalFile | null;
+  /** Report the uploaded share of the attachment, from 0 to 1. */
+  reportProgress(fraction: number): void;
 }

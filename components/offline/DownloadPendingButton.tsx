@@ -1,0 +1,3 @@
+export function DownloadPendingButton(): null {
+  return null;
+}
