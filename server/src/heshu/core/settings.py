@@ -1,16 +1,39 @@
 """Process settings, read from environment variables."""
 
 from pathlib import Path
+from typing import Annotated
 
-from pydantic import Field, SecretStr
+from pydantic import AfterValidator, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+MIN_SECRET_LENGTH = 32
+MIN_DISTINCT_SECRET_CHARACTERS = 8
+# The longest six calendar months.
+MIN_ACCESS_EVENT_RETENTION_DAYS = 184
 
-class Settings(BaseSettings):
-    model_config = SettingsConfigDict(hide_input_in_errors=True)
 
-    database_url: str
+def check_secret_strength(secret: SecretStr) -> SecretStr:
+    value = secret.get_secret_value()
+    if len(value) < MIN_SECRET_LENGTH or len(set(value)) < MIN_DISTINCT_SECRET_CHARACTERS:
+        raise ValueError(f"expected at least {MIN_SECRET_LENGTH} random characters, as from `openssl rand -hex 32`")
+    return secret
+
+
+StrongSecret = Annotated[SecretStr, AfterValidator(check_secret_strength)]
+
+
+class EnvironmentSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+
+class Settings(EnvironmentSettings):
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
     database_pool_size: int = Field(default=10, ge=2)
     files_directory: Path
-    secret_key: SecretStr = Field(min_length=32)
-    sms_webhook_secret: SecretStr = Field(min_length=32)
+    secret_key: StrongSecret
+    sms_webhook_secret: StrongSecret
+    # The number of messages, or CMPP parts, that may await the gateway's response.
+    sms_window_size: int = Field(default=16, ge=1, le=100)
+    # Comma-separated addresses or networks whose X-Forwarded-For header gives the client address.
+    trusted_proxies: str = "127.0.0.1"
+    access_event_retention_days: int | None = Field(default=None, ge=MIN_ACCESS_EVENT_RETENTION_DAYS, le=36500)

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import Index, Numeric
 from sqlalchemy.orm import Mapped, mapped_column
 
-from heshu.core.database import Entity
+from heshu.core.database import Base, Entity
 
 
 class SmsKind(StrEnum):
@@ -43,6 +43,8 @@ class SmsLog(Entity):
     __table_args__ = (
         Index("ix_sms_logs_queued", "created_at", postgresql_where="status = 'queued'"),
         Index(None, "phone", "sent_at"),
+        # Monthly totals are read from this index alone.
+        Index(None, "sent_at", postgresql_include=["segments", "unit_price"]),
     )
 
     kind: Mapped[SmsKind]
@@ -56,10 +58,47 @@ class SmsLog(Entity):
     unit_price: Mapped[Decimal] = mapped_column(Numeric(6, 4))
     status: Mapped[SmsStatus]
     failure_reason: Mapped[SmsFailureReason | None]
+    # The gateway's own code for a failure, such as `UNDELIV`.
+    failure_code: Mapped[str | None]
     provider_id: Mapped[str | None] = mapped_column(index=True)
     created_at: Mapped[datetime]
     expires_at: Mapped[datetime]
     # Set, and committed, before the gateway is called.
     claimed_at: Mapped[datetime | None]
+    # The latest attempt that found the gateway unavailable.
+    deferred_at: Mapped[datetime | None]
     # Set when the gateway accepts the message, which is when it is billed.
-    sent_at: Mapped[datetime | None] = mapped_column(index=True)
+    sent_at: Mapped[datetime | None]
+
+
+class PendingSmsReport(Base):
+    """A delivery report that is not yet applied. It can arrive before the worker has stored its `provider_id`."""
+
+    __tablename__ = "pending_sms_reports"
+
+    provider_id: Mapped[str] = mapped_column(primary_key=True)
+    status: Mapped[SmsStatus]
+    failure_reason: Mapped[SmsFailureReason | None]
+    failure_code: Mapped[str | None]
+    received_at: Mapped[datetime]
+
+
+class CmppPart(Base):
+    """One CMPP SUBMIT of a message. Its response or its report creates the row, whichever is stored first."""
+
+    __tablename__ = "cmpp_parts"
+
+    message_id: Mapped[str] = mapped_column(primary_key=True)
+    # The `message_id` of the message's first part.
+    provider_id: Mapped[str | None] = mapped_column(index=True)
+    report_state: Mapped[str | None]
+    created_at: Mapped[datetime]
+
+
+class WorkerHeartbeat(Base):
+    """The time at which the worker that holds `lock_name` last confirmed it."""
+
+    __tablename__ = "worker_heartbeats"
+
+    lock_name: Mapped[str] = mapped_column(primary_key=True)
+    recorded_at: Mapped[datetime]

@@ -9,6 +9,40 @@ down_revision = "0003"
 
 def upgrade() -> None:
     op.create_table(
+        "cmpp_parts",
+        sa.Column("message_id", sa.Text(), nullable=False),
+        sa.Column("provider_id", sa.Text(), nullable=True),
+        sa.Column("report_state", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("message_id", name=op.f("pk_cmpp_parts")),
+    )
+    op.create_index(op.f("ix_cmpp_parts_provider_id"), "cmpp_parts", ["provider_id"], unique=False)
+    op.create_table(
+        "pending_sms_reports",
+        sa.Column("provider_id", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("queued", "sent", "delivered", "failed", name="smsstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "rejected",
+                "undelivered",
+                "expired",
+                "outcome_unknown",
+                name="smsfailurereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("failure_code", sa.Text(), nullable=True),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("provider_id", name=op.f("pk_pending_sms_reports")),
+    )
+    op.create_table(
         "sms_logs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -52,10 +86,12 @@ def upgrade() -> None:
             ),
             nullable=True,
         ),
+        sa.Column("failure_code", sa.Text(), nullable=True),
         sa.Column("provider_id", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("claimed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deferred_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sms_logs")),
     )
@@ -66,4 +102,16 @@ def upgrade() -> None:
     op.create_index(
         "ix_sms_logs_queued", "sms_logs", ["created_at"], unique=False, postgresql_where="status = 'queued'"
     )
-    op.create_index(op.f("ix_sms_logs_sent_at"), "sms_logs", ["sent_at"], unique=False)
+    op.create_index(
+        op.f("ix_sms_logs_sent_at"),
+        "sms_logs",
+        ["sent_at"],
+        unique=False,
+        postgresql_include=["segments", "unit_price"],
+    )
+    op.create_table(
+        "worker_heartbeats",
+        sa.Column("lock_name", sa.Text(), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("lock_name", name=op.f("pk_worker_heartbeats")),
+    )

@@ -1,0 +1,62 @@
+"""Checks that stop a command with a one-line cause."""
+
+import os
+from typing import TypeVar
+
+from alembic.migration import MigrationContext
+from alembic.script import ScriptDirectory
+from pydantic import ValidationError
+from pydantic_settings import SettingsError
+from sqlalchemy import NullPool, create_engine
+from sqlalchemy.exc import OperationalError
+
+from heshu.core.database import get_driver_url
+from heshu.core.settings import EnvironmentSettings, Settings
+from heshu.migrations.runner import create_alembic_config
+
+SettingsT = TypeVar("SettingsT", bound=EnvironmentSettings)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    try:
+        return settings_class()
+    except ValidationError as error:
+        prefix = settings_class.model_config["env_prefix"]
+        causes = [f"{prefix}{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit(f"Invalid settings. {'; '.join(causes)}") from None
+    except SettingsError as error:
+        raise SystemExit(f"Invalid settings. Expected JSON: {error}") from None
+
+
+def get_database_revision(settings: Settings) -> str | None:
+    """Return the database's revision, which this version of the server must know."""
+    engine = create_engine(
+        get_driver_url(settings.database_url), poolclass=NullPool, connect_args={"connect_timeout": 5}
+    )
+    try:
+        with engine.connect() as connection:
+            revision = MigrationContext.configure(connection).get_current_revision()
+    except OperationalError as error:
+        raise SystemExit(f"Cannot connect to DATABASE_URL: {str(error.orig).splitlines()[0]}") from None
+    if revision and revision not in _list_revisions(settings):
+        raise SystemExit(f"The database is at revision={revision}, which needs a newer version of heshu")
+    return revision
+
+
+def check_database(settings: Settings) -> None:
+    revision = get_database_revision(settings)
+    expected_revision = _list_revisions(settings)[0]
+    if revision != expected_revision:
+        raise SystemExit(f"The database is at revision={revision}, expected {expected_revision}; run `heshu migrate`")
+
+
+def check_files_directory(settings: Settings) -> None:
+    """The directory is not created, because its absence can mean that a shared volume is not mounted."""
+    if not (settings.files_directory.is_dir() and os.access(settings.files_directory, os.W_OK)):
+        raise SystemExit(f"FILES_DIRECTORY={settings.files_directory} is not a writable directory")
+
+
+def _list_revisions(settings: Settings) -> list[str]:
+    """Return the revisions of this version, newest first."""
+    scripts = ScriptDirectory.from_config(create_alembic_config(settings.database_url))
+    return [script.revision for script in scripts.walk_revisions()]
