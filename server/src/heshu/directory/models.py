@@ -6,7 +6,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstrain
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from heshu.core.database import Entity, create_enum_type
+from heshu.core.database import Base, Entity, create_enum_type
 from heshu.core.phone import PHONE_PATTERN
 
 
@@ -58,3 +58,11 @@ class Person(Entity):
     def department_name(self) -> str:
         """Requires `department` to be loaded."""
         return self.department.name if self.department else ""
+
+
+class DirectoryRevision(Base):
+    """A single row. Triggers replace its value in each transaction that writes `people` or `departments`."""
+
+    __tablename__ = "directory_revision"
+
+    revision: Mapped[str] = mapped_column(primary_key=True)

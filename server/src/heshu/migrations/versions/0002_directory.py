@@ -52,3 +52,27 @@ def upgrade() -> None:
         sa.UniqueConstraint("phone", name=op.f("uq_people_phone")),
     )
     op.create_index(op.f("ix_people_department_id_sort_order"), "people", ["department_id", "sort_order"], unique=False)
+    op.create_table(
+        "directory_revision",
+        sa.Column("revision", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("revision", name=op.f("pk_directory_revision")),
+    )
+    op.execute("INSERT INTO directory_revision (revision) VALUES ('0')")
+    op.execute(
+        """
+        CREATE FUNCTION update_directory_revision() RETURNS trigger LANGUAGE plpgsql AS $$
+        DECLARE
+            -- Constant within a transaction, so that a bulk import writes the row once.
+            new_revision text := extract(epoch FROM transaction_timestamp()) || '-' || pg_current_xact_id();
+        BEGIN
+            UPDATE directory_revision SET revision = new_revision WHERE revision <> new_revision;
+            RETURN NULL;
+        END $$;
+
+        CREATE TRIGGER update_directory_revision AFTER INSERT OR UPDATE OR DELETE ON people
+        FOR EACH STATEMENT EXECUTE FUNCTION update_directory_revision();
+
+        CREATE TRIGGER update_directory_revision AFTER INSERT OR UPDATE OR DELETE ON departments
+        FOR EACH STATEMENT EXECUTE FUNCTION update_directory_revision();
+        """
+    )
