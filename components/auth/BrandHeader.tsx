@@ -14,7 +14,7 @@ export function BrandHeader(): ReactElement {
   return (
     <View style={styles.container}>
       <Card style={styles.iconCard}>
-        <Image source={appIcon} alt="" style={styles.icon} />
+        <Image source={appIcon} accessibilityLabel={t('common.appName')} style={styles.icon} />
       </Card>
       <Typography role="heading" variant="display" color="primaryText">
         {t('common.appName')}

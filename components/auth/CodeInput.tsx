@@ -40,8 +40,7 @@ export function CodeInput({ value, hasError, onChange }: CodeInputProps): ReactE
         autoFocus
         caretHidden
         keyboardType="number-pad"
-        autoComplete="sms-otp"
-        textContentType="oneTimeCode"
+        autoComplete="one-time-code"
         value={value}
         onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
         style={[StyleSheet.absoluteFill, styles.input]}

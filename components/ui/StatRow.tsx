@@ -30,7 +30,6 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
 }
 
 function StatCell({ value, unit, label, color, onPress }: Stat): ReactElement {
-  const cellProps = { 'aria-label': `${label} ${value}`, style: styles.cell };
   const content = (
     <>
       <Typography variant="display" color={color} numberOfLines={1} adjustsFontSizeToFit>
@@ -43,11 +42,11 @@ function StatCell({ value, unit, label, color, onPress }: Stat): ReactElement {
     </>
   );
   return onPress ? (
-    <Touchable {...cellProps} onPress={onPress}>
+    <Touchable style={styles.cell} onPress={onPress}>
       {content}
     </Touchable>
   ) : (
-    <View {...cellProps} accessible role="group">
+    <View aria-label={`${label} ${value}`} style={styles.cell} accessible role="group">
       {content}
     </View>
   );

@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
+import { findAccessibilityViolations } from './accessibility';
 import { openPreview } from '../support/preview';
 import { startTestServer, type Account, type TestServer } from '../support/testServer';
 
@@ -57,6 +58,7 @@ export const test = base.extend<ScreenshotFixtures, { server: TestServer }>({
         // Virtualized lists measure their rows over several frames after a resize.
         await page.waitForTimeout(300);
         await page.screenshot({ path: `screenshots/${language}-${colorScheme}-${width}/${name}.png` });
+        expect.soft(await findAccessibilityViolations(page), `${name} in ${language}`).toEqual([]);
       }
     });
   },
