@@ -8,6 +8,7 @@ from fastapi import FastAPI
 
 from heshu.api.body_limit import BodyLimitMiddleware
 from heshu.api.errors import ErrorResponse, add_error_handlers
+from heshu.api.response_headers import ResponseHeadersMiddleware
 from heshu.api.routers import (
     access,
     agency,
@@ -71,6 +72,7 @@ def create_app(context: AppContext) -> FastAPI:
     )
     app.state.context = context
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(ResponseHeadersMiddleware)
     add_error_handlers(app)
     for module in _ROUTER_MODULES:
         app.include_router(module.router)

@@ -1,0 +1,48 @@
+from sqlalchemy import event
+from sqlalchemy.exc import OperationalError
+
+from heshu.api.body_limit import MAX_BODY_BYTES
+from tests.helpers import get_error
+
+JSON_HEADERS = {"Content-Type": "application/json"}
+
+
+async def test_unknown_path_returns_the_error_format(anonymous_client):
+    assert get_error(await anonymous_client.get("/unknown")) == (404, "not_found")
+
+
+async def test_validation_error_names_the_field_without_its_value(anonymous_client):
+    response = await anonymous_client.post("/auth/request-code", json={"phone": "29900000001"})
+
+    assert list(response.json()["details"]["fields"]) == ["body.phone"]
+    assert "29900000001" not in response.text
+
+
+async def test_malformed_json_is_rejected(anonymous_client):
+    response = await anonymous_client.post("/auth/request-code", content=b"{", headers=JSON_HEADERS)
+
+    assert get_error(response) == (422, "validation_failed")
+
+
+async def test_null_character_is_rejected(admin_client):
+    assert get_error(await admin_client.post("/departments", json={"name": "财政\0局"})) == (422, "validation_failed")
+
+
+async def test_oversized_chunked_body_returns_the_error_format(anonymous_client):
+    async def generate_chunks():
+        yield bytes(MAX_BODY_BYTES)
+        yield b"0"
+
+    response = await anonymous_client.post("/auth/request-code", content=generate_chunks(), headers=JSON_HEADERS)
+
+    assert get_error(response) == (413, "request_too_large")
+
+
+async def test_failed_commit_is_not_reported_as_success(admin_client, context):
+    def fail_commit(connection):
+        connection.connection.rollback()
+        raise OperationalError("COMMIT", None, ConnectionError())
+
+    event.listen(context.engine.sync_engine, "commit", fail_commit, once=True)
+
+    assert get_error(await admin_client.post("/departments", json={"name": "财政局"})) == (503, "database_unavailable")
