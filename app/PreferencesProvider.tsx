@@ -8,13 +8,13 @@ import { useStore } from 'zustand';
 import { i18n } from '@/config/i18n';
 import { useServices } from '@/hooks/useServices';
 import { darkTheme, lightTheme, ThemeContext } from '@/hooks/useTheme';
+import { resolveLanguage } from '@/services/preferences';
 
 /** Apply the language and the theme, each from the user's preference or from the device. */
 export function PreferencesProvider({ children }: { children: ReactNode }): ReactElement {
   const preferences = useStore(useServices().preferences.store);
   const systemAppearance = useColorScheme();
-  const systemLanguage = useLocales()[0].languageCode === 'zh' ? 'zh-CN' : 'en';
-  const language = preferences.language === 'system' ? systemLanguage : preferences.language;
+  const language = resolveLanguage(preferences.language, useLocales());
   const appearance = preferences.appearance === 'system' ? systemAppearance : preferences.appearance;
   const theme = appearance === 'dark' ? darkTheme : lightTheme;
 

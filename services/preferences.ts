@@ -1,3 +1,4 @@
+import type { Locale } from 'expo-localization';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Language } from '@/config/i18n';
@@ -15,6 +16,13 @@ export interface PreferenceManager {
   store: StoreApi<Preferences>;
   restorePreferences(): Promise<void>;
   updatePreferences(changes: Partial<Preferences>): Promise<void>;
+}
+
+export function resolveLanguage(preference: Preferences['language'], systemLocales: Locale[]): Language {
+  if (preference !== 'system') {
+    return preference;
+  }
+  return systemLocales[0]?.languageCode === 'zh' ? 'zh-CN' : 'en';
 }
 
 export function createPreferenceManager(storage: KeyValueStore): PreferenceManager {

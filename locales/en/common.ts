@@ -95,5 +95,7 @@ export const clientErrors: Translation<typeof source.clientErrors> = {
   server_unavailable: 'Cannot reach the server. Try again shortly.',
   camera_permission_denied: 'Allow Heshu to use the camera in your phone’s settings',
   calendar_permission_denied: 'Allow Heshu to use the calendar in your phone’s settings',
+  download_failed: 'The file could not be downloaded. Check your connection and try again.',
+  attachment_missing: 'The attachment is no longer on this phone. Choose the file and send it again.',
   unknown: 'That did not work. Try again.',
 };

@@ -83,5 +83,7 @@ export const clientErrors = {
   server_unavailable: '暂时连不上服务器，请稍后重试',
   camera_permission_denied: '请在手机设置中允许合署使用相机',
   calendar_permission_denied: '请在手机设置中允许合署访问日历',
+  download_failed: '文件下载失败，请检查网络后重试',
+  attachment_missing: '附件已不在本机，请重新选择文件发送',
   unknown: '操作未能完成，请重试',
 };
