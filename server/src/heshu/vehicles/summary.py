@@ -1,14 +1,53 @@
+"""The vehicle figures of the Home screen."""
+
 from datetime import datetime
 
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.core.schemas import ApiModel
 from heshu.directory.models import Person
+from heshu.vehicles.models import OPEN_STATES, Driver, Vehicle, VehicleRequest, VehicleRequestState
+from heshu.vehicles.permissions import is_manager
+
+
+class FleetSummary(ApiModel):
+    pending_review_count: int
+    in_progress_count: int
+    vehicle_count: int
 
 
 class VehiclesSummary(ApiModel):
-    pass
+    # The caller's own requests: how many await review, and the start of the next approved one.
+    pending_count: int
+    next_start_at: datetime | None
+    is_driver: bool
+    # The approved requests that the caller is to drive.
+    assigned_count: int
+    # Null unless the caller is an affairsManager.
+    fleet: FleetSummary | None = None
+
+
+_IS_OWN = VehicleRequest.requester_id == bindparam("person_id")
+_IS_PENDING = VehicleRequest.state == VehicleRequestState.PENDING
+_IS_RESERVED = (VehicleRequest.state == VehicleRequestState.APPROVED) & (VehicleRequest.end_at > bindparam("now"))
+_OWN_DRIVER_ID = select(Driver.id).where(Driver.person_id == bindparam("person_id"))
+
+# Built once, because constructing this statement takes longer than executing it.
+_SUMMARY_STATEMENT = select(
+    func.count().filter(_IS_OWN, _IS_PENDING).label("pending_count"),
+    func.min(VehicleRequest.start_at).filter(_IS_OWN, _IS_RESERVED).label("next_start_at"),
+    _OWN_DRIVER_ID.where(Driver.active).exists().label("is_driver"),
+    func.count().filter(VehicleRequest.driver_id.in_(_OWN_DRIVER_ID)).label("assigned_count"),
+    func.count().filter(_IS_PENDING).label("pending_review_count"),
+    func.count().filter(_IS_RESERVED, VehicleRequest.start_at <= bindparam("now")).label("in_progress_count"),
+    select(func.count()).where(Vehicle.active).label("vehicle_count"),
+).where(VehicleRequest.state.in_(OPEN_STATES))
 
 
 async def get_vehicles_summary(db_session: AsyncSession, *, person: Person, now: datetime) -> VehiclesSummary:
-    return VehiclesSummary()
+    row = (await db_session.execute(_SUMMARY_STATEMENT, {"person_id": person.id, "now": now})).one()
+    summary = VehiclesSummary.model_validate(row)
+    if is_manager(person):
+        summary.fleet = FleetSummary.model_validate(row)
+    return summary

@@ -1,0 +1,119 @@
+"""Reading of requests, reservations, vehicles and drivers."""
+
+from collections import defaultdict
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager, joinedload
+
+from heshu.core.database import lock_entity
+from heshu.core.errors import ForbiddenError, NotFoundError
+from heshu.core.pagination import fetch_page
+from heshu.directory.models import Person, Role
+from heshu.directory.queries import RANK_ORDER
+from heshu.vehicles.models import ASSIGNED_STATES, OPEN_STATES, Driver, Vehicle, VehicleRequest, VehicleRequestState
+from heshu.vehicles.permissions import is_manager, is_visible
+from heshu.vehicles.schemas import Reservation, VehicleRequestScope, VehicleRequestTab
+
+_TAB_CONDITIONS = {
+    VehicleRequestTab.PENDING: VehicleRequest.state == VehicleRequestState.PENDING,
+    VehicleRequestTab.APPROVED: VehicleRequest.state == VehicleRequestState.APPROVED,
+    VehicleRequestTab.OPEN: VehicleRequest.state.in_(OPEN_STATES),
+    VehicleRequestTab.CLOSED: VehicleRequest.state.not_in(OPEN_STATES),
+}
+
+
+def select_vehicles() -> Select[Vehicle]:
+    """Select vehicles by plate, retired ones last."""
+    return select(Vehicle).order_by(Vehicle.active.desc(), Vehicle.normalized_plate)
+
+
+def select_drivers() -> Select[Driver]:
+    """Select drivers in rank order, retired ones last, with their people loaded."""
+    return (
+        select(Driver)
+        .join(Driver.person)
+        .outerjoin(Person.department)
+        .options(contains_eager(Driver.person))
+        .order_by(Driver.active.desc(), *RANK_ORDER)
+    )
+
+
+def select_requests() -> Select[VehicleRequest]:
+    """Select requests with every relationship that `VehicleRequestResponse` reads."""
+    return select(VehicleRequest).options(
+        joinedload(VehicleRequest.requester).joinedload(Person.department),
+        joinedload(VehicleRequest.reviewer),
+        joinedload(VehicleRequest.vehicle),
+        joinedload(VehicleRequest.driver).joinedload(Driver.person),
+    )
+
+
+async def get_driver(db_session: AsyncSession, driver_id: UUID) -> Driver:
+    driver = await db_session.scalar(select_drivers().where(Driver.id == driver_id))
+    if driver is None:
+        raise NotFoundError(f"driver_id={driver_id} does not exist")
+    return driver
+
+
+async def get_request(db_session: AsyncSession, *, request_id: UUID, actor: Person) -> VehicleRequest:
+    """Return the request, or raise `NotFoundError` if it is absent or hidden from `actor`."""
+    statement = select_requests().where(VehicleRequest.id == request_id)
+    request = await db_session.scalar(statement.execution_options(populate_existing=True))
+    if request is None or not is_visible(request, actor=actor):
+        raise NotFoundError(f"VehicleRequest id={request_id} does not exist")
+    return request
+
+
+async def lock_request(db_session: AsyncSession, *, request_id: UUID, actor: Person) -> VehicleRequest:
+    # Two statements, because a joined statement that waited for the lock would return outdated joined rows.
+    await lock_entity(db_session, VehicleRequest, request_id)
+    return await get_request(db_session, request_id=request_id, actor=actor)
+
+
+async def list_requests(
+    db_session: AsyncSession, *, scope: VehicleRequestScope, tab: VehicleRequestTab, cursor: str | None, actor: Person
+) -> tuple[list[VehicleRequest], str | None]:
+    """Return a page and the next cursor. Open requests are listed earliest first, closed ones latest first."""
+    return await fetch_page(
+        db_session,
+        select_requests().where(_get_scope_condition(scope, actor), _TAB_CONDITIONS[tab]),
+        sort_columns=(VehicleRequest.start_at, VehicleRequest.id),
+        descending=tab is VehicleRequestTab.CLOSED,
+        cursor=cursor,
+    )
+
+
+async def list_reservations(db_session: AsyncSession, *conditions: ColumnElement[bool]) -> list[Reservation]:
+    """Return the approved requests that match `conditions`, earliest first."""
+    statement = select(VehicleRequest).where(VehicleRequest.state == VehicleRequestState.APPROVED, *conditions)
+    requests = await db_session.scalars(statement.order_by(VehicleRequest.start_at))
+    return [Reservation.model_validate(request) for request in requests]
+
+
+async def group_requests_by_vehicle(
+    db_session: AsyncSession, *conditions: ColumnElement[bool]
+) -> dict[Vehicle, list[VehicleRequest]]:
+    """Return each vehicle's approved and completed requests that match `conditions`, earliest first.
+
+    A retired vehicle is included only if it has such a request.
+    """
+    statement = select_requests().where(VehicleRequest.state.in_(ASSIGNED_STATES), *conditions)
+    requests_by_vehicle_id = defaultdict(list)
+    for request in await db_session.scalars(statement.order_by(VehicleRequest.start_at)):
+        requests_by_vehicle_id[request.vehicle_id].append(request)
+    vehicles = await db_session.scalars(
+        select_vehicles().where(Vehicle.active | Vehicle.id.in_(list(requests_by_vehicle_id)))
+    )
+    return {vehicle: requests_by_vehicle_id[vehicle.id] for vehicle in vehicles}
+
+
+def _get_scope_condition(scope: VehicleRequestScope, actor: Person) -> ColumnElement[bool]:
+    if scope is VehicleRequestScope.REQUESTER:
+        return VehicleRequest.requester_id == actor.id
+    if scope is VehicleRequestScope.DRIVER:
+        return VehicleRequest.driver_id == select(Driver.id).where(Driver.person_id == actor.id).scalar_subquery()
+    if not is_manager(actor):
+        raise ForbiddenError(f"scope={scope} requires role={Role.AFFAIRS_MANAGER}")
+    return true()

@@ -1,0 +1,23 @@
+from tests.helpers import get_body
+
+
+async def get_summary(client):
+    return get_body(await client.get("/home"))["vehicles"]
+
+
+async def test_requester_sees_their_pending_count_and_next_start(pending_request, approved_request, staff_client):
+    summary = await get_summary(staff_client)
+
+    assert (summary["pendingCount"], summary["nextStartAt"]) == (1, approved_request["startAt"])
+
+
+async def test_driver_sees_only_their_assignments(pending_request, approved_request, driver_client):
+    expected_summary = {"pendingCount": 0, "nextStartAt": None, "isDriver": True, "assignedCount": 1, "fleet": None}
+
+    assert await get_summary(driver_client) == expected_summary
+
+
+async def test_manager_sees_the_fleet_figures(pending_request, started_request, manager_client):
+    summary = await get_summary(manager_client)
+
+    assert summary["fleet"] == {"pendingReviewCount": 1, "inProgressCount": 1, "vehicleCount": 1}
