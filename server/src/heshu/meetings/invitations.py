@@ -1,0 +1,89 @@
+"""Reading of invitations with their people, SMS history and replies, in one statement."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Bundle
+
+from heshu.core.errors import NotFoundError
+from heshu.directory.models import Department, Person
+from heshu.directory.queries import RANK_ORDER
+from heshu.meetings.invitees import IS_COUNTED_INVITEE
+from heshu.meetings.models import Invitation, SmsReply
+from heshu.meetings.schemas import InvitationDetail
+from heshu.sms.models import SmsKind, SmsLog, SmsStatus
+
+_PERSON_SUMMARY: Bundle[object] = Bundle(
+    "person",
+    Person.id,
+    Person.name,
+    Person.phone,
+    Person.title,
+    Person.is_leader,
+    Person.active,
+    func.coalesce(Department.name, "").label("department_name"),
+)
+_SEND_TOTALS = (
+    select(
+        func.count().filter(SmsLog.kind == SmsKind.MEETING_NOTICE).label("send_count"),
+        func.max(func.coalesce(SmsLog.sent_at, SmsLog.created_at)).label("last_sent_at"),
+    )
+    .where(SmsLog.invitation_id == Invitation.id, SmsLog.status != SmsStatus.FAILED)
+    .lateral()
+)
+_LATEST_SMS = (
+    select(
+        SmsLog.kind.label("sms_kind"),
+        SmsLog.status.label("sms_status"),
+        SmsLog.failure_reason.label("sms_failure_reason"),
+    )
+    .where(SmsLog.invitation_id == Invitation.id)
+    .order_by(SmsLog.created_at.desc())
+    .limit(1)
+    .lateral()
+)
+_UNRECOGNIZED_REPLIES = (
+    select(SmsReply.body)
+    .where(SmsReply.invitation_id == Invitation.id, ~SmsReply.is_recognized)
+    .order_by(SmsReply.received_at)
+    .scalar_subquery()
+)
+_INVITATION_DETAILS = (
+    select(
+        *Invitation.__table__.columns,
+        *_SEND_TOTALS.columns,
+        *_LATEST_SMS.columns,
+        _PERSON_SUMMARY,
+        func.array(_UNRECOGNIZED_REPLIES).label("replies"),
+    )
+    .select_from(Invitation)
+    .join(Person)
+    .outerjoin(Person.department)
+    .join(_SEND_TOTALS, true())
+    .outerjoin(_LATEST_SMS, true())
+    .where(IS_COUNTED_INVITEE)
+    .order_by(*RANK_ORDER)
+)
+
+
+async def list_invitation_details(db_session: AsyncSession, meeting_id: UUID) -> list[InvitationDetail]:
+    """Return a meeting's invitations in rank order."""
+    return await _fetch_details(db_session, Invitation.meeting_id == meeting_id)
+
+
+async def get_invitation_detail(db_session: AsyncSession, invitation_id: UUID) -> InvitationDetail:
+    details = await _fetch_details(db_session, Invitation.id == invitation_id)
+    if not details:
+        raise NotFoundError(f"invitation_id={invitation_id} does not exist, or its person is deactivated")
+    return details[0]
+
+
+async def find_invitation(db_session: AsyncSession, *, meeting_id: UUID, person_id: UUID) -> Invitation | None:
+    return await db_session.scalar(select(Invitation).filter_by(meeting_id=meeting_id, person_id=person_id))
+
+
+async def _fetch_details(db_session: AsyncSession, condition: ColumnElement[bool]) -> list[InvitationDetail]:
+    result = await db_session.execute(_INVITATION_DETAILS.where(condition))
+    # Without by_alias=False, each field is first looked up by its absent camelCase name, which is slow on a Row.
+    return [InvitationDetail.model_validate(row, by_alias=False) for row in result]

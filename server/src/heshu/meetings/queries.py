@@ -1,0 +1,130 @@
+"""Reading of meetings. An officeAdmin sees all of them, and others see those that were sent to them."""
+
+from collections.abc import Collection
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, case, inspect, null, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Bundle
+
+from heshu.core.database import get_entity
+from heshu.core.errors import NotFoundError
+from heshu.core.pagination import fetch_page
+from heshu.directory.models import Person, Role
+from heshu.directory.queries import get_person
+from heshu.meetings.invitations import find_invitation
+from heshu.meetings.invitees import count_invitees, select_invitee_count
+from heshu.meetings.models import ESTIMATED_DURATION, Invitation, InvitationStatus, Meeting, MeetingState
+from heshu.meetings.schemas import MeetingDetail, MeetingHeader, MeetingListItem, MeetingPage, MeetingTab
+from heshu.meetings.sms_text import build_sms_preview, get_editable_body
+from heshu.meetings.states import build_open_condition, list_allowed_actions
+
+_UNCONFIRMED_COUNT = (
+    select_invitee_count()
+    .where(Invitation.meeting_id == Meeting.id, Invitation.status == InvitationStatus.UNCONFIRMED)
+    .correlate(Meeting)
+    .scalar_subquery()
+)
+
+
+async def get_meetings_by_id(db_session: AsyncSession, meeting_ids: Collection[UUID]) -> dict[UUID, Meeting]:
+    meetings = await db_session.scalars(select(Meeting).where(Meeting.id.in_(meeting_ids)))
+    return {meeting.id: meeting for meeting in meetings}
+
+
+async def get_own_invitation(db_session: AsyncSession, *, meeting: Meeting, person: Person) -> Invitation:
+    invitation = await find_invitation(db_session, meeting_id=meeting.id, person_id=person.id)
+    if invitation is None or meeting.state is MeetingState.DRAFT:
+        raise NotFoundError(f"meeting_id={meeting.id} was not sent to person_id={person.id}")
+    return invitation
+
+
+async def get_visible_meeting(db_session: AsyncSession, *, meeting_id: UUID, viewer: Person) -> Meeting:
+    meeting = await get_entity(db_session, Meeting, meeting_id)
+    if Role.OFFICE_ADMIN not in viewer.roles:
+        await get_own_invitation(db_session, meeting=meeting, person=viewer)
+    return meeting
+
+
+def build_meeting_header(
+    meeting: Meeting, *, viewer: Person, invitation: Invitation | None, now: datetime
+) -> MeetingHeader:
+    return MeetingHeader(
+        id=meeting.id,
+        title=meeting.title,
+        start_at=meeting.start_at,
+        place=meeting.place,
+        state=meeting.state,
+        allowed_actions=list_allowed_actions(meeting, viewer=viewer, is_invited=invitation is not None, now=now),
+    )
+
+
+def build_list_item(
+    meeting: Meeting,
+    invitation: Invitation | None,
+    unconfirmed_count: int | None = None,
+    *,
+    viewer: Person,
+    now: datetime,
+) -> MeetingListItem:
+    header = build_meeting_header(meeting, viewer=viewer, invitation=invitation, now=now)
+    return MeetingListItem(**dict(header), invitation=invitation, unconfirmed_count=unconfirmed_count)
+
+
+async def build_meeting_detail(
+    db_session: AsyncSession, *, meeting: Meeting, viewer: Person, now: datetime
+) -> MeetingDetail:
+    invitation = await find_invitation(db_session, meeting_id=meeting.id, person_id=viewer.id)
+    return MeetingDetail(
+        **dict(build_meeting_header(meeting, viewer=viewer, invitation=invitation, now=now)),
+        content=meeting.content,
+        estimated_end_at=meeting.estimated_end_at,
+        created_by=meeting.created_by,
+        organizer=await get_person(db_session, meeting.created_by),
+        sent_at=meeting.sent_at,
+        amended_at=meeting.amended_at,
+        sms_text=(await build_sms_preview(db_session, meeting=meeting)).sms_text,
+        sms_body=get_editable_body(meeting),
+        has_custom_sms_body=meeting.custom_sms_body is not None,
+        invitee_count=await count_invitees(db_session, meeting.id),
+        invitation=invitation,
+    )
+
+
+async def list_meetings(
+    db_session: AsyncSession, *, viewer: Person, tab: MeetingTab, cursor: str | None, now: datetime
+) -> MeetingPage:
+    is_admin = Role.OFFICE_ADMIN in viewer.roles
+    unconfirmed_count = case((build_open_condition(now), _UNCONFIRMED_COUNT)) if is_admin else null()
+    item: Bundle[Any] = Bundle(
+        "item", inspect(Meeting), inspect(Invitation), unconfirmed_count.label("unconfirmed_count")
+    )
+    rows, next_cursor = await fetch_page(
+        db_session,
+        select(item)
+        .select_from(Meeting)
+        .outerjoin(Invitation, and_(Invitation.meeting_id == Meeting.id, Invitation.person_id == viewer.id))
+        .where(_build_tab_condition(tab, viewer=viewer, now=now), true() if is_admin else _build_invited_condition()),
+        sort_columns=[Meeting.start_at, Meeting.id],
+        descending=tab in {MeetingTab.CREATED, MeetingTab.PAST},
+        cursor=cursor,
+    )
+    return MeetingPage(items=[build_list_item(*row, viewer=viewer, now=now) for row in rows], next_cursor=next_cursor)
+
+
+def _build_invited_condition() -> ColumnElement[bool]:
+    return and_(Invitation.id.is_not(None), Meeting.state != MeetingState.DRAFT)
+
+
+def _build_tab_condition(tab: MeetingTab, *, viewer: Person, now: datetime) -> ColumnElement[bool]:
+    match tab:
+        case MeetingTab.UPCOMING:
+            return and_(Meeting.state != MeetingState.DRAFT, Meeting.start_at > now - ESTIMATED_DURATION)
+        case MeetingTab.UNCONFIRMED:
+            return and_(build_open_condition(now), Invitation.status == InvitationStatus.UNCONFIRMED)
+        case MeetingTab.CREATED:
+            return Meeting.created_by == viewer.id
+        case MeetingTab.PAST:
+            return and_(Meeting.state != MeetingState.DRAFT, Meeting.start_at <= now - ESTIMATED_DURATION)
