@@ -1,14 +1,55 @@
-from datetime import datetime
+"""Dining's part of the Home screen."""
 
+from datetime import datetime, timedelta
+
+from sqlalchemy import bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from heshu.core.clock import get_local_date, get_week_start
 from heshu.core.schemas import ApiModel
-from heshu.directory.models import Person
+from heshu.dining.models import BookingState, Meal, MealBooking, Menu
+from heshu.directory.models import Person, Role
 
 
 class DiningSummary(ApiModel):
     today_meal_count: int
+    next_cutoff_at: datetime | None
+    # Null unless the caller is an affairsManager.
+    today_lunch_count: int | None = None
+    is_next_week_published: bool | None = None
+
+
+# The statements are built once, because building them takes longer than running them.
+_TODAY_BOOKING_COUNT = (
+    select(func.count())
+    .join_from(MealBooking, Menu)
+    .where(Menu.date == bindparam("today"), MealBooking.state == BookingState.BOOKED)
+)
+_STAFF_SUMMARY = select(
+    _TODAY_BOOKING_COUNT.where(MealBooking.person_id == bindparam("person_id")).label("today_meal_count"),
+    select(func.min(Menu.cutoff_at))
+    .where(Menu.date >= bindparam("today"), Menu.cutoff_at > bindparam("now"))
+    .label("next_cutoff_at"),
+)
+_MANAGER_SUMMARY = _STAFF_SUMMARY.add_columns(
+    _TODAY_BOOKING_COUNT.where(Menu.meal == Meal.LUNCH).label("today_lunch_count"),
+    exists()
+    .where(Menu.date.between(bindparam("next_monday"), bindparam("next_sunday")))
+    .label("is_next_week_published"),
+)
 
 
 async def get_dining_summary(db_session: AsyncSession, *, person: Person, now: datetime) -> DiningSummary:
-    return DiningSummary(today_meal_count=0)
+    today = get_local_date(now)
+    next_monday = get_week_start(today) + timedelta(weeks=1)
+    result = await db_session.execute(
+        _MANAGER_SUMMARY if Role.AFFAIRS_MANAGER in person.roles else _STAFF_SUMMARY,
+        {
+            "person_id": person.id,
+            "now": now,
+            "today": today,
+            "next_monday": next_monday,
+            "next_sunday": next_monday + timedelta(days=6),
+        },
+    )
+    return DiningSummary.model_validate(result.one())

@@ -1,0 +1,111 @@
+"""Publishing and listing of menus."""
+
+from datetime import date, datetime, time, timedelta
+from uuid import UUID
+
+from sqlalchemy import case, exists, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from heshu.core.clock import AGENCY_TIME_ZONE, get_local_date, get_week_start
+from heshu.core.database import lock_entity
+from heshu.core.errors import ConflictError, InvalidInputError
+from heshu.dining.errors import DiningErrorCode
+from heshu.dining.models import BookingState, Meal, MealBooking, Menu
+from heshu.dining.schemas import MenuCreate, MenuUpdate, PersonalMenu
+from heshu.directory.models import Person
+
+DEFAULT_CUTOFF_TIME = time(16)
+WEEK = timedelta(weeks=1)
+# Longer than a screen shows, so that a phone's cached list is still useful after days offline.
+LISTED_PERIOD = 4 * WEEK
+
+_MEAL_ORDER = case({meal.value: index for index, meal in enumerate(Meal)}, value=Menu.meal)
+
+
+def get_default_cutoff(menu_date: date) -> datetime:
+    return datetime.combine(menu_date - timedelta(days=1), DEFAULT_CUTOFF_TIME, AGENCY_TIME_ZONE)
+
+
+async def list_menus(db_session: AsyncSession, *, person: Person, start_date: date) -> list[PersonalMenu]:
+    is_booked = exists().where(
+        MealBooking.menu_id == Menu.id, MealBooking.person_id == person.id, MealBooking.state == BookingState.BOOKED
+    )
+    rows = await db_session.execute(
+        select(Menu.id, Menu.date, Menu.meal, Menu.items, Menu.cutoff_at, is_booked.label("is_booked"))
+        .where(Menu.date >= start_date, Menu.date < start_date + LISTED_PERIOD)
+        .order_by(Menu.date, _MEAL_ORDER)
+    )
+    return [PersonalMenu.model_validate(row) for row in rows]
+
+
+async def publish_menu(db_session: AsyncSession, fields: MenuCreate) -> Menu:
+    menu = await _insert_menu(db_session, fields)
+    if menu is None:
+        raise ConflictError(DiningErrorCode.DUPLICATE_MENU, f"date={fields.date} already has meal={fields.meal}")
+    return menu
+
+
+async def update_menu(db_session: AsyncSession, *, menu_id: UUID, changes: MenuUpdate) -> Menu:
+    """Change the dishes or the cutoff. Bookings are kept, and a later cutoff reopens them."""
+    menu = await lock_entity(db_session, Menu, menu_id)
+    if changes.items is not None:
+        menu.items = changes.items
+    if changes.cutoff_at is not None:
+        _check_cutoff(changes.cutoff_at, menu.date)
+        menu.cutoff_at = changes.cutoff_at
+    return menu
+
+
+async def delete_menu(db_session: AsyncSession, menu_id: UUID) -> None:
+    # The row lock waits for bookings in progress, so the count includes them.
+    menu = await lock_entity(db_session, Menu, menu_id)
+    booking_count = await db_session.scalar(
+        select(func.count()).where(MealBooking.menu_id == menu_id, MealBooking.state == BookingState.BOOKED)
+    )
+    if booking_count:
+        raise ConflictError(
+            DiningErrorCode.MENU_HAS_BOOKINGS,
+            f"menu_id={menu_id} has booking_count={booking_count}",
+            {"bookingCount": booking_count},
+        )
+    await db_session.delete(menu)
+
+
+async def copy_previous_week(db_session: AsyncSession, *, target_date: date, now: datetime) -> int:
+    """Fill the week of `target_date` from the week before it, and return the number of new menus.
+
+    Past days and meals that already have a menu are skipped.
+    """
+    week_start = get_week_start(target_date)
+    first_date = max(week_start, get_local_date(now))
+    sources = await db_session.scalars(
+        select(Menu).where(Menu.date >= first_date - WEEK, Menu.date < week_start).order_by(Menu.date, Menu.meal)
+    )
+    copied_count = 0
+    for source in sources:
+        fields = MenuCreate.model_construct(
+            date=source.date + WEEK, meal=source.meal, items=source.items, cutoff_at=source.cutoff_at + WEEK
+        )
+        if await _insert_menu(db_session, fields):
+            copied_count += 1
+    return copied_count
+
+
+async def _insert_menu(db_session: AsyncSession, fields: MenuCreate) -> Menu | None:
+    """Return the new menu, or None if that meal of that day already has one."""
+    cutoff_at = fields.cutoff_at or get_default_cutoff(fields.date)
+    _check_cutoff(cutoff_at, fields.date)
+    return await db_session.scalar(
+        insert(Menu)
+        .values(date=fields.date, meal=fields.meal, items=fields.items, cutoff_at=cutoff_at)
+        .on_conflict_do_nothing()
+        .returning(Menu)
+    )
+
+
+def _check_cutoff(cutoff_at: datetime, menu_date: date) -> None:
+    if get_local_date(cutoff_at) > menu_date:
+        raise InvalidInputError(
+            DiningErrorCode.CUTOFF_TOO_LATE, f"cutoff_at={cutoff_at.isoformat()} is after date={menu_date}"
+        )
