@@ -34,12 +34,16 @@ export const directory: Translation<typeof source.directory> = {
 };
 
 export const directoryErrors: Translation<typeof source.directoryErrors> = {
-  duplicate_phone: '',
-  duplicate_department_name: '',
-  department_cycle: '',
-  department_too_deep: '',
-  department_not_empty: '',
-  last_admin: '',
-  order_outdated: '',
-  person_inactive: '',
+  duplicate_phone: 'This number belongs to {{name}}',
+  duplicate_department_name: '“{{name}}” already exists at this level',
+  department_cycle: 'A department cannot move under itself or its sub-departments',
+  department_too_deep: 'Departments can have at most {{maxDepth}} levels',
+  department_not_empty: 'Move its people and sub-departments out first',
+  last_admin: 'At least one office admin must remain. Appoint another first.',
+  order_outdated: 'The list has just changed. Check it and save again.',
+  person_inactive: '{{name}} is deactivated. Choose someone else.',
+  phone_required: 'The number was handed over. Enter and save a new one first.',
+  phone_already_transferred: 'This number has already been handed over',
+  successor_is_predecessor: 'The successor must be someone else',
+  successor_is_actor: 'You cannot hand documents over to yourself. Ask another office admin.',
 };

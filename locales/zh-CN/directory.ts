@@ -25,12 +25,16 @@ export const directory = {
 };
 
 export const directoryErrors = {
-  duplicate_phone: '',
-  duplicate_department_name: '',
-  department_cycle: '',
-  department_too_deep: '',
-  department_not_empty: '',
-  last_admin: '',
-  order_outdated: '',
-  person_inactive: '',
+  duplicate_phone: '该号码已由{{name}}使用',
+  duplicate_department_name: '同一层级已有“{{name}}”',
+  department_cycle: '不能移到本部门或其下级部门之下',
+  department_too_deep: '部门最多 {{maxDepth}} 级',
+  department_not_empty: '请先移走该部门的人员和下级部门',
+  last_admin: '至少要保留一名办公室管理员，请先指定其他人',
+  order_outdated: '名单刚刚有变动，请核对后重新保存',
+  person_inactive: '{{name}}已停用，请选择其他人',
+  phone_required: '原号码已移交，请先填写并保存新号码',
+  phone_already_transferred: '该号码已经移交过了',
+  successor_is_predecessor: '接任人不能是本人',
+  successor_is_actor: '不能把他人的公文交接给自己，请由另一名管理员办理',
 } satisfies Record<DirectoryErrorCode, string>;

@@ -10,3 +10,7 @@ class DirectoryErrorCode(StrEnum):
     LAST_ADMIN = auto()
     ORDER_OUTDATED = auto()
     PERSON_INACTIVE = auto()
+    PHONE_REQUIRED = auto()
+    PHONE_ALREADY_TRANSFERRED = auto()
+    SUCCESSOR_IS_PREDECESSOR = auto()
+    SUCCESSOR_IS_ACTOR = auto()

@@ -33,11 +33,14 @@ class Person(Entity):
     __table_args__ = (
         CheckConstraint(f"phone ~ '{PHONE_PATTERN}'", name="phone_format"),
         CheckConstraint("phone IS NOT NULL OR NOT active", name="active_requires_phone"),
+        # Partial, so that PostgreSQL does not treat `phone` as a key. Changing a key blocks inserts that reference
+        # the person, which would deadlock a handover with a concurrent action on one of its documents.
+        Index(None, "phone", unique=True, postgresql_where="phone IS NOT NULL"),
         Index(None, "department_id", "sort_order"),
     )
 
     # Null after a handover has moved the number to the successor.
-    phone: Mapped[str | None] = mapped_column(unique=True)
+    phone: Mapped[str | None]
     name: Mapped[str]
     # One lower-case syllable for each character of `name`.
     name_pinyin: Mapped[list[str]] = mapped_column(ARRAY(Text))

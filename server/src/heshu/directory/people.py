@@ -14,7 +14,7 @@ from heshu.directory.errors import DirectoryErrorCode
 from heshu.directory.locking import lock_directory
 from heshu.directory.models import Department, Person, Role
 from heshu.directory.pinyin import get_name_pinyin
-from heshu.directory.queries import find_person_by_phone
+from heshu.directory.queries import find_person_by_phone, list_active_people_with_role
 from heshu.directory.schemas import PersonCreate, PersonResponse
 
 _AUDITED_FIELDS = {"name", "phone", "department_name", "title", "office_phone", "duties", "is_leader", "roles"}
@@ -30,7 +30,7 @@ async def create_person(
         department=await get_entity(db_session, Department, fields.department_id),
         sort_order=await get_next_sort_order(db_session, fields.department_id),
     )
-    await _insert_person(db_session, person=person, phone=fields.phone, actor=actor, now=now)
+    await insert_person(db_session, person=person, actor=actor, now=now)
     return person
 
 
@@ -38,8 +38,27 @@ async def create_admin(db_session: AsyncSession, *, name: str, phone: str, now: 
     """Add an officeAdmin without a department, for the console."""
     await lock_directory(db_session)
     person = Person(name=name, phone=phone, department=None, roles=[Role.STAFF, Role.OFFICE_ADMIN])
-    await _insert_person(db_session, person=person, phone=phone, actor=None, now=now)
+    await insert_person(db_session, person=person, actor=None, now=now)
     return person
+
+
+async def insert_person(db_session: AsyncSession, *, person: Person, actor: Person | None, now: datetime) -> None:
+    """Requires the directory lock."""
+    if person.phone:
+        await check_phone_available(db_session, person.phone)
+    person.name_pinyin = get_name_pinyin(person.name)
+    person.updated_at = now
+    db_session.add(person)
+    await db_session.flush()
+    record_person_change(db_session, action=AuditAction.PERSON_CREATED, person=person, before={}, actor=actor, now=now)
+
+
+async def check_admin_exists(db_session: AsyncSession) -> None:
+    """Call this after a change to roles or to the active flag. The error rolls that change back."""
+    if not await list_active_people_with_role(db_session, Role.OFFICE_ADMIN):
+        raise ConflictError(
+            DirectoryErrorCode.LAST_ADMIN, f"no active person with role={Role.OFFICE_ADMIN} would remain"
+        )
 
 
 async def check_phone_available(db_session: AsyncSession, phone: str) -> None:
@@ -61,20 +80,24 @@ def get_audit_values(person: Person) -> dict[str, object]:
     return PersonResponse.model_validate(person).model_dump(include=_AUDITED_FIELDS)
 
 
-async def _insert_person(
-    db_session: AsyncSession, *, person: Person, phone: str, actor: Person | None, now: datetime
+def record_person_change(
+    db_session: AsyncSession,
+    *,
+    action: AuditAction,
+    person: Person,
+    before: dict[str, object],
+    actor: Person | None,
+    now: datetime,
 ) -> None:
-    await check_phone_available(db_session, phone)
-    person.name_pinyin = get_name_pinyin(person.name)
+    """Set `person.updated_at`, and audit the fields that differ from `before`, a result of `get_audit_values`."""
     person.updated_at = now
-    db_session.add(person)
-    await db_session.flush()
     record_audit_event(
         db_session,
-        action=AuditAction.PERSON_CREATED,
+        action=action,
         actor=actor,
         now=now,
         subject_id=person.id,
         subject_name=person.name,
+        before=before,
         after=get_audit_values(person),
     )

@@ -20,11 +20,26 @@ JobTitle = Annotated[str, Field(max_length=40)]
 OfficePhone = Annotated[str, Field(max_length=30)]
 Duties = Annotated[str, Field(max_length=100)]
 Roles = Annotated[list[Role], Field(max_length=len(Role)), AfterValidator(normalize_roles)]
+OrderedIds = Annotated[list[UUID], Field(max_length=5000)]
 
 
 class DepartmentCreate(ApiModel):
     name: DepartmentName
     parent_id: UUID | None = None
+
+
+class DepartmentUpdate(ApiModel):
+    """An omitted field is unchanged. A null `parentId` moves the department to the top level."""
+
+    name: DepartmentName | None = None
+    parent_id: UUID | None = None
+
+
+class DepartmentOrder(ApiModel):
+    """Every child of `parentId`, or every top-level department, in the new order."""
+
+    parent_id: UUID | None = None
+    department_ids: OrderedIds
 
 
 class DepartmentResponse(ApiModel):
@@ -43,6 +58,25 @@ class PersonCreate(ApiModel):
     duties: Duties = ""
     is_leader: bool = False
     roles: Roles = Field(default_factory=lambda: [Role.STAFF])
+
+
+class PersonUpdate(ApiModel):
+    """An omitted or null field is unchanged."""
+
+    name: PersonName | None = None
+    phone: Phone | None = None
+    department_id: UUID | None = None
+    title: JobTitle | None = None
+    office_phone: OfficePhone | None = None
+    duties: Duties | None = None
+    is_leader: bool | None = None
+    roles: Roles | None = None
+
+
+class PersonOrder(ApiModel):
+    """Every active person of the department, highest rank first."""
+
+    person_ids: OrderedIds
 
 
 class PersonSummary(ApiModel):

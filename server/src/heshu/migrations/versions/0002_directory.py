@@ -23,6 +23,11 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "directory_revision",
+        sa.Column("revision", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("revision", name=op.f("pk_directory_revision")),
+    )
+    op.create_table(
         "people",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=True),
@@ -49,14 +54,9 @@ def upgrade() -> None:
             ["department_id"], ["departments.id"], name=op.f("fk_people_department_id"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_people")),
-        sa.UniqueConstraint("phone", name=op.f("uq_people_phone")),
     )
     op.create_index(op.f("ix_people_department_id_sort_order"), "people", ["department_id", "sort_order"], unique=False)
-    op.create_table(
-        "directory_revision",
-        sa.Column("revision", sa.Text(), nullable=False),
-        sa.PrimaryKeyConstraint("revision", name=op.f("pk_directory_revision")),
-    )
+    op.create_index(op.f("ix_people_phone"), "people", ["phone"], unique=True, postgresql_where="phone IS NOT NULL")
     op.execute("INSERT INTO directory_revision (revision) VALUES ('0')")
     op.execute(
         """
