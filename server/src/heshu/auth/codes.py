@@ -9,8 +9,12 @@ from sqlalchemy import and_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from heshu.audit.models import AuditAction
+from heshu.audit.recording import record_audit_event
 from heshu.auth import rate_limits
+from heshu.auth.errors import AuthErrorCode
 from heshu.auth.models import SignInState
+from heshu.core.errors import NotFoundError
 from heshu.core.hashing import compute_keyed_hash
 from heshu.directory.models import Person
 from heshu.directory.queries import find_person_by_phone, select_people
@@ -60,10 +64,31 @@ async def issue_code(
     db_session: AsyncSession, *, phone: str, person_id: UUID, secret_key: SecretStr, now: datetime
 ) -> str:
     """Replace the number's code with a new one, store its hash and return it."""
-    code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}d}"
+    code = _generate_code()
     state = await _lock_sign_in_state(db_session, phone=phone, now=now)
     state.code_hash = _hash_code(secret_key, person_id=person_id, code=code)
     state.code_expires_at = now + CODE_LIFETIME
+    return code
+
+
+async def issue_console_code(db_session: AsyncSession, *, phone: str, secret_key: SecretStr, now: datetime) -> str:
+    """Return a code that the operator passes on in person, for when SMS is unavailable."""
+    person = await find_person_by_phone(db_session, phone)
+    if person is None or not person.active:
+        raise NotFoundError("no active person holds phone", AuthErrorCode.NOT_REGISTERED)
+    code = _generate_code()
+    state = await _lock_sign_in_state(db_session, phone=phone, now=now)
+    rate_limits.check_phone_unlocked(state, now)
+    state.console_code_hash = _hash_code(secret_key, person_id=person.id, code=code)
+    state.console_code_expires_at = now + CODE_LIFETIME
+    record_audit_event(
+        db_session,
+        action=AuditAction.SIGN_IN_CODE_ISSUED,
+        actor=None,
+        now=now,
+        subject_id=person.id,
+        subject_name=person.name,
+    )
     return code
 
 
@@ -82,23 +107,23 @@ async def verify_code(
     rate_limits.check_phone_unlocked(state, now)
 
     if person and _is_current_code(state, _hash_code(secret_key, person_id=person.id, code=code), now):
-        state.code_hash = None
+        _clear_codes(state)
         state.failure_count = 0
         return person
 
     state.failure_count += 1
     if state.failure_count >= MAX_FAILURE_COUNT:
-        state.code_hash = None
+        _clear_codes(state)
         state.failure_count = 0
         state.locked_until = now + LOCK_DURATION
     return None
 
 
 async def revoke_code(db_session: AsyncSession, *, phone: str, now: datetime) -> None:
-    """Invalidate the number's current code and any code that is still queued."""
+    """Invalidate the number's current codes and any code that is still queued."""
     await _delete_queued_codes(db_session, phone)
     state = await _lock_sign_in_state(db_session, phone=phone, now=now)
-    state.code_hash = None
+    _clear_codes(state)
 
 
 async def _delete_queued_codes(db_session: AsyncSession, phone: str) -> None:
@@ -116,12 +141,24 @@ async def _lock_sign_in_state(db_session: AsyncSession, *, phone: str, now: date
     return result.one()
 
 
+def _generate_code() -> str:
+    return f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}d}"
+
+
 def _hash_code(secret_key: SecretStr, *, person_id: UUID, code: str) -> str:
     # Including `person_id` invalidates the code when its number moves to another person.
     return compute_keyed_hash(secret_key, "sign-in-code", person_id, code)
 
 
 def _is_current_code(state: SignInState, code_hash: str, now: datetime) -> bool:
-    if state.code_hash is None or state.code_expires_at is None:
-        return False
-    return now < state.code_expires_at and secrets.compare_digest(state.code_hash, code_hash)
+    stored_codes = [(state.code_hash, state.code_expires_at), (state.console_code_hash, state.console_code_expires_at)]
+    return any(
+        now < expires_at and secrets.compare_digest(stored_hash, code_hash)
+        for stored_hash, expires_at in stored_codes
+        if stored_hash and expires_at
+    )
+
+
+def _clear_codes(state: SignInState) -> None:
+    state.code_hash = None
+    state.console_code_hash = None

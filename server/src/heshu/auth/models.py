@@ -9,13 +9,16 @@ from heshu.directory.models import Person
 
 
 class SignInState(Base):
-    """The current code and the failure count of one number. Its row lock serializes sign-in attempts."""
+    """The current codes and the failure count of one number. Its row lock serializes sign-in attempts."""
 
     __tablename__ = "sign_in_states"
 
     phone: Mapped[str] = mapped_column(primary_key=True)
     code_hash: Mapped[str | None]
     code_expires_at: Mapped[datetime | None]
+    # Separate from the SMS code, which the worker replaces on each attempt during a gateway outage.
+    console_code_hash: Mapped[str | None]
+    console_code_expires_at: Mapped[datetime | None]
     code_requested_at: Mapped[datetime | None]
     failure_count: Mapped[int] = mapped_column(default=0)
     locked_until: Mapped[datetime | None]

@@ -1,3 +1,6 @@
+from datetime import datetime
+from uuid import UUID
+
 from pydantic import Field
 
 from heshu.core.phone import Phone
@@ -23,3 +26,11 @@ class CodeVerification(ApiModel):
 class SignInResponse(ApiModel):
     token: str
     person: PersonResponse
+
+
+class AuthSessionResponse(ApiModel):
+    id: UUID
+    device_name: str
+    created_at: datetime
+    last_used_at: datetime
+    is_current: bool

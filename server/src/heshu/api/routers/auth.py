@@ -1,13 +1,14 @@
 from http import HTTPStatus
+from uuid import UUID
 
 from fastapi import APIRouter, Request, Response
 
-from heshu.api.dependencies import CurrentAuthSession, CurrentPerson, DbSession, Now, ProcessSettings
+from heshu.api.dependencies import CurrentAuthSession, CurrentPerson, DbSession, Now, OfficeAdmin, ProcessSettings
 from heshu.api.errors import create_error_response
-from heshu.auth import codes, sessions
+from heshu.auth import codes, devices, sessions
 from heshu.auth.errors import AuthErrorCode
 from heshu.auth.rate_limits import CODE_REQUEST_INTERVAL
-from heshu.auth.schemas import CodeRequest, CodeRequestResponse, CodeVerification, SignInResponse
+from heshu.auth.schemas import AuthSessionResponse, CodeRequest, CodeRequestResponse, CodeVerification, SignInResponse
 from heshu.core.errors import AuthenticationError, NotFoundError
 from heshu.directory.schemas import PersonResponse
 
@@ -45,6 +46,23 @@ async def verify_code(
 @router.post("/auth/sign-out", status_code=HTTPStatus.NO_CONTENT)
 async def revoke_current_auth_session(db_session: DbSession, auth_session: CurrentAuthSession, now: Now) -> None:
     await sessions.revoke_auth_session(db_session, auth_session=auth_session, actor=auth_session.person, now=now)
+
+
+@router.get("/auth/sessions")
+async def list_auth_sessions(
+    db_session: DbSession, auth_session: CurrentAuthSession, now: Now
+) -> list[AuthSessionResponse]:
+    return await devices.list_auth_sessions(db_session, current_auth_session=auth_session, now=now)
+
+
+@router.delete("/auth/sessions/{auth_session_id}", status_code=HTTPStatus.NO_CONTENT)
+async def revoke_own_auth_session(auth_session_id: UUID, db_session: DbSession, actor: CurrentPerson, now: Now) -> None:
+    await devices.revoke_own_auth_session(db_session, auth_session_id=auth_session_id, actor=actor, now=now)
+
+
+@router.delete("/people/{person_id}/auth-sessions", status_code=HTTPStatus.NO_CONTENT)
+async def revoke_person_auth_sessions(person_id: UUID, db_session: DbSession, actor: OfficeAdmin, now: Now) -> None:
+    await devices.revoke_person_auth_sessions(db_session, person_id=person_id, actor=actor, now=now)
 
 
 @router.get("/me")

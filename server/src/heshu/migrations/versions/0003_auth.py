@@ -13,6 +13,8 @@ def upgrade() -> None:
         sa.Column("phone", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=True),
         sa.Column("code_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("console_code_hash", sa.Text(), nullable=True),
+        sa.Column("console_code_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("code_requested_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("failure_count", sa.Integer(), nullable=False),
         sa.Column("locked_until", sa.DateTime(timezone=True), nullable=True),

@@ -1,0 +1,130 @@
+"""Extraction of people's rows from the tables of a file."""
+
+import re
+from dataclasses import dataclass, field
+
+from heshu.core.errors import InvalidInputError
+from heshu.personnel.errors import PersonnelErrorCode
+from heshu.personnel.roster.cells import normalize_text, parse_department_path, parse_leader_flag
+from heshu.personnel.roster.columns import (
+    DEPARTMENT_COLUMNS,
+    MAX_HEADER_ROW_NUMBER,
+    Column,
+    find_column_indexes,
+    is_header_row,
+)
+from heshu.personnel.roster.limits import check_row_count
+from heshu.personnel.roster.schemas import MAX_CELL_LENGTH, MAX_PATH_LENGTH, RosterRow, RosterRowErrorCode
+from heshu.personnel.roster.tables import Table, read_tables
+
+_FORMULA_ERRORS = {"#N/A", "#REF!", "#VALUE!", "#NAME?", "#DIV/0!", "#NUM!", "#NULL!", "#SPILL!"}
+_EMBEDDED_PHONE = re.compile(r"(?<![0-9])1[0-9]{10}(?![0-9])")
+
+
+@dataclass(frozen=True)
+class ParsedRoster:
+    rows: list[RosterRow]
+    ignored_columns: list[str]
+    ignored_sheets: list[str]
+
+
+@dataclass(frozen=True)
+class _Block:
+    """A header and the rows up to the next one. Printed rosters repeat the header on each page."""
+
+    sheet_name: str
+    header_cells: list[str]
+    cells_by_row_number: dict[int, list[str]] = field(default_factory=dict)
+
+
+def parse_roster(content: bytes) -> ParsedRoster:
+    tables = read_tables(content)
+    blocks = _find_blocks(tables)
+    sheet_names = {block.sheet_name for block in blocks}
+    rows: list[RosterRow] = []
+    ignored_headers: list[str] = []
+    for block in blocks:
+        column_indexes = find_column_indexes(block.header_cells)
+        rows += _parse_block(block, column_indexes, sheet_name=block.sheet_name if len(sheet_names) > 1 else "")
+        ignored_headers += [
+            normalize_text(cell)
+            for index, cell in enumerate(block.header_cells)
+            if index not in column_indexes.values()
+        ]
+    if not rows:
+        raise InvalidInputError(PersonnelErrorCode.ROSTER_EMPTY, "file has no rows below its header")
+    return ParsedRoster(
+        rows=rows,
+        ignored_columns=[header for header in dict.fromkeys(ignored_headers) if header],
+        ignored_sheets=[table.name for table in tables if table.name not in sheet_names],
+    )
+
+
+def _find_blocks(tables: list[Table]) -> list[_Block]:
+    """Return the blocks that have rows. Of a header with two tiers, that leaves the lower tier."""
+    blocks = []
+    row_count = 0
+    for table in tables:
+        block = None
+        for row_number, cells in enumerate(table.rows, start=1):
+            if not any(cells):
+                continue
+            if is_header_row(cells):
+                block = _Block(table.name, cells)
+                blocks.append(block)
+            elif block:
+                block.cells_by_row_number[row_number] = cells
+                row_count += 1
+                check_row_count(row_count)
+            elif row_number > MAX_HEADER_ROW_NUMBER:
+                break
+    if not blocks:
+        raise InvalidInputError(
+            PersonnelErrorCode.ROSTER_HEADER_NOT_FOUND,
+            "file has no header row with both a name column (姓名, Name) and a phone column (手机号, Mobile)",
+        )
+    return [block for block in blocks if block.cells_by_row_number]
+
+
+def _parse_block(block: _Block, column_indexes: dict[Column, int], *, sheet_name: str) -> list[RosterRow]:
+    rows = []
+    for row_number, cells in block.cells_by_row_number.items():
+        values = {
+            column: normalize_text(cells[index]) if index < len(cells) else ""
+            for column, index in column_indexes.items()
+        }
+        # Notes and vacant posts are skipped. A number in another column means a misaligned row, which is reported.
+        if values[Column.NAME] or values[Column.PHONE] or any(map(_EMBEDDED_PHONE.search, cells)):
+            row = _create_row(values, row_number=row_number, sheet_name=sheet_name)
+            row.error_code = _find_cell_error(values, extra_cells=cells[len(block.header_cells) :])
+            rows.append(row)
+    return rows
+
+
+def _create_row(values: dict[Column, str], *, row_number: int, sheet_name: str) -> RosterRow:
+    """A truncated value still exceeds its field's limit, so it is reported and never stored."""
+    texts = {column: value[:MAX_CELL_LENGTH] for column, value in values.items()}
+    # A unit without sections often has its own name in both columns.
+    department_cells = dict.fromkeys(values[column] for column in DEPARTMENT_COLUMNS if column in values)
+    department_path = [name[:MAX_CELL_LENGTH] for name in parse_department_path(department_cells)[:MAX_PATH_LENGTH]]
+    return RosterRow(
+        row_number=row_number,
+        sheet_name=sheet_name[:MAX_CELL_LENGTH],
+        name=texts[Column.NAME],
+        phone=texts[Column.PHONE],
+        department_path=department_path if department_cells else None,
+        title=texts.get(Column.TITLE),
+        is_leader=parse_leader_flag(texts[Column.IS_LEADER]) if Column.IS_LEADER in texts else None,
+        office_phone=texts.get(Column.OFFICE_PHONE),
+        duties=texts.get(Column.DUTIES),
+    )
+
+
+def _find_cell_error(values: dict[Column, str], *, extra_cells: list[str]) -> RosterRowErrorCode | None:
+    if any(cell.strip() for cell in extra_cells):
+        return RosterRowErrorCode.EXTRA_CELLS
+    if _FORMULA_ERRORS.intersection(values.values()):
+        return RosterRowErrorCode.FORMULA_ERROR
+    if parse_leader_flag(values.get(Column.IS_LEADER, "")) is None:
+        return RosterRowErrorCode.INVALID_LEADER_FLAG
+    return None
