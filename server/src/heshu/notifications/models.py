@@ -32,7 +32,16 @@ class NotificationKind(StrEnum):
 
 class Notification(Entity):
     __tablename__ = "notifications"
-    __table_args__ = (Index(None, "person_id", "created_at", "id"), Index(None, "subject_id", "person_id"))
+    __table_args__ = (
+        Index(None, "person_id", "created_at", "id"),
+        Index(None, "subject_id", "person_id"),
+        Index("ix_notifications_unread", "person_id", "created_at", postgresql_where="read_at IS NULL"),
+        Index(
+            "ix_notifications_awaiting_fallback",
+            "created_at",
+            postgresql_where="fetched_at IS NULL AND read_at IS NULL AND fallback_checked_at IS NULL",
+        ),
+    )
 
     person_id: Mapped[UUID] = mapped_column(ForeignKey("people.id"))
     kind: Mapped[NotificationKind]
@@ -40,5 +49,9 @@ class Notification(Entity):
     subject_title: Mapped[str]
     is_urgent: Mapped[bool]
     created_at: Mapped[datetime]
+    # Set when a phone acknowledges that it has shown the notification.
     fetched_at: Mapped[datetime | None]
+    # Set when the person opens the notification, or when its task ends.
     read_at: Mapped[datetime | None]
+    # Set when the worker has decided whether an SMS follows, so that it decides once.
+    fallback_checked_at: Mapped[datetime | None]

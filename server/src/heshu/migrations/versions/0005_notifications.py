@@ -43,8 +43,16 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("fallback_checked_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["person_id"], ["people.id"], name=op.f("fk_notifications_person_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        "ix_notifications_awaiting_fallback",
+        "notifications",
+        ["created_at"],
+        unique=False,
+        postgresql_where="fetched_at IS NULL AND read_at IS NULL AND fallback_checked_at IS NULL",
     )
     op.create_index(
         op.f("ix_notifications_person_id_created_at_id"),
@@ -54,4 +62,11 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_notifications_subject_id_person_id"), "notifications", ["subject_id", "person_id"], unique=False
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["person_id", "created_at"],
+        unique=False,
+        postgresql_where="read_at IS NULL",
     )
