@@ -21,6 +21,8 @@ const layerZones = LAYERS.slice(1).map((directories, index) => ({
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'server/', 'services/api/generated/', 'test-results/', 'playwright-report/'] },
   expoConfig,
+  // eslint-config-expo does not cover the .mts extension.
+  expoConfig.filter(({ files }) => files?.includes('**/*.ts')).map((config) => ({ ...config, files: ['**/*.mts'] })),
   {
     rules: {
       'import/no-restricted-paths': ['error', { zones: [...layerZones, { target: 'index.tsx', from: 'dev' }] }],
@@ -36,7 +38,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.ts', '**/*.tsx'],
+    files: ['**/*.{ts,tsx,mts}'],
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/no-explicit-any': 'error',
@@ -47,7 +49,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.ts', '**/*.tsx'],
+    files: ['**/*.{ts,tsx,mts}'],
     ignores: ['tests/**', 'e2e/**'],
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },

@@ -56,7 +56,10 @@ async def reset_state(context):
     async def reset_state():
         context.clock.set_time(START_TIME)
         async with context.engine.begin() as connection:
+            # The audit log's trigger rejects every deletion.
+            await connection.execute(text("ALTER TABLE audit_events DISABLE TRIGGER USER"))
             await connection.execute(text(";".join(f"DELETE FROM {table.name}" for table in reversed(tables))))
+            await connection.execute(text("ALTER TABLE audit_events ENABLE TRIGGER USER"))
             for table, rows in initial_rows.items():
                 if rows:
                     await connection.execute(table.insert(), [dict(row) for row in rows])

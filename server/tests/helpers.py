@@ -1,6 +1,8 @@
 from datetime import datetime
+from io import BytesIO
 
 from httpx import ASGITransport, AsyncClient
+from openpyxl import load_workbook
 
 # A Monday morning. The clock of every test starts here and keeps running.
 START_TIME = datetime.fromisoformat("2027-01-11T09:00:00+08:00")
@@ -26,3 +28,10 @@ def get_body(response):
 def get_error(response):
     """Return the status code and the error code."""
     return response.status_code, response.json().get("code")
+
+
+def read_workbook_rows(response, sheet_name=None):
+    """Return the value tuples of an exported sheet, header included. The default is the first sheet."""
+    assert response.is_success, f"status={response.status_code} body={response.text}"
+    workbook = load_workbook(BytesIO(response.content))
+    return list(workbook[sheet_name or workbook.sheetnames[0]].values)
