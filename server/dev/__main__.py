@@ -50,7 +50,7 @@ async def serve_app(settings: Settings, *, host: str, port: int) -> None:
     print(f"Test login: {ADMIN_PHONE}. Sign-in codes and all other SMS are printed here.", flush=True)
     server = uvicorn.Server(uvicorn.Config(app, log_level="warning", timeout_keep_alive=75))
     async with asyncio.TaskGroup() as task_group:
-        worker_task = task_group.create_task(run_worker(context, sms_gateway))
+        worker_task = task_group.create_task(run_worker(context, sms_gateway, stop_event=asyncio.Event()))
         await server.serve([listener])
         worker_task.cancel()
 

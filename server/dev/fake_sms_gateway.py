@@ -1,8 +1,9 @@
 import asyncio
+from contextlib import AbstractAsyncContextManager, nullcontext
 from uuid import uuid4
 
 from heshu.core.schemas import ApiModel
-from heshu.sms.gateway import SmsRejectedError
+from heshu.sms.gateway import SmsCallbacks, SmsGatewayUnavailableError, SmsRejectedError
 
 
 class RecordedSms(ApiModel):
@@ -18,9 +19,15 @@ class FakeSmsGateway:
         self.messages: list[RecordedSms] = []
         self.failing_phones: set[str] = set()
         self.delay_seconds = 0.0
+        self.is_unreachable = False
+
+    def open_connection(self, callbacks: SmsCallbacks) -> AbstractAsyncContextManager[None]:
+        return nullcontext()
 
     async def send(self, phone: str, text: str) -> str:
         await asyncio.sleep(self.delay_seconds)
+        if self.is_unreachable:
+            raise SmsGatewayUnavailableError("is_unreachable is set")
         if phone in self.failing_phones:
             raise SmsRejectedError("phone is in failing_phones")
         message = RecordedSms(phone=phone, text=text, provider_id=f"fake-{uuid4().hex}")

@@ -16,6 +16,7 @@ from heshu.core.schemas import ApiModel
 class SmsBehavior(ApiModel):
     failing_phones: set[str] = Field(default_factory=set)
     delay_seconds: float = Field(default=0, ge=0)
+    is_unreachable: bool = False
 
 
 class ClockAdvance(ApiModel):
@@ -40,6 +41,7 @@ def create_dev_router(sms_gateway: FakeSmsGateway, clock: AdjustableClock) -> AP
     async def set_sms_behavior(body: SmsBehavior) -> SmsBehavior:
         sms_gateway.failing_phones = body.failing_phones
         sms_gateway.delay_seconds = body.delay_seconds
+        sms_gateway.is_unreachable = body.is_unreachable
         return body
 
     @router.post("/clock/advance")

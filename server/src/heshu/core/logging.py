@@ -39,5 +39,7 @@ def log_exception(event: str, error: BaseException) -> None:
 
 def _describe_exception(error: BaseException) -> dict[str, object]:
     """Return the type and stack of `error`. Its message is omitted, because it can quote user data."""
-    stack = [f"{frame.filename}:{frame.lineno} {frame.name}" for frame in traceback.extract_tb(error.__traceback__)]
-    return {"error_type": type(error).__name__, "stack": stack}
+    if isinstance(error, BaseExceptionGroup):
+        return _describe_exception(error.exceptions[0])
+    frames = [f"{frame.filename}:{frame.lineno} {frame.name}" for frame in traceback.extract_tb(error.__traceback__)]
+    return {"error_type": type(error).__name__, "frames": frames}

@@ -15,9 +15,9 @@ REPORT_TIMEOUT = timedelta(hours=72)
 
 async def record_sms_report(db_session: AsyncSession, *, report: SmsReport, now: datetime) -> None:
     """Apply `report`, or keep it for `apply_pending_reports` if no message has its `provider_id` yet."""
-    if report.status == SmsStatus.SENT:
+    if report.status == "sent":
         return
-    is_failure = report.status == SmsStatus.FAILED
+    is_failure = report.status == "failed"
     await db_session.execute(
         insert(PendingSmsReport)
         .values(

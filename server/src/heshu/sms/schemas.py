@@ -20,7 +20,7 @@ class InboundSms(ApiModel):
 
 
 class SmsReport(ApiModel):
-    """The final delivery state of one message."""
+    """The delivery state of one message. `sent` is not final, and changes nothing."""
 
     provider_id: GatewayIdentifier
     status: Literal["sent", "delivered", "failed"]

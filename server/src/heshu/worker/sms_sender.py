@@ -1,50 +1,96 @@
-"""Sending of the outbox."""
+"""Sending of the outbox through a sliding window of concurrent gateway calls."""
 
-from sqlalchemy import select
+import asyncio
+from collections.abc import Callable
+from datetime import datetime
+from typing import Required, TypedDict
+from uuid import UUID
 
-from heshu.agency.settings import get_agency_settings
-from heshu.auth.codes import format_code_sms, issue_code
+import structlog
+from sqlalchemy import update
+
+from heshu.core.clock import Clock
 from heshu.core.context import AppContext
-from heshu.sms.gateway import SmsGateway, SmsRejectedError
+from heshu.core.logging import log_exception
+from heshu.sms.gateway import SmsGateway, SmsGatewayUnavailableError, SmsOutcomeUnknownError, SmsRejectedError
 from heshu.sms.models import SmsFailureReason, SmsLog, SmsStatus
-from heshu.sms.text import add_signature
+from heshu.sms.transactions import commit_with_retry, suppress_database_errors
+from heshu.worker.claims import ClaimedSms, claim_queued_sms
+
+POLL_INTERVAL_SECONDS = 0.2
 
 
-async def send_queued_sms(context: AppContext, sms_gateway: SmsGateway) -> None:
-    """Send queued messages, and return when none is left."""
-    while await _send_next_sms(context, sms_gateway):
-        pass
+class SendResult(TypedDict, total=False):
+    """The columns of `SmsLog` that one gateway call changes."""
+
+    id: Required[UUID]
+    status: SmsStatus
+    provider_id: str
+    sent_at: datetime
+    failure_reason: SmsFailureReason | None
+    failure_code: str | None
+    claimed_at: None
+    deferred_at: datetime
 
 
-async def _send_next_sms(context: AppContext, sms_gateway: SmsGateway) -> bool:
-    now = context.clock.get_time()
-    async with context.db_session_factory.begin() as db_session:
-        sms_log = await db_session.scalar(
-            select(SmsLog)
-            .where(SmsLog.status == SmsStatus.QUEUED, SmsLog.claimed_at.is_(None), SmsLog.expires_at > now)
-            .order_by(SmsLog.created_at)
-            .limit(1)
-            .with_for_update(skip_locked=True)
-        )
-        if sms_log is None:
-            return False
-        sms_log.claimed_at = now
-        text = sms_log.text
-        if text is None:
-            assert sms_log.person_id is not None
-            secret_key = context.settings.secret_key
-            code = await issue_code(
-                db_session, phone=sms_log.phone, person_id=sms_log.person_id, secret_key=secret_key, now=now
+async def send_queued_sms(
+    context: AppContext, sms_gateway: SmsGateway, *, should_stop: Callable[[], bool] = lambda: False
+) -> bool:
+    """Send until the outbox is empty, the gateway is unavailable or `should_stop()` is true.
+
+    Messages in flight are completed and recorded in every case. Return False if the gateway was unavailable.
+    """
+    tasks: set[asyncio.Task[SendResult]] = set()
+    results: list[SendResult] = []
+    is_gateway_available = True
+    async with asyncio.TaskGroup() as task_group:
+        while True:
+            # The window is refilled before `results` are recorded, so that the gateway does not wait for that write.
+            free_slot_count = context.settings.sms_window_size - len(tasks)
+            if free_slot_count and is_gateway_available and not should_stop():
+                with suppress_database_errors():
+                    for message in await claim_queued_sms(context, limit=free_slot_count):
+                        tasks.add(task_group.create_task(_send_message(sms_gateway, message, context.clock)))
+            if results:
+                await _record_results(context, results)
+            if not tasks:
+                return is_gateway_available
+
+            done_tasks, tasks = await asyncio.wait(
+                tasks, timeout=POLL_INTERVAL_SECONDS, return_when=asyncio.FIRST_COMPLETED
             )
-            text = add_signature((await get_agency_settings(db_session)).sms_signature, format_code_sms(code))
+            results = [task.result() for task in done_tasks]
+            if any("deferred_at" in result for result in results):
+                is_gateway_available = False
 
+
+async def _send_message(sms_gateway: SmsGateway, message: ClaimedSms, clock: Clock) -> SendResult:
     try:
-        sms_log.provider_id = await sms_gateway.send(sms_log.phone, text)
-        sms_log.status = SmsStatus.SENT
-        sms_log.sent_at = context.clock.get_time()
-    except SmsRejectedError:
-        sms_log.status = SmsStatus.FAILED
-        sms_log.failure_reason = SmsFailureReason.REJECTED
-    async with context.db_session_factory.begin() as db_session:
-        db_session.add(sms_log)
-    return True
+        provider_id = await sms_gateway.send(message.phone, message.text)
+    except SmsGatewayUnavailableError as error:
+        return SendResult(id=message.id, claimed_at=None, deferred_at=clock.get_time(), failure_code=error.failure_code)
+    except SmsRejectedError as error:
+        failure_reason, failure_code = SmsFailureReason.REJECTED, error.failure_code
+    except SmsOutcomeUnknownError as error:
+        failure_reason, failure_code = SmsFailureReason.OUTCOME_UNKNOWN, error.failure_code
+    except Exception as error:
+        # One message that an adapter cannot handle must not stop the others.
+        log_exception("sms_gateway_failed", error)
+        failure_reason, failure_code = SmsFailureReason.OUTCOME_UNKNOWN, type(error).__name__
+    else:
+        return SendResult(
+            id=message.id,
+            status=SmsStatus.SENT,
+            provider_id=provider_id,
+            sent_at=clock.get_time(),
+            failure_reason=None,
+            failure_code=None,
+        )
+    structlog.get_logger().warning("sms_failed", sms_id=str(message.id), reason=failure_reason, code=failure_code)
+    return SendResult(id=message.id, status=SmsStatus.FAILED, failure_reason=failure_reason, failure_code=failure_code)
+
+
+async def _record_results(context: AppContext, results: list[SendResult]) -> None:
+    # The condition keeps a repeated write from undoing a delivery report.
+    statement = update(SmsLog).where(SmsLog.sent_at.is_(None)).execution_options(synchronize_session=False)
+    await commit_with_retry(context, lambda db_session: db_session.execute(statement, results))

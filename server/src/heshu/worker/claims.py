@@ -1,0 +1,69 @@
+"""Claims on queued messages. A claim is committed before the gateway is called, so no message is sent twice."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import case, or_, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from heshu.agency.settings import get_agency_settings
+from heshu.auth.codes import format_code_sms, issue_code
+from heshu.core.context import AppContext
+from heshu.sms.models import SmsFailureReason, SmsKind, SmsLog, SmsStatus
+from heshu.sms.text import add_signature
+
+
+@dataclass(frozen=True)
+class ClaimedSms:
+    id: UUID
+    phone: str
+    text: str
+
+
+async def claim_queued_sms(context: AppContext, *, limit: int) -> list[ClaimedSms]:
+    """Claim up to `limit` unexpired messages: sign-in codes first, then the oldest."""
+    now = context.clock.get_time()
+    async with context.db_session_factory.begin() as db_session:
+        sms_logs = await db_session.scalars(
+            select(SmsLog)
+            .where(SmsLog.status == SmsStatus.QUEUED, SmsLog.claimed_at.is_(None), SmsLog.expires_at > now)
+            .order_by((SmsLog.kind == SmsKind.SIGN_IN_CODE).desc(), SmsLog.created_at)
+            .limit(limit)
+            .with_for_update(skip_locked=True)
+        )
+        messages = []
+        for sms_log in sms_logs:
+            sms_log.claimed_at = now
+            text = sms_log.text or await _create_code_text(db_session, context, sms_log)
+            messages.append(ClaimedSms(sms_log.id, sms_log.phone, text))
+        return messages
+
+
+async def fail_unsendable_sms(db_session: AsyncSession, *, now: datetime) -> None:
+    """Fail expired messages and stale claims.
+
+    The caller holds the worker lock and has no message in flight, so every remaining claim is stale.
+    """
+    is_claimed = SmsLog.claimed_at.is_not(None)
+    await db_session.execute(
+        update(SmsLog)
+        .where(SmsLog.status == SmsStatus.QUEUED, or_(is_claimed, SmsLog.expires_at <= now))
+        .values(
+            status=SmsStatus.FAILED,
+            failure_reason=case((is_claimed, SmsFailureReason.OUTCOME_UNKNOWN), else_=SmsFailureReason.EXPIRED),
+        )
+    )
+
+
+async def _create_code_text(db_session: AsyncSession, context: AppContext, sms_log: SmsLog) -> str:
+    assert sms_log.person_id is not None
+    code = await issue_code(
+        db_session,
+        phone=sms_log.phone,
+        person_id=sms_log.person_id,
+        secret_key=context.settings.secret_key,
+        now=context.clock.get_time(),
+    )
+    agency_settings = await get_agency_settings(db_session)
+    return add_signature(agency_settings.sms_signature, format_code_sms(code))
