@@ -1,5 +1,5 @@
-import SystemPicker from '@react-native-community/datetimepicker';
-import { useState, type ReactElement } from 'react';
+import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import type { DateTimePicker, DateTimePickerProps } from '@/services/device/types';
@@ -21,23 +21,25 @@ function IosPicker({ mode, value, minimumDate, locale, isDark, onChange }: DateT
   );
 }
 
-/** Android has no combined dialog, so the time dialog follows the date dialog. */
-function AndroidPicker({ mode, value, minimumDate, onChange, onDismiss }: DateTimePickerProps): ReactElement {
-  const [selectedDay, setSelectedDay] = useState<Date | null>(null);
-  const step = selectedDay ? 'time' : 'date';
-  const isLastStep = mode === 'date' || step === 'time';
-  return (
-    <SystemPicker
-      key={step}
-      mode={step}
-      is24Hour
-      value={selectedDay ?? value}
-      minimumDate={minimumDate}
-      timeZoneName={TIME_ZONE_NAME}
-      onValueChange={(_event, date) => (isLastStep ? onChange(date) : setSelectedDay(date))}
-      onDismiss={onDismiss}
-    />
-  );
+/** Uses the imperative API, because the library's component resets its dialog whenever a callback prop changes. */
+function AndroidPicker({ mode, value, minimumDate, onChange, onDismiss }: DateTimePickerProps): null {
+  function openDialog(step: 'date' | 'time', initialValue: Date): void {
+    // Android has no combined dialog, so the time dialog follows the date dialog.
+    const isLastStep = mode === 'date' || step === 'time';
+    DateTimePickerAndroid.open({
+      mode: step,
+      is24Hour: true,
+      value: initialValue,
+      minimumDate,
+      timeZoneName: TIME_ZONE_NAME,
+      onValueChange: (_event, date) => (isLastStep ? onChange(date) : openDialog('time', date)),
+      onDismiss,
+    });
+  }
+
+  const openFirstDialog = useEffectEvent(() => openDialog('date', value));
+  useEffect(() => openFirstDialog(), []);
+  return null;
 }
 
 export const dateTimePicker: DateTimePicker =

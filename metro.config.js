@@ -1,0 +1,4 @@
+// Expo's default configuration, plus the debug ids that match a crash report to its source map.
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
+
+module.exports = getSentryExpoConfig(__dirname, { includeWebReplay: false });
