@@ -7,6 +7,7 @@ import { FeedbackHost } from '@/components/ui';
 import { ServicesContext } from '@/hooks/useServices';
 import type { AppServices } from '@/services/appServices';
 
+import { ErrorBoundary } from './ErrorBoundary';
 import { PreferencesProvider } from './PreferencesProvider';
 import { RootNavigator } from './navigation/RootNavigator';
 
@@ -27,7 +28,9 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
           <KeyboardProvider>
             <PreferencesProvider>
               <FeedbackHost>
-                <RootNavigator />
+                <ErrorBoundary onError={services.reportError}>
+                  <RootNavigator />
+                </ErrorBoundary>
               </FeedbackHost>
             </PreferencesProvider>
           </KeyboardProvider>

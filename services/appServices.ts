@@ -1,45 +1,57 @@
-import { onlineManager, type QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 
 import { configureHttpClient } from '@/services/api/httpClient';
 import { createQueryClient } from '@/services/api/queryClient';
 import type { DeviceServices } from '@/services/device/types';
 import { createActionQueue, type ActionQueue } from '@/services/offline/actionQueue';
+import { fetchUpdates } from '@/services/offline/fetchUpdates';
+import { createSessionData } from '@/services/offline/sessionData';
+import { revokePendingTokens } from '@/services/offline/tokenRevocation';
 import { createPreferenceManager, type PreferenceManager } from '@/services/preferences';
 import { createSessionManager, type SessionManager } from '@/services/session';
+import { coalesceCalls } from '@/utils/concurrency';
 
 export interface AppServices extends DeviceServices {
   queryClient: QueryClient;
   session: SessionManager;
   preferences: PreferenceManager;
   actionQueue: ActionQueue;
-  /** Load the stored state. The first screen renders after this. */
+  /** Load the stored state, once for the process. The first screen renders after this. */
   restoreState(): Promise<void>;
+  /** Send what is waiting and fetch what has changed. An unreachable server is not an error. */
+  synchronize(): Promise<void>;
 }
 
 /** Build the platform-independent services on the device services that an entry point passes in. */
 export function createAppServices(device: DeviceServices): AppServices {
   const queryClient = createQueryClient(device.network);
-  const session = createSessionManager(device);
-  const preferences = createPreferenceManager(device.preferenceStorage);
   const actionQueue = createActionQueue(device, queryClient);
+  const session = createSessionManager(device, createSessionData(device, queryClient, actionQueue));
+  const preferences = createPreferenceManager(device.preferenceStorage);
   configureHttpClient(device.serverUrl, session);
 
-  onlineManager.subscribe(() => void actionQueue.replayQueuedActions());
-  session.store.subscribe((current) => {
-    void actionQueue.loadQueue(current).then(actionQueue.replayQueuedActions);
-    if (!current) {
-      queryClient.clear();
-    }
-  });
+  // These run concurrently, so that a long upload does not delay notifications.
+  const syncTasks = [
+    actionQueue.replayQueuedActions,
+    coalesceCalls(() => revokePendingTokens(device)),
+    coalesceCalls(() => fetchUpdates(services)),
+  ];
+  let restoration: Promise<unknown> | undefined;
 
-  return {
+  const services: AppServices = {
     ...device,
     queryClient,
     session,
     preferences,
     actionQueue,
     async restoreState() {
-      await Promise.all([preferences.restorePreferences(), session.restoreSession()]);
+      restoration ??= Promise.all([preferences.restorePreferences(), session.restoreSession()]);
+      await restoration;
+    },
+    async synchronize() {
+      await session.endIdleSession();
+      await Promise.all(syncTasks.map((runTask) => runTask()));
     },
   };
+  return services;
 }

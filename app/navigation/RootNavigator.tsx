@@ -3,6 +3,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { useSynchronization } from '@/hooks/offline/useSynchronization';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -12,6 +13,7 @@ import { SignedOutNavigator } from './SignedOutNavigator';
 export function RootNavigator(): ReactElement {
   const session = useStore(useServices().session.store);
   const { colors, isDark } = useTheme();
+  useSynchronization();
   const navigationTheme = {
     ...DefaultTheme,
     dark: isDark,

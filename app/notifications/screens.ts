@@ -1,4 +1,6 @@
 import type { ScreenRegistry } from '@/types/navigation';
 import type { NotificationsRoutes } from '@/types/navigation/notifications';
 
-export const notificationsScreens: ScreenRegistry<NotificationsRoutes> = {};
+import { NotificationListScreen } from './NotificationListScreen';
+
+export const notificationsScreens: ScreenRegistry<NotificationsRoutes> = { NotificationList: NotificationListScreen };

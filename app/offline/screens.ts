@@ -1,4 +1,6 @@
 import type { ScreenRegistry } from '@/types/navigation';
 import type { OfflineRoutes } from '@/types/navigation/offline';
 
-export const offlineScreens: ScreenRegistry<OfflineRoutes> = {};
+import { ActionQueueScreen } from './ActionQueueScreen';
+
+export const offlineScreens: ScreenRegistry<OfflineRoutes> = { ActionQueue: ActionQueueScreen };

@@ -1,26 +1,33 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui';
-import { useServices } from '@/hooks/useServices';
-import { revokeCurrentAuthSession } from '@/services/api/generated';
+import { Card, Icon, Touchable, Typography } from '@/components/ui';
+import { sizes, spacing } from '@/constants/theme';
+import { useSignOut } from '@/hooks/offline/useSignOut';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
-  const { session } = useServices();
-  const signOut = useMutation({
-    meta: { showsErrorInline: true, isReadOnly: true },
-    mutationFn: () => revokeCurrentAuthSession(),
-    onSettled: session.endSession,
-  });
+  const signOut = useSignOut();
   return (
-    <Button
-      variant="destructive"
-      icon="log-out-outline"
-      label={t('profile.signOut')}
-      isLoading={signOut.isPending}
-      onPress={signOut.mutate}
-    />
+    <Touchable onPress={signOut}>
+      <Card style={styles.card}>
+        <Icon name="log-out-outline" color="error" />
+        <Typography variant="bodyStrong" color="error">
+          {t('profile.signOut')}
+        </Typography>
+      </Card>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: sizes.listRow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+});

@@ -8,6 +8,7 @@ import { filePicker } from './filePicker';
 import { createFileStore } from './fileStore';
 import { createFilePart, shareFile } from './fileTransfer';
 import { network } from './network';
+import { notificationCenter } from './notificationCenter';
 import { createLocalStorage } from './storage';
 
 export function createBrowserServices(): DeviceServices {
@@ -21,6 +22,7 @@ export function createBrowserServices(): DeviceServices {
     cachedFiles: createFileStore('documents'),
     queuedFiles: createFileStore('queued'),
     network,
+    notificationCenter,
     filePicker,
     display: {
       maximizeBrightness() {
@@ -36,7 +38,9 @@ export function createBrowserServices(): DeviceServices {
     PdfRenderer,
     createFilePart,
     shareFile,
+    deleteTemporaryFiles: async () => recordDeviceCall('deleteTemporaryFiles'),
     addCalendarEvent: async (event) => recordDeviceCall('addCalendarEvent', event),
     openUrl: async (url) => recordDeviceCall('openUrl', url),
+    reportError: (error) => window.reportError(error),
   };
 }

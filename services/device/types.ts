@@ -1,9 +1,17 @@
 import type { ComponentType } from 'react';
 
+import type { NotificationKind } from '@/services/api/generated';
+
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
+}
+
+export interface RecordStore extends KeyValueStore {
+  /** Return the values of the keys that start with `prefix`. */
+  getEntries(prefix: string): Promise<Map<string, string>>;
+  removeAllExcept(prefix: string): Promise<void>;
 }
 
 export interface NetworkMonitor {
@@ -83,6 +91,36 @@ export interface DateTimePicker {
   Component: ComponentType<DateTimePickerProps>;
 }
 
+/** What a tap on a notification opens. The system stores it, so it holds identifiers only. */
+export type NotificationTarget = {
+  kind: NotificationKind;
+  subjectId: string;
+  /** Absent for a reminder, which the server has no record of. */
+  notificationId?: string;
+};
+
+export interface LocalNotification {
+  /** Replaces an earlier notification with the same id. */
+  id: string;
+  body: string;
+  target: NotificationTarget;
+  /** A future instant, or null to present the notification now. */
+  triggerAt: Date | null;
+}
+
+export interface NotificationCenter {
+  hasPermission(): Promise<boolean>;
+  /** Name the Android channel, and ask for permission if the system still allows asking. */
+  enableNotifications(channelName: string): Promise<void>;
+  openSettings(): Promise<void>;
+  scheduleNotification(notification: LocalNotification): Promise<void>;
+  /** Cancel a scheduled notification, or dismiss a presented one. */
+  removeNotification(id: string): Promise<void>;
+  removeAllNotifications(): Promise<void>;
+  /** Report each tap, starting with the one that launched the app. Returns the function that unsubscribes. */
+  subscribeToTaps(listener: (target: NotificationTarget) => void): () => void;
+}
+
 /** Everything that differs between a phone, the browser preview and a test. */
 export interface DeviceServices {
   serverUrl: string;
@@ -92,12 +130,13 @@ export interface DeviceServices {
   /** Unencrypted. */
   preferenceStorage: KeyValueStore;
   /** Encrypted. */
-  recordStorage: KeyValueStore;
+  recordStorage: RecordStore;
   /** Downloaded documents. */
   cachedFiles: FileStore;
   /** Attachments that have not been uploaded yet. */
   queuedFiles: FileStore;
   network: NetworkMonitor;
+  notificationCenter: NotificationCenter;
   filePicker: FilePicker;
   display: DisplayControl;
   dateTimePicker: DateTimePicker;
@@ -105,6 +144,9 @@ export interface DeviceServices {
   /** Return the value that this platform's `FormData` uploads as a file. */
   createFilePart(file: LocalFile): Promise<Blob>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Delete the copies of picked and exported files. */
+  deleteTemporaryFiles(): Promise<void>;
   addCalendarEvent(event: CalendarEvent): Promise<void>;
   openUrl(url: string): Promise<void>;
+  reportError(error: unknown): void;
 }

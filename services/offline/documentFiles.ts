@@ -18,6 +18,21 @@ export async function getDocumentFileUri(services: AppServices, document: Docume
   return (await services.cachedFiles.findFile(fileName)) ?? downloadFile(services, fileName, document.fileUrl);
 }
 
+function getDocumentId(fileName: string): string {
+  return fileName.slice(0, fileName.indexOf('.'));
+}
+
+export async function deleteDocumentFiles(
+  cachedFiles: FileStore,
+  shouldDelete: (documentId: string) => boolean,
+): Promise<void> {
+  for (const { name } of await cachedFiles.listFiles()) {
+    if (shouldDelete(getDocumentId(name))) {
+      await cachedFiles.deleteFile(name);
+    }
+  }
+}
+
 async function downloadFile(
   { cachedFiles, serverUrl, session }: AppServices,
   fileName: string,

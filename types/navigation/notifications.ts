@@ -1,1 +1,3 @@
-export type NotificationsRoutes = Record<never, never>;
+export type NotificationsRoutes = {
+  NotificationList: undefined;
+};

@@ -1,1 +1,3 @@
-export type OfflineRoutes = Record<never, never>;
+export type OfflineRoutes = {
+  ActionQueue: undefined;
+};

@@ -1,12 +1,14 @@
 import { randomUUID } from 'expo-crypto';
-import { File, Paths, type Directory } from 'expo-file-system';
+import { File, type Directory } from 'expo-file-system';
 
 import type { FileStore } from '@/services/device/types';
+
+import { getTemporaryFile } from './temporaryFiles';
 
 export function createFileStore(directory: Directory): FileStore {
   /** Write to a temporary file and move it, so that a failed write leaves no partial file under `name`. */
   async function storeFile(name: string, write: (temporaryFile: File) => Promise<unknown>): Promise<string> {
-    const temporaryFile = new File(Paths.cache, `${randomUUID()}.partial`);
+    const temporaryFile = getTemporaryFile(randomUUID());
     const destination = new File(directory, name);
     try {
       await write(temporaryFile);

@@ -1,7 +1,8 @@
-import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { LocalFile, SharedFile } from '@/services/device/types';
+
+import { getTemporaryFile } from './temporaryFiles';
 
 export async function createFilePart({ uri, name, mimeType }: LocalFile): Promise<Blob> {
   // React Native's FormData streams a file from this descriptor, which the DOM types do not declare.
@@ -9,8 +10,8 @@ export async function createFilePart({ uri, name, mimeType }: LocalFile): Promis
 }
 
 export async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
-  const file = new File(Paths.cache, 'exports', name);
-  file.create({ intermediates: true, overwrite: true });
+  const file = getTemporaryFile(name);
+  file.create({ overwrite: true });
   await file.write(content);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { captureException } from '@sentry/react-native';
 import { modelName } from 'expo-device';
 import { Directory, Paths } from 'expo-file-system';
 import { openURL } from 'expo-linking';
@@ -14,7 +15,9 @@ import { filePicker } from './filePicker';
 import { createFileStore } from './fileStore';
 import { createFilePart, shareFile } from './fileTransfer';
 import { createNetworkMonitor } from './network';
+import { createNotificationCenter } from './notificationCenter';
 import { createRecordStorage, secureStorage } from './storage';
+import { deleteTemporaryFiles } from './temporaryFiles';
 
 export function createNativeServices(): DeviceServices {
   const serverUrl = getServerUrl();
@@ -24,18 +27,22 @@ export function createNativeServices(): DeviceServices {
     secureStorage,
     preferenceStorage: AsyncStorage,
     recordStorage: createRecordStorage(),
-    cachedFiles: createFileStore(new Directory(Paths.cache, 'documents')),
+    // Not in the cache directory, which the system can clear while the user is offline.
+    cachedFiles: createFileStore(new Directory(Paths.document, 'documents')),
     queuedFiles: createFileStore(new Directory(Paths.document, 'queued')),
     network: createNetworkMonitor(serverUrl),
+    notificationCenter: createNotificationCenter(),
     filePicker,
     display,
     dateTimePicker,
     PdfRenderer,
     createFilePart,
     shareFile,
+    deleteTemporaryFiles,
     addCalendarEvent,
     openUrl: async (url) => {
       await openURL(url);
     },
+    reportError: (error) => void captureException(error),
   };
 }

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { NotificationRow } from '@/components/notifications/NotificationRow';
+import {
+  EmptyState,
+  ListCardSegment,
+  QueryView,
+  Row,
+  Screen,
+  TextButton,
+  Typography,
+  VirtualList,
+} from '@/components/ui';
+import { sizes } from '@/constants/theme';
+import {
+  useMarkAllRead,
+  useNotifications,
+  useOpenNotification,
+  useUnreadCount,
+} from '@/hooks/notifications/useNotifications';
+import { formatBadgeCount } from '@/utils/badgeCount';
+
+const DIVIDER_INSET = 68;
+
+export function NotificationListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useNotifications();
+  const openNotification = useOpenNotification();
+  return (
+    <Screen title={t('notifications.title')}>
+      <QueryView query={query}>
+        {(notifications) => (
+          <VirtualList
+            items={notifications}
+            query={query}
+            header={notifications.length > 0 ? <UnreadHeader /> : undefined}
+            keyExtractor={(notification) => notification.id}
+            renderItem={({ item, index }) => (
+              <ListCardSegment
+                isFirst={index === 0}
+                isLast={index === notifications.length - 1}
+                dividerInset={DIVIDER_INSET}
+              >
+                <NotificationRow
+                  notification={item}
+                  onPress={() => openNotification({ ...item, notificationId: item.id })}
+                />
+              </ListCardSegment>
+            )}
+            emptyState={
+              <EmptyState
+                icon="notifications-outline"
+                title={t('notifications.emptyTitle')}
+                message={t('notifications.emptyMessage')}
+              />
+            }
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function UnreadHeader(): ReactElement {
+  const { t } = useTranslation();
+  const unreadCount = useUnreadCount();
+  const markAllRead = useMarkAllRead();
+  return (
+    <Row isJustified style={styles.header}>
+      <Typography variant="bodySmall" color="textSecondary" isStrong>
+        {unreadCount > 0
+          ? t('notifications.unreadCount', { countLabel: formatBadgeCount(unreadCount) })
+          : t('notifications.allRead')}
+      </Typography>
+      {unreadCount > 0 && (
+        <TextButton icon="checkmark-done-outline" label={t('notifications.markAllRead')} onPress={markAllRead} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: sizes.minTouchTarget },
+});

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, IconContainer, Row, Touchable, Typography } from '@/components/ui';
+import { radii, spacing } from '@/constants/theme';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useTheme } from '@/hooks/useTheme';
+import type { NotificationResponse } from '@/services/api/generated';
+import { getSubjectType } from '@/utils/notifications/subjects';
+
+const SUBJECT_ICONS = {
+  document: { icon: 'document-text-outline', tone: 'primary' },
+  meeting: { icon: 'calendar-outline', tone: 'indigo' },
+  vehicleRequest: { icon: 'car-outline', tone: 'primary' },
+} as const;
+
+interface NotificationRowProps {
+  notification: NotificationResponse;
+  onPress: () => void;
+}
+
+export function NotificationRow({ notification, onPress }: NotificationRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatInstant } = useDateFormatter();
+  const subjectType = getSubjectType(notification.kind);
+  const isUnread = !notification.readAt;
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <IconContainer {...SUBJECT_ICONS[subjectType]} />
+      <View style={styles.text}>
+        <Row gap={spacing.sm}>
+          <Typography isStrong={isUnread}>{t(`notifications.kinds.${notification.kind}`)}</Typography>
+          {subjectType === 'document' && notification.isUrgent && (
+            <Badge label={t('notifications.urgent')} tone="error" />
+          )}
+        </Row>
+        <Typography variant="bodySmall" color={isUnread ? 'textPrimary' : 'textSecondary'} numberOfLines={2}>
+          {notification.subjectTitle}
+        </Typography>
+        <Typography variant="caption" color="textSecondary">
+          {formatInstant(notification.createdAt)}
+        </Typography>
+      </View>
+      {isUnread && (
+        <View
+          role="img"
+          aria-label={t('notifications.unread')}
+          style={[styles.unreadMark, { backgroundColor: colors.errorFill }]}
+        />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
+  text: { flex: 1, gap: spacing.xxs },
+  unreadMark: { width: 8, height: 8, marginTop: spacing.md, borderRadius: radii.full },
+});
