@@ -1,0 +1,68 @@
+from hashlib import sha256
+from io import BytesIO
+
+import pytest
+from pypdf import PdfReader
+
+from tests.documents.helpers import PDF_CONTENT, create_routing, post_step_action, put_delegation
+
+
+async def get_slip(client, document):
+    return PdfReader(BytesIO((await client.get(f"/documents/{document['id']}/slip")).content))
+
+
+def extract_text(slip):
+    """Return the text without whitespace, which depends on line wrapping."""
+    return "".join("".join(page.extract_text().split()) for page in slip.pages)
+
+
+async def test_slip_shows_the_document_and_each_opinion(sender_client, recipient_clients):
+    document = await create_routing(sender_client, recipient_clients, referenceNumber="溪政办〔2027〕3号")
+    await post_step_action(recipient_clients[0], document["steps"][0], "approve", comment="已核，拟同意。")
+
+    text = extract_text(await get_slip(sender_client, document))
+
+    assert "标题关于春节值班的通知文号溪政办〔2027〕3号发起人林晓雯（综合办公室科长）" in text
+    assert "周卫东（综合办公室主任）【同意】已核，拟同意。周卫东2027年1月11日" in text
+    assert sha256(PDF_CONTENT).hexdigest() in text
+
+
+async def test_slip_is_a4_with_an_embedded_font(sign_routing, sender_client):
+    [page] = (await get_slip(sender_client, sign_routing)).pages
+
+    [font] = page["/Resources"]["/Font"].values()
+    assert (round(page.mediabox.width), round(page.mediabox.height)) == (595, 842)
+    assert "/FontFile3" in font["/DescendantFonts"][0]["/FontDescriptor"]
+
+
+async def test_slip_names_the_delegate(sign_routing, sender_client, recipient_clients, create_client):
+    delegate_client = await create_client(name="许明辉", title="干事")
+    await put_delegation(recipient_clients[0], delegate_client)
+    await post_step_action(delegate_client, sign_routing["steps"][0], "approve")
+
+    assert "许明辉（综合办公室干事）代周卫东" in extract_text(await get_slip(sender_client, sign_routing))
+
+
+@pytest.mark.parametrize(
+    ("comment", "expected_text"),
+    [
+        pytest.param("刘䶮、王𠅤、李𬀩", "刘䶮、王𠅤、李𬀩", id="rare name characters"),
+        pytest.param("<b>同意</b>**{nb}**&amp;", "<b>同意</b>**{nb}**&amp;", id="markup"),
+        pytest.param("同意👍", "同意[U+1F44D]", id="character without a glyph"),
+    ],
+)
+async def test_no_character_of_a_comment_is_lost(sign_routing, recipient_clients, comment, expected_text):
+    await post_step_action(recipient_clients[0], sign_routing["steps"][0], "approve", comment=comment)
+
+    assert expected_text in extract_text(await get_slip(recipient_clients[0], sign_routing))
+
+
+@pytest.mark.parametrize("comment", ["阅" * 500, "阅\n" * 100], ids=["long", "many lines"])
+async def test_long_comments_continue_over_several_pages(sign_routing, sender_client, recipient_clients, comment):
+    for client, step in zip(recipient_clients, sign_routing["steps"], strict=True):
+        await post_step_action(client, step, "approve", comment=comment)
+
+    slip = await get_slip(sender_client, sign_routing)
+
+    assert len(slip.pages) > 1
+    assert extract_text(slip).count("阅") == 3 * comment.count("阅")
