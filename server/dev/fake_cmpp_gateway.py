@@ -26,14 +26,20 @@ class FakeCmppGateway(FakeSocketGateway):
         self.received_command_ids: list[int] = []
         self.accepted_submits: list[Submit] = []
         self.part_ids_by_provider_id: dict[str, list[int]] = {}
-        self.login_count = 0
+        self.max_unanswered_submit_count = 0
+        self.faults_by_part_number: dict[int, Fault] = {}
+        self.response_secret = SECRET
         self.answers_heartbeats = True
         # From August to December a real Msg_Id has its top bit set.
         self._message_ids = count(2**63)
         self._sequence_ids = count()
         self._pending_responses: dict[int, asyncio.Future[bytes]] = {}
         self._incomplete_messages: defaultdict[tuple[str, bytes], dict[int, Submit]] = defaultdict(dict)
-        self._submit_tasks: list[asyncio.Task[None]] = []
+        self._submit_tasks: set[asyncio.Task[None]] = set()
+
+    @property
+    def login_count(self) -> int:
+        return self.received_command_ids.count(Command.CONNECT)
 
     def get_environment(self) -> dict[str, str]:
         return {
@@ -70,12 +76,6 @@ class FakeCmppGateway(FakeSocketGateway):
         return await self._pending_responses[sequence_id]
 
     async def _serve_connection(self, reader: asyncio.StreamReader, writer: asyncio.StreamWriter) -> None:
-        login = await read_packet(reader)
-        is_valid, response_body = gateway_codec.answer_connect(self.version, login.body, secret=SECRET)
-        _write_response(writer, login, response_body)
-        if not is_valid:
-            return
-        self.login_count += 1
         while True:
             self._dispatch_packet(writer, await read_packet(reader))
 
@@ -83,8 +83,16 @@ class FakeCmppGateway(FakeSocketGateway):
         self.received_command_ids.append(packet.command_id)
         if packet.command_id & RESPONSE_FLAG:
             self._pending_responses[packet.sequence_id].set_result(packet.body)
+        elif packet.command_id == Command.CONNECT:
+            body = gateway_codec.encode_connect_response(
+                self.version, packet.body, secret=SECRET, response_secret=self.response_secret
+            )
+            _write_response(writer, packet, body)
         elif packet.command_id == Command.SUBMIT:
-            self._submit_tasks.append(asyncio.create_task(self._handle_submit(writer, packet)))
+            task = asyncio.create_task(self._handle_submit(writer, packet))
+            self._submit_tasks.add(task)
+            task.add_done_callback(self._submit_tasks.discard)
+            self.max_unanswered_submit_count = max(self.max_unanswered_submit_count, len(self._submit_tasks))
         elif packet.command_id == Command.ACTIVE_TEST and self.answers_heartbeats:
             _write_response(writer, packet, bytes(1))
         elif packet.command_id == Command.TERMINATE:
@@ -92,7 +100,7 @@ class FakeCmppGateway(FakeSocketGateway):
 
     async def _handle_submit(self, writer: asyncio.StreamWriter, packet: Packet) -> None:
         submit = gateway_codec.decode_submit(self.version, packet.body)
-        fault = self.faults_by_phone.get(submit.phone)
+        fault = self.faults_by_phone.get(submit.phone) or self.faults_by_part_number.get(submit.part_number)
         if fault in _RESULTS_BY_FAULT:
             _write_response(writer, packet, encode_result(self.version, 0, _RESULTS_BY_FAULT[fault]))
             return

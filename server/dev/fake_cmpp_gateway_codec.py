@@ -24,13 +24,13 @@ class Submit:
     text: str
 
 
-def answer_connect(version: CmppVersion, body: bytes, *, secret: str) -> tuple[bool, bytes]:
-    """Return whether the login is valid, and the body of CONNECT_RESP."""
+def encode_connect_response(version: CmppVersion, body: bytes, *, secret: str, response_secret: str) -> bytes:
+    """Check the CONNECT `body` against `secret`, and authenticate the gateway with `response_secret`."""
     account, authenticator, version_byte, timestamp = Struct(">6s 16s B I").unpack(body)
     is_valid = authenticator == hashlib.md5(account + bytes(9) + f"{secret}{timestamp:010d}".encode()).digest()
     status_field = (0 if is_valid else 3).to_bytes(1 if version == "2.0" else 4)
-    gateway_authenticator = hashlib.md5(status_field + authenticator + secret.encode()).digest()
-    return is_valid, status_field + (gateway_authenticator if is_valid else bytes(16)) + bytes([version_byte])
+    gateway_authenticator = hashlib.md5(status_field + authenticator + response_secret.encode()).digest()
+    return status_field + (gateway_authenticator if is_valid else bytes(16)) + bytes([version_byte])
 
 
 def decode_submit(version: CmppVersion, body: bytes) -> Submit:

@@ -8,9 +8,11 @@ from typing import Protocol
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.access.events import delete_access_events
+from heshu.auth.cleanup import delete_expired_credentials
 from heshu.core.context import AppContext
 from heshu.core.logging import log_exception
 from heshu.core.settings import Settings
+from heshu.notifications.sms_fallback import enqueue_fallback_sms
 from heshu.sms.cmpp.parts import delete_expired_parts
 from heshu.sms.reports import apply_pending_reports
 
@@ -39,6 +41,8 @@ def create_periodic_jobs(settings: Settings) -> list[PeriodicJob]:
 
     return [
         PeriodicJob(apply_pending_reports, timedelta(seconds=1)),
+        PeriodicJob(enqueue_fallback_sms, timedelta(seconds=10)),
+        PeriodicJob(delete_expired_credentials, timedelta(minutes=10)),
         PeriodicJob(delete_expired_parts, timedelta(hours=1)),
         PeriodicJob(apply_access_event_retention, timedelta(hours=1)),
     ]

@@ -18,6 +18,7 @@ from heshu.sms.cmpp.codec import Command, Delivery, MalformedPacketError, Reply,
 from heshu.sms.cmpp.connection import CmppConnection
 from heshu.sms.cmpp.content import MessagePart, encode_parts
 from heshu.sms.cmpp.parts import combine_part_reports, record_part_report, record_parts
+from heshu.sms.cmpp.rate_limiter import RateLimiter
 from heshu.sms.cmpp.settings import CmppSettings
 from heshu.sms.gateway import SmsCallbacks, SmsGatewayUnavailableError, SmsOutcomeUnknownError, SmsRejectedError
 from heshu.sms.models import CmppPart
@@ -42,7 +43,7 @@ class CmppSmsGateway:
         self._context = context
         self._is_connected = asyncio.Event()
         self._disconnection_cause = "login is in progress"
-        self._next_submit_time = 0.0
+        self._rate_limiter = RateLimiter(requests_per_second=settings.submits_per_second)
         self._references_by_phone: defaultdict[str, int] = defaultdict(lambda: secrets.randbelow(256))
 
     @asynccontextmanager
@@ -74,7 +75,7 @@ class CmppSmsGateway:
     async def _submit_part(self, phone: str, part: MessagePart) -> str:
         body = codec.encode_submit(self._settings, phone, part)
         for _ in range(MAX_SUBMIT_ATTEMPTS):
-            await self._wait_for_rate_limit()
+            await asyncio.sleep(self._rate_limiter.reserve_slot(now=time.monotonic()))
             await self._wait_for_connection()
             try:
                 response_body = await self._connection.send_request(Command.SUBMIT, body)
@@ -87,11 +88,6 @@ class CmppSmsGateway:
                 raise SmsRejectedError(f"result {result}")
             await asyncio.sleep(RATE_EXCEEDED_DELAY_SECONDS)
         raise SmsGatewayUnavailableError(f"result {Result.RATE_EXCEEDED}")
-
-    async def _wait_for_rate_limit(self) -> None:
-        submit_time = max(self._next_submit_time, time.monotonic())
-        self._next_submit_time = submit_time + 1 / self._settings.submits_per_second
-        await asyncio.sleep(submit_time - time.monotonic())
 
     async def _wait_for_connection(self) -> None:
         try:

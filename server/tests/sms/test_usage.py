@@ -1,0 +1,116 @@
+from datetime import datetime, timedelta
+
+import pytest
+
+from tests.helpers import get_body, get_error
+from tests.sms.helpers import LONG_BODY, OTHER_PHONE, PHONE, generate_phones, send_notice
+
+
+@pytest.fixture
+def get_usage(admin_client):
+    async def get_usage(**parameters):
+        return get_body(await admin_client.get("/sms/usage", params=parameters))
+
+    return get_usage
+
+
+@pytest.fixture
+def send_sms(enqueue_sms, send_queued_sms):
+    async def send_sms(*arguments):
+        await enqueue_sms(*arguments)
+        await send_queued_sms()
+
+    return send_sms
+
+
+@pytest.fixture
+def get_summary(admin_client):
+    async def get_summary():
+        return get_body(await admin_client.get("/home"))["sms"]
+
+    return get_summary
+
+
+def get_totals(usage):
+    return usage["messageCount"], usage["segmentCount"], usage["cost"]
+
+
+async def test_cost_is_segments_times_unit_price(send_sms, get_usage):
+    await send_sms(generate_phones(10), LONG_BODY)
+
+    assert get_totals(await get_usage(month="2027-01")) == (10, 20, "1.20")
+
+
+async def test_each_message_keeps_its_price(send_sms, get_usage, admin_client):
+    await send_sms()
+    await admin_client.patch("/agency/settings", json={"smsUnitPrice": "0.10"})
+    await send_sms()
+
+    assert (await get_usage())["cost"] == "0.16"
+
+
+async def test_queued_and_rejected_messages_cost_nothing(send_sms, enqueue_sms, sms_gateway, get_usage):
+    sms_gateway.failing_phones = {PHONE}
+    await send_sms()
+    await enqueue_sms([OTHER_PHONE])
+
+    assert get_totals(await get_usage()) == (0, 0, "0.00")
+
+
+async def test_history_has_six_months_that_end_at_midnight_in_beijing(send_sms, get_usage, clock):
+    clock.set_time(datetime.fromisoformat("2027-01-31T23:55:00+08:00"))
+    await send_sms()
+    clock.advance_time(timedelta(minutes=5))
+    await send_sms(generate_phones(2))
+
+    history = (await get_usage())["history"]
+
+    assert [usage["month"] for usage in history] == ["2026-09", "2026-10", "2026-11", "2026-12", "2027-01", "2027-02"]
+    assert [usage["messageCount"] for usage in history] == [0, 0, 0, 0, 1, 2]
+
+
+async def test_usage_is_divided_between_meetings_and_other_kinds(
+    admin_client, anonymous_client, send_queued_sms, get_usage
+):
+    await send_notice(admin_client, personIds=[admin_client.person_id], smsBody=LONG_BODY)
+    await anonymous_client.post("/auth/request-code", json={"phone": admin_client.person.phone})
+    await send_queued_sms()
+
+    usage = await get_usage()
+
+    assert [(meeting["title"], meeting["cost"]) for meeting in usage["meetings"]] == [("防汛调度会", "0.12")]
+    assert [(other["kind"], other["cost"]) for other in usage["others"]] == [("sign_in_code", "0.06")]
+
+
+async def test_invalid_month_is_rejected(admin_client):
+    assert get_error(await admin_client.get("/sms/usage?month=2027-13")) == (422, "validation_failed")
+
+
+async def test_staff_cannot_read_usage(staff_client):
+    assert get_error(await staff_client.get("/sms/usage")) == (403, "forbidden")
+
+
+async def test_home_shows_the_cost_of_the_month(send_sms, get_summary):
+    await send_sms(generate_phones(3))
+
+    assert (await get_summary())["monthCost"] == "0.18"
+
+
+@pytest.mark.parametrize(("age", "expected_is_stalled"), [(timedelta(), False), (timedelta(minutes=2), True)])
+async def test_sms_is_stalled_when_no_worker_sends_it(enqueue_sms, get_summary, clock, age, expected_is_stalled):
+    await enqueue_sms()
+    clock.advance_time(age)
+
+    assert (await get_summary())["isStalled"] is expected_is_stalled
+
+
+async def test_sms_is_stalled_only_while_the_gateway_is_unreachable(
+    send_sms, send_queued_sms, sms_gateway, get_summary
+):
+    sms_gateway.is_unreachable = True
+    await send_sms()
+    assert (await get_summary())["isStalled"]
+
+    sms_gateway.is_unreachable = False
+    await send_queued_sms()
+    assert not (await get_summary())["isStalled"]

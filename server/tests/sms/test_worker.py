@@ -1,0 +1,166 @@
+import asyncio
+from contextlib import asynccontextmanager
+from datetime import timedelta
+
+import pytest
+from sqlalchemy import update
+
+from dev.fake_sms_gateway import FakeSmsGateway
+from heshu.sms.models import SmsLog, WorkerHeartbeat
+from heshu.worker.lock import open_lock_connection, try_acquire_lock
+from heshu.worker.sms_sender import send_queued_sms
+from tests.helpers import START_TIME, get_body
+from tests.sms.helpers import OTHER_PHONE, PHONE, generate_phones, start_worker, terminate_connections, wait_until
+
+WINDOW_SIZE = 16
+
+
+class BlockingSmsGateway(FakeSmsGateway):
+    """Holds every call in flight until `release_event` is set."""
+
+    def __init__(self):
+        super().__init__()
+        self.release_event = asyncio.Event()
+        self.called_phones = []
+        self.connection_count = 0
+
+    @asynccontextmanager
+    async def open_connection(self, callbacks):
+        self.connection_count += 1
+        yield
+
+    async def send(self, phone, text):
+        self.called_phones.append(phone)
+        await self.release_event.wait()
+        return await super().send(phone, text)
+
+    async def wait_for_full_window(self):
+        await wait_until(lambda: len(self.called_phones) >= WINDOW_SIZE)
+
+
+class DefectiveSmsGateway(FakeSmsGateway):
+    async def send(self, phone, text):
+        if phone == PHONE:
+            raise RuntimeError("unexpected adapter error")
+        return await super().send(phone, text)
+
+
+@pytest.fixture
+def blocking_gateway():
+    return BlockingSmsGateway()
+
+
+def get_sent_phones(sms_gateway):
+    return sorted(message.phone for message in sms_gateway.messages)
+
+
+async def test_only_one_window_of_messages_is_claimed(context, blocking_gateway, enqueue_sms, fetch_rows):
+    await enqueue_sms(generate_phones(40))
+
+    async with start_worker(context, blocking_gateway):
+        await blocking_gateway.wait_for_full_window()
+        claimed_logs = await fetch_rows(SmsLog, SmsLog.claimed_at.is_not(None))
+        blocking_gateway.release_event.set()
+
+    assert len(claimed_logs) == WINDOW_SIZE
+
+
+async def test_sign_in_code_overtakes_a_large_notice(
+    context, blocking_gateway, enqueue_sms, create_person, anonymous_client
+):
+    person = await create_person()
+    await enqueue_sms(generate_phones(60))
+    drain_task = asyncio.create_task(send_queued_sms(context, blocking_gateway))
+    await blocking_gateway.wait_for_full_window()
+
+    await anonymous_client.post("/auth/request-code", json={"phone": person.phone})
+    blocking_gateway.release_event.set()
+    await drain_task
+
+    assert blocking_gateway.called_phones.index(person.phone) == WINDOW_SIZE
+
+
+async def test_concurrent_drains_send_each_message_once(context, sms_gateway, enqueue_sms):
+    await enqueue_sms(generate_phones(100))
+
+    await asyncio.gather(send_queued_sms(context, sms_gateway), send_queued_sms(context, sms_gateway))
+
+    assert get_sent_phones(sms_gateway) == generate_phones(100)
+
+
+async def test_expired_message_fails_without_being_sent(context, sms_gateway, enqueue_sms, wait_for_status, clock):
+    await enqueue_sms()
+    clock.advance_time(timedelta(hours=1))
+
+    async with start_worker(context, sms_gateway):
+        sms_log = await wait_for_status("failed")
+
+    assert (sms_log.failure_reason, sms_gateway.messages) == ("expired", [])
+
+
+async def test_stale_claim_fails_without_being_resent(context, sms_gateway, enqueue_sms, wait_for_status):
+    await enqueue_sms()
+    async with context.db_session_factory.begin() as db_session:
+        await db_session.execute(update(SmsLog).values(claimed_at=START_TIME))
+
+    async with start_worker(context, sms_gateway):
+        sms_log = await wait_for_status("failed")
+
+    assert (sms_log.failure_reason, sms_gateway.messages) == ("outcome_unknown", [])
+
+
+async def test_adapter_error_fails_only_its_own_message(context, enqueue_sms, get_sms_log):
+    await enqueue_sms([PHONE, OTHER_PHONE])
+
+    await send_queued_sms(context, DefectiveSmsGateway())
+
+    assert (await get_sms_log(PHONE)).failure_reason == "outcome_unknown"
+    assert (await get_sms_log(OTHER_PHONE)).status == "sent"
+
+
+async def test_stopping_completes_only_the_messages_in_flight(context, blocking_gateway, enqueue_sms, fetch_rows):
+    await enqueue_sms(generate_phones(40))
+
+    async with start_worker(context, blocking_gateway) as stop_event:
+        await blocking_gateway.wait_for_full_window()
+        stop_event.set()
+        blocking_gateway.release_event.set()
+
+    assert len(await fetch_rows(SmsLog, SmsLog.status == "sent")) == WINDOW_SIZE
+    assert len(await fetch_rows(SmsLog, SmsLog.claimed_at.is_(None))) == 40 - WINDOW_SIZE
+
+
+async def test_results_in_flight_survive_cut_database_connections(
+    context, settings, blocking_gateway, enqueue_sms, fetch_rows
+):
+    await enqueue_sms(generate_phones(WINDOW_SIZE))
+
+    async with start_worker(context, blocking_gateway):
+        await blocking_gateway.wait_for_full_window()
+        terminate_connections(settings.database_url)
+        blocking_gateway.release_event.set()
+        await wait_until(lambda: blocking_gateway.connection_count == 2)
+
+    assert len(await fetch_rows(SmsLog, SmsLog.status == "sent")) == WINDOW_SIZE
+
+
+async def test_active_worker_holds_the_lock(context, blocking_gateway):
+    async with start_worker(context, blocking_gateway), open_lock_connection(context.engine) as connection:
+        await wait_until(lambda: blocking_gateway.connection_count)
+
+        assert not await try_acquire_lock(connection)
+
+
+async def test_health_shows_the_heartbeat(context, sms_gateway, anonymous_client, fetch_rows):
+    async with start_worker(context, sms_gateway):
+        await wait_until(lambda: fetch_rows(WorkerHeartbeat))
+
+    assert get_body(await anonymous_client.get("/health"))["workerHeartbeatAt"].startswith("2027-01-11T01:0")
+
+
+async def test_health_shows_the_age_of_the_oldest_queued_message(enqueue_sms, anonymous_client, clock):
+    await enqueue_sms()
+    clock.advance_time(timedelta(minutes=10))
+    await enqueue_sms()
+
+    assert get_body(await anonymous_client.get("/health"))["oldestQueuedSmsAgeSeconds"] // 60 == 10
