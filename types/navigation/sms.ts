@@ -1,1 +1,4 @@
-export type SmsRoutes = Record<never, never>;
+export type SmsRoutes = {
+  SmsUsage: undefined;
+  AgencySettings: undefined;
+};
