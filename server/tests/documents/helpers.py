@@ -59,6 +59,15 @@ async def put_delegation(client, delegate_client, *, start_date="2027-01-11", en
     return await client.put("/delegation", json=body)
 
 
+async def deactivate_person(admin_client, client):
+    get_body(await admin_client.post(f"/people/{client.person_id}/deactivate"))
+
+
+async def hand_over_post(admin_client, predecessor_client, successor_client):
+    body = {"successorId": successor_client.person_id, "transferPhone": False}
+    get_body(await admin_client.post(f"/people/{predecessor_client.person_id}/handover", json=body))
+
+
 async def get_document(client, document):
     return get_body(await client.get(f"/documents/{document['id']}"))
 

@@ -22,7 +22,10 @@ async def returned_document(sign_routing, recipient_clients):
 
 async def test_earlier_file_and_trail_stay_linked(returned_document, sender_client, recipient_clients):
     document = await create_routing(
-        sender_client, recipient_clients, previousDocumentId=returned_document["id"], file=("a.png", create_image("PNG"))
+        sender_client,
+        recipient_clients,
+        previousDocumentId=returned_document["id"],
+        file=("a.png", create_image("PNG")),
     )
 
     earlier = await get_document(recipient_clients[0], returned_document)
@@ -31,7 +34,9 @@ async def test_earlier_file_and_trail_stay_linked(returned_document, sender_clie
     assert (await sender_client.get(earlier["fileUrl"])).content == PDF_CONTENT
 
 
-async def test_link_is_hidden_from_someone_without_access_to_the_earlier(returned_document, sender_client, staff_client):
+async def test_link_is_hidden_from_someone_without_access_to_the_earlier(
+    returned_document, sender_client, staff_client
+):
     document = await create_routing(sender_client, [staff_client], previousDocumentId=returned_document["id"])
 
     assert (await get_document(staff_client, document))["previousDocumentId"] is None
@@ -49,7 +54,9 @@ async def test_withdrawn_document_is_resubmitted_with_the_same_file(sign_routing
 
 async def test_deleting_a_resubmission_draft_keeps_the_shared_file(returned_document, sender_client):
     draft_id, earlier_id = uuid4(), returned_document["id"]
-    get_body(await put_draft(sender_client, draft_id, previousDocumentId=earlier_id, file=None, fileSourceId=earlier_id))
+    get_body(
+        await put_draft(sender_client, draft_id, previousDocumentId=earlier_id, file=None, fileSourceId=earlier_id)
+    )
 
     await sender_client.delete(f"/documents/{draft_id}/draft")
 

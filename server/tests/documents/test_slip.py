@@ -3,17 +3,18 @@ from io import BytesIO
 
 import pytest
 from pypdf import PdfReader
+from pypdfium2 import PdfDocument
 
 from tests.documents.helpers import PDF_CONTENT, create_routing, post_step_action, put_delegation
 
 
 async def get_slip(client, document):
-    return PdfReader(BytesIO((await client.get(f"/documents/{document['id']}/slip")).content))
+    return (await client.get(f"/documents/{document['id']}/slip")).content
 
 
 def extract_text(slip):
-    """Return the text without whitespace, which depends on line wrapping."""
-    return "".join("".join(page.extract_text().split()) for page in slip.pages)
+    """Return the text as PDFium, Android's PDF engine, reads it. Whitespace depends on wrapping and is removed."""
+    return "".join("".join(page.get_textpage().get_text_bounded().split()) for page in PdfDocument(slip))
 
 
 async def test_slip_shows_the_document_and_each_opinion(sender_client, recipient_clients):
@@ -28,7 +29,7 @@ async def test_slip_shows_the_document_and_each_opinion(sender_client, recipient
 
 
 async def test_slip_is_a4_with_an_embedded_font(sign_routing, sender_client):
-    [page] = (await get_slip(sender_client, sign_routing)).pages
+    [page] = PdfReader(BytesIO(await get_slip(sender_client, sign_routing))).pages
 
     [font] = page["/Resources"]["/Font"].values()
     assert (round(page.mediabox.width), round(page.mediabox.height)) == (595, 842)
@@ -64,5 +65,5 @@ async def test_long_comments_continue_over_several_pages(sign_routing, sender_cl
 
     slip = await get_slip(sender_client, sign_routing)
 
-    assert len(slip.pages) > 1
+    assert len(PdfDocument(slip)) > 1
     assert extract_text(slip).count("阅") == 3 * comment.count("阅")

@@ -1,4 +1,4 @@
-"""Attaching, replacing and discarding the file of a draft."""
+"""Attaching, replacing and deleting a document's file within a transaction."""
 
 import asyncio
 from datetime import datetime
@@ -44,5 +44,9 @@ async def discard_unused_file(db_session: AsyncSession, *, file: DocumentFile, f
     if await db_session.scalar(select(exists().where(Document.file_id == file.id))):
         return
     await db_session.delete(file)
-    # A rollback restores the record, so the content must outlive the transaction.
+    delete_file_after_commit(db_session, file=file, files_directory=files_directory)
+
+
+def delete_file_after_commit(db_session: AsyncSession, *, file: DocumentFile, files_directory: Path) -> None:
+    """A rollback restores the record, so the content must outlive the transaction."""
     event.listen(db_session.sync_session, "after_commit", lambda _: delete_file(files_directory, file.id), once=True)

@@ -39,7 +39,7 @@ class _SlipPdf(FPDF):
         super().__init__(format="A4")
         self._footer_text = footer_text
         # The default alias would replace "{nb}" in a user's text with the page count.
-        self.alias_nb_pages(None)
+        self.alias_nb_pages("")
         self.add_font(_FONT_FAMILY, fname=serif_path())
         self.set_font(_FONT_FAMILY)
         self.set_margin(_MARGIN)

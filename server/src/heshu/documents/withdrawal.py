@@ -1,6 +1,7 @@
 """Ending a routing early: the sender's withdrawal and the operator's purge."""
 
 from datetime import datetime
+from pathlib import Path
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -10,6 +11,7 @@ from heshu.audit.recording import record_audit_event
 from heshu.core.database import lock_entity
 from heshu.core.errors import ConflictError, NotFoundError
 from heshu.directory.models import Person
+from heshu.documents.attachments import delete_file_after_commit
 from heshu.documents.errors import DocumentErrorCode
 from heshu.documents.loading import lock_document, lock_documents, lock_own_document
 from heshu.documents.models import Document, DocumentFile, DocumentState
@@ -37,14 +39,15 @@ async def withdraw_document(db_session: AsyncSession, *, document_id: UUID, acto
     return document
 
 
-async def purge_document(db_session: AsyncSession, *, document_id: UUID, now: datetime) -> DocumentFile:
-    """Mark a document's file as purged and end every routing of it. The caller deletes the file after the commit."""
+async def purge_document(db_session: AsyncSession, *, document_id: UUID, files_directory: Path, now: datetime) -> None:
+    """Delete a document's file and end every routing of that file."""
     file_id = (await lock_document(db_session, document_id)).file_id
     if file_id is None:
         raise NotFoundError(f"document_id={document_id} has no file to purge")
     file = await lock_entity(db_session, DocumentFile, file_id)
+    delete_file_after_commit(db_session, file=file, files_directory=files_directory)
     if file.purged_at:
-        return file
+        return
     file.purged_at = now
     for document in await lock_documents(db_session, Document.file_id == file_id):
         await _end_routing(db_session, document=document, now=now)
@@ -57,7 +60,6 @@ async def purge_document(db_session: AsyncSession, *, document_id: UUID, now: da
             subject_id=document.id,
             subject_name=str(document.id),
         )
-    return file
 
 
 async def _end_routing(db_session: AsyncSession, *, document: Document, now: datetime) -> None:
