@@ -1,9 +1,55 @@
-import type { DiningSummary } from '@/services/api/generated';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function DiningTile(_props: { summary: DiningSummary }): null {
-  return null;
+import { ShortcutTile } from '@/components/home/ShortcutTile';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useNow } from '@/hooks/useNow';
+import type { DiningSummary } from '@/services/api/generated';
+import { getDayOffset } from '@/utils/dates';
+
+export function DiningTile({ summary: { nextCutoffAt } }: { summary: DiningSummary }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatClockTime, formatInstant } = useDateFormatter();
+  const now = useNow();
+
+  function formatCutoff(cutoffAt: string): string {
+    const isToday = getDayOffset(cutoffAt, now) === 0;
+    return t('dining.closesAt', { time: isToday ? formatClockTime(cutoffAt) : formatInstant(cutoffAt) });
+  }
+
+  return (
+    <ShortcutTile
+      icon="restaurant-outline"
+      tone="warning"
+      label={t('dining.title')}
+      status={nextCutoffAt ? formatCutoff(nextCutoffAt) : t('dining.tiles.nothingOpen')}
+      onPress={() => navigation.navigate('Dining')}
+    />
+  );
 }
 
-export function DiningManagerTiles(_props: { summary: DiningSummary }): null {
-  return null;
+export function DiningManagerTiles({ summary }: { summary: DiningSummary }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <ShortcutTile
+        icon="reader-outline"
+        tone="warning"
+        label={t('dining.editor.title')}
+        status={t(summary.isNextWeekPublished ? 'dining.tiles.nextWeekPublished' : 'dining.tiles.nextWeekMissing')}
+        statusColor={summary.isNextWeekPublished ? undefined : 'warning'}
+        onPress={() => navigation.navigate('MenuEditor')}
+      />
+      <ShortcutTile
+        icon="pie-chart-outline"
+        tone="warning"
+        label={t('dining.counts.title')}
+        status={t('dining.tiles.lunchCount', { count: summary.todayLunchCount ?? 0 })}
+        onPress={() => navigation.navigate('MealCounts')}
+      />
+    </>
+  );
 }

@@ -1,8 +1,85 @@
 import type * as source from '@/locales/zh-CN/dining';
 import type { Translation } from '@/types/translation';
 
-export const dining: Translation<typeof source.dining> = {};
+export const dining: Translation<typeof source.dining> = {
+  title: 'Dining',
+  meals: { breakfast: 'Breakfast', lunch: 'Lunch', dinner: 'Dinner' },
+  mealAbbreviations: { breakfast: 'Bkfst', lunch: 'Lunch', dinner: 'Dinner' },
+  mealOfDay: '{{meal}}, {{day}}',
+  book: 'Book',
+  booked: 'Booked',
+  notBooked: 'None',
+  bookLabel: 'Book: {{meal}}, {{day}}',
+  bookedLabel: 'Booked: {{meal}}, {{day}}. Tap to cancel',
+  lockedLabel: '{{meal}}, {{day}}, is closed. Booking: {{status}}',
+  bookingActions: { booked: 'Book: {{meal}}, {{day}}', cancelled: 'Cancel: {{meal}}, {{day}}' },
+  closesAt: 'Book by {{time}}',
+  closedAt: 'Closed {{time}}',
+  notPublished: 'Not published',
+  noMenuOnDay: 'No menu on this day',
+  weekBookingCount: '<highlight>{{count}}</highlight> meals booked this week',
+  weekBookingCount_one: '<highlight>1</highlight> meal booked this week',
+  cancelHint: 'Tap “Booked” before the cutoff to cancel',
+  emptyTitle: 'No menu yet',
+  emptyMessage: 'You can book here once the general-affairs manager publishes a menu',
+  tiles: {
+    nothingOpen: 'Nothing to book',
+    nextWeekPublished: 'Next week is out',
+    nextWeekMissing: 'None next week',
+    lunchCount: '{{count}} for lunch',
+  },
+  editor: {
+    title: 'Menus',
+    publish: 'Publish',
+    published: 'Menu published',
+    dishes: 'Dishes',
+    dishesHint: 'One dish a line, or separated by commas',
+    cutoff: 'Cutoff',
+    defaultCutoff: '16:00 the day before',
+    delete: 'Remove menu',
+    deleteTitle: 'Remove this menu?',
+    deleteMessage: 'Colleagues will no longer be able to book this meal.',
+    deleteConfirm: 'Remove',
+    deleted: 'Menu removed',
+    copy: 'Copy last week’s menus',
+    copyTitle: 'Copy last week’s menus?',
+    copyMessage:
+      'The week of {{day}} is published with the dishes and cutoffs of the week before. Past days and meals that have a menu stay as they are.',
+    copyConfirm: 'Copy',
+    copied: '{{count}} menus copied',
+    copied_one: '1 menu copied',
+    nothingCopied: 'Last week has no menus that this week lacks',
+  },
+  counts: {
+    title: 'Headcounts',
+    totalsTitle: 'Bookings for {{day}}',
+    closed: 'Closed',
+    open: 'Open',
+    byDepartment: 'By department',
+    bookingCount: '{{count}} bookings',
+    bookingCount_one: '1 booking',
+    department: 'Department',
+    noDepartment: 'No department',
+    otherDepartments: '{{count}} more',
+    total: 'Total',
+    showDiners: 'Show names',
+    export: { week: 'Week', day: 'Export day' },
+    emptyTitle: 'No bookings on this day',
+    emptyMessage: 'Once a menu is published, bookings are counted here by department',
+  },
+  diners: {
+    title: 'Diners',
+    search: 'Find by name',
+    emptyTitle: 'Not on the list',
+    emptyMessage: 'Check the name, or go back and choose another day',
+  },
+};
 
-export const diningErrors: Translation<typeof source.diningErrors> = { cutoff_passed: '' };
+export const diningErrors: Translation<typeof source.diningErrors> = {
+  cutoff_passed: 'The cutoff has passed. This meal can no longer be booked or cancelled',
+  cutoff_too_late: 'The cutoff cannot be after the day of the meal',
+  duplicate_menu: 'This meal already has a menu. Edit that one instead',
+  menu_has_bookings: 'This menu has bookings ({{bookingCount}}) and cannot be removed. You can change its dishes',
+};
 
-export const diningActionNames: Translation<typeof source.diningActionNames> = {};
+export const diningActionNames: Translation<typeof source.diningActionNames> = { setMealBooking: 'Dining' };

@@ -1,8 +1,81 @@
 import type { DiningErrorCode } from '@/services/api/generated';
 
-export const dining = {};
+export const dining = {
+  title: '食堂订餐',
+  meals: { breakfast: '早餐', lunch: '午餐', dinner: '晚餐' },
+  mealAbbreviations: { breakfast: '早餐', lunch: '午餐', dinner: '晚餐' },
+  mealOfDay: '{{day}}{{meal}}',
+  book: '订餐',
+  booked: '已订',
+  notBooked: '未订',
+  bookLabel: '订餐：{{day}}{{meal}}',
+  bookedLabel: '已订：{{day}}{{meal}}，点按取消',
+  lockedLabel: '{{day}}{{meal}}已截止，{{status}}',
+  bookingActions: { booked: '预订{{day}}{{meal}}', cancelled: '取消{{day}}{{meal}}' },
+  closesAt: '{{time}} 截止',
+  closedAt: '已于{{time}} 截止',
+  notPublished: '未发布',
+  noMenuOnDay: '当天没有菜单',
+  weekBookingCount: '本周已订 <highlight>{{count}}</highlight> 餐',
+  cancelHint: '截止前再点“已订”可取消',
+  emptyTitle: '菜单尚未发布',
+  emptyMessage: '后勤管理员发布菜单后，即可在这里订餐',
+  tiles: {
+    nothingOpen: '暂无可订餐次',
+    nextWeekPublished: '下周已发布',
+    nextWeekMissing: '下周未发布',
+    lunchCount: '午餐 {{count}} 人',
+  },
+  editor: {
+    title: '菜单发布',
+    publish: '发布',
+    published: '菜单已发布',
+    dishes: '菜品',
+    dishesHint: '每行一道菜，也可用顿号或逗号分隔',
+    cutoff: '截止时间',
+    defaultCutoff: '前一天 16:00',
+    delete: '撤下菜单',
+    deleteTitle: '撤下这份菜单？',
+    deleteMessage: '撤下后，同事将不能预订这一餐。',
+    deleteConfirm: '撤下',
+    deleted: '菜单已撤下',
+    copy: '复制上周菜单',
+    copyTitle: '复制上周菜单？',
+    copyMessage: '将按前一周的菜品和截止时间，发布{{day}}所在一周的菜单。已发布的餐次和已过去的日期不变。',
+    copyConfirm: '复制并发布',
+    copied: '已复制 {{count}} 份菜单',
+    nothingCopied: '上周没有可复制的菜单，或对应餐次已发布',
+  },
+  counts: {
+    title: '就餐统计',
+    totalsTitle: '{{day}} 订餐人数',
+    closed: '已截止',
+    open: '订餐中',
+    byDepartment: '按部门',
+    bookingCount: '共 {{count}} 人次',
+    department: '部门',
+    noDepartment: '未分配部门',
+    otherDepartments: '其他 {{count}} 个部门',
+    total: '合计',
+    showDiners: '查看订餐名单',
+    export: { week: '导出本周', day: '导出当日' },
+    emptyTitle: '当天还没有人订餐',
+    emptyMessage: '发布菜单后，同事的订餐会按部门汇总在这里',
+  },
+  diners: {
+    title: '订餐名单',
+    search: '按姓名查找',
+    emptyTitle: '名单中没有此人',
+    emptyMessage: '请核对姓名，或返回查看其他日期',
+  },
+};
 
-export const diningErrors = { cutoff_passed: '' } satisfies Record<DiningErrorCode, string>;
+export const diningErrors = {
+  cutoff_passed: '已过截止时间，不能再订餐或取消',
+  cutoff_too_late: '截止时间不能晚于就餐当天',
+  duplicate_menu: '这一餐已有菜单，请在原菜单上修改',
+  menu_has_bookings: '已有 {{bookingCount}} 人订餐，不能撤下，可修改菜品',
+} satisfies Record<DiningErrorCode, string>;
 
 /** The name of each queued action. */
-export const diningActionNames = {};
+export const diningActionNames = { setMealBooking: '食堂订餐' };

@@ -1,1 +1,9 @@
-export type AccessRoutes = Record<never, never>;
+import type { DoorWithReaderKey } from '@/services/api/generated';
+
+export type AccessRoutes = {
+  AccessPass: undefined;
+  DoorList: undefined;
+  DoorDetail: { doorId: string };
+  ReaderKey: { door: DoorWithReaderKey };
+  AccessLog: undefined;
+};

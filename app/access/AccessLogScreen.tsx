@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AccessEventRow } from '@/components/access/AccessEventRow';
+import { AccessLogFilters } from '@/components/access/AccessLogFilters';
+import { DayHeader } from '@/components/dining/DayHeader';
+import { PERSON_ROW_INSET } from '@/components/people/PersonRow';
+import { EmptyState, IconButton, ListCardSegment, QueryView, Screen, VirtualList } from '@/components/ui';
+import {
+  useAccessEvents,
+  useAccessEventsExport,
+  useDayEventCounts,
+  type AccessEventFilter,
+} from '@/hooks/access/useAccessEvents';
+
+export function AccessLogScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState<AccessEventFilter>({});
+  const query = useAccessEvents(filter);
+  const { exportFile, isExporting } = useAccessEventsExport(filter);
+  const isFiltered = Object.values(filter).some(Boolean);
+
+  const emptyState = isFiltered ? (
+    <EmptyState
+      icon="search-outline"
+      title={t('access.log.noMatchTitle')}
+      message={t('access.log.noMatchMessage')}
+      action={{ label: t('access.log.clearFilter'), onPress: () => setFilter({}) }}
+    />
+  ) : (
+    <EmptyState icon="log-in-outline" title={t('access.log.emptyTitle')} message={t('access.log.emptyMessage')} />
+  );
+
+  return (
+    <Screen
+      title={t('access.log.title')}
+      headerAction={
+        <IconButton
+          icon="download-outline"
+          color="textPrimary"
+          label={t('common.export')}
+          isDisabled={isExporting}
+          onPress={exportFile}
+        />
+      }
+      toolbar={<AccessLogFilters filter={filter} onChange={(changes) => setFilter({ ...filter, ...changes })} />}
+    >
+      <QueryView query={query}>
+        {(rows) => (
+          <VirtualList
+            items={rows}
+            query={query}
+            keyExtractor={({ event }) => event.id}
+            getItemType={({ startsDay }) => (startsDay ? 'eventWithHeader' : 'event')}
+            renderItem={({ item: { event, date, startsDay, endsDay } }) => (
+              <>
+                {startsDay && <EventDayHeader date={date} filter={filter} />}
+                <ListCardSegment isFirst={startsDay} isLast={endsDay} dividerInset={PERSON_ROW_INSET}>
+                  <AccessEventRow event={event} />
+                </ListCardSegment>
+              </>
+            )}
+            emptyState={emptyState}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function EventDayHeader({ date, filter }: { date: string; filter: AccessEventFilter }): ReactElement {
+  const { t } = useTranslation();
+  const { data: counts } = useDayEventCounts(date, filter);
+  return <DayHeader date={date} trailing={counts && t('access.log.dayCounts', counts)} />;
+}

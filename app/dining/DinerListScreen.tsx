@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DayHeader } from '@/components/dining/DayHeader';
+import { PERSON_ROW_INSET, PersonRow } from '@/components/people/PersonRow';
+import { EmptyState, ListCardSegment, QueryView, Screen, SearchField, VirtualList } from '@/components/ui';
+import { useDiners } from '@/hooks/dining/useMealCounts';
+import type { PersonMealCounts } from '@/services/api/generated';
+import type { StackScreenProps } from '@/types/navigation';
+import { MEALS } from '@/utils/dining/menus';
+import { joinDetails } from '@/utils/text';
+
+export function DinerListScreen({ route }: StackScreenProps<'DinerList'>): ReactElement {
+  const { date, department } = route.params;
+  const { t } = useTranslation();
+  const query = useDiners(date);
+  const [searchText, setSearchText] = useState('');
+  const diners = (query.data ?? []).filter(
+    (diner) => (!department || diner.departmentId === department.id) && diner.name.includes(searchText.trim()),
+  );
+  return (
+    <Screen
+      title={department?.name ?? t('dining.diners.title')}
+      toolbar={<SearchField placeholder={t('dining.diners.search')} value={searchText} onChangeText={setSearchText} />}
+    >
+      <QueryView query={query}>
+        {() => (
+          <VirtualList
+            items={diners}
+            query={query}
+            keyExtractor={(diner) => diner.personId}
+            header={<DayHeader date={date} trailing={t('common.personCount', { count: diners.length })} />}
+            renderItem={({ item: diner, index }) => (
+              <ListCardSegment
+                isFirst={index === 0}
+                isLast={index === diners.length - 1}
+                dividerInset={PERSON_ROW_INSET}
+              >
+                <DinerRow diner={diner} />
+              </ListCardSegment>
+            )}
+            emptyState={
+              <EmptyState
+                icon="search-outline"
+                title={t('dining.diners.emptyTitle')}
+                message={t('dining.diners.emptyMessage')}
+              />
+            }
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function DinerRow({ diner }: { diner: PersonMealCounts }): ReactElement {
+  const { t } = useTranslation();
+  const mealNames = MEALS.filter((meal) => diner[meal] > 0).map((meal) => t(`dining.mealAbbreviations.${meal}`));
+  return <PersonRow person={diner} value={joinDetails(...mealNames)} />;
+}

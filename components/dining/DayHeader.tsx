@@ -1,0 +1,16 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { SectionHeader } from '@/components/ui';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+
+/** The header of one day in a list: "今天 1月11日" or "周三 1月13日". */
+export function DayHeader({ date, trailing }: { date: string; trailing?: ReactNode }): ReactElement {
+  const { formatDay, formatWeekday, getRelativeDayName } = useDateFormatter();
+  return (
+    <SectionHeader
+      title={getRelativeDayName(date) ?? formatWeekday(date)}
+      subtitle={formatDay(date)}
+      trailing={trailing}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import type { DoorWithReaderKey } from '@/services/api/generated';
+
+import { createDoor, decodePassCode, getReaderUrl, scanAtReader } from './support/access';
+import { expect, test } from './support/fixtures';
+import { getDeviceCalls, getVisibleText, pressButton } from './support/preview';
+import type { Account } from './support/testServer';
+
+const HOUR_MS = 3_600_000;
+
+let manager: Account;
+let holder: Account;
+let door: DoorWithReaderKey;
+
+test.use({ hasOwnServer: true });
+
+test.beforeEach(async ({ server }) => {
+  manager = await server.createAccount({ roles: ['affairsManager'] });
+  holder = await server.createAccount({ name: '孙立新' });
+  door = await createDoor(manager, '东门', [holder]);
+});
+
+test('the QR code that the app draws opens the door', async ({ page, server, openApp }) => {
+  await openApp(holder);
+
+  await pressButton(page, '门禁通行 可通行 1 处');
+
+  expect(await scanAtReader(getReaderUrl(server, door), await decodePassCode(page))).toBe('allowed');
+});
+
+test('acceptance 12: a code older than 2 minutes is denied and logged', async ({ page, server, openApp }) => {
+  await openApp(holder);
+  await pressButton(page, /^门禁通行/);
+  const token = await decodePassCode(page);
+  await server.api.post('/dev/clock/advance', { seconds: 121 });
+
+  expect(await scanAtReader(getReaderUrl(server, door), token)).toBe('denied');
+
+  await openApp(manager);
+  await pressButton(page, /^通行记录/);
+  await expect(getVisibleText(page, '孙立新')).toBeVisible();
+  await expect(getVisibleText(page, '东门 · 通行码已过期')).toBeVisible();
+});
+
+test('the code rotates offline on a phone whose clock is wrong', async ({ page, context, server, openApp }) => {
+  await page.clock.install({ time: Date.now() - 5 * HOUR_MS });
+  await openApp(holder);
+  await pressButton(page, /^门禁通行/);
+  const firstToken = await decodePassCode(page);
+  await context.setOffline(true);
+
+  await server.api.post('/dev/clock/advance', { seconds: HOUR_MS / 1000 });
+  await page.clock.fastForward(HOUR_MS);
+
+  await expect.poll(() => decodePassCode(page)).not.toBe(firstToken);
+  expect(await scanAtReader(getReaderUrl(server, door), await decodePassCode(page))).toBe('allowed');
+});
+
+test('the pass brightens the screen and blocks screenshots until it is closed', async ({ page, openApp }) => {
+  await openApp(holder);
+
+  await pressButton(page, /^门禁通行/);
+  await expect.poll(() => getDeviceCalls(page, 'maximizeBrightness')).toHaveLength(1);
+  expect(await getDeviceCalls(page, 'blockScreenshots')).toHaveLength(1);
+
+  await pressButton(page, '返回');
+  await expect.poll(() => getDeviceCalls(page, 'restoreBrightness')).toHaveLength(1);
+  expect(await getDeviceCalls(page, 'allowScreenshots')).toHaveLength(1);
+});
+
+test('someone with no grant sees that instead of a code', async ({ page, openApp }) => {
+  await openApp(manager);
+
+  await pressButton(page, '门禁通行 暂未授权');
+
+  await expect(getVisibleText(page, '您还没有门禁权限')).toBeVisible();
+  await expect(page.getByRole('img', { name: '通行码' })).toBeHidden();
+});

@@ -1,0 +1,153 @@
+import { getWeekDates, shiftIsoDate, toIsoDate } from '@/utils/dates';
+
+import { getBookedButton, getLunchCount, publishLunch, setServerTime } from './support/dining';
+import { expect, test } from './support/fixtures';
+import { getVisibleText, pressButton } from './support/preview';
+import type { Account } from './support/testServer';
+
+let manager: Account;
+
+test.use({ hasOwnServer: true });
+
+test.beforeEach(async ({ server }) => {
+  manager = await server.createAccount({ roles: ['affairsManager'] });
+});
+
+test('acceptance 10: booking lunch past the cutoff is refused', async ({ page, server, openApp }) => {
+  const lunch = await publishLunch(manager);
+  await openApp(await server.createAccount());
+  await pressButton(page, /^食堂订餐/);
+  await expect(getVisibleText(page, '红烧排骨、清炒菜心')).toBeVisible();
+  await setServerTime(server, lunch.cutoffAt);
+
+  await pressButton(page, /^订餐：.*午餐/);
+
+  await expect(getVisibleText(page, '已过截止时间，不能再订餐或取消')).toBeVisible();
+  await expect(page.getByRole('group', { name: /午餐已截止，未订/ })).toBeVisible();
+  expect(await getLunchCount(manager, lunch.date)).toBe(0);
+});
+
+test('on a Sunday in Beijing, Monday’s lunch is two taps from Home', async ({ page, server, openApp }) => {
+  const sunday = getWeekDates(shiftIsoDate(Date.now(), 7)).at(-1)!;
+  const lunch = await publishLunch(manager, { date: shiftIsoDate(sunday, 1), cutoffAt: null });
+  // It is still Saturday in the time zones of both the phone and the server.
+  const instant = `${sunday}T06:00:00+08:00`;
+  await setServerTime(server, instant);
+  await page.clock.setSystemTime(instant);
+  await openApp(await server.createAccount());
+
+  await pressButton(page, '食堂订餐 16:00 截止');
+  await pressButton(page, /^订餐：.*午餐/);
+
+  await expect(page.getByRole('heading', { name: '明天' })).toBeVisible();
+  await expect(getVisibleText(page, '今天 16:00 截止')).toBeVisible();
+  await expect.poll(() => getLunchCount(manager, lunch.date)).toBe(1);
+});
+
+test('a second tap cancels a booking', async ({ page, openApp }) => {
+  const lunch = await publishLunch(manager);
+  await manager.api.put(`/menus/${lunch.id}/booking`, { state: 'booked' });
+  await openApp(manager);
+  await pressButton(page, /^食堂订餐/);
+
+  await getBookedButton(page).click();
+
+  await expect(page.getByRole('button', { name: /^订餐：/ })).toBeVisible();
+  await expect.poll(() => getLunchCount(manager, lunch.date)).toBe(0);
+});
+
+test('Home counts a meal that is booked for today', async ({ page, openApp }) => {
+  const today = toIsoDate(Date.now());
+  await publishLunch(manager, { date: today, cutoffAt: `${today}T23:59:59+08:00` });
+  await openApp(manager);
+  await pressButton(page, '今日订餐 0');
+
+  await pressButton(page, /^订餐：.*午餐/);
+  await pressButton(page, '返回');
+
+  await expect(page.getByRole('button', { name: '今日订餐 1' })).toBeVisible();
+  await expect(getVisibleText(page, '午餐 1 人')).toBeVisible();
+});
+
+test('a booking made offline shows as waiting and is sent on reconnect', async ({ page, context, openApp }) => {
+  const lunch = await publishLunch(manager);
+  await openApp(manager);
+  await pressButton(page, /^食堂订餐/);
+  await expect(getVisibleText(page, '红烧排骨、清炒菜心')).toBeVisible();
+  await context.setOffline(true);
+
+  await pressButton(page, /^订餐：.*午餐/);
+  await expect(getBookedButton(page)).toBeVisible();
+  await expect(getVisibleText(page, '待同步')).toBeVisible();
+  await context.setOffline(false);
+
+  await expect(getVisibleText(page, '待同步')).toBeHidden();
+  expect(await getLunchCount(manager, lunch.date)).toBe(1);
+});
+
+test('the manager publishes a menu for Sunday', async ({ page, openApp }) => {
+  await openApp(manager);
+  await pressButton(page, /^菜单发布/);
+  await page.getByRole('tab', { name: /周日/ }).click();
+
+  await pressButton(page, /^发布 .*晚餐/);
+  await page.getByRole('textbox', { name: '菜品' }).fill('三鲜水饺\n凉拌木耳，紫菜汤');
+  await pressButton(page, '发布');
+
+  await expect(getVisibleText(page, '三鲜水饺、凉拌木耳、紫菜汤')).toBeVisible();
+});
+
+test('the manager changes a cutoff', async ({ page, openApp }) => {
+  const today = toIsoDate(Date.now());
+  await publishLunch(manager, { date: today });
+  await openApp(manager);
+  await pressButton(page, /^菜单发布/);
+
+  await pressButton(page, /^编辑 .*午餐/);
+  await pressButton(page, /^截止时间/);
+  await page.getByLabel('Date and time').fill(`${today}T10:30`);
+  await pressButton(page, '确定');
+  await pressButton(page, '保存');
+
+  await expect(getVisibleText(page, /今天 10:30 截止/).last()).toBeVisible();
+});
+
+test('the manager copies last week’s menus', async ({ page, openApp }) => {
+  await publishLunch(manager, { date: toIsoDate(Date.now()) });
+  await openApp(manager);
+  await pressButton(page, '菜单发布 下周未发布');
+  await pressButton(page, '下一周');
+
+  await pressButton(page, '复制上周菜单');
+  await pressButton(page, '复制并发布');
+
+  await expect(getVisibleText(page, '已复制 1 份菜单')).toBeVisible();
+  await expect(getVisibleText(page, '红烧排骨、清炒菜心')).toBeVisible();
+});
+
+test('a department’s headcount opens its names', async ({ page, server, openApp }) => {
+  const today = toIsoDate(Date.now());
+  const lunch = await publishLunch(manager, { date: today, cutoffAt: `${today}T23:59:59+08:00` });
+  const diner = await server.createAccount({ name: '郑薇' });
+  for (const account of [manager, diner]) {
+    await account.api.put(`/menus/${lunch.id}/booking`, { state: 'booked' });
+  }
+  await openApp(manager);
+  await pressButton(page, /^就餐统计/);
+
+  await pressButton(page, `${diner.departmentName} · 早餐 0 · 午餐 1 · 晚餐 0`);
+
+  await expect(getVisibleText(page, '郑薇')).toBeVisible();
+  await expect(getVisibleText(page, manager.name)).toBeHidden();
+});
+
+test('the manager exports a week’s headcounts', async ({ page, openApp }) => {
+  const weekDates = getWeekDates(Date.now());
+  await openApp(manager);
+  await pressButton(page, /^就餐统计/);
+  const download = page.waitForEvent('download');
+
+  await pressButton(page, '导出本周');
+
+  expect((await download).suggestedFilename()).toBe(`就餐统计 ${weekDates[0]}至${weekDates[6]}.xlsx`);
+});

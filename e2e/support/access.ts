@@ -1,0 +1,44 @@
+import type { Page } from '@playwright/test';
+import jsQR from 'jsqr';
+import { execFile } from 'node:child_process';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { PNG } from 'pngjs';
+
+import type { DoorWithReaderKey } from '@/services/api/generated';
+
+import type { Account, TestServer } from './testServer';
+
+const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
+
+export async function createDoor(manager: Account, name: string, people: Account[]): Promise<DoorWithReaderKey> {
+  const { data: door } = await manager.api.post('/doors', { name });
+  for (const person of people) {
+    await manager.api.put(`/doors/${door.id}/grants/${person.id}`, { active: true });
+  }
+  return door;
+}
+
+export function getReaderUrl(server: TestServer, door: DoorWithReaderKey): string {
+  return `${server.url}/access/readers/${door.readerKey}`;
+}
+
+/** Decode the pixels of the QR code on the pass screen. */
+export async function decodePassCode(page: Page): Promise<string> {
+  const { data, width, height } = PNG.sync.read(await page.getByRole('img', { name: '通行码' }).screenshot());
+  const code = jsQR(new Uint8ClampedArray(data), width, height);
+  if (!code) {
+    throw new Error(`the pass image (width=${width}, height=${height}) holds no readable QR code`);
+  }
+  return code.data;
+}
+
+/** Run the fake door reader once, and return "allowed" or "denied". */
+export async function scanAtReader(readerUrl: string, content: string): Promise<string> {
+  const { stdout } = await promisify(execFile)(
+    path.join(SERVER_DIRECTORY, '.venv/bin/python'),
+    ['-m', 'dev.fake_door_reader', readerUrl, content],
+    { cwd: SERVER_DIRECTORY },
+  );
+  return stdout.trim();
+}

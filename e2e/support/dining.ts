@@ -1,0 +1,27 @@
+import type { Page } from '@playwright/test';
+
+import type { MenuCreate, MenuResponse } from '@/services/api/generated';
+import { shiftIsoDate } from '@/utils/dates';
+
+import type { Account, TestServer } from './testServer';
+
+/** Publish a lunch. By default it is tomorrow's, and open for the rest of today. */
+export async function publishLunch(manager: Account, fields: Partial<MenuCreate> = {}): Promise<MenuResponse> {
+  const date = fields.date ?? shiftIsoDate(Date.now(), 1);
+  const defaults = { date, meal: 'lunch', items: ['红烧排骨', '清炒菜心'], cutoffAt: `${date}T09:00:00+08:00` };
+  return (await manager.api.post('/menus', { ...defaults, ...fields })).data;
+}
+
+export async function getLunchCount(manager: Account, date: string): Promise<number> {
+  return (await manager.api.get('/meal-counts', { params: { date } })).data.totals.lunch;
+}
+
+/** Move the clock of a test's own server forward to `instant`. */
+export async function setServerTime(server: TestServer, instant: string) {
+  const { data } = await server.api.post('/dev/clock/advance', { seconds: 0 });
+  await server.api.post('/dev/clock/advance', { seconds: (Date.parse(instant) - Date.parse(data.now)) / 1000 });
+}
+
+export function getBookedButton(page: Page) {
+  return page.getByRole('button', { name: /^已订：/ });
+}
