@@ -1,11 +1,78 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/ui';
+import { DepartmentFormSheet } from '@/components/directory/DepartmentFormSheet';
+import { DepartmentList } from '@/components/directory/DepartmentList';
+import { DepartmentMenu } from '@/components/directory/DepartmentMenu';
+import { FloatingActionButton, Screen, SearchField, SectionHeader, TextButton } from '@/components/ui';
+import { useDeleteDepartment } from '@/hooks/directory/useDepartmentAdmin';
+import { useDepartmentTree } from '@/hooks/directory/useDirectory';
+import { requestConfirmation, showSuccess } from '@/services/feedback';
+import type { StackScreenProps } from '@/types/navigation';
+import { getSubtreePeople, type DepartmentNode } from '@/utils/directory/departmentTree';
 
-export function DepartmentAdminScreen(): ReactElement {
+export function DepartmentAdminScreen({ navigation }: StackScreenProps<'DepartmentAdmin'>): ReactElement {
+  const { t } = useTranslation();
+  const { roots, nodesById } = useDepartmentTree();
+  const deleteDepartment = useDeleteDepartment();
+  const [searchText, setSearchText] = useState('');
+  const [menuDepartment, setMenuDepartment] = useState<DepartmentNode | null>(null);
+  const [formProps, setFormProps] = useState<{ department?: DepartmentNode; parentId: string | null } | null>(null);
+  const openCreateForm = (): void => setFormProps({ parentId: null });
+
+  async function confirmDeletion({ id, name }: DepartmentNode): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('directory.departmentAdmin.deleteQuestion', { name }),
+      message: t('directory.departmentAdmin.deleteConsequence'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      deleteDepartment.mutate(id, { onSuccess: () => showSuccess(t('directory.departmentAdmin.deleted')) });
+    }
+  }
+
+  const orderButton = roots.length > 1 && (
+    <TextButton
+      icon="swap-vertical"
+      label={t('directory.departmentAdmin.order')}
+      onPress={() => navigation.navigate('DepartmentOrder', { parentId: null })}
+    />
+  );
   return (
-    <Screen kind="pushed" title="DepartmentAdmin">
-      {null}
+    <Screen
+      title={t('directory.departmentAdmin.title')}
+      toolbar={
+        <SearchField
+          placeholder={t('directory.departmentAdmin.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      }
+    >
+      <DepartmentList
+        departments={[...nodesById.values()]}
+        searchText={searchText}
+        header={
+          <SectionHeader title={t('directory.departmentCount', { count: nodesById.size })} trailing={orderButton} />
+        }
+        getRowProps={(department) => ({
+          value: t('common.personCount', { count: getSubtreePeople(department).length }),
+          onPress: () => setMenuDepartment(department),
+        })}
+        onAdd={openCreateForm}
+      />
+      {menuDepartment && (
+        <DepartmentMenu
+          department={menuDepartment}
+          onEdit={() => setFormProps({ department: menuDepartment, parentId: menuDepartment.parentId })}
+          onAddChild={() => setFormProps({ parentId: menuDepartment.id })}
+          onDelete={() => confirmDeletion(menuDepartment)}
+          onClose={() => setMenuDepartment(null)}
+        />
+      )}
+      {formProps && <DepartmentFormSheet {...formProps} onClose={() => setFormProps(null)} />}
+      <FloatingActionButton label={t('directory.departmentAdmin.add')} onPress={openCreateForm} />
     </Screen>
   );
 }

@@ -2,8 +2,8 @@ import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ListCardSegment, VirtualList } from '@/components/ui';
-import { useDepartmentTree } from '@/hooks/directory/useDepartmentTree';
 import type { DirectoryResponse, PersonResponse } from '@/services/api/generated';
+import { buildDepartmentTree } from '@/utils/directory/departmentTree';
 import { buildSearchIndex, parseSearchTerms, searchPeople } from '@/utils/directory/search';
 
 import { GroupedPeopleList, type GroupedPeopleListProps } from './GroupedPeopleList';
@@ -31,7 +31,7 @@ export function PeopleList({
 }: PeopleListProps): ReactElement {
   const { t } = useTranslation();
   const deferredSearchText = useDeferredValue(searchText);
-  const tree = useDepartmentTree({ departments, people });
+  const tree = useMemo(() => buildDepartmentTree({ departments, people }), [departments, people]);
   const searchIndex = useMemo(() => buildSearchIndex(people, tree), [people, tree]);
   const terms = useMemo(() => parseSearchTerms(deferredSearchText), [deferredSearchText]);
   const results = useMemo(() => searchPeople(searchIndex, terms), [searchIndex, terms]);

@@ -5,7 +5,6 @@ import {
   BottomBar,
   Button,
   ChipTabs,
-  EmptyState,
   ModalScreen,
   QueryView,
   SearchField,
@@ -19,6 +18,7 @@ import type { PersonResponse } from '@/services/api/generated';
 import { getSubtreePeople, type DepartmentNode } from '@/utils/directory/departmentTree';
 
 import { DepartmentCheckbox } from './DepartmentCheckbox';
+import { NoPeopleState } from './NoPeopleState';
 import { PeopleList } from './PeopleList';
 
 type PickerTab = 'all' | 'leaders' | 'selected';
@@ -108,7 +108,7 @@ export function PersonPicker({
           />
           {isMultiple && (
             <ChipTabs
-              options={tabs.map((value) => ({ value, label: t(`directory.picker.${value}.tab`, { count }) }))}
+              options={tabs.map((value) => ({ value, label: t(`directory.filters.${value}.tab`, { count }) }))}
               value={tab}
               onChange={setTab}
             />
@@ -127,13 +127,7 @@ export function PersonPicker({
             getRowProps={getRowProps}
             renderHeader={renderHeader}
             renderDepartmentControl={allowsDepartments ? renderDepartmentCheckbox : undefined}
-            emptyState={
-              <EmptyState
-                icon="people-outline"
-                title={t(`directory.picker.${tab}.emptyTitle`)}
-                message={t(`directory.picker.${tab}.emptyMessage`)}
-              />
-            }
+            emptyState={<NoPeopleState filter={tab} />}
           />
         )}
       </QueryView>

@@ -19,7 +19,7 @@ async def lock_directory(db_session: AsyncSession) -> None:
 async def lock_people(db_session: AsyncSession, *conditions: ColumnElement[bool]) -> list[Person]:
     """Lock the directory and the matching people for a change, and return them in rank order.
 
-    This waits for transactions that are assigning them work through `lock_active_people`, which locks in the same order.
+    This waits for transactions that assign them work through `lock_active_people`, which locks in the same order.
     """
     await lock_directory(db_session)
     statement = select_people().where(*conditions).with_for_update(key_share=True, of=Person)

@@ -52,7 +52,8 @@ class DepartmentResponse(ApiModel):
 class PersonCreate(ApiModel):
     name: PersonName
     phone: Phone
-    department_id: UUID
+    # The app's validators do not check formats, so `minLength` makes them reject an unselected department.
+    department_id: UUID = Field(json_schema_extra={"minLength": 1})
     title: JobTitle = ""
     office_phone: OfficePhone = ""
     duties: Duties = ""

@@ -29,12 +29,10 @@ async def get_directory(
 ) -> DirectoryResponse | Response:
     """Return 304 without a body if `If-None-Match` has the current ETag."""
     etag = await sync.get_directory_etag(db_session)
-    # The app keeps its own encrypted copy, so the phone's HTTP cache must not store one.
-    headers = {"ETag": etag, "Cache-Control": "no-store"}
     # The substring test also accepts a list of ETags, and the `W/` prefix that a compressing proxy adds.
     if etag in if_none_match:
-        return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)
-    response.headers.update(headers)
+        return Response(status_code=HTTPStatus.NOT_MODIFIED, headers={"ETag": etag})
+    response.headers["ETag"] = etag
     return await sync.load_directory(db_session)
 
 

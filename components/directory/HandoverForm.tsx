@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { PersonRow } from '@/components/people/PersonRow';
+import { Badge, BottomBar, Button, ListCard, ScrollContent, Section } from '@/components/ui';
+import { useDirectory } from '@/hooks/directory/useDirectory';
+import { useCompleteHandover } from '@/hooks/directory/useHandover';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { createFormResolver } from '@/services/api/formResolver';
+import type { HandoverPreview, HandoverRequest } from '@/services/api/generated';
+import { validateHandoverRequest } from '@/services/api/generated/validators.gen';
+import { requestConfirmation, showSuccess } from '@/services/feedback';
+
+import { HandoverOptions } from './HandoverOptions';
+import { HandoverWork } from './HandoverWork';
+import { SuccessorSection, type SuccessorKind } from './SuccessorSection';
+
+const resolveRequest = createFormResolver(validateHandoverRequest);
+
+interface HandoverFormProps {
+  preview: HandoverPreview;
+  /** A new successor's name. Without `initialPhone`, they take over the predecessor's number. */
+  initialName?: string;
+  initialPhone?: string;
+}
+
+export function HandoverForm({ preview, initialName = '', initialPhone = '' }: HandoverFormProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { predecessor } = preview;
+  const completeHandover = useCompleteHandover(predecessor.id);
+  const [kind, setKind] = useState<SuccessorKind>(initialName ? 'new' : 'existing');
+  const { control, formState, handleSubmit } = useForm<HandoverRequest>({
+    resolver: (values, context, options) => resolveRequest(clearHiddenFields(values, kind), context, options),
+    defaultValues: {
+      successorId: null,
+      successorName: initialName,
+      successorPhone: initialPhone,
+      transferPhone: initialName !== '' && initialPhone === '' && predecessor.phone !== null,
+      transferPosition: true,
+      transferRoles: false,
+      transferGrants: false,
+    },
+  });
+  const { disableGuard } = useDiscardGuard(formState.isDirty);
+  const successorId = useWatch({ control, name: 'successorId' });
+  const existingSuccessor = useDirectory().data?.people.find(({ id }) => id === successorId);
+
+  const submitForm = handleSubmit(async (request) => {
+    const names = { predecessor: predecessor.name, successor: request.successorName ?? existingSuccessor?.name };
+    const isConfirmed = await requestConfirmation({
+      title: t('directory.handover.question', names),
+      message: t(
+        request.transferPhone ? 'directory.handover.consequenceWithPhone' : 'directory.handover.consequence',
+        names,
+      ),
+      confirmLabel: t('directory.handover.confirm'),
+    });
+    if (isConfirmed) {
+      completeHandover.mutate(request, {
+        onSuccess() {
+          showSuccess(t('directory.handover.done', names));
+          disableGuard();
+          navigation.goBack();
+        },
+      });
+    }
+  });
+
+  return (
+    <>
+      <ScrollContent>
+        <Section title={t('directory.handover.predecessor')}>
+          <ListCard>
+            <PersonRow
+              person={predecessor}
+              trailing={!predecessor.active && <Badge label={t('directory.deactivated')} />}
+            />
+          </ListCard>
+        </Section>
+        <SuccessorSection
+          control={control}
+          predecessorId={predecessor.id}
+          existingSuccessor={existingSuccessor}
+          kind={kind}
+          onKindChange={setKind}
+        />
+        <HandoverOptions control={control} preview={preview} kind={kind} />
+        <HandoverWork preview={preview} />
+      </ScrollContent>
+      <BottomBar hint={t('directory.handover.historyHint', { name: predecessor.name })}>
+        <Button
+          grow={1}
+          label={t('directory.handover.submit')}
+          isDisabled={kind === 'existing' && !existingSuccessor}
+          isLoading={completeHandover.isPending}
+          onPress={submitForm}
+        />
+      </BottomBar>
+    </>
+  );
+}
+
+/** The form keeps the values of its hidden fields, so that switching `kind` loses nothing. The request omits them. */
+function clearHiddenFields(values: HandoverRequest, kind: SuccessorKind): HandoverRequest {
+  if (kind === 'existing') {
+    return { ...values, successorName: null, successorPhone: null };
+  }
+  return { ...values, successorId: null, successorPhone: values.transferPhone ? null : values.successorPhone };
+}

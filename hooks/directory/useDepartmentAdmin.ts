@@ -1,0 +1,33 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import {
+  createDepartment,
+  deleteDepartment,
+  reorderDepartments,
+  reorderPeople,
+  updateDepartment,
+  type DepartmentCreate,
+} from '@/services/api/generated';
+
+/** Update the department `departmentId`, or create one without it. */
+export function useSaveDepartment(departmentId?: string): UseMutationResult<unknown, Error, DepartmentCreate> {
+  return useMutation({
+    meta: { showsErrorInline: true },
+    mutationFn: (body) =>
+      departmentId ? updateDepartment({ path: { department_id: departmentId }, body }) : createDepartment({ body }),
+  });
+}
+
+export function useDeleteDepartment(): UseMutationResult<unknown, Error, string> {
+  return useMutation({ mutationFn: (departmentId) => deleteDepartment({ path: { department_id: departmentId } }) });
+}
+
+export function useReorderDepartments(parentId: string | null): UseMutationResult<unknown, Error, string[]> {
+  return useMutation({ mutationFn: (departmentIds) => reorderDepartments({ body: { parentId, departmentIds } }) });
+}
+
+export function useReorderPeople(departmentId: string): UseMutationResult<unknown, Error, string[]> {
+  return useMutation({
+    mutationFn: (personIds) => reorderPeople({ path: { department_id: departmentId }, body: { personIds } }),
+  });
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { getFailureMessage, parseFailure } from '@/services/api/errors';
+import { createFormResolver } from '@/services/api/formResolver';
+import type { PersonCreate, PersonResponse } from '@/services/api/generated';
+import { validatePersonCreate } from '@/services/api/generated/validators.gen';
+import { showError, showSuccess } from '@/services/feedback';
+import { joinDetails } from '@/utils/text';
+
+interface PersonForm {
+  form: UseFormReturn<PersonCreate>;
+  /** The callbacks for the `mutate` call that saves the form. */
+  saveCallbacks: { onSuccess: () => void; onError: (error: unknown) => void };
+}
+
+/** The form of a screen that edits `person`, or that adds a person without it. */
+export function usePersonForm(person?: PersonResponse): PersonForm {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useForm({
+    resolver: createFormResolver(validatePersonCreate),
+    values: getFormValues(person),
+    // A refetch of `person` updates only the fields that the user has not edited.
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  });
+  const { disableGuard } = useDiscardGuard(form.formState.isDirty);
+
+  function closeForm(): void {
+    showSuccess(t('common.saved'));
+    disableGuard();
+    navigation.goBack();
+  }
+
+  function showSaveError(error: unknown): void {
+    const failure = parseFailure(error);
+    if (failure.code === 'duplicate_phone') {
+      const message = joinDetails(getFailureMessage(failure), !failure.details?.active && t('directory.deactivated'));
+      form.setError('phone', { message }, { shouldFocus: true });
+    } else {
+      showError(error);
+    }
+  }
+
+  return { form, saveCallbacks: { onSuccess: closeForm, onError: showSaveError } };
+}
+
+function getFormValues(person: PersonResponse | undefined): PersonCreate {
+  return {
+    name: person?.name ?? '',
+    phone: person?.phone ?? '',
+    departmentId: person?.departmentId ?? '',
+    title: person?.title ?? '',
+    officePhone: person?.officePhone ?? '',
+    duties: person?.duties ?? '',
+    isLeader: person?.isLeader ?? false,
+    roles: person?.roles ?? ['staff'],
+  };
+}

@@ -1,0 +1,61 @@
+"""Deactivation and reactivation of a person."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from heshu.access.staff_changes import revoke_person_grants
+from heshu.audit.models import AuditAction
+from heshu.core.errors import ConflictError
+from heshu.dining.staff_changes import cancel_future_bookings
+from heshu.directory import people
+from heshu.directory.errors import DirectoryErrorCode
+from heshu.directory.locking import lock_person
+from heshu.directory.models import Person
+from heshu.documents.staff_changes import release_document_work
+from heshu.meetings.staff_changes import release_invitations
+from heshu.personnel.updates import revoke_credentials
+from heshu.vehicles.staff_changes import release_vehicle_work
+
+
+async def deactivate_person(db_session: AsyncSession, *, person_id: UUID, actor: Person, now: datetime) -> Person:
+    person = await lock_person(db_session, person_id)
+    if person.active:
+        await disable_account(db_session, person=person, actor=actor, now=now)
+        await people.check_admin_exists(db_session)
+        await release_work(db_session, person=person, now=now)
+    return person
+
+
+async def reactivate_person(db_session: AsyncSession, *, person_id: UUID, actor: Person, now: datetime) -> Person:
+    """Restore the directory entry and the roles. Released work and revoked door grants are not restored."""
+    person = await lock_person(db_session, person_id)
+    if person.phone is None:
+        raise ConflictError(DirectoryErrorCode.PHONE_REQUIRED, f"person_id={person_id} has no phone")
+    if not person.active:
+        before = people.get_audit_values(person)
+        person.active = True
+        people.record_person_change(
+            db_session, action=AuditAction.PERSON_REACTIVATED, person=person, before=before, actor=actor, now=now
+        )
+    return person
+
+
+async def disable_account(db_session: AsyncSession, *, person: Person, actor: Person, now: datetime) -> None:
+    """Mark a locked `person` inactive, and revoke their credentials and door grants. Call `release_work` afterwards."""
+    before = people.get_audit_values(person)
+    person.active = False
+    people.record_person_change(
+        db_session, action=AuditAction.PERSON_DEACTIVATED, person=person, before=before, actor=actor, now=now
+    )
+    await revoke_credentials(db_session, person=person, now=now)
+    await revoke_person_grants(db_session, person=person, actor=actor, now=now)
+
+
+async def release_work(db_session: AsyncSession, *, person: Person, now: datetime) -> None:
+    """Release what each feature still holds for a deactivated `person`."""
+    await release_document_work(db_session, person=person, now=now)
+    await release_invitations(db_session, person=person, now=now)
+    await release_vehicle_work(db_session, person=person, now=now)
+    await cancel_future_bookings(db_session, person=person, now=now)
