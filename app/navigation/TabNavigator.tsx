@@ -13,9 +13,9 @@ import { Icon, Typography } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useHomeSummary } from '@/hooks/home/useHomeSummary';
 import type { TabRoutes } from '@/types/navigation';
+import { formatBadgeCount } from '@/utils/badgeCount';
 
 const TAB_BAR_HEIGHT = 56;
-const MAX_BADGE_COUNT = 99;
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -26,7 +26,7 @@ function getTabOptions(
 ): BottomTabNavigationOptions {
   return {
     tabBarAccessibilityLabel: badgeCount > 0 ? `${label} ${badgeCount}` : label,
-    tabBarBadge: badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount || undefined,
+    tabBarBadge: badgeCount > 0 ? formatBadgeCount(badgeCount) : undefined,
     tabBarIcon: ({ focused }) => (
       <Icon name={focused ? icon : `${icon}-outline`} size={24} color={focused ? 'primaryText' : 'textSecondary'} />
     ),

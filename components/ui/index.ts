@@ -31,6 +31,7 @@ export * from './PeriodStepper';
 export * from './PhoneField';
 export * from './ProgressBar';
 export * from './QueryView';
+export * from './ReorderableList';
 export * from './Row';
 export * from './Screen';
 export * from './ScrollContent';

@@ -29,6 +29,7 @@ export const common: Translation<typeof source.common> = {
   discardMessage: 'What you entered will not be saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
+  listSeparator: ', ',
   leader: 'Leader',
   personCount: '{{count}} people',
   personCount_one: '1 person',

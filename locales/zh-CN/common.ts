@@ -28,6 +28,7 @@ export const common = {
   discardMessage: '离开后，刚才的修改不会保存。',
   discard: '放弃',
   keepEditing: '继续填写',
+  listSeparator: '、',
   leader: '领导',
   personCount: '{{count}} 人',
   callPerson: '呼叫{{name}}',
