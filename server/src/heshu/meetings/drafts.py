@@ -1,13 +1,12 @@
 """Creation and editing of a meeting before it is sent."""
 
 from datetime import datetime
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from heshu.core.database import acquire_transaction_lock, lock_entity
-from heshu.core.errors import CommonErrorCode, ConflictError
+from heshu.core.database import lock_entity
 from heshu.directory.models import Person
 from heshu.meetings.invitees import create_invitations, lock_selected_people
 from heshu.meetings.models import Invitation, Meeting, MeetingState
@@ -17,17 +16,9 @@ from heshu.meetings.states import require_state, validate_start_time
 
 
 async def create_draft(db_session: AsyncSession, *, fields: MeetingCreate, actor: Person, now: datetime) -> Meeting:
-    meeting_id = fields.id or uuid4()
-    await acquire_transaction_lock(db_session, f"meeting:{meeting_id}")
-    if existing_meeting := await db_session.get(Meeting, meeting_id):
-        if existing_meeting.created_by != actor.id:
-            raise ConflictError(CommonErrorCode.ID_CONFLICT, f"meeting_id={meeting_id} belongs to another person")
-        return existing_meeting
-
     validate_start_time(fields.start_at, now)
     person_ids = await lock_selected_people(db_session, fields)
     meeting = Meeting(
-        id=meeting_id,
         title=fields.title,
         start_at=fields.start_at,
         place=fields.place,
@@ -39,7 +30,7 @@ async def create_draft(db_session: AsyncSession, *, fields: MeetingCreate, actor
     await validate_notice_length(db_session, meeting)
     db_session.add(meeting)
     await db_session.flush()
-    create_invitations(db_session, meeting_id=meeting_id, person_ids=person_ids)
+    create_invitations(db_session, meeting_id=meeting.id, person_ids=person_ids)
     return meeting
 
 

@@ -68,6 +68,4 @@ async def _lock_department_members(db_session: AsyncSession, selection: InviteeS
     statement = select(Person.id).where(
         Person.active, Person.department_id.in_(select_subtree_ids(selection.department_ids))
     )
-    if selection.leaders_only:
-        statement = statement.where(Person.is_leader)
     return set(await db_session.scalars(statement.with_for_update(read=True, of=Person)))

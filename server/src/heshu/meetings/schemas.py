@@ -46,7 +46,6 @@ class ResendExclusionReason(StrEnum):
 class InviteeSelection(ApiModel):
     person_ids: list[UUID] = Field(default_factory=list, max_length=MAX_INVITEE_COUNT)
     department_ids: list[UUID] = Field(default_factory=list, max_length=500)
-    leaders_only: bool = Field(default=False, description="Invite only the leaders of `departmentIds`.")
 
 
 class MeetingUpdate(InviteeSelection):
@@ -57,7 +56,6 @@ class MeetingUpdate(InviteeSelection):
 
 
 class MeetingCreate(MeetingUpdate):
-    id: UUID | None = None
     sms_body: SmsBody | None = None
 
 

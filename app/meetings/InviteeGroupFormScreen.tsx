@@ -1,0 +1,85 @@
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { InviteeSelector } from '@/components/meetings/InviteeSelector';
+import { BottomBar, Button, Card, FormField, Screen, ScrollContent } from '@/components/ui';
+import { useDeleteInviteeGroup, useSaveInviteeGroup } from '@/hooks/meetings/useInviteeGroups';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { createFormResolver } from '@/services/api/formResolver';
+import { validateInviteeGroupFields } from '@/services/api/generated/validators.gen';
+import { requestConfirmation, showSuccess } from '@/services/feedback';
+import type { StackScreenProps } from '@/types/navigation';
+
+export function InviteeGroupFormScreen({ navigation, route }: StackScreenProps<'InviteeGroupForm'>): ReactElement {
+  const { t } = useTranslation();
+  const { id: existingId, name = '', personIds = [] } = route.params;
+  const [groupId] = useState(() => existingId ?? randomUUID());
+  const saveGroup = useSaveInviteeGroup(groupId);
+  const deleteGroup = useDeleteInviteeGroup(groupId);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: createFormResolver(validateInviteeGroupFields),
+    defaultValues: { name, personIds },
+  });
+  const { disableGuard } = useDiscardGuard(formState.isDirty);
+
+  function closeForm(message: string): void {
+    showSuccess(message);
+    disableGuard();
+    navigation.goBack();
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('meetings.groups.deleteTitle', { name }),
+      message: t('meetings.groups.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      deleteGroup.mutate(undefined, { onSuccess: () => closeForm(t('meetings.groups.deleted')) });
+    }
+  }
+
+  const submitForm = handleSubmit((values) =>
+    saveGroup.mutate(values, { onSuccess: () => closeForm(t('common.saved')) }),
+  );
+
+  return (
+    <Screen kind="form" title={t(existingId ? 'meetings.groups.edit' : 'meetings.groups.create')}>
+      <ScrollContent>
+        <Card>
+          <FormField
+            control={control}
+            name="name"
+            label={t('meetings.groups.name')}
+            placeholder={t('meetings.groups.namePlaceholder')}
+          />
+        </Card>
+        <Controller
+          control={control}
+          name="personIds"
+          render={({ field, fieldState }) => (
+            <InviteeSelector
+              personIds={field.value}
+              errorMessage={fieldState.error?.message}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </ScrollContent>
+      <BottomBar hint={t('meetings.groups.sharedHint')}>
+        {existingId && (
+          <Button
+            variant="destructive"
+            label={t('common.delete')}
+            isLoading={deleteGroup.isPending}
+            onPress={confirmDeletion}
+          />
+        )}
+        <Button grow={1} label={t('common.save')} isLoading={saveGroup.isPending} onPress={submitForm} />
+      </BottomBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  EmptyState,
+  FloatingActionButton,
+  IconContainer,
+  ListCard,
+  ListRow,
+  QueryView,
+  Screen,
+  VirtualList,
+} from '@/components/ui';
+import { useInviteeGroups } from '@/hooks/meetings/useInviteeGroups';
+import type { StackScreenProps } from '@/types/navigation';
+
+export function InviteeGroupListScreen({ navigation }: StackScreenProps<'InviteeGroupList'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useInviteeGroups();
+  return (
+    <Screen title={t('meetings.groups.title')}>
+      <QueryView query={query}>
+        {(groups) => (
+          <VirtualList
+            items={groups}
+            query={query}
+            hasGaps
+            keyExtractor={(group) => group.id}
+            renderItem={({ item: group }) => (
+              <ListCard>
+                <ListRow
+                  leading={<IconContainer icon="people-outline" tone="indigo" />}
+                  title={group.name}
+                  isTitleStrong
+                  subtitle={t('common.personCount', { count: group.personIds.length })}
+                  onPress={() => navigation.navigate('InviteeGroupForm', group)}
+                />
+              </ListCard>
+            )}
+            emptyState={
+              <EmptyState
+                icon="people-outline"
+                title={t('meetings.groups.emptyTitle')}
+                message={t('meetings.groups.emptyMessage')}
+              />
+            }
+          />
+        )}
+      </QueryView>
+      <FloatingActionButton
+        label={t('meetings.groups.create')}
+        onPress={() => navigation.navigate('InviteeGroupForm', {})}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon, ListCard, ListRow } from '@/components/ui';
+import { useDeleteDraft } from '@/hooks/meetings/useDraftActions';
+import { requestConfirmation, showSuccess } from '@/services/feedback';
+
+interface DraftActionsProps {
+  meetingId: string;
+  onEdit: () => void;
+  onDeleted: () => void;
+}
+
+export function DraftActions({ meetingId, onEdit, onDeleted }: DraftActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const deleteDraft = useDeleteDraft(meetingId);
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('meetings.draft.deleteTitle'),
+      message: t('meetings.draft.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      deleteDraft.mutate(undefined, {
+        onSuccess() {
+          showSuccess(t('meetings.draft.deleted'));
+          onDeleted();
+        },
+      });
+    }
+  }
+
+  return (
+    <ListCard dividerInset={48}>
+      <ListRow icon="create-outline" title={t('meetings.form.editTitle')} onPress={onEdit} />
+      <ListRow
+        leading={<Icon name="trash-outline" color="error" />}
+        title={t('meetings.draft.delete')}
+        titleColor="error"
+        hasChevron={false}
+        isDisabled={deleteDraft.isPending}
+        onPress={confirmDeletion}
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CallButton } from '@/components/people/CallButton';
+import { PersonRow } from '@/components/people/PersonRow';
+import { Button, Typography } from '@/components/ui';
+import { useRetrySms } from '@/hooks/meetings/useTallyActions';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import type { InvitationDetail } from '@/services/api/generated';
+import { listInvitationNotes } from '@/utils/meetings/invitationNotes';
+import { hasRelevantSmsFailure } from '@/utils/meetings/tally';
+
+interface InvitationRowProps {
+  invitation: InvitationDetail;
+  maxSendCount: number;
+  canRetry: boolean;
+  /** Called when the row is pressed, and when the dialer opens so that the form is there on return. */
+  onRecordCall?: () => void;
+}
+
+export function InvitationRow({ invitation, maxSendCount, canRetry, onRecordCall }: InvitationRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatInstant } = useDateFormatter();
+  const { person } = invitation;
+  const notes = listInvitationNotes(invitation, { t, formatInstant, maxSendCount });
+  const isUnconfirmedLeader = person.isLeader && invitation.status === 'unconfirmed';
+  return (
+    <PersonRow
+      person={person}
+      subtitle={notes.map(({ text, color }, index) => (
+        <Typography key={index} variant="bodySmall" color={color}>
+          {index > 0 ? `\n${text}` : text}
+        </Typography>
+      ))}
+      actions={
+        <>
+          {canRetry && hasRelevantSmsFailure(invitation) && <RetryButton key={invitation.id} invitation={invitation} />}
+          <CallButton
+            person={person}
+            variant={isUnconfirmedLeader ? 'filled' : 'tonal'}
+            onDialerOpened={onRecordCall}
+          />
+        </>
+      }
+      onPress={onRecordCall}
+    />
+  );
+}
+
+function RetryButton({ invitation }: { invitation: InvitationDetail }): ReactElement {
+  const { t } = useTranslation();
+  const retrySms = useRetrySms(invitation.id);
+  return (
+    <Button
+      variant="destructive"
+      isCompact
+      label={t('common.retry')}
+      accessibilityLabel={t('meetings.tally.retrySms', { name: invitation.person.name })}
+      isLoading={retrySms.isPending}
+      onPress={() => retrySms.mutate()}
+    />
+  );
+}

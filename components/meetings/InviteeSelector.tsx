@@ -1,0 +1,44 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { PersonPicker } from '@/components/people/PersonPicker';
+import { ErrorText } from '@/components/ui';
+import { useDirectory } from '@/hooks/directory/useDirectory';
+
+import { InviteeStrip } from './InviteeStrip';
+
+interface InviteeSelectorProps {
+  personIds: string[];
+  errorMessage?: string;
+  onChange: (personIds: string[]) => void;
+}
+
+export function InviteeSelector({ personIds, errorMessage, onChange }: InviteeSelectorProps): ReactElement {
+  const { t } = useTranslation();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const selectedIds = new Set(personIds);
+  const selectedPeople = useDirectory().data?.people.filter((person) => selectedIds.has(person.id)) ?? [];
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsPickerOpen(true);
+  }
+
+  return (
+    <>
+      <InviteeStrip title={t('meetings.invitees.title')} people={selectedPeople} onPress={openPicker} />
+      <ErrorText message={errorMessage} />
+      {isPickerOpen && (
+        <PersonPicker
+          title={t('meetings.invitees.title')}
+          mode="multiple"
+          allowsDepartments
+          initialPersonIds={personIds}
+          onConfirm={(people) => onChange(people.map((person) => person.id))}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Banner, BottomBar, Button, Card, FormField, ScrollContent } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { useSaveDraft } from '@/hooks/meetings/useDraftActions';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { createFormResolver } from '@/services/api/formResolver';
+import type { MeetingDetail, MeetingUpdate } from '@/services/api/generated';
+import { maxLengths } from '@/services/api/generated/limits.gen';
+import { validateMeetingUpdate } from '@/services/api/generated/validators.gen';
+
+import { InviteeGroupChips } from './InviteeGroupChips';
+import { InviteeSelector } from './InviteeSelector';
+import { StartTimeField } from './StartTimeField';
+
+interface MeetingFormProps {
+  /** The draft to update. Without it, the form creates one. */
+  draft?: MeetingDetail;
+  defaultValues: Partial<MeetingUpdate>;
+  onSaved: (meetingId: string) => void;
+}
+
+export function MeetingForm({ draft, defaultValues, onSaved }: MeetingFormProps): ReactElement {
+  const { t } = useTranslation();
+  const saveDraft = useSaveDraft(draft?.id);
+  const { control, handleSubmit, formState } = useForm<MeetingUpdate>({
+    resolver: createFormResolver(validateMeetingUpdate),
+    defaultValues,
+  });
+  const { isDirty, dirtyFields } = formState;
+  const { disableGuard } = useDiscardGuard(isDirty);
+  const resetsSmsBody = draft?.hasCustomSmsBody && (dirtyFields.title || dirtyFields.startAt || dirtyFields.place);
+
+  const submitForm = handleSubmit((values) =>
+    saveDraft.mutate(values, {
+      onSuccess(meeting) {
+        disableGuard();
+        onSaved(meeting.id);
+      },
+    }),
+  );
+
+  return (
+    <>
+      {resetsSmsBody && <Banner isFullWidth text={t('meetings.form.resetsSmsBody')} />}
+      <ScrollContent>
+        <Card style={styles.fields}>
+          <FormField
+            control={control}
+            name="title"
+            label={t('meetings.form.title')}
+            placeholder={t('meetings.form.titlePlaceholder')}
+          />
+          <FormField
+            control={control}
+            name="place"
+            label={t('meetings.form.place')}
+            placeholder={t('meetings.form.placePlaceholder')}
+          />
+        </Card>
+        <Controller
+          control={control}
+          name="startAt"
+          render={({ field, fieldState }) => (
+            <StartTimeField value={field.value} errorMessage={fieldState.error?.message} onChange={field.onChange} />
+          )}
+        />
+        <Controller
+          control={control}
+          name="personIds"
+          render={({ field: { value = [], onChange }, fieldState }) => (
+            <>
+              <InviteeSelector personIds={value} errorMessage={fieldState.error?.message} onChange={onChange} />
+              <InviteeGroupChips personIds={value} onChange={onChange} />
+            </>
+          )}
+        />
+        <Card>
+          <FormField
+            control={control}
+            name="content"
+            label={t('meetings.detail.content')}
+            placeholder={t('meetings.form.contentPlaceholder')}
+            hint={t('meetings.form.contentHint')}
+            multiline
+            characterLimit={maxLengths.MeetingUpdate.content}
+          />
+        </Card>
+      </ScrollContent>
+      <BottomBar>
+        <Button grow={1} label={t('meetings.form.submit')} isLoading={saveDraft.isPending} onPress={submitForm} />
+      </BottomBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.xl },
+});

@@ -1,0 +1,39 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import {
+  createMeeting,
+  deleteMeeting,
+  sendMeeting,
+  setMeetingSmsBody,
+  updateMeeting,
+  type MeetingDetail,
+  type MeetingUpdate,
+  type SmsBodyUpdate,
+} from '@/services/api/generated';
+
+/** Update the draft with `draftId`, or create one. */
+export function useSaveDraft(draftId: string | undefined): UseMutationResult<MeetingDetail, Error, MeetingUpdate> {
+  return useMutation({
+    async mutationFn(body) {
+      const { data } = await (draftId
+        ? updateMeeting({ path: { meeting_id: draftId }, body })
+        : createMeeting({ body }));
+      return data;
+    },
+  });
+}
+
+export function useSetSmsBody(meetingId: string): UseMutationResult<unknown, Error, SmsBodyUpdate> {
+  return useMutation({
+    mutationFn: (body) => setMeetingSmsBody({ path: { meeting_id: meetingId }, body }),
+    meta: { showsErrorInline: true },
+  });
+}
+
+export function useDeleteDraft(meetingId: string): UseMutationResult<unknown, Error, void> {
+  return useMutation({ mutationFn: () => deleteMeeting({ path: { meeting_id: meetingId } }) });
+}
+
+export function useSendMeeting(meetingId: string): UseMutationResult<unknown, Error, void> {
+  return useMutation({ mutationFn: () => sendMeeting({ path: { meeting_id: meetingId } }) });
+}

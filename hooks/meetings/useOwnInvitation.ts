@@ -1,0 +1,54 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useEnqueueAction, useWaitingActions } from '@/hooks/offline/useActionQueue';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { InvitationResponse, InvitationSummary, MeetingDetail, MeetingListItem } from '@/services/api/generated';
+import { showSuccess } from '@/services/feedback';
+
+export type MeetingWithInvitation = MeetingListItem | MeetingDetail;
+
+/** Return the user's invitation, overlaid with their latest queued response. */
+export function useOwnInvitation(meeting: MeetingWithInvitation): (InvitationSummary & { isWaiting: boolean }) | null {
+  const waitingAction = useWaitingActions('respondToMeeting').findLast(
+    ({ payload }) => payload.meetingId === meeting.id,
+  );
+  if (!meeting.invitation) {
+    return null;
+  }
+  if (!waitingAction) {
+    return { ...meeting.invitation, isWaiting: false };
+  }
+  const { status, declineReason = '', substitute = '' } = waitingAction.payload;
+  return {
+    ...meeting.invitation,
+    status,
+    declineReason,
+    substitute,
+    // The server will store this id, so a further queued response names it as its predecessor.
+    responseId: waitingAction.id,
+    needsReconfirmation: false,
+    isWaiting: true,
+  };
+}
+
+export function useRespondToMeeting(
+  meeting: MeetingWithInvitation,
+): UseMutationResult<unknown, Error, InvitationResponse> {
+  const { t } = useTranslation();
+  const enqueueAction = useEnqueueAction();
+  const isOnline = useIsOnline();
+  const responseId = useOwnInvitation(meeting)?.responseId ?? null;
+  const precondition = { startAt: meeting.startAt, place: meeting.place, responseId };
+  return useMutation({
+    // The queue refetches once it has sent the action.
+    meta: { isReadOnly: true },
+    mutationFn: (response) =>
+      enqueueAction({
+        type: 'respondToMeeting',
+        subject: meeting.title,
+        payload: { ...response, meetingId: meeting.id, precondition },
+      }),
+    onSuccess: () => showSuccess(t(isOnline ? 'meetings.response.submitted' : 'meetings.response.savedOffline')),
+  });
+}
