@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pressButton } from './preview';
+import { openTab, pressButton } from './preview';
 
 /** Type into the search field of the topmost list of people. */
 export async function searchPeople(page: Page, searchText: string) {
@@ -23,4 +23,30 @@ export async function pickPeople(page: Page, names: string[]) {
     await page.getByRole('checkbox', { name }).click();
   }
   await pressButton(page, /^确定（/);
+}
+
+/** Choose a top-level department in an open `DepartmentPicker`. */
+export async function pickDepartment(page: Page, name: string) {
+  await page.getByRole('dialog').getByRole('searchbox').fill(name);
+  await page.getByRole('radio', { name, exact: true }).click();
+}
+
+export async function openPersonDetail(page: Page, name: string, searchText = name) {
+  await openTab(page, '通讯录');
+  await searchPeople(page, searchText);
+  await pressButton(page, new RegExp(`^${name}`));
+}
+
+/** Start on an administrator's Home. */
+export async function openPersonEditor(page: Page, name: string) {
+  await pressButton(page, /^人员管理/);
+  await searchPeople(page, name);
+  await pressButton(page, new RegExp(`^${name}`));
+}
+
+/** Start on an administrator's Home. */
+export async function openDepartmentMenu(page: Page, name: string) {
+  await pressButton(page, /^部门管理/);
+  await page.getByRole('searchbox', { name: '搜索部门' }).fill(name);
+  await pressButton(page, new RegExp(`^${name}`));
 }
