@@ -7,7 +7,7 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   '@noble',
   '@shopify/flash-list',
-  '@sentry/react-native',
+  '@sentry',
 ];
 
 module.exports = {
