@@ -1,9 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ShortcutTile } from '@/components/home/ShortcutTile';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { VehiclesSummary } from '@/services/api/generated';
 
-export function VehicleTiles(_props: { summary: VehiclesSummary }): null {
-  return null;
+export function VehicleTiles({ summary }: { summary: VehiclesSummary }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDay, getRelativeDayName } = useDateFormatter();
+  const { nextStartAt, pendingCount, isDriver, assignedCount } = summary;
+
+  function getRequesterStatus(): string {
+    if (nextStartAt) {
+      return t('vehicles.tiles.approvedFor', { day: getRelativeDayName(nextStartAt) ?? formatDay(nextStartAt) });
+    }
+    return pendingCount > 0 ? t('vehicles.tiles.pendingCount', { count: pendingCount }) : t('vehicles.form.title');
+  }
+
+  return (
+    <>
+      <ShortcutTile
+        icon="car-outline"
+        tone="primary"
+        label={t('vehicles.listTitles.requester')}
+        status={getRequesterStatus()}
+        onPress={() => navigation.navigate('VehicleRequests')}
+      />
+      {(isDriver || assignedCount > 0) && (
+        <ShortcutTile
+          icon="speedometer-outline"
+          tone="primary"
+          label={t('vehicles.listTitles.driver')}
+          status={
+            assignedCount > 0
+              ? t('vehicles.tiles.assignedCount', { count: assignedCount })
+              : t('vehicles.tiles.noneAssigned')
+          }
+          statusColor={assignedCount > 0 ? 'warning' : undefined}
+          onPress={() => navigation.navigate('DriverAssignments')}
+        />
+      )}
+    </>
+  );
 }
 
-export function VehicleManagerTiles(_props: { summary: VehiclesSummary }): null {
-  return null;
+export function VehicleManagerTiles({ summary }: { summary: VehiclesSummary }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (!summary.fleet) {
+    return null;
+  }
+  const { pendingReviewCount, todayRequestCount, vehicleCount } = summary.fleet;
+  return (
+    <>
+      <ShortcutTile
+        icon="clipboard-outline"
+        tone="primary"
+        label={t('vehicles.listTitles.manager')}
+        status={
+          pendingReviewCount > 0
+            ? t('vehicles.tiles.pendingCount', { count: pendingReviewCount })
+            : t('vehicles.tiles.nonePending')
+        }
+        statusColor={pendingReviewCount > 0 ? 'warning' : undefined}
+        onPress={() => navigation.navigate('VehicleReviewQueue')}
+      />
+      <ShortcutTile
+        icon="time-outline"
+        tone="primary"
+        label={t('vehicles.calendar.title')}
+        status={t('vehicles.tiles.todayCount', { count: todayRequestCount })}
+        onPress={() => navigation.navigate('VehicleCalendar')}
+      />
+      <ShortcutTile
+        icon="bus-outline"
+        tone="primary"
+        label={t('vehicles.fleet.title')}
+        status={
+          vehicleCount > 0 ? t('vehicles.vehicleCount', { count: vehicleCount }) : t('vehicles.fleet.vehicles.empty')
+        }
+        statusColor={vehicleCount > 0 ? undefined : 'warning'}
+        onPress={() => navigation.navigate('Fleet')}
+      />
+      <ShortcutTile
+        icon="receipt-outline"
+        tone="primary"
+        label={t('vehicles.usage.title')}
+        status={t('vehicles.tiles.monthlyExport')}
+        onPress={() => navigation.navigate('VehicleUsage')}
+      />
+    </>
+  );
 }

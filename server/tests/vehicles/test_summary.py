@@ -1,4 +1,7 @@
+import pytest
+
 from tests.helpers import get_body
+from tests.vehicles.helpers import get_instant
 
 
 async def get_summary(client):
@@ -20,4 +23,11 @@ async def test_driver_sees_only_their_assignments(pending_request, approved_requ
 async def test_manager_sees_the_fleet_figures(pending_request, started_request, manager_client):
     summary = await get_summary(manager_client)
 
-    assert summary["fleet"] == {"pendingReviewCount": 1, "inProgressCount": 1, "vehicleCount": 1}
+    assert summary["fleet"] == {"pendingReviewCount": 1, "todayRequestCount": 1, "vehicleCount": 1}
+
+
+@pytest.mark.parametrize(("hour", "expected_count"), [(-0.5, 0), (0, 1)])
+async def test_today_starts_at_midnight_in_beijing(approved_request, manager_client, clock, hour, expected_count):
+    clock.set_time(get_instant(hour))
+
+    assert (await get_summary(manager_client))["fleet"]["todayRequestCount"] == expected_count

@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from heshu.core.errors import ConflictError
 from heshu.vehicles.errors import VehicleErrorCode
 from heshu.vehicles.models import Driver, Vehicle, VehicleRequest
-from heshu.vehicles.queries import list_reservations, select_drivers, select_vehicles
+from heshu.vehicles.queries import build_overlap_condition, list_reservations, select_drivers, select_vehicles
 from heshu.vehicles.schemas import AssignmentOptions, DriverOption, Reservation, VehicleOption
 
 
@@ -56,8 +56,5 @@ def check_seats(vehicle: Vehicle, *, passengers: int) -> None:
 
 async def _list_conflicts(db_session: AsyncSession, request: VehicleRequest) -> list[Reservation]:
     return await list_reservations(
-        db_session,
-        VehicleRequest.id != request.id,
-        VehicleRequest.start_at < request.end_at,
-        VehicleRequest.end_at > request.start_at,
+        db_session, VehicleRequest.id != request.id, build_overlap_condition(request.start_at, request.end_at)
     )

@@ -6,9 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.core.clock import get_day_start, get_week_start
 from heshu.directory.models import Person
-from heshu.vehicles.models import MAX_REQUEST_DURATION, VehicleRequest
 from heshu.vehicles.permissions import build_request_response
-from heshu.vehicles.queries import group_requests_by_vehicle
+from heshu.vehicles.queries import build_overlap_condition, group_requests_by_vehicle
 from heshu.vehicles.schemas import VehicleSchedule
 
 
@@ -18,11 +17,7 @@ async def list_week_schedules(
     """Return each vehicle's requests that overlap the week of `day`, Monday to Sunday."""
     week_start = get_day_start(get_week_start(day))
     requests_by_vehicle = await group_requests_by_vehicle(
-        db_session,
-        VehicleRequest.start_at < week_start + timedelta(weeks=1),
-        VehicleRequest.end_at > week_start,
-        # Implied by the previous condition. It bounds the scan of the `start_at` index.
-        VehicleRequest.start_at > week_start - MAX_REQUEST_DURATION,
+        db_session, build_overlap_condition(week_start, week_start + timedelta(weeks=1))
     )
     return [
         VehicleSchedule(

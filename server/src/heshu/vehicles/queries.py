@@ -1,9 +1,10 @@
 """Reading of requests, reservations, vehicles and drivers."""
 
 from collections import defaultdict
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select, true
+from sqlalchemy import ColumnElement, Select, and_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
 
@@ -12,7 +13,15 @@ from heshu.core.errors import ForbiddenError, NotFoundError
 from heshu.core.pagination import fetch_page
 from heshu.directory.models import Person, Role
 from heshu.directory.queries import RANK_ORDER
-from heshu.vehicles.models import ASSIGNED_STATES, OPEN_STATES, Driver, Vehicle, VehicleRequest, VehicleRequestState
+from heshu.vehicles.models import (
+    ASSIGNED_STATES,
+    MAX_REQUEST_DURATION,
+    OPEN_STATES,
+    Driver,
+    Vehicle,
+    VehicleRequest,
+    VehicleRequestState,
+)
 from heshu.vehicles.permissions import is_manager, is_visible
 from heshu.vehicles.schemas import Reservation, VehicleRequestScope, VehicleRequestTab
 
@@ -47,6 +56,18 @@ def select_requests() -> Select[VehicleRequest]:
         joinedload(VehicleRequest.reviewer),
         joinedload(VehicleRequest.vehicle),
         joinedload(VehicleRequest.driver).joinedload(Driver.person),
+    )
+
+
+def build_overlap_condition(
+    start_at: datetime | ColumnElement[datetime], end_at: datetime | ColumnElement[datetime]
+) -> ColumnElement[bool]:
+    """Match the requests that overlap the half-open range from `start_at` to `end_at`."""
+    return and_(
+        VehicleRequest.start_at < end_at,
+        VehicleRequest.end_at > start_at,
+        # Implied by the previous condition. It bounds the scan of the `start_at` index.
+        VehicleRequest.start_at > start_at - MAX_REQUEST_DURATION,
     )
 
 

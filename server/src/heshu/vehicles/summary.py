@@ -2,18 +2,20 @@
 
 from datetime import datetime
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import DateTime, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from heshu.core.clock import get_day_range, get_local_date
 from heshu.core.schemas import ApiModel
 from heshu.directory.models import Person
-from heshu.vehicles.models import OPEN_STATES, Driver, Vehicle, VehicleRequest, VehicleRequestState
+from heshu.vehicles.models import ASSIGNED_STATES, OPEN_STATES, Driver, Vehicle, VehicleRequest, VehicleRequestState
 from heshu.vehicles.permissions import is_manager
+from heshu.vehicles.queries import build_overlap_condition
 
 
 class FleetSummary(ApiModel):
     pending_review_count: int
-    in_progress_count: int
+    today_request_count: int
     vehicle_count: int
 
 
@@ -31,6 +33,9 @@ class VehiclesSummary(ApiModel):
 _IS_OWN = VehicleRequest.requester_id == bindparam("person_id")
 _IS_PENDING = VehicleRequest.state == VehicleRequestState.PENDING
 _IS_RESERVED = (VehicleRequest.state == VehicleRequestState.APPROVED) & (VehicleRequest.end_at > bindparam("now"))
+_IS_ASSIGNED_TODAY = VehicleRequest.state.in_(ASSIGNED_STATES) & build_overlap_condition(
+    bindparam("day_start", type_=DateTime(timezone=True)), bindparam("day_end")
+)
 _OWN_DRIVER_ID = select(Driver.id).where(Driver.person_id == bindparam("person_id"))
 
 # Built once, because constructing this statement takes longer than executing it.
@@ -40,13 +45,15 @@ _SUMMARY_STATEMENT = select(
     _OWN_DRIVER_ID.where(Driver.active).exists().label("is_driver"),
     func.count().filter(VehicleRequest.driver_id.in_(_OWN_DRIVER_ID)).label("assigned_count"),
     func.count().filter(_IS_PENDING).label("pending_review_count"),
-    func.count().filter(_IS_RESERVED, VehicleRequest.start_at <= bindparam("now")).label("in_progress_count"),
+    select(func.count(VehicleRequest.id)).where(_IS_ASSIGNED_TODAY).correlate(None).label("today_request_count"),
     select(func.count()).where(Vehicle.active).label("vehicle_count"),
 ).where(VehicleRequest.state.in_(OPEN_STATES))
 
 
 async def get_vehicles_summary(db_session: AsyncSession, *, person: Person, now: datetime) -> VehiclesSummary:
-    row = (await db_session.execute(_SUMMARY_STATEMENT, {"person_id": person.id, "now": now})).one()
+    day_start, day_end = get_day_range(get_local_date(now))
+    parameters = {"person_id": person.id, "now": now, "day_start": day_start, "day_end": day_end}
+    row = (await db_session.execute(_SUMMARY_STATEMENT, parameters)).one()
     summary = VehiclesSummary.model_validate(row)
     if is_manager(person):
         summary.fleet = FleetSummary.model_validate(row)

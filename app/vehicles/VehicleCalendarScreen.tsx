@@ -1,0 +1,34 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryView, Screen, WeekStrip } from '@/components/ui';
+import { DaySchedule } from '@/components/vehicles/calendar/DaySchedule';
+import { FleetEmptyState } from '@/components/vehicles/fleet/FleetEmptyState';
+import { useVehicleSchedules } from '@/hooks/vehicles/useVehicleSchedules';
+import type { StackScreenProps } from '@/types/navigation';
+import { getWeekDates, toIsoDate } from '@/utils/dates';
+import { getDayBlocks } from '@/utils/vehicles/timeline';
+
+export function VehicleCalendarScreen({ navigation }: StackScreenProps<'VehicleCalendar'>): ReactElement {
+  const { t } = useTranslation();
+  const [date, setDate] = useState(() => toIsoDate(Date.now()));
+  const query = useVehicleSchedules(date);
+  const weekRequests = query.data?.flatMap((schedule) => schedule.requests) ?? [];
+  const bookedDates = getWeekDates(date).filter((weekDate) => getDayBlocks(weekRequests, weekDate).length > 0);
+  return (
+    <Screen
+      title={t('vehicles.calendar.title')}
+      toolbar={<WeekStrip value={date} markedDates={bookedDates} onChange={setDate} />}
+    >
+      <QueryView query={query}>
+        {(schedules) =>
+          schedules.length > 0 ? (
+            <DaySchedule date={date} schedules={schedules} onRefresh={query.refetch} />
+          ) : (
+            <FleetEmptyState kind="vehicles" onAdd={() => navigation.navigate('Fleet')} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

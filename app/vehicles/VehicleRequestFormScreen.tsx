@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { BottomBar, Button, Card, FormField, Screen, ScrollContent } from '@/components/ui';
+import { IntegerFormField } from '@/components/vehicles/IntegerFormField';
+import { PeriodFields } from '@/components/vehicles/PeriodFields';
+import { spacing } from '@/constants/theme';
+import { useEnqueueAction } from '@/hooks/offline/useActionQueue';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useNow } from '@/hooks/useNow';
+import { createFormResolver } from '@/services/api/formResolver';
+import { maxLengths } from '@/services/api/generated/limits.gen';
+import { validateVehicleRequestCreate } from '@/services/api/generated/validators.gen';
+import type { StackScreenProps } from '@/types/navigation';
+import { findPeriodError, MAX_REQUEST_DAYS } from '@/utils/vehicles/period';
+
+const DEFAULT_VALUES = { startAt: '', endAt: '', pickupLocation: '', destination: '', passengers: 1, purpose: '' };
+
+export function VehicleRequestFormScreen({ navigation, route }: StackScreenProps<'VehicleRequestForm'>): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const isOnline = useIsOnline();
+  const enqueueAction = useEnqueueAction();
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: createFormResolver(validateVehicleRequestCreate),
+    defaultValues: { ...DEFAULT_VALUES, ...route.params?.initialValues },
+  });
+  const { disableGuard } = useDiscardGuard(formState.isDirty);
+
+  const submitForm = handleSubmit(async (fields) => {
+    const periodError = findPeriodError(fields, now);
+    if (periodError) {
+      setError('endAt', { message: t(`vehicles.form.periodErrors.${periodError}`, { days: MAX_REQUEST_DAYS }) });
+      return;
+    }
+    await enqueueAction({ type: 'createVehicleRequest', payload: fields, subject: fields.destination });
+    disableGuard();
+    navigation.popTo('VehicleRequests', { tab: 'open' });
+  });
+
+  return (
+    <Screen kind="form" title={t('vehicles.form.title')}>
+      <ScrollContent>
+        <PeriodFields control={control} />
+        <Card style={styles.fields}>
+          <FormField
+            control={control}
+            name="pickupLocation"
+            label={t('vehicles.form.pickupLocation')}
+            placeholder={t('vehicles.form.pickupLocationPlaceholder')}
+          />
+          <FormField
+            control={control}
+            name="destination"
+            label={t('vehicles.form.destination')}
+            placeholder={t('vehicles.form.destinationPlaceholder')}
+          />
+          <IntegerFormField
+            control={control}
+            name="passengers"
+            label={t('vehicles.form.passengers')}
+            hint={t('vehicles.form.passengersHint')}
+          />
+          <FormField
+            control={control}
+            name="purpose"
+            label={t('vehicles.form.purpose')}
+            placeholder={t('vehicles.form.purposePlaceholder')}
+            characterLimit={maxLengths.VehicleRequestCreate.purpose}
+            multiline
+          />
+        </Card>
+      </ScrollContent>
+      <BottomBar hint={isOnline ? undefined : t('vehicles.form.offlineHint')}>
+        <Button label={t('vehicles.form.submit')} grow={1} isLoading={formState.isSubmitting} onPress={submitForm} />
+      </BottomBar>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.xl },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui';
+import { useEnqueueAction } from '@/hooks/offline/useActionQueue';
+import type { VehicleRequestResponse } from '@/services/api/generated';
+import { requestConfirmation } from '@/services/feedback';
+
+export function CancelRequestButton({ request }: { request: VehicleRequestResponse }): ReactElement {
+  const { t } = useTranslation();
+  const enqueueAction = useEnqueueAction();
+
+  async function confirmCancellation(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('vehicles.cancellation.title'),
+      message: t(request.driver ? 'vehicles.cancellation.approvedMessage' : 'vehicles.cancellation.pendingMessage'),
+      confirmLabel: t('vehicles.cancellation.action'),
+      cancelLabel: t('vehicles.cancellation.keep'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await enqueueAction({
+        type: 'cancelVehicleRequest',
+        payload: { requestId: request.id },
+        subject: request.destination,
+      });
+    }
+  }
+
+  return (
+    <Button label={t('vehicles.cancellation.action')} variant="destructive" grow={1} onPress={confirmCancellation} />
+  );
+}

@@ -1,0 +1,45 @@
+import { addHours } from 'date-fns/addHours';
+import { startOfHour } from 'date-fns/startOfHour';
+import type { ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { DateTimeRow, ListCard } from '@/components/ui';
+import { useNow } from '@/hooks/useNow';
+import type { VehicleRequestCreate } from '@/services/api/generated';
+import { toAgencyTime } from '@/utils/dates';
+import { getShiftedEnd } from '@/utils/vehicles/period';
+
+export function PeriodFields({ control }: { control: Control<VehicleRequestCreate> }): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const nextHour = addHours(startOfHour(toAgencyTime(now)), 1);
+  const start = useController({ control, name: 'startAt' });
+  const end = useController({ control, name: 'endAt' });
+
+  function changeStart(startAt: string): void {
+    end.field.onChange(getShiftedEnd({ startAt: start.field.value, endAt: end.field.value }, startAt));
+    start.field.onChange(startAt);
+  }
+
+  return (
+    <ListCard>
+      <DateTimeRow
+        label={t('vehicles.form.startAt')}
+        value={start.field.value}
+        suggestedValue={nextHour}
+        minimumDate={new Date(now)}
+        errorMessage={start.fieldState.error?.message}
+        onChange={changeStart}
+      />
+      <DateTimeRow
+        label={t('vehicles.form.endAt')}
+        value={end.field.value}
+        suggestedValue={nextHour}
+        minimumDate={new Date(start.field.value || now)}
+        errorMessage={end.fieldState.error?.message}
+        onChange={end.field.onChange}
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar, Card, Divider, IconText, Row, Typography } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { usePeriodFormatter } from '@/hooks/vehicles/usePeriodFormatter';
+import type { DisplayedRequest } from '@/services/vehicles/waitingOverlay';
+import { joinDetails } from '@/utils/text';
+
+import { RequestStatusBadge } from './RequestStatusBadge';
+
+export function RequestSummaryCard({ request }: { request: DisplayedRequest }): ReactElement {
+  const { t } = useTranslation();
+  const { formatInstant } = useDateFormatter();
+  const { formatPeriod } = usePeriodFormatter();
+  const { requester } = request;
+  return (
+    <Card style={styles.card}>
+      <Row gap={spacing.lg} wraps>
+        <Avatar name={requester.name} />
+        <View style={styles.identity}>
+          <Typography variant="bodyStrong">{requester.name}</Typography>
+          <Typography variant="caption" color="textSecondary">
+            {joinDetails(
+              requester.departmentName,
+              t('vehicles.detail.submittedAt', { time: formatInstant(request.createdAt) }),
+            )}
+          </Typography>
+        </View>
+        <RequestStatusBadge request={request} />
+      </Row>
+      <Divider />
+      <View style={styles.fields}>
+        <SummaryField label={t('vehicles.detail.period')} value={formatPeriod(request)} isStrong />
+        {request.pickupLocation !== '' && (
+          <SummaryField label={t('vehicles.detail.pickupLocation')} value={request.pickupLocation} />
+        )}
+        <SummaryField label={t('vehicles.detail.destination')} value={request.destination} />
+        <SummaryField
+          label={t('vehicles.detail.passengers')}
+          value={t('common.personCount', { count: request.passengers })}
+          isStrong
+        />
+        <SummaryField label={t('vehicles.detail.purpose')} value={request.purpose} />
+      </View>
+      {request.state === 'pending' && request.requeuedAt !== null && (
+        <IconText icon="alert-circle-outline" color="warning">
+          {t('vehicles.detail.requeued')}
+        </IconText>
+      )}
+    </Card>
+  );
+}
+
+function SummaryField({ label, value, isStrong }: { label: string; value: string; isStrong?: boolean }): ReactElement {
+  return (
+    <Row style={styles.field}>
+      <Typography variant="bodySmall" color="textSecondary" style={styles.label}>
+        {label}
+      </Typography>
+      <Typography isStrong={isStrong} selectable style={styles.value}>
+        {value}
+      </Typography>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg, paddingVertical: spacing.lg },
+  identity: { flex: 1, minWidth: 96 },
+  fields: { gap: spacing.xs },
+  field: { alignItems: 'baseline' },
+  label: { minWidth: 56, flexShrink: 0 },
+  value: { flex: 1 },
+});

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, ListCard, SectionHeader, TextButton, Touchable, Typography } from '@/components/ui';
+import { ContactRow } from '@/components/vehicles/ContactRow';
+import { spacing } from '@/constants/theme';
+import { usePeriodFormatter } from '@/hooks/vehicles/usePeriodFormatter';
+import type { VehicleRequestResponse } from '@/services/api/generated';
+import { joinDetails } from '@/utils/text';
+
+interface SelectedRequestPanelProps {
+  request: VehicleRequestResponse;
+  dayRequests: VehicleRequestResponse[];
+  date: string;
+  onSelect: (requestId: string) => void;
+}
+
+/** Stays below the scrolling timelines. Its "next" button reaches blocks that are too narrow to press. */
+export function SelectedRequestPanel({
+  request,
+  dayRequests,
+  date,
+  onSelect,
+}: SelectedRequestPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatTimeRange } = usePeriodFormatter();
+  const nextRequest = dayRequests[(dayRequests.indexOf(request) + 1) % dayRequests.length] ?? request;
+  return (
+    <View style={styles.panel}>
+      <SectionHeader
+        title={t('vehicles.calendar.selectedRequest')}
+        subtitle={request.vehicle?.plate}
+        trailing={
+          nextRequest !== request && (
+            <TextButton label={t('vehicles.calendar.next')} onPress={() => onSelect(nextRequest.id)} />
+          )
+        }
+      />
+      <ListCard>
+        <Touchable
+          onPress={() => navigation.navigate('VehicleRequestDetail', { requestId: request.id })}
+          style={styles.row}
+        >
+          <View style={styles.text}>
+            <Typography variant="bodyStrong" numberOfLines={2}>
+              {joinDetails(formatTimeRange(request, date), request.destination)}
+            </Typography>
+            <Typography variant="bodySmall" color="textSecondary" numberOfLines={1}>
+              {joinDetails(
+                request.requester.name,
+                t('common.personCount', { count: request.passengers }),
+                request.purpose,
+              )}
+            </Typography>
+          </View>
+          <Icon name="chevron-forward" size={16} />
+        </Touchable>
+        {request.driver && <ContactRow contact={request.driver.person} relation="driver" />}
+      </ListCard>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.lg,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,53 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PersonPicker } from '@/components/people/PersonPicker';
+import { Avatar } from '@/components/ui';
+import { useCreateDriver, useUpdateDriver } from '@/hooks/vehicles/useFleet';
+import type { DriverResponse, FleetResponse } from '@/services/api/generated';
+import { formatPhone } from '@/utils/phone';
+
+import { DriverFormSheet } from './DriverFormSheet';
+import { FleetList, type FleetItem } from './FleetList';
+
+export function DriverList({
+  fleet,
+  onRefresh,
+}: {
+  fleet: FleetResponse;
+  onRefresh: () => Promise<unknown>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const createDriver = useCreateDriver();
+  const updateDriver = useUpdateDriver();
+  const [isAdding, setIsAdding] = useState(false);
+  const [editedDriver, setEditedDriver] = useState<DriverResponse | null>(null);
+  const driverPersonIds = new Set(fleet.drivers.map((driver) => driver.personId));
+
+  const items = fleet.drivers.map((driver): FleetItem => ({
+    id: driver.id,
+    name: driver.person.name,
+    subtitle: driver.note || formatPhone(driver.person.phone),
+    leading: <Avatar name={driver.person.name} tone={driver.active ? undefined : 'neutral'} />,
+    isActive: driver.active,
+    reservations: fleet.reservations.filter((reservation) => reservation.driverId === driver.id),
+    onEdit: () => setEditedDriver(driver),
+    onSetActive: (active) => updateDriver.mutate({ path: { driver_id: driver.id }, body: { active } }),
+  }));
+
+  return (
+    <>
+      <FleetList kind="drivers" items={items} onAdd={() => setIsAdding(true)} onRefresh={onRefresh} />
+      {isAdding && (
+        <PersonPicker
+          title={t('vehicles.fleet.drivers.add')}
+          mode="single"
+          getDisabledReason={(person) => (driverPersonIds.has(person.id) ? t('errors.duplicate_driver') : undefined)}
+          onConfirm={([person]) => person && createDriver.mutate({ body: { personId: person.id } })}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+      {editedDriver && <DriverFormSheet driver={editedDriver} onClose={() => setEditedDriver(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormField, FormSheet } from '@/components/ui';
+import { IntegerFormField } from '@/components/vehicles/IntegerFormField';
+import { useCreateVehicle, useUpdateVehicle } from '@/hooks/vehicles/useFleet';
+import { createFormResolver } from '@/services/api/formResolver';
+import type { VehicleResponse } from '@/services/api/generated';
+import { validateVehicleCreate } from '@/services/api/generated/validators.gen';
+
+/** Edits `vehicle`, or adds a vehicle when it is absent. */
+export function VehicleFormSheet({
+  vehicle,
+  onClose,
+}: {
+  vehicle?: VehicleResponse;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const createVehicle = useCreateVehicle();
+  const updateVehicle = useUpdateVehicle();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: createFormResolver(validateVehicleCreate),
+    defaultValues: { plate: vehicle?.plate ?? '', seats: vehicle?.seats },
+  });
+
+  const submitForm = handleSubmit((body) =>
+    vehicle
+      ? updateVehicle.mutate({ path: { vehicle_id: vehicle.id }, body }, { onSuccess: onClose })
+      : createVehicle.mutate({ body }, { onSuccess: onClose }),
+  );
+
+  return (
+    <FormSheet
+      title={t(vehicle ? 'vehicles.fleet.vehicles.edit' : 'vehicles.fleet.vehicles.add')}
+      isDirty={formState.isDirty}
+      submitButton={{
+        label: t('common.save'),
+        isLoading: createVehicle.isPending || updateVehicle.isPending,
+        onPress: submitForm,
+      }}
+      onClose={onClose}
+    >
+      <FormField
+        control={control}
+        name="plate"
+        label={t('vehicles.fleet.vehicles.plate')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoFocus={!vehicle}
+      />
+      <IntegerFormField
+        control={control}
+        name="seats"
+        label={t('vehicles.fleet.vehicles.seats')}
+        hint={t('vehicles.fleet.vehicles.seatsHint')}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { getDayOffset, type DateInput } from '@/utils/dates';
+import type { Period } from '@/utils/vehicles/period';
+
+interface PeriodFormatter {
+  /** 09:00–11:00. An instant that is not on `day` gets its date. */
+  formatTimeRange(period: Period, day: DateInput): string;
+  /** 1月12日（周二）09:00–11:00 */
+  formatPeriod(period: Period): string;
+}
+
+export function usePeriodFormatter(): PeriodFormatter {
+  const { t } = useTranslation();
+  const { formatClockTime, formatDay, formatDayWithWeekday } = useDateFormatter();
+
+  function formatTimeRange({ startAt, endAt }: Period, day: DateInput): string {
+    const formatBound = (instant: string): string =>
+      getDayOffset(instant, day) === 0 ? formatClockTime(instant) : `${formatDay(instant)} ${formatClockTime(instant)}`;
+    return `${formatBound(startAt)}–${formatBound(endAt)}`;
+  }
+
+  return {
+    formatTimeRange,
+    formatPeriod: (period) =>
+      t('dates.dayAndTime', {
+        day: formatDayWithWeekday(period.startAt),
+        time: formatTimeRange(period, period.startAt),
+      }),
+  };
+}
