@@ -2,16 +2,20 @@ import {
   useInfiniteQuery,
   useQuery,
   useQueryClient,
+  type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { useCurrentPerson } from '@/hooks/auth/useCurrentPerson';
 import { useWaitingActions } from '@/hooks/offline/useActionQueue';
-import type { VehicleRequestScope, VehicleRequestTab } from '@/services/api/generated';
-import { getVehicleRequestOptions } from '@/services/api/generated/@tanstack/react-query.gen';
-import { flattenPages } from '@/services/api/paging';
-import { findListedRequest, getVehicleRequestListOptions } from '@/services/vehicles/queries';
+import type { VehicleRequestPage, VehicleRequestScope, VehicleRequestTab } from '@/services/api/generated';
+import {
+  getVehicleRequestOptions,
+  listVehicleRequestsInfiniteOptions,
+} from '@/services/api/generated/@tanstack/react-query.gen';
+import { flattenPages, pagingOptions } from '@/services/api/paging';
+import { findListedRequest } from '@/services/vehicles/listCache';
 import { applyWaitingChanges, buildWaitingRequest, type DisplayedRequest } from '@/services/vehicles/waitingOverlay';
 
 type WithData<Query, Data> = Omit<Query, 'data'> & { data: Data | undefined };
@@ -21,7 +25,10 @@ export function useVehicleRequests(
   scope: VehicleRequestScope,
   tab: VehicleRequestTab,
 ): WithData<UseInfiniteQueryResult, DisplayedRequest[]> {
-  const query = useInfiniteQuery(getVehicleRequestListOptions(scope, tab));
+  const query: UseInfiniteQueryResult<InfiniteData<VehicleRequestPage>> = useInfiniteQuery({
+    ...listVehicleRequestsInfiniteOptions({ query: { scope, tab } }),
+    ...pagingOptions,
+  });
   const { unsentRequests, applyChanges } = useWaitingOverlay();
   const fetchedRequests = query.data ? flattenPages(query.data) : [];
   // After a lost response, a request is both on the server and in the queue.

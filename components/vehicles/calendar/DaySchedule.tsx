@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, ScrollContent, Section } from '@/components/ui';
+import type { Refetch } from '@/components/ui/useRefreshControl';
 import { spacing } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
@@ -18,7 +19,7 @@ import { VehicleTimeline } from './VehicleTimeline';
 interface DayScheduleProps {
   date: string;
   schedules: VehicleSchedule[];
-  onRefresh: () => Promise<unknown>;
+  onRefresh: Refetch;
 }
 
 export function DaySchedule({ date, schedules, onRefresh }: DayScheduleProps): ReactElement {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PersonPicker } from '@/components/people/PersonPicker';
 import { Avatar } from '@/components/ui';
+import type { Refetch } from '@/components/ui/useRefreshControl';
 import { useCreateDriver, useUpdateDriver } from '@/hooks/vehicles/useFleet';
 import type { DriverResponse, FleetResponse } from '@/services/api/generated';
 import { formatPhone } from '@/utils/phone';
@@ -10,13 +11,7 @@ import { formatPhone } from '@/utils/phone';
 import { DriverFormSheet } from './DriverFormSheet';
 import { FleetList, type FleetItem } from './FleetList';
 
-export function DriverList({
-  fleet,
-  onRefresh,
-}: {
-  fleet: FleetResponse;
-  onRefresh: () => Promise<unknown>;
-}): ReactElement {
+export function DriverList({ fleet, onRefresh }: { fleet: FleetResponse; onRefresh: Refetch }): ReactElement {
   const { t } = useTranslation();
   const createDriver = useCreateDriver();
   const updateDriver = useUpdateDriver();

@@ -12,6 +12,7 @@ import {
   VirtualList,
   type SheetAction,
 } from '@/components/ui';
+import type { Refetch } from '@/components/ui/useRefreshControl';
 import type { Reservation } from '@/services/api/generated';
 import type { FleetTab } from '@/types/navigation/vehicles';
 
@@ -34,7 +35,7 @@ interface FleetListProps {
   kind: FleetTab;
   items: FleetItem[];
   onAdd: () => void;
-  onRefresh: () => Promise<unknown>;
+  onRefresh: Refetch;
 }
 
 export function FleetList({ kind, items, onAdd, onRefresh }: FleetListProps): ReactElement {

@@ -6,7 +6,7 @@ import { FormField, FormSheet } from '@/components/ui';
 import { IntegerFormField } from '@/components/vehicles/IntegerFormField';
 import { useCreateVehicle, useUpdateVehicle } from '@/hooks/vehicles/useFleet';
 import { createFormResolver } from '@/services/api/formResolver';
-import type { VehicleResponse } from '@/services/api/generated';
+import type { VehicleCreate, VehicleResponse } from '@/services/api/generated';
 import { validateVehicleCreate } from '@/services/api/generated/validators.gen';
 
 /** Edits `vehicle`, or adds a vehicle when it is absent. */
@@ -20,7 +20,7 @@ export function VehicleFormSheet({
   const { t } = useTranslation();
   const createVehicle = useCreateVehicle();
   const updateVehicle = useUpdateVehicle();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState } = useForm<VehicleCreate>({
     resolver: createFormResolver(validateVehicleCreate),
     defaultValues: { plate: vehicle?.plate ?? '', seats: vehicle?.seats },
   });

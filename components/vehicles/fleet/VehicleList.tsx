@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconContainer } from '@/components/ui';
+import type { Refetch } from '@/components/ui/useRefreshControl';
 import { useUpdateVehicle } from '@/hooks/vehicles/useFleet';
 import type { FleetResponse, VehicleResponse } from '@/services/api/generated';
 import { joinDetails } from '@/utils/text';
@@ -9,13 +10,7 @@ import { joinDetails } from '@/utils/text';
 import { FleetList, type FleetItem } from './FleetList';
 import { VehicleFormSheet } from './VehicleFormSheet';
 
-export function VehicleList({
-  fleet,
-  onRefresh,
-}: {
-  fleet: FleetResponse;
-  onRefresh: () => Promise<unknown>;
-}): ReactElement {
+export function VehicleList({ fleet, onRefresh }: { fleet: FleetResponse; onRefresh: Refetch }): ReactElement {
   const { t } = useTranslation();
   const updateVehicle = useUpdateVehicle();
   const [isAdding, setIsAdding] = useState(false);

@@ -1,23 +1,8 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
-import type {
-  VehicleRequestPage,
-  VehicleRequestResponse,
-  VehicleRequestScope,
-  VehicleRequestTab,
-} from '@/services/api/generated';
-import {
-  listVehicleRequestsInfiniteOptions,
-  listVehicleRequestsInfiniteQueryKey,
-} from '@/services/api/generated/@tanstack/react-query.gen';
-import { flattenPages, pagingOptions } from '@/services/api/paging';
-
-export function getVehicleRequestListOptions(
-  scope: VehicleRequestScope,
-  tab: VehicleRequestTab,
-): ReturnType<typeof listVehicleRequestsInfiniteOptions> {
-  return { ...listVehicleRequestsInfiniteOptions({ query: { scope, tab } }), ...pagingOptions };
-}
+import type { VehicleRequestPage, VehicleRequestResponse } from '@/services/api/generated';
+import { listVehicleRequestsInfiniteQueryKey } from '@/services/api/generated/@tanstack/react-query.gen';
+import { flattenPages } from '@/services/api/paging';
 
 /** Return the request from the newest cached list that contains it and was fetched after `fetchedAfterMs`. */
 export function findListedRequest(

@@ -1,0 +1,110 @@
+import { test } from './fixtures';
+import { disconnect } from '../support/offline';
+import { getVisibleText, openPreview, pressButton } from '../support/preview';
+import { startTestServer } from '../support/testServer';
+import { createVehicleScenario, fillRequestForm, getStartedPeriod, selectAssignment } from '../support/vehicles';
+
+test('vehicle requests of a staff member', async ({ page, openDemo, captureScreen }) => {
+  await openDemo('staff');
+  await pressButton(page, /^公务用车/);
+  await captureScreen('vehicles-requests');
+  await pressButton(page, /^市政府办公室/);
+  await captureScreen('vehicles-detail-approved');
+  await pressButton(page, '返回');
+  await page.getByRole('tab', { name: '已结束' }).click();
+  await pressButton(page, /^市档案馆/);
+  await captureScreen('vehicles-detail-completed');
+  await pressButton(page, '返回');
+  await pressButton(page, /^县政务服务中心/);
+  await captureScreen('vehicles-detail-rejected');
+  await pressButton(page, '再次申请');
+  await pressButton(page, '提交申请');
+  await captureScreen('vehicles-form-invalid');
+});
+
+test('offline vehicle request', async ({ page, openDemo, captureScreen }) => {
+  await openDemo('staff');
+  await pressButton(page, /^公务用车/);
+  await fillRequestForm(page);
+  await captureScreen('vehicles-form');
+  await disconnect(page);
+  await page.getByLabel('目的地').fill('柳湾乡高标准农田项目'.repeat(6));
+  await pressButton(page, '提交申请');
+  await captureScreen('vehicles-requests-waiting');
+  await pressButton(page, /^柳湾乡/);
+  await captureScreen('vehicles-detail-waiting');
+});
+
+test('vehicle approval', async ({ page, openDemo, captureScreen }) => {
+  await openDemo('affairsManager');
+  await pressButton(page, /^用车审批/);
+  await captureScreen('vehicles-queue');
+  await pressButton(page, /^石桥镇工业园/);
+  await selectAssignment(page, { plate: '溪A·0012', driver: { name: '马长顺' } });
+  await captureScreen('vehicles-approval');
+  await pressButton(page, '驳回');
+  await captureScreen('vehicles-rejection');
+});
+
+test('vehicle calendar and usage', async ({ page, openDemo, captureScreen }) => {
+  await openDemo('affairsManager');
+  await pressButton(page, /^车辆日历/);
+  await captureScreen('vehicles-calendar');
+  await pressButton(page, '返回');
+  await pressButton(page, /^用车台账/);
+  await captureScreen('vehicles-usage');
+});
+
+test('fleet', async ({ page, openDemo, captureScreen }) => {
+  await openDemo('affairsManager');
+  await pressButton(page, /^车队管理/);
+  await captureScreen('vehicles-fleet');
+  await pressButton(page, '添加车辆');
+  await captureScreen('vehicles-fleet-vehicle-form');
+  await pressButton(page, '关闭');
+  await page.getByRole('tab', { name: '驾驶员' }).click();
+  await pressButton(page, /^马长顺/);
+  await captureScreen('vehicles-fleet-menu');
+  await pressButton(page, '编辑');
+  await page.getByLabel('备注').waitFor();
+  await captureScreen('vehicles-fleet-driver-form');
+  await pressButton(page, '关闭');
+  await pressButton(page, /^马长顺/);
+  await pressButton(page, /^停用/);
+  await getVisibleText(page, '暂不能停用').waitFor();
+  await captureScreen('vehicles-fleet-reservations');
+  await pressButton(page, /^省财政厅/);
+  await captureScreen('vehicles-reassignment');
+});
+
+test('assignments of a driver', async ({ page, openDemo, captureScreen }) => {
+  await openDemo('driver');
+  await pressButton(page, /^我的出车/);
+  await captureScreen('vehicles-driver');
+  await pressButton(page, /^省财政厅/);
+  await captureScreen('vehicles-driver-detail');
+});
+
+// The demo agency has a request in progress only during office hours.
+test('first vehicle and its request in progress', async ({ page, captureScreen }) => {
+  const server = await startTestServer();
+  const scenario = await createVehicleScenario(server);
+  await openPreview(page, server, scenario.manager);
+  await pressButton(page, /^车辆日历/);
+  await captureScreen('vehicles-calendar-empty');
+  await pressButton(page, '返回');
+  await pressButton(page, /^公务用车/);
+  await captureScreen('vehicles-requests-empty');
+
+  await scenario.createApprovedRequest(getStartedPeriod());
+  await openPreview(page, server, scenario.manager);
+  await pressButton(page, /^车辆日历/);
+  await captureScreen('vehicles-calendar-overnight');
+  await pressButton(page, /安全生产检查/);
+  await captureScreen('vehicles-detail-in-progress');
+  await pressButton(page, '完成行程');
+  await page.getByLabel('出车里程（公里）').fill('48210');
+  await page.getByLabel('收车里程（公里）').fill('48262');
+  await captureScreen('vehicles-completion');
+  await server.stopServer();
+});
