@@ -1,0 +1,76 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { InvitationDetail, MeetingCreate, MeetingDetail, MeetingTally } from '@/services/api/generated';
+import { listInvitations } from '@/utils/meetings/tally';
+
+import { getVisibleText, openTab, pressButton } from './preview';
+import type { TestServer } from './testServer';
+
+const DAY_MS = 86_400_000;
+
+export function getFutureInstant(dayCount: number): string {
+  return new Date(Date.now() + dayCount * DAY_MS).toISOString();
+}
+
+export async function createDraft(server: TestServer, people: { id: string }[], fields: Partial<MeetingCreate> = {}) {
+  const { data } = await server.admin.api.post<MeetingDetail>('/meetings', {
+    title: '安全生产部署会',
+    startAt: getFutureInstant(1),
+    place: '第一会议室',
+    content: '请携带汇报材料',
+    personIds: people.map((person) => person.id),
+    ...fields,
+  });
+  return data;
+}
+
+/** Resolves once the gateway has accepted or rejected every notice. */
+export async function sendMeeting(server: TestServer, people: { id: string }[], fields?: Partial<MeetingCreate>) {
+  const meeting = await createDraft(server, people, fields);
+  await server.admin.api.post(`/meetings/${meeting.id}/send`);
+  await waitForOutbox(server, meeting.id);
+  return meeting;
+}
+
+export async function getInvitations(server: TestServer, meetingId: string): Promise<InvitationDetail[]> {
+  const { data } = await server.admin.api.get<MeetingTally>(`/meetings/${meetingId}/tally`);
+  return listInvitations(data);
+}
+
+export async function waitForOutbox(server: TestServer, meetingId: string) {
+  await expect
+    .poll(async () => (await getInvitations(server, meetingId)).map((invitation) => invitation.smsStatus))
+    .not.toContain('queued');
+}
+
+export async function sendSmsReply(server: TestServer, person: { phone: string }, body: string) {
+  await server.api.post('/dev/sms/replies', { from: person.phone, body });
+}
+
+/** Open a tally from Home. */
+export async function openTally(page: Page, title: string) {
+  await pressButton(page, /^会议统计/);
+  await pressButton(page, new RegExp(title));
+  await getVisibleText(page, /^共 \d+ 人$/).waitFor();
+}
+
+export async function openDraft(page: Page, title: string) {
+  await openTab(page, '会议');
+  await page.getByRole('tab', { name: '我发起的' }).click();
+  await pressButton(page, new RegExp(title));
+}
+
+export async function selectTallyAction(page: Page, label: string) {
+  await pressButton(page, '更多操作');
+  await pressButton(page, label);
+}
+
+/** Open the form and fill it in, accepting the suggested time of tomorrow morning. */
+export async function fillMeetingForm(page: Page, { title, place }: { title: string; place: string }) {
+  await openTab(page, '会议');
+  await pressButton(page, '新建会议');
+  await page.getByLabel('会议名称').fill(title);
+  await page.getByLabel('会议地点').fill(place);
+  await pressButton(page, /^开始时间/);
+  await pressButton(page, '确定');
+}
