@@ -41,7 +41,8 @@ async def add_meeting(context: SeedContext, seed: MeetingSeed) -> tuple[Meeting,
     context.db_session.add(meeting)
     await context.db_session.flush()
     invitations = {
-        name: Invitation(id=uuid4(), meeting_id=meeting.id, person_id=context.people_by_name[name].id) for name in seed.names
+        name: Invitation(id=uuid4(), meeting_id=meeting.id, person_id=context.people_by_name[name].id)
+        for name in seed.names
     }
     context.db_session.add_all(invitations.values())
     if seed.state is MeetingState.DRAFT:
@@ -54,7 +55,9 @@ async def add_meeting(context: SeedContext, seed: MeetingSeed) -> tuple[Meeting,
         sms_logs[name].status = SmsStatus.FAILED
         sms_logs[name].failure_reason = SmsFailureReason.UNDELIVERED
     if seed.state is MeetingState.CANCELLED:
-        await add_sms_logs(context, meeting, invitations, SmsKind.MEETING_CANCELLATION, meeting.sent_at + timedelta(hours=2))
+        await add_sms_logs(
+            context, meeting, invitations, SmsKind.MEETING_CANCELLATION, meeting.sent_at + timedelta(hours=2)
+        )
     return meeting, invitations
 
 

@@ -56,7 +56,9 @@ async def seed_safety_meeting(context: SeedContext) -> None:
     invitations["郑薇"].substitute = "预算股科员曾敏"
     for minutes_ago, names in [(100, ["陈致远", "沈静宜", "张伟"]), (40, ["张伟"])]:
         sent_at = context.now - timedelta(minutes=minutes_ago)
-        await add_sms_logs(context, meeting, {name: invitations[name] for name in names}, SmsKind.MEETING_NOTICE, sent_at)
+        await add_sms_logs(
+            context, meeting, {name: invitations[name] for name in names}, SmsKind.MEETING_NOTICE, sent_at
+        )
     context.db_session.add(
         SmsReply(
             phone=context.people_by_name["沈静宜"].phone,

@@ -10,7 +10,9 @@ NEW_PLACE = {"place": "大礼堂"}
 NEW_TIME = {"startAt": LATER_START_AT}
 
 
-async def test_change_notice_gives_title_time_and_place(admin_client, meeting_url, invitee, send_queued_sms, sms_gateway):
+async def test_change_notice_gives_title_time_and_place(
+    admin_client, meeting_url, invitee, send_queued_sms, sms_gateway
+):
     await admin_client.post(f"{meeting_url}/amend", json=NEW_PLACE)
     await send_queued_sms()
 
@@ -79,7 +81,9 @@ async def test_amendment_to_a_past_time_is_rejected(admin_client, meeting_url):
     assert get_error(response) == (422, "meeting_time_in_past")
 
 
-async def test_cancellation_gives_title_time_and_place(admin_client, meeting_url, invitee, send_queued_sms, sms_gateway):
+async def test_cancellation_gives_title_time_and_place(
+    admin_client, meeting_url, invitee, send_queued_sms, sms_gateway
+):
     await admin_client.post(f"{meeting_url}/cancel")
     await send_queued_sms()
 
@@ -88,7 +92,9 @@ async def test_cancellation_gives_title_time_and_place(admin_client, meeting_url
 
 
 @pytest.mark.parametrize(("status", "expected_count"), [("confirmed", 1), ("declined", 0)])
-async def test_cancellation_skips_only_those_who_declined(admin_client, staff_client, meeting_url, fetch_rows, status, expected_count):
+async def test_cancellation_skips_only_those_who_declined(
+    admin_client, staff_client, meeting_url, fetch_rows, status, expected_count
+):
     await put_response(staff_client, meeting_url, status)
     preview = get_body(await admin_client.get(f"{meeting_url}/cancel/preview"))
 

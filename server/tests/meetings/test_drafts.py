@@ -71,7 +71,8 @@ async def test_deleted_draft_no_longer_exists(admin_client, invitee):
 
 
 @pytest.mark.parametrize(
-    ("method", "path", "body"), [("PUT", "", MEETING_FIELDS), ("PUT", "/sms-body", {"smsBody": "正文"}), ("DELETE", "", None)]
+    ("method", "path", "body"),
+    [("PUT", "", MEETING_FIELDS), ("PUT", "/sms-body", {"smsBody": "正文"}), ("DELETE", "", None)],
 )
 async def test_sent_meeting_cannot_be_edited_as_a_draft(admin_client, meeting_url, method, path, body):
     assert get_error(await admin_client.request(method, meeting_url + path, json=body)) == (409, "meeting_already_sent")

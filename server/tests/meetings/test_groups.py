@@ -58,6 +58,8 @@ async def test_handover_moves_the_membership(admin_client, invitee, create_perso
     await put_group(admin_client, [invitee])
     successor_id = str((await create_person()).id)
 
-    await admin_client.post(f"/people/{invitee.id}/handover", json={"successorId": successor_id, "transferPhone": False})
+    await admin_client.post(
+        f"/people/{invitee.id}/handover", json={"successorId": successor_id, "transferPhone": False}
+    )
 
     assert await list_groups(admin_client) == [("安委会", [successor_id])]

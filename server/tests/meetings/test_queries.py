@@ -32,7 +32,9 @@ async def test_unconfirmed_tab_omits_meetings_with_a_response(admin_client, staf
 
 
 @pytest.mark.parametrize(("hours_since_start", "expected_tab"), [(1, "upcoming"), (2, "past")])
-async def test_meeting_moves_to_the_past_tab_after_two_hours(staff_client, meeting_url, clock, hours_since_start, expected_tab):
+async def test_meeting_moves_to_the_past_tab_after_two_hours(
+    staff_client, meeting_url, clock, hours_since_start, expected_tab
+):
     clock.advance_time(TIME_UNTIL_START + timedelta(hours=hours_since_start))
 
     assert [tab for tab in ["upcoming", "past"] if await list_meetings(staff_client, tab)] == [expected_tab]
@@ -43,7 +45,9 @@ async def test_created_tab_pages_through_every_draft(admin_client):
         await create_draft(admin_client)
 
     first_page = get_body(await admin_client.get("/meetings", params={"tab": "created"}))
-    last_page = get_body(await admin_client.get("/meetings", params={"tab": "created", "cursor": first_page["nextCursor"]}))
+    last_page = get_body(
+        await admin_client.get("/meetings", params={"tab": "created", "cursor": first_page["nextCursor"]})
+    )
 
     assert len({meeting["id"] for meeting in first_page["items"] + last_page["items"]}) == PAGE_SIZE + 1
 

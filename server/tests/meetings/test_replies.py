@@ -99,7 +99,9 @@ async def test_reply_after_the_start_is_ignored(get_invitation, send_reply, cloc
     assert (await get_invitation())["status"] == "unconfirmed"
 
 
-async def test_reply_goes_to_the_invitation_texted_most_recently(admin_client, second_meeting_url, get_invitation, send_reply):
+async def test_reply_goes_to_the_invitation_texted_most_recently(
+    admin_client, second_meeting_url, get_invitation, send_reply
+):
     await send_reply("1")
 
     assert (await get_invitation())["status"] == "unconfirmed"
@@ -152,7 +154,9 @@ async def test_reply_after_a_text_about_another_meeting_needs_a_call(
     assert (await get_invitation())["needsCall"] is True
 
 
-async def test_reply_before_the_change_notice_is_sent_needs_reconfirmation(admin_client, meeting_url, get_invitation, send_reply):
+async def test_reply_before_the_change_notice_is_sent_needs_reconfirmation(
+    admin_client, meeting_url, get_invitation, send_reply
+):
     await admin_client.post(f"{meeting_url}/amend", json={"startAt": LATER_START_AT})
 
     await send_reply("1")
@@ -160,7 +164,9 @@ async def test_reply_before_the_change_notice_is_sent_needs_reconfirmation(admin
     assert (await get_invitation())["needsReconfirmation"] is True
 
 
-async def test_reply_to_the_change_notice_is_a_reconfirmation(admin_client, meeting_url, get_invitation, send_queued_sms, send_reply):
+async def test_reply_to_the_change_notice_is_a_reconfirmation(
+    admin_client, meeting_url, get_invitation, send_queued_sms, send_reply
+):
     await send_reply("1")
     await admin_client.post(f"{meeting_url}/amend", json={"place": "大礼堂"})
     await send_queued_sms()

@@ -7,7 +7,11 @@ from tests.meetings.helpers import LATER_START_AT, MEETING_FIELDS, TIME_UNTIL_ST
 
 def build_queued_fields(previous_response_id=None):
     """Return the fields that the app adds to a response given while it shows `MEETING_FIELDS`."""
-    precondition = {"startAt": MEETING_FIELDS["startAt"], "place": MEETING_FIELDS["place"], "responseId": previous_response_id}
+    precondition = {
+        "startAt": MEETING_FIELDS["startAt"],
+        "place": MEETING_FIELDS["place"],
+        "responseId": previous_response_id,
+    }
     return {"id": str(uuid4()), "precondition": precondition}
 
 
@@ -18,7 +22,9 @@ async def test_response_in_the_app_has_the_app_channel(staff_client, meeting_url
 
 
 async def test_decline_carries_a_reason_and_a_substitute(staff_client, meeting_url):
-    invitation = get_body(await put_response(staff_client, meeting_url, "declined", declineReason="出差", substitute="王磊"))
+    invitation = get_body(
+        await put_response(staff_client, meeting_url, "declined", declineReason="出差", substitute="王磊")
+    )
 
     assert (invitation["declineReason"], invitation["substitute"]) == ("出差", "王磊")
 

@@ -45,7 +45,9 @@ async def test_draft_whose_time_has_passed_cannot_be_sent(admin_client, invitee,
     assert get_error(await admin_client.post(f"{meeting_url}/send")) == (409, "meeting_started")
 
 
-async def test_only_added_invitees_are_texted(admin_client, meeting_url, invitee, create_person, send_queued_sms, sms_gateway):
+async def test_only_added_invitees_are_texted(
+    admin_client, meeting_url, invitee, create_person, send_queued_sms, sms_gateway
+):
     added_person = await create_person()
 
     await admin_client.post(f"{meeting_url}/invitees", json={"personIds": [str(invitee.id), str(added_person.id)]})

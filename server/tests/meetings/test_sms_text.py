@@ -21,7 +21,10 @@ async def get_preview(admin_client, people=(), **overrides):
 async def test_generated_text_has_signature_date_weekday_and_reply_hint(admin_client):
     preview = await get_preview(admin_client)
 
-    assert preview["smsText"] == "【合署】定于1月12日（周二）上午9:00在第一会议室召开安全生产部署会。参加请回复1，请假回复2。"
+    assert (
+        preview["smsText"]
+        == "【合署】定于1月12日（周二）上午9:00在第一会议室召开安全生产部署会。参加请回复1，请假回复2。"
+    )
 
 
 @pytest.mark.parametrize(
@@ -44,9 +47,12 @@ async def test_cost_is_segments_times_recipients_times_unit_price(admin_client, 
 
 
 @pytest.mark.parametrize(
-    ("character_count", "segment_count", "excess_count"), [(70, 1, None), (71, 2, 1), (134, 2, 64), (135, 3, 1), (500, 8, 31)]
+    ("character_count", "segment_count", "excess_count"),
+    [(70, 1, None), (71, 2, 1), (134, 2, 64), (135, 3, 1), (500, 8, 31)],
 )
-async def test_preview_gives_the_characters_that_would_save_a_segment(admin_client, character_count, segment_count, excess_count):
+async def test_preview_gives_the_characters_that_would_save_a_segment(
+    admin_client, character_count, segment_count, excess_count
+):
     preview = await get_preview(admin_client, smsBody=build_body(character_count))
 
     assert (preview["segmentCount"], preview["excessCharacterCount"]) == (segment_count, excess_count)

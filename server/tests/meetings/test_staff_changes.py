@@ -3,7 +3,14 @@ import asyncio
 import pytest
 
 from tests.helpers import get_body
-from tests.meetings.helpers import TIME_UNTIL_START, create_draft, get_names, list_invitations, put_response, send_meeting
+from tests.meetings.helpers import (
+    TIME_UNTIL_START,
+    create_draft,
+    get_names,
+    list_invitations,
+    put_response,
+    send_meeting,
+)
 
 
 @pytest.fixture
@@ -58,7 +65,9 @@ async def test_department_selection_omits_a_deactivated_person(admin_client, dep
     assert get_names(await list_invitations(admin_client, meeting_url)) == [admin_client.person.name]
 
 
-async def test_deactivation_drops_a_queued_notice(admin_client, invitee, deactivate_invitee, send_queued_sms, sms_gateway):
+async def test_deactivation_drops_a_queued_notice(
+    admin_client, invitee, deactivate_invitee, send_queued_sms, sms_gateway
+):
     await send_meeting(admin_client, [invitee])
 
     await deactivate_invitee()

@@ -6,14 +6,18 @@ async def get_summary(client):
     return get_body(await client.get("/home"))["meetings"]
 
 
-async def test_unconfirmed_count_omits_answered_and_cancelled_meetings(admin_client, staff_client, invitee, meeting_url):
+async def test_unconfirmed_count_omits_answered_and_cancelled_meetings(
+    admin_client, staff_client, invitee, meeting_url
+):
     await put_response(staff_client, await send_meeting(admin_client, [invitee]), "confirmed")
     await admin_client.post(f"{await send_meeting(admin_client, [invitee])}/cancel")
 
     assert get_body(await staff_client.get("/home"))["unconfirmedMeetingCount"] == 1
 
 
-async def test_next_meeting_is_the_earliest_that_has_not_started(admin_client, staff_client, invitee, meeting_url, clock):
+async def test_next_meeting_is_the_earliest_that_has_not_started(
+    admin_client, staff_client, invitee, meeting_url, clock
+):
     await send_meeting(admin_client, [invitee], title="周五", startAt="2027-01-15T09:00:00+08:00")
     await send_meeting(admin_client, [invitee], title="周三", startAt=LATER_START_AT)
     clock.advance_time(TIME_UNTIL_START)

@@ -86,4 +86,4 @@ async def find_invitation(db_session: AsyncSession, *, meeting_id: UUID, person_
 async def _fetch_details(db_session: AsyncSession, condition: ColumnElement[bool]) -> list[InvitationDetail]:
     result = await db_session.execute(_INVITATION_DETAILS.where(condition))
     # Without by_alias=False, each field is first looked up by its absent camelCase name, which is slow on a Row.
-    return [InvitationDetail.model_validate(row, by_alias=False) for row in result]
+    return [InvitationDetail.model_validate(row, by_alias=False, by_name=True) for row in result]

@@ -4,7 +4,7 @@ import re
 import unicodedata
 from datetime import datetime
 
-from sqlalchemy import and_, exists, func, select
+from sqlalchemy import and_, exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.core.database import acquire_transaction_lock
@@ -14,14 +14,17 @@ from heshu.meetings.models import Invitation, InvitationStatus, Meeting, Respons
 from heshu.meetings.responses import store_response
 from heshu.meetings.schemas import InvitationResponse
 from heshu.meetings.states import build_open_condition
-from heshu.sms.models import SmsLog, SmsStatus
+from heshu.sms.models import SmsFailureReason, SmsLog, SmsStatus
 
 STATUSES_BY_DIGIT = {"1": InvitationStatus.CONFIRMED, "2": InvitationStatus.DECLINED}
 _SINGLE_DIGIT_REPLY = re.compile(r"[\W_]*([12])[\W_]*")
 
 # A reply can arrive before the worker has recorded that the gateway accepted the message.
 _TEXTED_AT = func.coalesce(SmsLog.sent_at, SmsLog.claimed_at)
-_WAS_TEXTED = and_(_TEXTED_AT.is_not(None), SmsLog.status != SmsStatus.FAILED)
+_WAS_TEXTED = and_(
+    _TEXTED_AT.is_not(None),
+    or_(SmsLog.status != SmsStatus.FAILED, SmsLog.failure_reason == SmsFailureReason.OUTCOME_UNKNOWN),
+)
 
 
 def parse_reply(body: str) -> InvitationStatus | None:
