@@ -6,15 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PersonPicker } from '@/components/people/PersonPicker';
-import { ActionSheet, ChipTabs, DateTimeSheet, OptionSheet, Row } from '@/components/ui';
+import { ActionSheet, ChipTabs, DateTimeSheet, FilterButton, OptionSheet, Row } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { AccessEventFilter } from '@/hooks/access/useAccessEvents';
 import { useDoors } from '@/hooks/access/useDoors';
 import { useDirectory } from '@/hooks/directory/useDirectory';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { toAgencyTime, toIsoDate, type DateInput } from '@/utils/dates';
-
-import { FilterButton } from './FilterButton';
 
 const RESULT_TABS = ['all', 'allowed', 'denied'] as const;
 

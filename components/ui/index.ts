@@ -14,6 +14,7 @@ export * from './Divider';
 export * from './EmptyState';
 export * from './ErrorText';
 export * from './FeedbackHost';
+export * from './FilterButton';
 export * from './FloatingActionButton';
 export * from './FormField';
 export * from './FormSheet';

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, Touchable, Typography, type Glyph } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
+
+import { Icon, type Glyph } from './Icon';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
 
 interface FilterButtonProps {
   label: string;
