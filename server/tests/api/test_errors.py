@@ -1,3 +1,6 @@
+import errno
+from tempfile import SpooledTemporaryFile
+
 from sqlalchemy import event
 from sqlalchemy.exc import OperationalError
 
@@ -46,3 +49,14 @@ async def test_failed_commit_is_not_reported_as_success(admin_client, context):
     event.listen(context.engine.sync_engine, "commit", fail_commit, once=True)
 
     assert get_error(await admin_client.post("/departments", json={"name": "财政局"})) == (503, "database_unavailable")
+
+
+async def test_full_temporary_directory_gives_storage_full(staff_client, monkeypatch):
+    def fail_write(self, content):
+        raise OSError(errno.ENOSPC, "No space left on device")
+
+    monkeypatch.setattr(SpooledTemporaryFile, "write", fail_write)
+
+    response = await staff_client.post("/documents", files={"file": ("通知.pdf", b"%PDF")})
+
+    assert get_error(response) == (507, "storage_full")

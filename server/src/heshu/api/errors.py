@@ -1,5 +1,6 @@
 """Conversion of every exception to the `{code, message, details}` response."""
 
+import errno
 from enum import StrEnum
 from http import HTTPStatus
 from typing import Any
@@ -74,11 +75,22 @@ def add_error_handlers(app: FastAPI) -> None:
         )
 
     @app.exception_handler(HTTPException)
-    async def handle_http_exception(_request: Request, error: HTTPException) -> JSONResponse:
+    async def handle_http_exception(request: Request, error: HTTPException) -> JSONResponse:
+        # FastAPI reports a failure to spool an upload to the temporary directory as a malformed body.
+        if isinstance(error.__cause__, OSError):
+            return await handle_os_error(request, error.__cause__)
         error_code = _ERROR_CODES_BY_STATUS.get(error.status_code, CommonErrorCode.VALIDATION_FAILED)
         response = _create_response(error.status_code, error_code, error.detail)
         response.headers.update(error.headers or {})
         return response
+
+    @app.exception_handler(OSError)
+    async def handle_os_error(_request: Request, error: OSError) -> JSONResponse:
+        if error.errno not in (errno.ENOSPC, errno.EDQUOT):
+            raise error
+        log_exception("storage_full", error)
+        message = "FILES_DIRECTORY or the temporary directory has no free space"
+        return _create_response(HTTPStatus.INSUFFICIENT_STORAGE, CommonErrorCode.STORAGE_FULL, message)
 
     @app.exception_handler(DataError)
     async def handle_data_error(_request: Request, _error: DataError) -> JSONResponse:
