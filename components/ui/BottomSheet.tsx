@@ -44,6 +44,7 @@ export function BottomSheet({ title, onClose, hasRows, footer, children }: Botto
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
           <ScrollView
+            tabIndex={0}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={!hasRows && styles.content}

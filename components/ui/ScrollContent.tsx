@@ -14,6 +14,7 @@ export function ScrollContent({ children, onRefresh }: { children: ReactNode; on
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <KeyboardAwareScrollView
+      tabIndex={0}
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}

@@ -57,6 +57,7 @@ export function VirtualList<Item>({
   return (
     <FlashList
       {...listProps}
+      tabIndex={0}
       data={items}
       refreshControl={refreshControl}
       ListHeaderComponent={header ?? (hasGaps ? Gap : undefined)}

@@ -41,7 +41,7 @@ export function WeekStrip({ value, markedDates = [], onChange }: WeekStripProps)
               key={date}
               role="tab"
               aria-selected={isSelected}
-              aria-label={formatDayWithWeekday(date)}
+              accessibilityHint={formatDayWithWeekday(date)}
               onPress={() => onChange(date)}
               style={[styles.day, isSelected && { backgroundColor: colors.primary }]}
             >

@@ -5,7 +5,8 @@ import { createServer, type AddressInfo } from 'node:net';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
+export const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
+export const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
 
 export interface ServerProcess {
   url: string;
@@ -22,9 +23,8 @@ async function findFreePort(): Promise<number> {
 
 export async function startServerProcess({ hasDemoData = false } = {}): Promise<ServerProcess> {
   const port = await findFreePort();
-  const pythonPath = path.join(SERVER_DIRECTORY, '.venv/bin/python');
   const serverArguments = ['-m', 'dev', '--port', String(port), '--temporary', ...(hasDemoData ? ['--seed'] : [])];
-  const child = spawn(pythonPath, serverArguments, {
+  const child = spawn(PYTHON_PATH, serverArguments, {
     cwd: SERVER_DIRECTORY,
     // The server works in Beijing time whatever its machine's zone, so every test runs in another one.
     env: { ...process.env, TZ: 'Europe/London' },
