@@ -1,11 +1,52 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/ui';
+import { InboxList } from '@/components/documents/inbox/InboxList';
+import { DownloadPendingButton } from '@/components/offline/DownloadPendingButton';
+import { ChipTabs, FloatingActionButton, Screen, SearchField } from '@/components/ui';
+import { useHomeSummary } from '@/hooks/home/useHomeSummary';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
+import type { InboxTab } from '@/services/api/generated';
+import type { TabScreenProps } from '@/types/navigation';
+import { getDefaultTab } from '@/utils/documents/inbox';
 
-export function DocumentInboxScreen(): ReactElement {
+const TABS: InboxTab[] = ['toRead', 'toSign', 'sent', 'done'];
+
+export function DocumentInboxScreen({ navigation, route }: TabScreenProps<'Documents'>): ReactElement {
+  const { t } = useTranslation();
+  const summaryQuery = useHomeSummary();
+  const summary = summaryQuery.data?.documents;
+  const [defaultTab] = useState(() => getDefaultTab(summary));
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim());
+  const tab = route.params?.tab ?? defaultTab;
+  const selectTab = (value: InboxTab): void => navigation.setParams({ tab: value });
+  useRefetchOnFocus(summaryQuery.refetch);
+
+  const counts: Partial<Record<InboxTab, number>> = {
+    toRead: summary?.pendingReadCount,
+    toSign: summary?.pendingSignCount,
+  };
+  const tabOptions = TABS.map((value) => {
+    const name = t(`documents.tabs.${value}`);
+    return { value, label: counts[value] ? `${name} ${counts[value]}` : name };
+  });
+
   return (
-    <Screen kind="tab" title="DocumentInbox">
-      {null}
+    <Screen
+      kind="tab"
+      title={t('tabs.documents')}
+      headerAction={<DownloadPendingButton />}
+      toolbar={
+        <>
+          <SearchField placeholder={t('documents.inbox.search')} value={searchText} onChangeText={setSearchText} />
+          <ChipTabs options={tabOptions} value={tab} onChange={selectTab} />
+        </>
+      }
+    >
+      <InboxList key={tab} tab={tab} search={search} onSelectTab={selectTab} />
+      <FloatingActionButton label={t('documents.form.title')} onPress={() => navigation.navigate('DocumentForm')} />
     </Screen>
   );
 }

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, QueryView, Screen, type ScreenProps } from '@/components/ui';
+import { useDocumentDetail } from '@/hooks/documents/useDocumentQueries';
+import { parseFailure } from '@/services/api/errors';
+import type { DocumentDetail } from '@/services/api/generated';
+
+interface DocumentLoaderProps extends Pick<ScreenProps, 'title' | 'kind'> {
+  documentId: string;
+  /** Renders its own `Screen`, whose header depends on the document. */
+  children: (document: DocumentDetail) => ReactElement;
+}
+
+/** Show a plain screen with the loading, offline or error state until the document is available. */
+export function DocumentLoader({ documentId, children, ...screenProps }: DocumentLoaderProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useDocumentDetail(documentId);
+  if (parseFailure(query.error).code === 'not_found') {
+    return (
+      <Screen {...screenProps}>
+        <EmptyState
+          icon="lock-closed-outline"
+          title={t('documents.detail.unavailableTitle')}
+          message={t('documents.detail.unavailableMessage')}
+        />
+      </Screen>
+    );
+  }
+  if (query.data) {
+    return children(query.data);
+  }
+  return (
+    <Screen {...screenProps}>
+      <QueryView query={query}>{children}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AssignmentPicker } from '@/components/documents/AssignmentPicker';
+import { ActionSheet, IconButton } from '@/components/ui';
+import type { Assignment } from '@/hooks/documents/useDocumentMutations';
+import { useMenuActions } from '@/hooks/documents/useMenuActions';
+import type { DocumentDetail } from '@/services/api/generated';
+import { findActionableStep } from '@/utils/documents/steps';
+
+export function DocumentMenu({ document }: { document: DocumentDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { sendReminder, confirmWithdrawal, exportSlip } = useMenuActions(document.id);
+  const [isOpen, setIsOpen] = useState(false);
+  const [assignment, setAssignment] = useState<Assignment | null>(null);
+  const step = findActionableStep(document);
+
+  const items = [
+    { action: 'transfer', icon: 'swap-horizontal-outline', onPress: () => setAssignment('transfer') },
+    { action: 'addSigner', icon: 'person-add-outline', onPress: () => setAssignment('addSigner') },
+    { action: 'remind', icon: 'notifications-outline', onPress: sendReminder },
+    { action: 'exportSlip', icon: 'print-outline', onPress: exportSlip },
+    { action: 'withdraw', icon: 'close-circle-outline', onPress: confirmWithdrawal, isDestructive: true },
+  ] as const;
+  const sheetActions = items
+    .filter(({ action }) => document.allowedActions.includes(action))
+    .map(({ action, ...item }) => ({
+      ...item,
+      label: t(`documents.${action}.label`),
+      description: t(`documents.${action}.description`),
+    }));
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        color="textPrimary"
+        label={t('common.more')}
+        isDisabled={sheetActions.length === 0}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <ActionSheet title={t('common.more')} actions={sheetActions} onClose={() => setIsOpen(false)} />}
+      {assignment && step && (
+        <AssignmentPicker document={document} step={step} assignment={assignment} onClose={() => setAssignment(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RoutingTrail } from '@/components/documents/trail/RoutingTrail';
+import { FileViewer } from '@/components/documents/viewer/FileViewer';
+import { Screen, SegmentedControl } from '@/components/ui';
+import { useCurrentPerson } from '@/hooks/auth/useCurrentPerson';
+import { useTheme } from '@/hooks/useTheme';
+import type { DocumentDetail } from '@/services/api/generated';
+
+import { DocumentActionBar } from './DocumentActionBar';
+import { DocumentHeading } from './DocumentHeading';
+import { DocumentMenu } from './DocumentMenu';
+
+const PANES = ['file', 'trail'] as const;
+
+export function DocumentView({ document }: { document: DocumentDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isSender = useCurrentPerson().id === document.senderId;
+  const [pane, setPane] = useState<(typeof PANES)[number]>(isSender || !document.fileUrl ? 'trail' : 'file');
+
+  return (
+    <Screen
+      title={t('documents.detail.title')}
+      headerAction={<DocumentMenu document={document} />}
+      toolbar={
+        <>
+          <DocumentHeading document={document} />
+          <SegmentedControl
+            options={PANES.map((value) => ({ value, label: t(`documents.detail.${value}`) }))}
+            value={pane}
+            onChange={setPane}
+          />
+        </>
+      }
+    >
+      <View style={styles.fill}>
+        {/* The viewer stays mounted under the trail, so it keeps its page and zoom. */}
+        <View aria-hidden={pane !== 'file'} style={styles.fill}>
+          <FileViewer document={document} />
+        </View>
+        {pane === 'trail' && (
+          <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
+            <RoutingTrail document={document} />
+          </View>
+        )}
+      </View>
+      <DocumentActionBar document={document} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Chip, Row } from '@/components/ui';
+import { applyPhrase } from '@/utils/documents/phrases';
+
+interface PhraseChipsProps {
+  phrases: string[];
+  comment: string;
+  onChange: (comment: string) => void;
+}
+
+export function PhraseChips({ phrases, comment, onChange }: PhraseChipsProps): ReactElement {
+  const { t } = useTranslation();
+  const separator = t('documents.detail.phraseSeparator');
+  return (
+    <Row wraps style={styles.chips}>
+      {phrases.map((phrase) => (
+        <Chip
+          key={phrase}
+          label={phrase}
+          isSelected={phrase === comment}
+          onPress={() => onChange(applyPhrase(comment, phrase, { phrases, separator }))}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { rowGap: 0 },
+});

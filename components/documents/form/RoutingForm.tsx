@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { UploadProgress } from '@/components/documents/UploadProgress';
+import { Banner, BottomBar, Button, IconButton, IconText, Screen, ScrollContent } from '@/components/ui';
+import { useDirectory } from '@/hooks/directory/useDirectory';
+import { useRoutingForm } from '@/hooks/documents/useRoutingForm';
+import type { DocumentDetail } from '@/services/api/generated';
+
+import { ContentFields } from './ContentFields';
+import { RecipientsField } from './RecipientsField';
+import { RoutingOptions } from './RoutingOptions';
+
+/** `source` is a draft to finish or a document to resubmit. */
+export function RoutingForm({ source }: { source?: DocumentDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { form, attachmentField, uploadProgress, rejectionMessage, submitRouting, submitDraft, confirmDraftDeletion } =
+    useRoutingForm(source);
+  const { control } = form;
+  const [mode, recipientIds] = useWatch({ control, name: ['mode', 'recipientIds'] });
+  const firstRecipient = useDirectory().data?.people.find(({ id }) => id === recipientIds[0]);
+  const isDraft = source?.state === 'draft';
+  const isUploading = uploadProgress !== null;
+
+  function getSendLabel(): string {
+    if (!firstRecipient) {
+      return t('documents.form.send');
+    }
+    return mode === 'read' && recipientIds.length > 1
+      ? t('documents.form.sendToReaders', { count: recipientIds.length })
+      : t('documents.form.sendTo', { name: firstRecipient.name });
+  }
+
+  return (
+    <Screen
+      kind="form"
+      title={t(source && !isDraft ? 'documents.form.resubmitTitle' : 'documents.form.title')}
+      headerAction={
+        isDraft ? (
+          <IconButton icon="trash-outline" label={t('documents.form.deleteDraft')} onPress={confirmDraftDeletion} />
+        ) : undefined
+      }
+      toolbar={isUploading && <UploadProgress fraction={uploadProgress} />}
+    >
+      {rejectionMessage && <Banner isFullWidth tone="error" icon="alert-circle-outline" text={rejectionMessage} />}
+      <ScrollContent>
+        <ContentFields form={form} attachmentField={attachmentField} />
+        <RoutingOptions control={control} />
+        <RecipientsField control={control} mode={mode} />
+        <IconText icon="shield-checkmark-outline" variant="caption">
+          {t('documents.form.securityNotice')}
+        </IconText>
+      </ScrollContent>
+      <BottomBar>
+        <Button
+          variant="secondary"
+          grow={1}
+          label={t('documents.form.saveDraft')}
+          isDisabled={isUploading}
+          onPress={submitDraft}
+        />
+        <Button grow={4} label={getSendLabel()} isDisabled={isUploading} onPress={submitRouting} />
+      </BottomBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { ErrorText, Typography, type TextFieldProps } from '@/components/ui';
+import { sizes, spacing, typography } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+/** A borderless variant of `TextField` for a row of a `ListCard`. */
+export function TextRow({ label, errorMessage, ref, value, placeholder, onChangeText }: TextFieldProps): ReactElement {
+  const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[styles.row, Boolean(errorMessage) && styles.rowWithError]}>
+      <Typography aria-hidden variant="bodySmall" color={isFocused ? 'primaryText' : 'textSecondary'}>
+        {label}
+      </Typography>
+      <TextInput
+        ref={ref}
+        aria-label={label}
+        value={value}
+        placeholder={placeholder}
+        placeholderTextColor={colors.textSecondary}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        returnKeyType="done"
+        onChangeText={onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, value !== '' && styles.filledInput, { color: colors.textPrimary }]}
+      />
+      <ErrorText message={errorMessage} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
+  rowWithError: { paddingBottom: spacing.lg },
+  input: {
+    minHeight: sizes.minTouchTarget,
+    marginTop: -spacing.md,
+    padding: 0,
+    fontSize: typography.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  filledInput: { fontWeight: typography.bodyStrong.fontWeight },
+});

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { DocumentStatusBadge, UrgencyBadge } from '@/components/documents/DocumentBadges';
+import { Card, IconText, Row, Touchable, Typography, WaitingBadge } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { useWaitingReadIds } from '@/hooks/documents/useQueuedDocumentActions';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useNow } from '@/hooks/useNow';
+import type { DocumentResponse, InboxTab } from '@/services/api/generated';
+import { getDayOffset } from '@/utils/dates';
+import { isTaskTab } from '@/utils/documents/inbox';
+import { joinDetails } from '@/utils/text';
+
+interface DocumentCardProps {
+  document: DocumentResponse;
+  tab: InboxTab;
+}
+
+export function DocumentCard({ document, tab }: DocumentCardProps): ReactElement {
+  const navigation = useNavigation();
+  const { formatClockTime, formatDay } = useDateFormatter();
+  const now = useNow();
+  const isReadWaiting = useWaitingReadIds().includes(document.id);
+  const { id, state, createdAt, referenceNumber } = document;
+
+  function openDocument(): void {
+    if (state === 'draft') {
+      navigation.navigate('DocumentForm', { sourceId: id });
+    } else {
+      navigation.navigate('DocumentDetail', { documentId: id });
+    }
+  }
+
+  return (
+    <Touchable onPress={openDocument}>
+      <Card style={styles.card}>
+        <Typography variant="titleMedium" numberOfLines={3}>
+          {document.title}
+        </Typography>
+        <Row isJustified>
+          <Typography variant="bodySmall" color="textSecondary" numberOfLines={1}>
+            {joinDetails(document.authorName, document.authorDepartmentName)}
+          </Typography>
+          <Typography variant="bodySmall" color="textSecondary" style={styles.time}>
+            {getDayOffset(createdAt, now) === 0 ? formatClockTime(createdAt) : formatDay(createdAt)}
+          </Typography>
+        </Row>
+        {referenceNumber !== '' && (
+          <Typography variant="caption" color="textSecondary">
+            {referenceNumber}
+          </Typography>
+        )}
+        <Row isJustified wraps style={styles.status}>
+          <Row style={styles.deadline}>
+            <UrgencyBadge urgency={document.urgency} />
+            <DueDateOrMode document={document} tab={tab} />
+          </Row>
+          {isReadWaiting ? <WaitingBadge /> : <DocumentStatusBadge document={document} />}
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}
+
+function DueDateOrMode({ document: { dueAt, state, mode }, tab }: DocumentCardProps): ReactElement {
+  const { t } = useTranslation();
+  const dueLabel = useDueLabel(state === 'routing' || isTaskTab(tab) ? dueAt : null);
+  if (!dueLabel) {
+    return <IconText icon={mode === 'sign' ? 'create-outline' : 'eye-outline'}>{t(`documents.modes.${mode}`)}</IconText>;
+  }
+  return dueLabel.isOverdue ? (
+    <IconText icon="alert-circle-outline" color="error">{dueLabel.text}</IconText>
+  ) : (
+    <IconText icon="time-outline">{dueLabel.text}</IconText>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingVertical: 14 },
+  time: { flexShrink: 0 },
+  status: { marginTop: spacing.sm },
+  deadline: { flexShrink: 1 },
+});
