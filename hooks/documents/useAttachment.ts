@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
+import { useServices } from '@/hooks/useServices';
 import { getErrorMessage, getFailureMessage } from '@/services/api/errors';
 import type { DocumentDetail } from '@/services/api/generated';
 import type { FilePicker, LocalFile } from '@/services/device/types';
-import { useServices } from '@/hooks/useServices';
 
 // The server enforces this limit too. Checking it here saves an upload that cannot succeed.
 const MAX_FILE_BYTES = 20 * 1024 * 1024;

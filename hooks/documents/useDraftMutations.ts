@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useDocumentMutation } from '@/hooks/documents/useDocumentMutations';
 import { useServices } from '@/hooks/useServices';
-import { saveDocumentDraft, type DeleteDocumentDraftData, type DocumentDetail, type Options } from '@/services/api/generated';
+import {
+  saveDocumentDraft,
+  type DeleteDocumentDraftData,
+  type DocumentDetail,
+  type Options,
+} from '@/services/api/generated';
 import { deleteDocumentDraftMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { buildUploadRequest, type DocumentUpload } from '@/services/documents/upload';
 

@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useQueries } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { useDocumentFile } from '@/hooks/documents/useDocumentQueries';
 import { useWaitingReadIds } from '@/hooks/documents/useQueuedDocumentActions';
@@ -16,7 +16,7 @@ export function useNextDocument(documentId: string, action: StepAction | undefin
   const candidates = action && data ? flattenPages(data) : [];
   const nextDocument = candidates.find(({ id }) => id !== documentId && !waitingReadIds.includes(id));
 
-  useQueries({ queries: nextDocument ? [getDocumentDetailOptions(nextDocument.id)] : [] });
+  useQuery({ ...getDocumentDetailOptions(nextDocument?.id ?? documentId), enabled: nextDocument !== undefined });
   useDocumentFile(nextDocument);
   return nextDocument;
 }

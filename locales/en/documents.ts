@@ -5,7 +5,13 @@ export const documents: Translation<typeof source.documents> = {
   tabs: { toRead: 'To read', toSign: 'To sign', sent: 'Sent', done: 'Done' },
   modes: { sign: 'Sign-off', read: 'Reading' },
   urgencies: { normal: 'Normal', urgent: 'Urgent' },
-  states: { draft: 'Draft', completed: 'Completed', returned: 'Returned', withdrawn: 'Withdrawn', purged: 'File removed' },
+  states: {
+    draft: 'Draft',
+    completed: 'Completed',
+    returned: 'Returned',
+    withdrawn: 'Withdrawn',
+    purged: 'File removed',
+  },
   progress: { sign: 'Step {{position}}/{{total}}', read: '{{position}}/{{total}} read' },
   dueAt: 'Due {{time}}',
   overdueToday: 'Overdue · {{time}}',
@@ -25,7 +31,12 @@ export const documents: Translation<typeof source.documents> = {
     taskCount: '{{count}} documents, by due date',
     taskCount_one: '1 document',
     sendsWhenOnline: 'Sends when you reconnect',
-    emptyTitle: { toRead: 'Nothing to read', toSign: 'Nothing to sign', sent: 'Nothing sent yet', done: 'Nothing done yet' },
+    emptyTitle: {
+      toRead: 'Nothing to read',
+      toSign: 'Nothing to sign',
+      sent: 'Nothing sent yet',
+      done: 'Nothing done yet',
+    },
     emptyMessage: {
       toRead: 'You will be notified when there is a document to read.',
       toSign: 'You will be notified when a document needs your signature.',
@@ -233,7 +244,8 @@ export const documents: Translation<typeof source.documents> = {
     endDate: 'Last day',
     inEffect: '{{name}} signs for you through {{day}}',
     upcoming: '{{name}} will sign for you from {{day}}',
-    scopeNote: 'Your delegate can approve or return your documents, including those already pending. You can still sign.',
+    scopeNote:
+      'Your delegate can approve or return your documents, including those already pending. You can still sign.',
     trailNote: 'The trail and the routing slip show that they signed on your behalf.',
     limitNote: 'They cannot pass this on, or approve a document that they sent.',
     end: 'End delegation',

@@ -22,7 +22,12 @@ export const documents = {
     search: '搜索标题、文号或发起人',
     taskCount: '共 {{count}} 件，按截止时间排序',
     sendsWhenOnline: '联网后自动发送',
-    emptyTitle: { toRead: '没有待阅的公文', toSign: '没有待签的公文', sent: '还没有发出公文', done: '还没有已办的公文' },
+    emptyTitle: {
+      toRead: '没有待阅的公文',
+      toSign: '没有待签的公文',
+      sent: '还没有发出公文',
+      done: '还没有已办的公文',
+    },
     emptyMessage: {
       toRead: '有新公文需要您阅知时，会通知您',
       toSign: '有新公文需要您签批时，会通知您',

@@ -2,10 +2,8 @@ import type { InboxTab } from '@/services/api/generated';
 import { getDocumentOptions, listDocumentsInfiniteOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { pagingOptions } from '@/services/api/paging';
 
-export function getInboxOptions(
-  tab: InboxTab,
-  search = '',
-): ReturnType<typeof listDocumentsInfiniteOptions> & typeof pagingOptions {
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- The generated options type has no name.
+export function getInboxOptions(tab: InboxTab, search = '') {
   return { ...listDocumentsInfiniteOptions({ query: search ? { tab, search } : { tab } }), ...pagingOptions };
 }
 

@@ -9,7 +9,7 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useNow } from '@/hooks/useNow';
 import { createFormResolver } from '@/services/api/formResolver';
-import type { DelegationResponse } from '@/services/api/generated';
+import type { DelegationResponse, DelegationUpdate } from '@/services/api/generated';
 import { validateDelegationUpdate } from '@/services/api/generated/validators.gen';
 import { showSuccess } from '@/services/feedback';
 import { shiftIsoDate, toIsoDate } from '@/utils/dates';
@@ -25,7 +25,7 @@ export function DelegationForm({ delegation }: { delegation: DelegationResponse 
   const today = toIsoDate(useNow());
   const setDelegation = useSetDelegation();
   const deleteDelegation = useDeleteDelegation();
-  const { control, formState, handleSubmit, setValue } = useForm({
+  const { control, formState, handleSubmit, setValue } = useForm<DelegationUpdate>({
     resolver: createFormResolver(validateDelegationUpdate),
     defaultValues: {
       delegateId: delegation?.delegate.id,

@@ -9,7 +9,10 @@ import type { RoutingFormState } from '@/hooks/documents/useRoutingForm';
 import { AttachmentRow } from './AttachmentRow';
 import { TextRow } from './TextRow';
 
-export function ContentFields({ form, attachmentField }: Pick<RoutingFormState, 'form' | 'attachmentField'>): ReactElement {
+export function ContentFields({
+  form,
+  attachmentField,
+}: Pick<RoutingFormState, 'form' | 'attachmentField'>): ReactElement {
   const { t } = useTranslation();
   const { control, getValues, setValue } = form;
   const { isSubmitted } = useFormState({ control });

@@ -3,8 +3,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PersonPicker } from '@/components/people/PersonPicker';
-import { Icon, ListCard, ListRow, Section } from '@/components/ui';
-import { ReorderableList } from '@/components/ui/ReorderableList';
+import { Icon, ListCard, ListRow, ReorderableList, Section } from '@/components/ui';
 import { useDirectory } from '@/hooks/directory/useDirectory';
 import type { DocumentCreate, StepAction } from '@/services/api/generated';
 
@@ -13,7 +12,13 @@ import { RecipientRow } from './RecipientRow';
 // Whole departments can be readers. The picker's virtualized list shows the rest.
 const MAX_VISIBLE_READER_COUNT = 10;
 
-export function RecipientsField({ control, mode }: { control: Control<DocumentCreate>; mode: StepAction }): ReactElement {
+export function RecipientsField({
+  control,
+  mode,
+}: {
+  control: Control<DocumentCreate>;
+  mode: StepAction;
+}): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'recipientIds' });
   const { value: personIds, onChange: setPersonIds } = field;
@@ -42,9 +47,16 @@ export function RecipientsField({ control, mode }: { control: Control<DocumentCr
     >
       <ListCard>
         {people && mode === 'sign' && personIds.length > 0 && (
-          <ReorderableList items={personIds} keyExtractor={(id) => id} renderItem={renderRow} onReorder={setPersonIds} />
+          <ReorderableList
+            items={personIds}
+            keyExtractor={(id) => id}
+            renderItem={renderRow}
+            onReorder={setPersonIds}
+          />
         )}
-        {people && mode === 'read' && personIds.slice(0, MAX_VISIBLE_READER_COUNT).map((id, index) => renderRow(id, index))}
+        {people &&
+          mode === 'read' &&
+          personIds.slice(0, MAX_VISIBLE_READER_COUNT).map((id, index) => renderRow(id, index))}
         {hiddenReaderCount > 0 && (
           <ListRow
             title={t('documents.form.moreReaders', { count: hiddenReaderCount })}

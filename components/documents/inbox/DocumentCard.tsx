@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { DocumentStatusBadge, UrgencyBadge } from '@/components/documents/DocumentBadges';
 import { Card, IconText, Row, Touchable, Typography, WaitingBadge } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useDueLabel } from '@/hooks/documents/useDueLabel';
 import { useWaitingReadIds } from '@/hooks/documents/useQueuedDocumentActions';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
@@ -69,10 +70,14 @@ function DueDateOrMode({ document: { dueAt, state, mode }, tab }: DocumentCardPr
   const { t } = useTranslation();
   const dueLabel = useDueLabel(state === 'routing' || isTaskTab(tab) ? dueAt : null);
   if (!dueLabel) {
-    return <IconText icon={mode === 'sign' ? 'create-outline' : 'eye-outline'}>{t(`documents.modes.${mode}`)}</IconText>;
+    return (
+      <IconText icon={mode === 'sign' ? 'create-outline' : 'eye-outline'}>{t(`documents.modes.${mode}`)}</IconText>
+    );
   }
   return dueLabel.isOverdue ? (
-    <IconText icon="alert-circle-outline" color="error">{dueLabel.text}</IconText>
+    <IconText icon="alert-circle-outline" color="error">
+      {dueLabel.text}
+    </IconText>
   ) : (
     <IconText icon="time-outline">{dueLabel.text}</IconText>
   );

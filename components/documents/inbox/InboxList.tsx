@@ -28,14 +28,18 @@ export function InboxList(props: InboxListProps): ReactElement {
   const sendActions = useWaitingActions('sendDocument');
   const waitingActions = tab === 'sent' && !search ? sendActions : [];
 
+  function refetchListAndTabCounts(): ReturnType<typeof query.refetch> {
+    void summaryQuery.refetch();
+    return query.refetch();
+  }
+
   function renderList(documents: DocumentResponse[]): ReactElement {
     const otherDocuments = documents.filter(({ id }) => !waitingActions.some(({ payload }) => payload.id === id));
     return (
       <VirtualList
         hasGaps
         items={[...waitingActions, ...otherDocuments]}
-        // The tabs show the counts of the Home summary, so it is refreshed with the list.
-        query={{ ...query, refetch: () => Promise.all([query.refetch(), summaryQuery.refetch()]) }}
+        query={{ ...query, refetch: refetchListAndTabCounts }}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) =>
           'payload' in item ? <WaitingDocumentCard action={item} /> : <DocumentCard document={item} tab={tab} />

@@ -34,14 +34,24 @@ export function DocumentFacts({ document }: { document: DocumentDetail }): React
           />
         )}
         {nextDocumentId && (
-          <ListRow icon="refresh-outline" title={t('documents.facts.next')} onPress={() => openDocument(nextDocumentId)} />
+          <ListRow
+            icon="refresh-outline"
+            title={t('documents.facts.next')}
+            onPress={() => openDocument(nextDocumentId)}
+          />
         )}
         <Fact label={t('documents.form.titleLabel')} value={document.title} />
         {referenceNumber !== '' && <Fact label={t('documents.facts.referenceNumber')} value={referenceNumber} />}
         {sizeBytes !== null && (
           <Fact label={t('documents.facts.file')} value={joinDetails(fileName, formatFileSize(sizeBytes))} />
         )}
-        <ListRow title={t('documents.facts.copyId')} titleColor="primaryText" subtitle={t('documents.facts.copyIdHint')} hasChevron={false} onPress={copyDocumentId} />
+        <ListRow
+          title={t('documents.facts.copyId')}
+          titleColor="primaryText"
+          subtitle={t('documents.facts.copyIdHint')}
+          hasChevron={false}
+          onPress={copyDocumentId}
+        />
       </ListCard>
     </>
   );

@@ -49,7 +49,12 @@ export function ReassignmentButtons({ document, step }: ReassignmentButtonsProps
         />
       )}
       {isPickerOpen && (
-        <AssignmentPicker document={document} step={step} assignment="reassign" onClose={() => setIsPickerOpen(false)} />
+        <AssignmentPicker
+          document={document}
+          step={step}
+          assignment="reassign"
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </Row>
   );

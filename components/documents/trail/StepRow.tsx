@@ -41,7 +41,9 @@ function getMarker({ document, step }: StepRowProps): { content: number | Glyph;
     return { content: 'eye-outline', tone: 'primary' };
   }
   // A replaced step has no number, so that the numbers agree with the inbox's "Step 2/3".
-  const numberedSteps = document.steps.filter(({ state, needsReassignment }) => state !== 'skipped' || needsReassignment);
+  const numberedSteps = document.steps.filter(
+    ({ state, needsReassignment }) => state !== 'skipped' || needsReassignment,
+  );
   return { content: numberedSteps.indexOf(step) + 1, tone: markerTone };
 }
 

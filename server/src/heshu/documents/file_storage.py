@@ -32,7 +32,7 @@ def store_file(files_directory: Path, *, stream: BinaryIO, name: str) -> Documen
         _write_durably(stream, path)
     except OSError as error:
         path.unlink(missing_ok=True)
-        if error.errno in (errno.ENOSPC, errno.EDQUOT):
+        if error.errno in (errno.ENOSPC, errno.EDQUOT, errno.EFBIG):
             raise StorageFullError(CommonErrorCode.STORAGE_FULL, "FILES_DIRECTORY has no free space") from error
         raise
     with path.open("rb") as stored_file:

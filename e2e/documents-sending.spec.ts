@@ -1,0 +1,184 @@
+import { pickPeople, pickPerson } from './support/directory';
+import {
+  attachFile,
+  createRouting,
+  getTrailRow,
+  openDocument,
+  openRoutingForm,
+  PDF_FILE,
+  selectMenuAction,
+  selectTab,
+} from './support/documents';
+import { expect, test } from './support/fixtures';
+import { getVisibleText, openTab, pressButton } from './support/preview';
+import type { Account } from './support/testServer';
+
+let sender: Account;
+let signer: Account;
+
+test.beforeEach(async ({ server }) => {
+  [sender, signer] = await Promise.all([server.createAccount(), server.createAccount()]);
+});
+
+test('a new routing reaches its signer with the entered fields', async ({ page, openApp }) => {
+  await openApp(sender);
+  await openRoutingForm(page);
+  await page.getByRole('textbox', { name: '标题' }).fill('关于春节值班的通知');
+  await page.getByRole('textbox', { name: '文号' }).fill('溪政办〔2027〕3号');
+  await attachFile(page, { ...PDF_FILE, name: '通知 (100%)"终稿".pdf' });
+  await selectTab(page, '紧急');
+  await pressButton(page, '从通讯录添加');
+  await pickPeople(page, [signer.name]);
+
+  await pressButton(page, `发送给${signer.name}`);
+
+  await expect(page.getByRole('button', { name: '关于春节值班的通知' })).toContainText('第 1/1 步');
+  expect((await signer.api.get('/documents?tab=toSign')).data.items).toMatchObject([
+    { referenceNumber: '溪政办〔2027〕3号', urgency: 'urgent', fileName: '通知 (100%)"终稿".pdf' },
+  ]);
+});
+
+test('an empty form names each missing field', async ({ page, openApp }) => {
+  await openApp(sender);
+  await openRoutingForm(page);
+
+  await pressButton(page, '发送');
+
+  for (const message of ['此项不能为空', '请添加要流转的文件', '请至少添加一位签批人']) {
+    await expect(getVisibleText(page, message)).toBeVisible();
+  }
+});
+
+test('a file over 20 MB is rejected when it is picked', async ({ page, openApp }) => {
+  await openApp(sender);
+  await openRoutingForm(page);
+
+  await attachFile(page, { ...PDF_FILE, buffer: Buffer.alloc(20 * 1024 * 1024 + 1) });
+
+  await expect(getVisibleText(page, '文件不能超过 20 MB')).toBeVisible();
+});
+
+test('a damaged file is rejected with the cause, and the form keeps its input', async ({ page, openApp }) => {
+  await openApp(sender);
+  await openRoutingForm(page);
+  await attachFile(page, { ...PDF_FILE, buffer: PDF_FILE.buffer.subarray(0, 200) });
+  await pressButton(page, '从通讯录添加');
+  await pickPeople(page, [signer.name]);
+
+  await pressButton(page, `发送给${signer.name}`);
+
+  await expect(getVisibleText(page, '文件已损坏').first()).toBeVisible();
+  await expect(page.getByRole('textbox', { name: '标题' })).toHaveValue('值班通知');
+});
+
+test('a routing sent offline waits in Sent and is uploaded on reconnect', async ({ page, context, openApp }) => {
+  await openApp(sender);
+  await openRoutingForm(page);
+  await attachFile(page);
+  await pressButton(page, '从通讯录添加');
+  await pickPeople(page, [signer.name]);
+  await context.setOffline(true);
+
+  await pressButton(page, `发送给${signer.name}`);
+  await expect(getVisibleText(page, '待同步')).toBeVisible();
+  await context.setOffline(false);
+
+  await expect(page.getByRole('button', { name: '值班通知' })).toContainText('第 1/1 步');
+});
+
+test('a draft keeps its file and is finished later', async ({ page, openApp }) => {
+  await openApp(sender);
+  await openRoutingForm(page);
+  await attachFile(page);
+  await pressButton(page, '存草稿');
+
+  await pressButton(page, /^值班通知.*草稿$/);
+  await pressButton(page, '从通讯录添加');
+  await pickPeople(page, [signer.name]);
+  await pressButton(page, `发送给${signer.name}`);
+
+  await expect(page.getByRole('button', { name: '值班通知' })).toContainText('第 1/1 步');
+});
+
+test('a draft can be deleted', async ({ page, openApp }) => {
+  await openApp(sender);
+  await openRoutingForm(page);
+  await page.getByRole('textbox', { name: '标题' }).fill('工作计划');
+  await pressButton(page, '存草稿');
+  await pressButton(page, /^工作计划.*草稿$/);
+
+  await pressButton(page, '删除草稿');
+  await pressButton(page, '删除');
+
+  await expect(getVisibleText(page, '还没有发出公文')).toBeVisible();
+});
+
+test('a withdrawn document is resubmitted with its fields and links to the earlier trail', async ({
+  page,
+  openApp,
+}) => {
+  const { title } = await createRouting(sender, [signer]);
+  await openApp(sender);
+  await openDocument(page, title, '我发出的');
+  await selectMenuAction(page, '撤回');
+  await pressButton(page, '撤回');
+
+  await pressButton(page, '修改后重新发起');
+  await pressButton(page, `发送给${signer.name}`);
+  await pressButton(page, /第 1\/1 步$/);
+  await pressButton(page, '查看上一次流转');
+
+  await expect(getTrailRow(page, signer.name)).toContainText('未办理');
+});
+
+test('the sender sees who has read, and can remind once an hour', async ({ page, server, openApp }) => {
+  const reader = await server.createPerson();
+  const { title, steps } = await createRouting(sender, [signer, reader], { mode: 'read' });
+  await signer.api.post(`/route-steps/${steps[0]?.id}/read`);
+  await openApp(sender);
+  await openDocument(page, title, '我发出的');
+  await expect(getTrailRow(page, signer.name)).toContainText('已阅');
+  await expect(getTrailRow(page, reader.name)).toContainText('未阅');
+
+  await selectMenuAction(page, '催办');
+  await expect(getVisibleText(page, '已提醒当前办理人')).toBeVisible();
+  await selectMenuAction(page, '催办');
+
+  await expect(getVisibleText(page, '每小时只能催办一次')).toBeVisible();
+});
+
+test('the sender reassigns the step of a deactivated signer', async ({ page, server, openApp }) => {
+  const replacement = await server.createPerson();
+  const { title } = await createRouting(sender, [signer]);
+  await server.admin.api.post(`/people/${signer.id}/deactivate`);
+  await openApp(sender);
+  await openDocument(page, title, '待签');
+
+  await pressButton(page, '改派');
+  await pickPerson(page, replacement.name);
+  await pressButton(page, '改派');
+
+  await expect(getTrailRow(page, replacement.name)).toContainText('待签批');
+});
+
+test('the routing slip is shared as a PDF', async ({ page, openApp }) => {
+  const { title } = await createRouting(sender, [signer]);
+  await openApp(sender);
+  await openDocument(page, title, '我发出的');
+
+  const download = page.waitForEvent('download');
+  await selectMenuAction(page, '导出处理单');
+
+  expect((await download).suggestedFilename()).toBe(`处理单-${title}.pdf`);
+});
+
+test('search finds a document by its reference number', async ({ page, openApp }) => {
+  await createRouting(sender, [signer], { title: '资金请示', referenceNumber: '溪财〔2027〕6号' });
+  await createRouting(sender, [signer], { title: '设备请示' });
+  await openApp(signer);
+  await openTab(page, '公文');
+
+  await page.getByRole('searchbox').fill('溪财');
+
+  await expect(page.getByRole('button', { name: '请示' })).toHaveText([/资金请示/]);
+});

@@ -1,0 +1,201 @@
+import { readFileSync } from 'node:fs';
+
+import { pickPeople, pickPerson } from './support/directory';
+import {
+  approveDocument,
+  createRouting,
+  getTrailRow,
+  openDocument,
+  PDF_FILE,
+  selectMenuAction,
+  selectTab,
+} from './support/documents';
+import { expect, test } from './support/fixtures';
+import { getDeviceCalls, getVisibleText, openTab, pressButton } from './support/preview';
+import type { Account } from './support/testServer';
+
+let sender: Account;
+let firstSigner: Account;
+let secondSigner: Account;
+
+test.beforeEach(async ({ server: { createAccount } }) => {
+  [sender, firstSigner, secondSigner] = await Promise.all([createAccount(), createAccount(), createAccount()]);
+});
+
+test('acceptance 3: the first approval makes the second step pending and leaves the third waiting', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const thirdSigner = await server.createPerson();
+  const { title } = await createRouting(sender, [firstSigner, secondSigner, thirdSigner]);
+  await openApp(firstSigner);
+  await openDocument(page, title);
+
+  await approveDocument(page);
+
+  await selectTab(page, '流转记录');
+  await expect(getTrailRow(page, firstSigner.name)).toContainText('已同意');
+  await expect(getTrailRow(page, secondSigner.name)).toContainText('待签批');
+  await expect(getTrailRow(page, thirdSigner.name)).toContainText('未开始');
+});
+
+test('acceptance 4: a return at step 2 returns the document, and the sender sees the comment', async ({
+  page,
+  openApp,
+}) => {
+  const { title, steps } = await createRouting(sender, [firstSigner, secondSigner]);
+  await firstSigner.api.post(`/route-steps/${steps[0]?.id}/approve`);
+  await openApp(secondSigner);
+  await openDocument(page, title);
+
+  await pressButton(page, '退回');
+  await page.getByRole('textbox', { name: '退回意见' }).fill('请补充经费来源');
+  await pressButton(page, '确认退回');
+  await expect(getVisibleText(page, '已退回发起人')).toBeVisible();
+
+  await openApp(sender);
+  await openTab(page, '公文');
+  await selectTab(page, '我发出的');
+  await pressButton(page, new RegExp(`^${title}.*已退回$`));
+  await expect(getTrailRow(page, secondSigner.name)).toContainText('请补充经费来源');
+});
+
+test('a return requires a comment', async ({ page, openApp }) => {
+  const { title } = await createRouting(sender, [firstSigner]);
+  await openApp(firstSigner);
+  await openDocument(page, title);
+
+  await pressButton(page, '退回');
+  await pressButton(page, '确认退回');
+
+  await expect(getVisibleText(page, '此项不能为空')).toBeVisible();
+});
+
+test('a common phrase becomes the comment', async ({ page, openApp }) => {
+  const { title } = await createRouting(sender, [firstSigner]);
+  await openApp(firstSigner);
+  await openDocument(page, title);
+  await selectTab(page, '流转记录');
+
+  await pressButton(page, '同意');
+  await pressButton(page, '请尽快办理');
+  await pressButton(page, '确认同意');
+
+  await expect(getTrailRow(page, firstSigner.name)).toContainText('请尽快办理');
+});
+
+test('after a decision, the next document opens with one tap and no connection', async ({ page, context, openApp }) => {
+  const { title } = await createRouting(sender, [firstSigner]);
+  const nextDocument = await createRouting(sender, [firstSigner], { title: '资金请示' });
+  const nextFileResponse = page.waitForResponse(`**${nextDocument.fileUrl}`);
+  await openApp(firstSigner);
+  await openDocument(page, title);
+  await (await nextFileResponse).finished();
+  await approveDocument(page);
+  await context.setOffline(true);
+
+  await pressButton(page, '下一件');
+
+  await expect(page.getByRole('heading', { name: '资金请示' })).toBeVisible();
+  await expect(getVisibleText(page, '第 1/2 页')).toBeVisible();
+});
+
+test('an approval needs a connection, and its comment survives a restart', async ({ page, context, openApp }) => {
+  const { title } = await createRouting(sender, [firstSigner]);
+  await openApp(firstSigner);
+  await openDocument(page, title);
+  await pressButton(page, '同意');
+  await page.getByRole('textbox', { name: '签批意见' }).fill('请财政局先行审核');
+  await context.setOffline(true);
+
+  await pressButton(page, '确认同意');
+  await expect(getVisibleText(page, '需要联网，请检查网络后重试')).toBeVisible();
+  await context.setOffline(false);
+  await page.reload();
+
+  await openDocument(page, title);
+  await pressButton(page, '同意');
+  await expect(page.getByRole('textbox', { name: '签批意见' })).toHaveValue('请财政局先行审核');
+});
+
+test('marking read offline shows as waiting and takes effect on reconnect', async ({ page, context, openApp }) => {
+  const { title } = await createRouting(sender, [firstSigner], { mode: 'read' });
+  await openApp(firstSigner);
+  await openDocument(page, title, '待阅');
+  await selectTab(page, '流转记录');
+  await context.setOffline(true);
+
+  await pressButton(page, '标记已阅');
+  await expect(getTrailRow(page, firstSigner.name)).toContainText('待同步');
+  await context.setOffline(false);
+
+  await expect(getTrailRow(page, firstSigner.name)).toContainText('已阅');
+});
+
+test('forwarding offline shows as waiting and adds the reader on reconnect', async ({ page, context, openApp }) => {
+  const { title } = await createRouting(sender, [firstSigner]);
+  await openApp(firstSigner);
+  await openDocument(page, title);
+  await selectTab(page, '流转记录');
+  await pressButton(page, '转阅');
+  await page.getByRole('checkbox').first().waitFor();
+  await context.setOffline(true);
+
+  await pickPeople(page, [secondSigner.name]);
+  await expect(getVisibleText(page, '转给 1 人阅知，待同步')).toBeVisible();
+  await context.setOffline(false);
+
+  await expect(getTrailRow(page, secondSigner.name)).toContainText(`由${firstSigner.name}转阅`);
+});
+
+for (const [action, label] of [
+  ['transfer', '转办'],
+  ['added signer', '加签'],
+] as const) {
+  test(`the trail says who caused the ${action}`, async ({ page, openApp }) => {
+    const { title } = await createRouting(sender, [firstSigner]);
+    await openApp(firstSigner);
+    await openDocument(page, title);
+    await selectTab(page, '流转记录');
+
+    await selectMenuAction(page, label);
+    await pickPerson(page, secondSigner.name);
+    await pressButton(page, label);
+
+    await expect(getTrailRow(page, secondSigner.name)).toContainText(`由${firstSigner.name}${label}`);
+  });
+}
+
+test('a delegate signs a pending step on behalf of its assignee', async ({ page, openApp }) => {
+  const { title } = await createRouting(sender, [firstSigner]);
+  await openApp(firstSigner);
+  await openTab(page, '我的');
+  await pressButton(page, /^签批委托/);
+  await pressButton(page, /^受托人/);
+  await pickPerson(page, secondSigner.name);
+  await pressButton(page, '保存');
+  await expect(page.getByRole('button', { name: '签批委托' })).toContainText(secondSigner.name);
+
+  await openApp(secondSigner);
+  await openDocument(page, title);
+  await approveDocument(page);
+
+  await selectTab(page, '流转记录');
+  await expect(getTrailRow(page, `${secondSigner.name} 代 ${firstSigner.name}`)).toContainText('已同意');
+});
+
+const IMAGE_FILE = { name: '照片.png', mimeType: 'image/png', buffer: readFileSync('assets/images/icon.png') };
+
+for (const file of [PDF_FILE, IMAGE_FILE]) {
+  test(`the viewer watermarks ${file.mimeType} and blocks screenshots`, async ({ page, openApp }) => {
+    const { title } = await createRouting(sender, [firstSigner], {}, file);
+    await openApp(firstSigner);
+
+    await openDocument(page, title);
+
+    const expectedText = new RegExp(`${firstSigner.name} ${firstSigner.phone.slice(-4)} \\d{4}-\\d{2}-\\d{2}`);
+    await expect(page.getByText(expectedText).first()).toBeVisible();
+    expect(await getDeviceCalls(page, 'blockScreenshots')).toHaveLength(1);
+  });
+}

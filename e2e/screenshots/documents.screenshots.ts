@@ -1,0 +1,114 @@
+import { test } from './fixtures';
+import { pickPeople, pickPerson } from '../support/directory';
+import { attachFile, createRouting, openDocument, openRoutingForm, selectTab } from '../support/documents';
+import { getVisibleText, openTab, pressButton } from '../support/preview';
+
+test('signing', async ({ page, openDemo, captureScreen }) => {
+  await openDemo('leader');
+  await openTab(page, '公文');
+  await captureScreen('documents-to-sign');
+  await openDocument(page, '春节期间值班');
+  await getVisibleText(page, '第 1/2 页').waitFor();
+  await captureScreen('documents-viewer');
+  await selectTab(page, '流转记录');
+  await captureScreen('documents-trail');
+  await pressButton(page, '同意');
+  await pressButton(page, '同意，请抓好落实');
+  await captureScreen('documents-approve');
+  await pressButton(page, '关闭');
+  await pressButton(page, '退回');
+  await pressButton(page, '确认退回');
+  await captureScreen('documents-return');
+  await pressButton(page, '关闭');
+  await pressButton(page, '更多操作');
+  await captureScreen('documents-menu');
+  await pressButton(page, /^转办/);
+  await page.getByRole('radio').first().waitFor();
+  await captureScreen('documents-transfer');
+});
+
+test('reading', async ({ page, context, openDemo, captureScreen }) => {
+  await openDemo('staff');
+  await openTab(page, '公文');
+  await selectTab(page, '待签');
+  await captureScreen('documents-empty');
+  await selectTab(page, '待阅');
+  await captureScreen('documents-to-read');
+  await openDocument(page, '安全生产大检查');
+  await getVisibleText(page, '第 1/2 页').waitFor();
+  await context.setOffline(true);
+  await pressButton(page, '标记已阅');
+  await captureScreen('documents-read-offline');
+});
+
+test('following sent documents', async ({ page, openDemo, captureScreen }) => {
+  await openDemo('officeAdmin');
+  await openTab(page, '公文');
+  await selectTab(page, '我发出的');
+  await captureScreen('documents-sent');
+  await openDocument(page, '安全生产大检查');
+  await captureScreen('documents-read-progress');
+  await pressButton(page, '返回');
+  await openDocument(page, '第一季度重点工作');
+  await captureScreen('documents-draft');
+  await pressButton(page, '关闭');
+  await openDocument(page, '音视频设备');
+  await captureScreen('documents-returned');
+});
+
+test('new routing', async ({ page, context, openDemo, captureScreen }) => {
+  await openDemo('officeAdmin');
+  await openRoutingForm(page);
+  await pressButton(page, '发送');
+  await captureScreen('documents-form-errors');
+  await attachFile(page);
+  await selectTab(page, '紧急');
+  await pressButton(page, /^从通讯录添加/);
+  await pickPeople(page, ['周卫东', '陈致远', '沈静宜']);
+  await captureScreen('documents-form');
+  await context.setOffline(true);
+  await pressButton(page, '发送给周卫东');
+  await getVisibleText(page, '待同步').waitFor();
+  await captureScreen('documents-sent-offline');
+});
+
+test('reassignment', async ({ page, server, openDemo, captureScreen }) => {
+  const [sender, signer] = await Promise.all([
+    server.createAccount({ name: '高志远', title: '科员' }),
+    server.createPerson({ name: '梁国栋', title: '副局长' }),
+  ]);
+  const { title } = await createRouting(sender, [signer], { title: '关于申请追加防汛物资经费的请示' });
+  for (const { id } of [signer, sender]) {
+    await server.admin.api.post(`/people/${id}/deactivate`);
+  }
+  await openDemo('officeAdmin');
+  await openDocument(page, title, '待签');
+  await captureScreen('documents-reassign');
+  await selectTab(page, '正文');
+  await captureScreen('documents-restricted');
+});
+
+test('delegation', async ({ page, openDemo, captureScreen }) => {
+  await openDemo('affairsManager');
+  await openTab(page, '我的');
+  await pressButton(page, /^签批委托/);
+  await pressButton(page, /^受托人/);
+  await pickPerson(page, '朱婉清');
+  await pressButton(page, '保存');
+  await pressButton(page, /^签批委托.*朱婉清/);
+  await captureScreen('documents-delegation');
+});
+
+test('inbox loading and error', async ({ page, openDemo, captureScreen }) => {
+  const responseGate = Promise.withResolvers<void>();
+  await page.route('**/documents?*', async (route) => {
+    await responseGate.promise;
+    await route.fulfill({ status: 503, json: { code: 'database_unavailable' } });
+  });
+  await openDemo('leader');
+  await openTab(page, '公文');
+  await captureScreen('documents-loading');
+  responseGate.resolve();
+  await getVisibleText(page, '加载失败').waitFor();
+  await captureScreen('documents-error');
+});

@@ -1,0 +1,74 @@
+import type { Page } from '@playwright/test';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import type { DocumentDetail } from '@/services/api/generated';
+
+import { getVisibleText, openTab, pressButton } from './preview';
+import type { Account } from './testServer';
+
+/** A two-page notice. */
+export const PDF_FILE = {
+  name: '值班通知.pdf',
+  mimeType: 'application/pdf',
+  buffer: readFileSync(path.join(__dirname, 'notice.pdf')) as Buffer,
+};
+
+type RoutingFields = Partial<Record<'title' | 'mode' | 'urgency' | 'dueAt' | 'referenceNumber', string>>;
+
+/** Send a document through the API, in sign mode unless `fields` says otherwise. */
+export async function createRouting(
+  sender: Account,
+  recipients: { id: string }[],
+  fields: RoutingFields = {},
+  file = PDF_FILE,
+): Promise<DocumentDetail> {
+  const formData = new FormData();
+  for (const [name, value] of Object.entries({ title: '值班通知', mode: 'sign', ...fields })) {
+    formData.append(name, value);
+  }
+  recipients.forEach(({ id }) => formData.append('recipientIds', id));
+  formData.append('file', new Blob([new Uint8Array(file.buffer)]), file.name);
+  return (await sender.api.post('/documents', formData)).data;
+}
+
+/** Select a tab of the inbox, a pane of a document or an option of the form. */
+export async function selectTab(page: Page, label: string) {
+  await page.getByRole('tab', { name: label }).click();
+}
+
+/** Open a document from the inbox's default tab, or from the tab with `tabLabel`. */
+export async function openDocument(page: Page, title: string, tabLabel?: string) {
+  await openTab(page, '公文');
+  if (tabLabel) {
+    await selectTab(page, tabLabel);
+  }
+  await page.getByRole('button', { name: title }).first().click();
+}
+
+export async function openRoutingForm(page: Page) {
+  await openTab(page, '公文');
+  await pressButton(page, '发起流转');
+}
+
+export async function attachFile(page: Page, file = PDF_FILE) {
+  await pressButton(page, /^添加文件/);
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, '选择文件');
+  await (await fileChooser).setFiles(file);
+}
+
+export async function selectMenuAction(page: Page, label: string) {
+  await pressButton(page, '更多操作');
+  await pressButton(page, new RegExp(`^${label}`));
+}
+
+export async function approveDocument(page: Page) {
+  await pressButton(page, '同意');
+  await pressButton(page, '确认同意');
+  await getVisibleText(page, '签批已提交').waitFor();
+}
+
+export function getTrailRow(page: Page, name: string) {
+  return page.getByRole('group', { name });
+}
