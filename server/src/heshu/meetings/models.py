@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
 from heshu.core.database import Entity
 
@@ -44,6 +44,10 @@ class Meeting(Entity):
     created_by: Mapped[UUID] = mapped_column(ForeignKey("people.id"))
     sent_at: Mapped[datetime | None]
     amended_at: Mapped[datetime | None]
+
+    # These depend on the viewer. Only the queries of `MeetingListItem` load them.
+    own_invitation: Mapped["Invitation | None"] = relationship(viewonly=True, lazy="raise")
+    unconfirmed_count: Mapped[int | None] = query_expression()
 
     @property
     def estimated_end_at(self) -> datetime:

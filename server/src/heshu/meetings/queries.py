@@ -2,12 +2,11 @@
 
 from collections.abc import Collection
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, inspect, null, select, true
+from sqlalchemy import ColumnElement, Select, and_, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import Bundle
+from sqlalchemy.orm import contains_eager, with_expression
 
 from heshu.core.database import get_entity
 from heshu.core.errors import NotFoundError
@@ -61,16 +60,17 @@ def build_meeting_header(
     )
 
 
-def build_list_item(
-    meeting: Meeting,
-    invitation: Invitation | None,
-    unconfirmed_count: int | None = None,
-    *,
-    viewer: Person,
-    now: datetime,
-) -> MeetingListItem:
-    header = build_meeting_header(meeting, viewer=viewer, invitation=invitation, now=now)
-    return MeetingListItem(**dict(header), invitation=invitation, unconfirmed_count=unconfirmed_count)
+def select_meetings_for(viewer: Person) -> Select[Meeting]:
+    """Select meetings with `own_invitation` loaded from an outer join to the viewer's Invitation."""
+    own_invitation = Meeting.own_invitation.and_(Invitation.person_id == viewer.id)
+    return select(Meeting).outerjoin(own_invitation).options(contains_eager(Meeting.own_invitation))
+
+
+def build_list_item(meeting: Meeting, *, viewer: Person, now: datetime) -> MeetingListItem:
+    header = build_meeting_header(meeting, viewer=viewer, invitation=meeting.own_invitation, now=now)
+    return MeetingListItem(
+        **dict(header), invitation=meeting.own_invitation, unconfirmed_count=meeting.unconfirmed_count
+    )
 
 
 async def build_meeting_detail(
@@ -96,26 +96,21 @@ async def build_meeting_detail(
 async def list_meetings(
     db_session: AsyncSession, *, viewer: Person, tab: MeetingTab, cursor: str | None, now: datetime
 ) -> MeetingPage:
-    is_admin = Role.OFFICE_ADMIN in viewer.roles
-    unconfirmed_count = case((build_open_condition(now), _UNCONFIRMED_COUNT)) if is_admin else null()
-    item: Bundle[Any] = Bundle(
-        "item", inspect(Meeting), inspect(Invitation), unconfirmed_count.label("unconfirmed_count")
-    )
-    rows, next_cursor = await fetch_page(
+    statement = select_meetings_for(viewer).where(_build_tab_condition(tab, viewer=viewer, now=now))
+    if Role.OFFICE_ADMIN in viewer.roles:
+        unconfirmed_count = case((build_open_condition(now), _UNCONFIRMED_COUNT))
+        statement = statement.options(with_expression(Meeting.unconfirmed_count, unconfirmed_count))
+    else:
+        statement = statement.where(Invitation.id.is_not(None), Meeting.state != MeetingState.DRAFT)
+    meetings, next_cursor = await fetch_page(
         db_session,
-        select(item)
-        .select_from(Meeting)
-        .outerjoin(Invitation, and_(Invitation.meeting_id == Meeting.id, Invitation.person_id == viewer.id))
-        .where(_build_tab_condition(tab, viewer=viewer, now=now), true() if is_admin else _build_invited_condition()),
+        statement,
         sort_columns=[Meeting.start_at, Meeting.id],
         descending=tab in {MeetingTab.CREATED, MeetingTab.PAST},
         cursor=cursor,
     )
-    return MeetingPage(items=[build_list_item(*row, viewer=viewer, now=now) for row in rows], next_cursor=next_cursor)
-
-
-def _build_invited_condition() -> ColumnElement[bool]:
-    return and_(Invitation.id.is_not(None), Meeting.state != MeetingState.DRAFT)
+    items = [build_list_item(meeting, viewer=viewer, now=now) for meeting in meetings]
+    return MeetingPage(items=items, next_cursor=next_cursor)
 
 
 def _build_tab_condition(tab: MeetingTab, *, viewer: Person, now: datetime) -> ColumnElement[bool]:

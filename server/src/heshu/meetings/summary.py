@@ -3,7 +3,6 @@
 from datetime import datetime, timedelta
 
 from pydantic import Field
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.core.clock import get_day_start, get_local_date, get_week_start
@@ -11,9 +10,9 @@ from heshu.core.schemas import ApiModel
 from heshu.directory.models import Person, Role
 from heshu.meetings.invitees import select_invitee_count
 from heshu.meetings.models import Invitation, InvitationStatus, Meeting, MeetingState
-from heshu.meetings.queries import build_list_item
+from heshu.meetings.queries import build_list_item, select_meetings_for
 from heshu.meetings.schemas import MeetingListItem
-from heshu.meetings.states import build_open_condition
+from heshu.meetings.states import build_open_condition, is_meeting_open
 
 
 class MeetingsSummary(ApiModel):
@@ -25,19 +24,17 @@ class MeetingsSummary(ApiModel):
 
 async def get_meetings_summary(db_session: AsyncSession, *, person: Person, now: datetime) -> MeetingsSummary:
     week_start = get_day_start(get_week_start(get_local_date(now)))
-    result = await db_session.execute(
-        select(Meeting, Invitation)
-        .join(Invitation)
-        .where(Invitation.person_id == person.id, Meeting.state == MeetingState.SENT, Meeting.start_at >= week_start)
-        .order_by(Meeting.start_at, Meeting.id)
+    statement = select_meetings_for(person).where(
+        Invitation.id.is_not(None), Meeting.state == MeetingState.SENT, Meeting.start_at >= week_start
     )
-    rows = result.all()
-    open_rows = [(meeting, invitation) for meeting, invitation in rows if meeting.start_at > now]
+    meetings = list(await db_session.scalars(statement.order_by(Meeting.start_at, Meeting.id)))
+    open_meetings = [meeting for meeting in meetings if is_meeting_open(meeting, now)]
+    statuses = [meeting.own_invitation.status for meeting in open_meetings if meeting.own_invitation]
     is_admin = Role.OFFICE_ADMIN in person.roles
     return MeetingsSummary(
-        unconfirmed_count=sum(invitation.status is InvitationStatus.UNCONFIRMED for _, invitation in open_rows),
-        week_count=sum(meeting.start_at < week_start + timedelta(weeks=1) for meeting, _ in rows),
-        next_meeting=build_list_item(*open_rows[0], viewer=person, now=now) if open_rows else None,
+        unconfirmed_count=statuses.count(InvitationStatus.UNCONFIRMED),
+        week_count=sum(meeting.start_at < week_start + timedelta(weeks=1) for meeting in meetings),
+        next_meeting=build_list_item(open_meetings[0], viewer=person, now=now) if open_meetings else None,
         unconfirmed_invitee_count=await _count_unconfirmed_invitees(db_session, now) if is_admin else None,
     )
 
