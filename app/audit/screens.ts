@@ -1,4 +1,6 @@
 import type { ScreenRegistry } from '@/types/navigation';
 import type { AuditRoutes } from '@/types/navigation/audit';
 
-export const auditScreens: ScreenRegistry<AuditRoutes> = {};
+import { AuditLogScreen } from './AuditLogScreen';
+
+export const auditScreens: ScreenRegistry<AuditRoutes> = { AuditLog: AuditLogScreen };

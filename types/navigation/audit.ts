@@ -1,1 +1,3 @@
-export type AuditRoutes = Record<never, never>;
+export type AuditRoutes = {
+  AuditLog: undefined;
+};

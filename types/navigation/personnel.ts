@@ -1,1 +1,4 @@
-export type PersonnelRoutes = Record<never, never>;
+export type PersonnelRoutes = {
+  RosterImport: undefined;
+  AuthSessions: undefined;
+};

@@ -14,8 +14,8 @@ async def list_audit_events(db_session: AsyncSession, event_filter: AuditEventFi
     statement = select(AuditEvent)
     if event_filter.category:
         statement = statement.where(AuditEvent.action.in_(ACTIONS_BY_CATEGORY[event_filter.category]))
-    if person_id := event_filter.person_id:
-        statement = statement.where(or_(AuditEvent.actor_id == person_id, AuditEvent.subject_id == person_id))
+    if entity_id := event_filter.entity_id:
+        statement = statement.where(or_(AuditEvent.actor_id == entity_id, AuditEvent.subject_id == entity_id))
     if event_filter.date:
         start_at, end_at = get_day_range(event_filter.date)
         statement = statement.where(AuditEvent.at >= start_at, AuditEvent.at < end_at)

@@ -10,8 +10,8 @@ from heshu.core.schemas import ApiModel, InputDate
 
 class AuditEventFilter(ApiModel):
     category: AuditCategory | None = None
-    # Matches the events that the person caused and the events that changed the person.
-    person_id: UUID | None = None
+    # Matches the actor or the subject.
+    entity_id: UUID | None = None
     date: InputDate | None = None
     cursor: Cursor | None = None
 

@@ -86,3 +86,11 @@ def upgrade() -> None:
         "INSERT INTO agency_settings (id, name, support_phone, sms_signature, sms_unit_price, sms_fallback_scope)"
         " VALUES (1, '', '', '合署', 0.06, 'urgent')"
     )
+    op.execute(
+        "CREATE FUNCTION reject_audit_event_change() RETURNS trigger LANGUAGE plpgsql AS"
+        " $$ BEGIN RAISE EXCEPTION 'audit_events is append-only'; END $$"
+    )
+    op.execute(
+        "CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON audit_events"
+        " FOR EACH STATEMENT EXECUTE FUNCTION reject_audit_event_change()"
+    )

@@ -12,7 +12,7 @@ DepartmentPath = tuple[str, ...]
 HAN_CHARACTER = "[\u3400-\u9fff\ue000-\ufaff\U00020000-\U0003ffff]"
 SCIENTIFIC_NOTATION = re.compile(r"([0-9])(?:[.,]([0-9]+))?E\+?([0-9]{1,3})", re.IGNORECASE)
 
-_INVISIBLE_CHARACTER = re.compile("[\x00-\x08\x0e-\x1b\x7f\xad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]")
+_INVISIBLE_CHARACTER = re.compile("[\x00-\x08\x0e-\x1b\x7f\xad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]")
 _SPACE_BETWEEN_HAN = re.compile(f"(?<={HAN_CHARACTER}) (?={HAN_CHARACTER})")
 _LETTER_SPACED_WORD = re.compile(f"{HAN_CHARACTER}( {HAN_CHARACTER})+")
 _PATH_SEPARATOR = re.compile(r"[/／\\>＞]")

@@ -20,7 +20,7 @@ class Column(Enum):
     TITLE = "职务"
     IS_LEADER = "是否领导"
     OFFICE_PHONE = "办公电话"
-    DUTIES = "工作职责"
+    DUTIES = "负责工作"
 
 
 MAX_HEADER_ROW_NUMBER = 100
@@ -43,7 +43,7 @@ _SYNONYMS = {
     Column.TITLE: "现任职务 现职务 行政职务 职务名称 职务职级 职位 岗位 jobtitle position title",
     Column.IS_LEADER: "是否为领导 是否领导干部 领导标识 领导 isleader leader",
     Column.OFFICE_PHONE: "办公室电话 办公座机 座机 座机号 座机号码 固定电话 固话 officephone officetel landline",
-    Column.DUTIES: "职责 岗位职责 工作分工 职责分工 分工 分管工作 负责工作 负责事项 duties responsibilities",
+    Column.DUTIES: "工作职责 职责 岗位职责 工作分工 职责分工 分工 分管工作 负责事项 duties responsibilities",
 }
 _HEADERS_BY_COLUMN = {column: [column.value, *synonyms.split()] for column, synonyms in _SYNONYMS.items()}
 _PARENTHESIZED_HINT = re.compile(r"\([^()]*\)")

@@ -33,7 +33,7 @@ async def export_directory(db_session: AsyncSession, *, actor: Person, now: date
     """Return the active people in rank order."""
     sheet = await asyncio.to_thread(_build_directory_sheet, await load_directory_snapshot(db_session))
     record_audit_event(
-        db_session, action=AuditAction.DIRECTORY_EXPORTED, actor=actor, now=now, after={"personCount": len(sheet.rows)}
+        db_session, action=AuditAction.DIRECTORY_EXPORTED, actor=actor, now=now, after={"rowCount": len(sheet.rows)}
     )
     return await build_workbook(sheet)
 

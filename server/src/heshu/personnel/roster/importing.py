@@ -27,7 +27,7 @@ async def import_rows(
     result = RosterImportResponse(
         added_count=action_counts[RosterRowAction.ADD], updated_count=action_counts[RosterRowAction.UPDATE]
     )
-    if result.added_count or result.updated_count or plan.reordered_department_paths:
+    if result.added_count or result.updated_count or plan.reordered_people_by_path:
         record_audit_event(
             db_session,
             action=AuditAction.ROSTER_IMPORTED,

@@ -5,7 +5,14 @@ from dataclasses import dataclass, field
 
 from heshu.core.errors import InvalidInputError
 from heshu.personnel.errors import PersonnelErrorCode
-from heshu.personnel.roster.cells import normalize_text, parse_department_path, parse_leader_flag
+from heshu.personnel.roster.cells import (
+    get_name_key,
+    is_valid_phone,
+    normalize_phone_cell,
+    normalize_text,
+    parse_department_path,
+    parse_leader_flag,
+)
 from heshu.personnel.roster.columns import (
     DEPARTMENT_COLUMNS,
     MAX_HEADER_ROW_NUMBER,
@@ -18,6 +25,7 @@ from heshu.personnel.roster.schemas import MAX_CELL_LENGTH, MAX_PATH_LENGTH, Ros
 from heshu.personnel.roster.tables import Table, read_tables
 
 _FORMULA_ERRORS = {"#N/A", "#REF!", "#VALUE!", "#NAME?", "#DIV/0!", "#NUM!", "#NULL!", "#SPILL!"}
+_TOTAL_LABELS = {"合计", "总计", "小计", "total"}
 _EMBEDDED_PHONE = re.compile(r"(?<![0-9])1[0-9]{10}(?![0-9])")
 
 
@@ -93,12 +101,19 @@ def _parse_block(block: _Block, column_indexes: dict[Column, int], *, sheet_name
             column: normalize_text(cells[index]) if index < len(cells) else ""
             for column, index in column_indexes.items()
         }
-        # Notes and vacant posts are skipped. A number in another column means a misaligned row, which is reported.
-        if values[Column.NAME] or values[Column.PHONE] or any(map(_EMBEDDED_PHONE.search, cells)):
+        if _describes_person(values, cells):
             row = _create_row(values, row_number=row_number, sheet_name=sheet_name)
             row.error_code = _find_cell_error(values, extra_cells=cells[len(block.header_cells) :])
             rows.append(row)
     return rows
+
+
+def _describes_person(values: dict[Column, str], cells: list[str]) -> bool:
+    """Return False for a note, a total or a vacant post. A row with a mobile number in any column is never dropped."""
+    if any(map(_EMBEDDED_PHONE.search, cells)) or is_valid_phone(normalize_phone_cell(values[Column.PHONE])):
+        return True
+    is_total = any(get_name_key(cell).rstrip(":") in _TOTAL_LABELS for cell in cells)
+    return not is_total and any(map(str.isalnum, values[Column.NAME] + values[Column.PHONE]))
 
 
 def _create_row(values: dict[Column, str], *, row_number: int, sheet_name: str) -> RosterRow:

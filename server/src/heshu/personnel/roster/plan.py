@@ -62,6 +62,6 @@ class RowPlan:
 class RosterPlan:
     rows: list[RowPlan]
     new_department_paths: list[DepartmentPath]
-    # The departments whose current members change order.
-    reordered_department_paths: list[DepartmentPath]
+    # For each department whose members change order, the listed members in their new order.
+    reordered_people_by_path: dict[DepartmentPath, list[Person]]
     unlisted_sort_orders: dict[Person, int]

@@ -5,7 +5,7 @@ from heshu.personnel.roster.cells import DepartmentPath, get_name_key, normalize
 from heshu.personnel.roster.department_index import DepartmentIndex
 from heshu.personnel.roster.matching import match_people
 from heshu.personnel.roster.plan import RosterPlan, RowPlan
-from heshu.personnel.roster.ranking import assign_sort_orders, find_reordered_paths
+from heshu.personnel.roster.ranking import assign_sort_orders, find_reordered_people
 from heshu.personnel.roster.schemas import RosterRow, RosterRowErrorCode
 from heshu.personnel.roster.snapshot import DirectorySnapshot
 from heshu.personnel.roster.validation import find_field_error, find_path_error, normalize_row
@@ -26,12 +26,12 @@ def plan_import(rows: list[RosterRow], snapshot: DirectorySnapshot) -> RosterPla
         if row_plan.person:
             row_plan.changed_values = _get_changed_values(row_plan.row, row_plan.person)
             row_plan.changes_department = row_plan.department_path != snapshot.get_department_path(row_plan.person)
-    reordered_paths = find_reordered_paths(imported_plans, snapshot)
+    reordered_people_by_path = find_reordered_people(imported_plans)
     return RosterPlan(
         rows=row_plans,
         new_department_paths=_find_new_paths(imported_plans, snapshot),
-        reordered_department_paths=reordered_paths,
-        unlisted_sort_orders=assign_sort_orders(imported_plans, reordered_paths, snapshot),
+        reordered_people_by_path=reordered_people_by_path,
+        unlisted_sort_orders=assign_sort_orders(imported_plans, reordered_people_by_path, snapshot),
     )
 
 

@@ -37,7 +37,7 @@ def _build_preview(rows: list[RosterRow], snapshot: DirectorySnapshot) -> Roster
     return RosterPreview(
         rows=[_build_row_preview(row_plan, snapshot) for row_plan in plan.rows],
         new_department_paths=plan.new_department_paths,
-        reordered_department_paths=plan.reordered_department_paths,
+        reordered_department_paths=list(plan.reordered_people_by_path),
     )
 
 
@@ -65,5 +65,5 @@ def _list_changes(row_plan: RowPlan, snapshot: DirectorySnapshot) -> list[Roster
     if row_plan.changes_department:
         before = format_department_path(snapshot.get_department_path(person))
         after = format_department_path(row_plan.department_path)
-        changes.append(RosterFieldChange(field="department", before=before, after=after))
+        changes.append(RosterFieldChange(field="departmentName", before=before, after=after))
     return changes

@@ -1,6 +1,7 @@
 """Conversion of a file's row order to the rank order of each department."""
 
 from collections import defaultdict
+from collections.abc import Iterable
 
 from heshu.directory.models import Person
 from heshu.personnel.roster.cells import DepartmentPath
@@ -9,7 +10,7 @@ from heshu.personnel.roster.snapshot import DirectorySnapshot
 
 
 def assign_sort_orders(
-    row_plans: list[RowPlan], reordered_paths: list[DepartmentPath], snapshot: DirectorySnapshot
+    row_plans: list[RowPlan], reordered_paths: Iterable[DepartmentPath], snapshot: DirectorySnapshot
 ) -> dict[Person, int]:
     """Renumber the departments that are reordered or gain a member.
 
@@ -35,14 +36,17 @@ def assign_sort_orders(
     return unlisted_sort_orders
 
 
-def find_reordered_paths(row_plans: list[RowPlan], snapshot: DirectorySnapshot) -> list[DepartmentPath]:
-    """Return the departments whose current members are listed in another order than their ranks."""
-    ranks_by_person = {person: rank for rank, person in enumerate(snapshot.people)}
-    listed_ranks_by_path = defaultdict(list)
+def find_reordered_people(row_plans: list[RowPlan]) -> dict[DepartmentPath, list[Person]]:
+    """Return the listed members of each department in which the file's order differs from their rank order."""
+    listed_people_by_path = defaultdict(list)
     for row_plan in row_plans:
         if row_plan.person and not row_plan.changes_department:
-            listed_ranks_by_path[row_plan.department_path].append(ranks_by_person[row_plan.person])
-    return [path for path, ranks in listed_ranks_by_path.items() if path and ranks != sorted(ranks)]
+            listed_people_by_path[row_plan.department_path].append(row_plan.person)
+    return {path: people for path, people in listed_people_by_path.items() if path and people != sort_by_rank(people)}
+
+
+def sort_by_rank(colleagues: list[Person]) -> list[Person]:
+    return sorted(colleagues, key=lambda person: (person.sort_order, person.id))
 
 
 def _merge_rank_order(members: list[Person], row_plans: list[RowPlan]) -> list[Person | RowPlan]:

@@ -7,6 +7,8 @@ from heshu.core.schemas import ApiModel
 from heshu.directory.schemas import PersonSummary
 
 MAX_ROW_COUNT = 20_000
+# Empty lines are numbered too. No file within the size limit has this many lines.
+MAX_ROW_NUMBER = 10_000_000
 # Both exceed the directory's limits, so that an invalid row can be previewed and sent back.
 MAX_CELL_LENGTH = 200
 MAX_PATH_LENGTH = 20
@@ -56,7 +58,7 @@ class RosterResolution(StrEnum):
 class RosterRow(ApiModel):
     """One person of a file. A null field means that its column is absent, and leaves the stored value alone."""
 
-    row_number: int = Field(default=0, ge=0)
+    row_number: int = Field(default=0, ge=0, le=MAX_ROW_NUMBER)
     # Empty unless the rows come from several sheets.
     sheet_name: CellText = ""
     name: CellText
@@ -85,7 +87,7 @@ class RosterErrorExport(ApiModel):
 
 
 class RosterFieldChange(ApiModel):
-    field: Literal["name", "phone", "department", "title", "isLeader", "officePhone", "duties", "active"]
+    field: Literal["name", "phone", "departmentName", "title", "isLeader", "officePhone", "duties", "active"]
     before: str | bool
     after: str | bool
 

@@ -31,11 +31,15 @@ class DirectorySnapshot:
 async def load_directory_snapshot(db_session: AsyncSession) -> DirectorySnapshot:
     """Lock the directory, so that people and departments are consistent until the transaction ends, and read it."""
     await lock_directory(db_session)
-    departments = list(await db_session.scalars(select(Department).order_by(Department.tree_order)))
+    # Authentication loaded the caller and their department before the lock, so loaded rows are refreshed.
+    statement = select(Department).order_by(Department.tree_order).execution_options(populate_existing=True)
+    departments = list(await db_session.scalars(statement))
     paths_by_id: dict[UUID | None, DepartmentPath] = {None: ()}
     for department in departments:
         paths_by_id[department.id] = (*paths_by_id[department.parent_id], department.name)
-    people = await db_session.stream_scalars(select_people().execution_options(yield_per=_FETCH_BATCH_SIZE))
+    people = await db_session.stream_scalars(
+        select_people().execution_options(populate_existing=True, yield_per=_FETCH_BATCH_SIZE)
+    )
     return DirectorySnapshot(
         people=[person async for batch in people.partitions() for person in batch],
         departments_by_path={paths_by_id[department.id]: department for department in departments},

@@ -1,25 +1,21 @@
 """Reading of a CSV file or an Excel workbook as tables of text."""
 
 import csv
-import zlib
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from io import BytesIO, StringIO
 from itertools import islice
-from zipfile import BadZipFile
 
 import charset_normalizer
 from python_calamine import (
-    CalamineError,
     CalamineSheet,
     CalamineWorkbook,
     CellError,
-    PasswordError,
     SheetTypeEnum,
     SheetVisibleEnum,
 )
 
-from heshu.core.errors import InvalidInputError, UnsupportedMediaTypeError
+from heshu.core.errors import ApiError, InvalidInputError, UnsupportedMediaTypeError
 from heshu.personnel.errors import PersonnelErrorCode
 from heshu.personnel.roster.columns import MAX_HEADER_ROW_NUMBER, is_header_row
 from heshu.personnel.roster.limits import check_cell_count, check_file_size, check_xlsx_expansion
@@ -27,6 +23,7 @@ from heshu.personnel.roster.limits import check_cell_count, check_file_size, che
 _XLSX_SIGNATURE = b"PK\x03\x04"
 # A password-protected xlsx file has this signature too.
 _XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
+_ENCRYPTED_STREAM_NAME = "EncryptedPackage".encode("utf-16-le")
 _DELIMITERS = ",;\t，|"
 
 
@@ -43,11 +40,14 @@ def read_tables(content: bytes) -> list[Table]:
     check_file_size(content)
     if not content.startswith((_XLSX_SIGNATURE, _XLS_SIGNATURE)):
         return [Table(name="", rows=_read_text_rows(content))]
+    if _ENCRYPTED_STREAM_NAME in content:
+        raise InvalidInputError(PersonnelErrorCode.ROSTER_ENCRYPTED, "workbook is password-protected")
     try:
         return _read_workbook(content)
-    except PasswordError as error:
-        raise InvalidInputError(PersonnelErrorCode.ROSTER_ENCRYPTED, "workbook is password-protected") from error
-    except (CalamineError, BadZipFile, zlib.error) as error:
+    except ApiError:
+        raise
+    # A damaged file raises many exception types, among them a Rust panic, which does not derive from Exception.
+    except BaseException as error:
         raise UnsupportedMediaTypeError(
             PersonnelErrorCode.ROSTER_UNREADABLE, f"file is not a valid xlsx or xls workbook: {error}"
         ) from error

@@ -8,13 +8,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from heshu.audit.models import AuditAction
 from heshu.audit.recording import record_audit_event
 from heshu.directory.departments import update_tree_order
+from heshu.directory.locking import lock_people
 from heshu.directory.models import Department, Person, Role
-from heshu.directory.people import get_audit_values
+from heshu.directory.people import get_audit_values, record_person_change
 from heshu.directory.pinyin import get_name_pinyin
 from heshu.personnel.roster.cells import DepartmentPath
 from heshu.personnel.roster.plan import RosterPlan, RowPlan
+from heshu.personnel.roster.ranking import sort_by_rank
 from heshu.personnel.roster.schemas import RosterConflictKind, RosterRowAction
 from heshu.personnel.roster.snapshot import DirectorySnapshot
+from heshu.personnel.updates import change_phone
 
 # A flush occupies the event loop while it builds its statements, so a large import is written in small batches.
 _WRITE_BATCH_SIZE = 100
@@ -23,9 +26,13 @@ _WRITE_BATCH_SIZE = 100
 async def apply_plan(
     db_session: AsyncSession, *, plan: RosterPlan, snapshot: DirectorySnapshot, actor: Person, now: datetime
 ) -> None:
+    updated_people = [row_plan.person for row_plan in plan.rows if row_plan.action is RosterRowAction.UPDATE]
+    await lock_people(db_session, Person.id.in_([person.id for person in updated_people if person]))
     departments_by_path = await _create_departments(
         db_session, new_paths=plan.new_department_paths, snapshot=snapshot, actor=actor, now=now
     )
+    for path, people in plan.reordered_people_by_path.items():
+        _record_reordering(db_session, department=departments_by_path[path], people=people, actor=actor, now=now)
     for row_count, row_plan in enumerate(plan.rows, start=1):
         department = departments_by_path.get(row_plan.department_path)
         if row_plan.action is RosterRowAction.ADD:
@@ -93,13 +100,15 @@ async def _add_person(
         active=True,
     )
     db_session.add(person)
-    _record_change(db_session, action=AuditAction.PERSON_CREATED, person=person, before={}, actor=actor, now=now)
+    record_person_change(db_session, action=AuditAction.PERSON_CREATED, person=person, before={}, actor=actor, now=now)
 
 
 async def _release_phone(db_session: AsyncSession, *, person: Person, actor: Person, now: datetime) -> None:
     before = get_audit_values(person)
     person.phone = None
-    _record_change(db_session, action=AuditAction.PERSON_UPDATED, person=person, before=before, actor=actor, now=now)
+    record_person_change(
+        db_session, action=AuditAction.PERSON_UPDATED, person=person, before=before, actor=actor, now=now
+    )
     # The unique constraint requires this update to precede the insertion of the new holder.
     await db_session.flush()
 
@@ -122,30 +131,26 @@ async def _update_person(
     if not person.active:
         # An import never grants a role, so a returning person does not regain theirs.
         person.roles = [Role.STAFF]
+    if row_plan.row.phone != person.phone:
+        await change_phone(db_session, person=person, phone=row_plan.row.phone, now=now)
     for field, value in row_plan.changed_values.items():
         setattr(person, field, value)
     person.name_pinyin = get_name_pinyin(person.name)
     person.department = department
-    _record_change(db_session, action=action, person=person, before=before, actor=actor, now=now)
+    record_person_change(db_session, action=action, person=person, before=before, actor=actor, now=now)
 
 
-def _record_change(
-    db_session: AsyncSession,
-    *,
-    action: AuditAction,
-    person: Person,
-    before: dict[str, object],
-    actor: Person,
-    now: datetime,
+def _record_reordering(
+    db_session: AsyncSession, *, department: Department, people: list[Person], actor: Person, now: datetime
 ) -> None:
-    person.updated_at = now
+    """Call this before the sort orders change. `people` is in the new order."""
     record_audit_event(
         db_session,
-        action=action,
+        action=AuditAction.PEOPLE_REORDERED,
         actor=actor,
         now=now,
-        subject_id=person.id,
-        subject_name=person.name,
-        before=before,
-        after=get_audit_values(person),
+        subject_id=department.id,
+        subject_name=department.name,
+        before={"order": [person.name for person in sort_by_rank(people)]},
+        after={"order": [person.name for person in people]},
     )

@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RosterConflictSheet } from '@/components/personnel/RosterConflictSheet';
+import { RosterCorrectionSheet } from '@/components/personnel/RosterCorrectionSheet';
+import { RosterFilePrompt } from '@/components/personnel/RosterFilePrompt';
+import { RosterImportBar } from '@/components/personnel/RosterImportBar';
+import { RosterPreviewList } from '@/components/personnel/RosterPreviewList';
+import { RosterSummaryCard } from '@/components/personnel/RosterSummaryCard';
+import { Banner, Screen } from '@/components/ui';
+import { useRosterPreview } from '@/hooks/personnel/useRosterPreview';
+import { confirmDiscard, useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { getErrorMessage } from '@/services/api/errors';
+import type { RosterRow } from '@/services/api/generated';
+import type { StackScreenProps } from '@/types/navigation';
+import { formatRowError } from '@/utils/personnel/rosterText';
+
+export function RosterImportScreen({ navigation }: StackScreenProps<'RosterImport'>): ReactElement {
+  const { t } = useTranslation();
+  const { roster, pickFile, isReadingFile, fileError, replaceRow, isCheckingRows } = useRosterPreview();
+  const { disableGuard } = useDiscardGuard(Boolean(roster?.hasEdits));
+  const [openRowIndex, setOpenRowIndex] = useState<number | null>(null);
+  const openRow = openRowIndex === null ? undefined : roster?.rows[openRowIndex];
+  const closeRow = (): void => setOpenRowIndex(null);
+
+  async function replaceFile(): Promise<void> {
+    if (!roster?.hasEdits || (await confirmDiscard())) {
+      pickFile();
+    }
+  }
+
+  function submitRow(row: RosterRow): void {
+    if (openRowIndex !== null) {
+      // A row that still has an error stays open and shows it.
+      replaceRow(openRowIndex, row, { onValid: closeRow });
+    }
+  }
+
+  function closeScreen(): void {
+    disableGuard();
+    navigation.goBack();
+  }
+
+  const sheetProps = { isSubmitting: isCheckingRows, onSubmit: submitRow, onClose: closeRow };
+  return (
+    <Screen title={t(roster ? 'personnel.roster.previewTitle' : 'personnel.roster.title')}>
+      {fileError && <Banner isFullWidth tone="error" icon="alert-circle-outline" text={getErrorMessage(fileError)} />}
+      {roster ? (
+        <>
+          <RosterPreviewList
+            roster={roster}
+            header={<RosterSummaryCard roster={roster} isReadingFile={isReadingFile} onReplaceFile={replaceFile} />}
+            onOpenRow={setOpenRowIndex}
+          />
+          <RosterImportBar roster={roster} isDisabled={isCheckingRows || isReadingFile} onImported={closeScreen} />
+          {openRow?.errorCode && (
+            <RosterCorrectionSheet
+              {...sheetProps}
+              row={openRow}
+              errorMessage={formatRowError(t, openRow, roster.rows)}
+            />
+          )}
+          {openRow?.conflict && <RosterConflictSheet {...sheetProps} row={openRow} conflict={openRow.conflict} />}
+        </>
+      ) : (
+        <RosterFilePrompt isReadingFile={isReadingFile} onPickFile={pickFile} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PERSON_ROW_INSET } from '@/components/people/PersonRow';
+import {
+  ListCard,
+  ListCardSegment,
+  ListRow,
+  ModalScreen,
+  SectionHeader,
+  VirtualList,
+  type ListRowProps,
+} from '@/components/ui';
+import { spacing } from '@/constants/theme';
+
+interface SummarySectionProps<Item> {
+  title: string;
+  summary: Pick<ListRowProps, 'leading' | 'title' | 'subtitle'>;
+  /** Not empty. */
+  items: Item[];
+  renderItem: (item: Item) => ReactElement;
+}
+
+/** A section with one summary row, which opens the full list of `items`. */
+export function SummarySection<Item>({ title, summary, items, renderItem }: SummarySectionProps<Item>): ReactElement {
+  const [isListOpen, setIsListOpen] = useState(false);
+  return (
+    <>
+      <SectionHeader title={title} />
+      <ListCard>
+        <ListRow {...summary} isTitleStrong onPress={() => setIsListOpen(true)} />
+      </ListCard>
+      {isListOpen && (
+        <ModalScreen title={title} onClose={() => setIsListOpen(false)}>
+          <VirtualList
+            items={items}
+            header={<View style={styles.topMargin} />}
+            emptyState={<View />}
+            renderItem={({ item, index }) => (
+              <ListCardSegment
+                isFirst={index === 0}
+                isLast={index === items.length - 1}
+                dividerInset={PERSON_ROW_INSET}
+              >
+                {renderItem(item)}
+              </ListCardSegment>
+            )}
+          />
+        </ModalScreen>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  topMargin: { height: spacing.lg },
+});

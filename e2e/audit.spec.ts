@@ -1,0 +1,27 @@
+import { pickPerson } from './support/directory';
+import { expect, test } from './support/fixtures';
+import { getVisibleText, pressButton } from './support/preview';
+
+test('a role change reads in plain language', async ({ page, server, openApp }) => {
+  const admin = await server.createAccount({ roles: ['officeAdmin'] });
+  const person = await server.createPerson();
+  await admin.api.patch(`/people/${person.id}`, { roles: ['affairsManager'] });
+  await openApp(admin);
+  await pressButton(page, /^操作日志/);
+
+  await pressButton(page, new RegExp(`^修改${person.name}的资料`));
+
+  await expect(getVisibleText(page, /^工作人员 → 工作人员、后勤管理员$/)).toBeVisible();
+});
+
+test('the log is filtered by category and person', async ({ page, server, openApp }) => {
+  const person = await server.createAccount();
+  await openApp(await server.createAccount({ roles: ['officeAdmin'] }));
+  await pressButton(page, /^操作日志/);
+
+  await page.getByRole('tab', { name: '登录' }).click();
+  await pressButton(page, '全部人员');
+  await pickPerson(page, person.name);
+
+  await expect(page.getByRole('button', { name: /· \d\d:\d\d$/ })).toHaveText([new RegExp(`登录.*${person.name}`)]);
+});

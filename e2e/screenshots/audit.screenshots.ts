@@ -1,0 +1,18 @@
+import { test } from './fixtures';
+import { getVisibleText, pressButton } from '../support/preview';
+
+test('audit log', async ({ page, openDemo, captureScreen }) => {
+  const admin = await openDemo('officeAdmin');
+  const row = { name: '张伟', phone: '19900000041', title: '副局长', duties: '安全生产、防汛抗旱' };
+  await admin?.api.post('/people/import', { rows: [row] });
+  await admin?.api.get('/directory/export');
+
+  await pressButton(page, /^操作日志/);
+  await captureScreen('audit-log');
+  await pressButton(page, /^修改张伟的资料/);
+  await captureScreen('audit-event');
+  await pressButton(page, '只看与张伟有关的记录');
+  await page.getByRole('tab', { name: '短信' }).click();
+  await getVisibleText(page, '没有符合条件的记录').waitFor();
+  await captureScreen('audit-empty');
+});

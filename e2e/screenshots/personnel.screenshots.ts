@@ -1,0 +1,60 @@
+import { test } from './fixtures';
+import { openRosterImport, uploadRoster } from '../support/personnel';
+import { getVisibleText, openPreview, openTab, pressButton } from '../support/preview';
+
+const ROSTER_LINES = [
+  '郑薇,19900000031,县财政局/预算股,预算股股长,否',
+  '李志文,19900000021,县发展和改革局,投资股股长,否',
+  '高雨晴,19900003001,县教育局,科员,否',
+  '欧阳立群,19900003002,县数据局,局长,是',
+  '白鹭,19900003003,县数据局/政务服务股,股长,否',
+  '王建平,1990000004,县教育局,科员,否',
+  '刘思远,19900003001,县教育局,科员,否',
+  '杨帆,1.99E+10,县财政局,科员,否',
+];
+const CONFLICT_LINES = [
+  '江海涛,19900000018,县政府办公室,值班室干事,借调',
+  '曾敏,19900003005,预算股,科员,',
+  '沈静宜,19900000003,县政府,副县长,',
+  '陈致远,19900000002,县政府,副县长,',
+];
+
+test('roster import', async ({ page, openDemo, captureScreen }) => {
+  await openDemo('officeAdmin');
+  await openRosterImport(page);
+  await uploadRoster(page, [], '通讯录');
+  await getVisibleText(page, '找不到表头').waitFor();
+  await captureScreen('roster-file-error');
+
+  await uploadRoster(page, ROSTER_LINES);
+  await getVisibleText(page, '有错误 · 3 行').waitFor();
+  await captureScreen('roster-preview');
+  await pressButton(page, /^高雨晴等/);
+  await captureScreen('roster-added-people');
+  await pressButton(page, '关闭');
+  await pressButton(page, /王建平/);
+  await captureScreen('roster-correction');
+});
+
+test('roster conflicts', async ({ page, openDemo, captureScreen }) => {
+  await openDemo('officeAdmin');
+  await openRosterImport(page);
+  await getVisibleText(page, '名单说明').waitFor();
+  await captureScreen('roster-start');
+
+  await uploadRoster(page, CONFLICT_LINES, '姓名,手机号,部门,职务,备注');
+  await getVisibleText(page, '有冲突 · 2 行').waitFor();
+  await captureScreen('roster-conflicts');
+  await pressButton(page, /江海涛/);
+  await captureScreen('roster-conflict-decision');
+});
+
+test('devices', async ({ page, server, captureScreen }) => {
+  const phone = '19900000021';
+  await server.signIn(phone);
+  await server.api.post('/dev/clock/advance', { seconds: 60 });
+  await openPreview(page, server, await server.signIn(phone));
+  await openTab(page, '我的');
+  await pressButton(page, /^登录设备/);
+  await captureScreen('devices');
+});
