@@ -16,6 +16,7 @@ test.each([
   ['name', '曾'.repeat(31), '最多 30 个字'],
   ['phone', '29900000032', '号码须为 11 位，且以 1 开头'],
   ['departmentId', undefined, '此项不能为空'],
+  ['departmentId', '', '此项不能为空'],
 ])('%s=%s gets its message', (fieldName, value, expectedMessage) => {
   expect(resolvePerson({ [fieldName]: value }).errors[fieldName].message).toBe(expectedMessage);
 });
