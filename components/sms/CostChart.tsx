@@ -10,8 +10,6 @@ import type { MonthlySmsUsage } from '@/services/api/generated';
 
 const MAX_BAR_HEIGHT = 88;
 const MIN_BAR_HEIGHT = 2;
-// From this cost, in yuan, a label with a decimal is wider than its column on a small phone.
-const MIN_ROUNDED_COST = 1000;
 
 interface CostChartProps {
   history: MonthlySmsUsage[];
@@ -66,12 +64,17 @@ function CostColumn({ usage, maxCost, isSelected }: CostColumnProps): ReactEleme
       aria-label={`${formatMonth(usage.month)} ${t('sms.amount', { amount: usage.cost })}`}
       style={styles.column}
     >
-      <Typography {...labelProps}>{cost.toFixed(cost < MIN_ROUNDED_COST ? 1 : 0)}</Typography>
+      <Typography {...labelProps}>{formatBarLabel(cost)}</Typography>
       <View style={[styles.bar, { height, backgroundColor: isSelected ? colors.primary : colors.chartMuted }]} />
       <View style={[styles.axis, { backgroundColor: colors.border }]} />
       <Typography {...labelProps}>{formatPattern(usage.month, 'MMM')}</Typography>
     </View>
   );
+}
+
+/** Round to four digits, which fit a column on a small phone. */
+function formatBarLabel(cost: number): string {
+  return String(cost < 1000 ? Number(cost.toPrecision(4)) : Math.round(cost));
 }
 
 const styles = StyleSheet.create({

@@ -33,7 +33,7 @@ test('agency settings', async ({ page, openDemo, captureScreen }) => {
 test('SMS outage', async ({ server, openDemo, captureScreen }) => {
   await openDemo('officeAdmin');
   await server.api.put('/dev/sms/behavior', { isUnreachable: true });
-  await server.api.post('/auth/request-code', { phone: '19900000004' });
+  await server.api.post('/auth/request-code', { phone: '19900000010' });
   await expect.poll(async () => (await server.admin.api.get('/home')).data.sms.isStalled).toBe(true);
   await openDemo('officeAdmin');
   await captureScreen('sms-outage');

@@ -41,7 +41,7 @@ export const sms = {
     supportPhoneHint: '显示在登录页和人员详情页，供同事求助或更正信息',
     smsSection: '短信',
     signature: '短信签名',
-    signatureHint: '每条短信以【{{signature}}】开头，须与向运营商报备的一致',
+    signatureHint: '短信以【{{signature}}】开头，须与报备的签名一致',
     unitPrice: '短信单价（元 / 条）',
     unitPriceHint: '只影响之后发送的短信，历史费用不变',
     unitPriceError: '请输入小于 10 的金额，最多 4 位小数，如 0.06',

@@ -15,10 +15,10 @@ class RecordedSms(ApiModel):
 class FakeSmsGateway:
     """Records and prints each message instead of sending it."""
 
-    def __init__(self) -> None:
+    def __init__(self, *, delay_seconds: float = 0) -> None:
         self.messages: list[RecordedSms] = []
         self.failing_phones: set[str] = set()
-        self.delay_seconds = 0.0
+        self.delay_seconds = delay_seconds
         self.is_unreachable = False
 
     def open_connection(self, callbacks: SmsCallbacks) -> AbstractAsyncContextManager[None]:

@@ -57,7 +57,7 @@ def wait_for_deferral(fetch_rows):
     return lambda: wait_until(lambda: fetch_rows(SmsLog, SmsLog.status == "queued", SmsLog.deferred_at.is_not(None)))
 
 
-@pytest.mark.parametrize("body", ['A&B=1+2 "会议" 100%\n', "会" * 62 + "𠮷" * 100], ids=["symbols", "long"])
+@pytest.mark.parametrize("body", ['A&B=1+2 "会议"\n100%', "会" * 62 + "𠮷" * 100], ids=["symbols", "long"])
 async def test_text_arrives_unchanged(fake_gateway, enqueue_sms, wait_for_status, body):
     await enqueue_sms(body=body)
 

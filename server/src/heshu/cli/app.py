@@ -2,7 +2,7 @@
 
 import typer
 
-from heshu.cli import accounts, processes, sms
+from heshu.cli import accounts, documents, processes, sms
 
 # Typer's own tracebacks can print local variables, which include secrets.
 app = typer.Typer(
@@ -18,3 +18,4 @@ app.command("worker")(processes.start_worker_process)
 app.command("create-admin")(accounts.create_admin)
 app.command("issue-code")(accounts.issue_code)
 app.command("send-test-sms")(sms.send_test_sms)
+app.command("purge-document")(documents.purge_document)

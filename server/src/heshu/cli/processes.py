@@ -58,9 +58,9 @@ def start_web_process(
 def start_worker_process() -> None:
     """Send queued SMS and run the periodic jobs. SIGTERM or SIGINT stops it after the messages in flight."""
     gateway_settings = load_gateway_settings()
-    configure_logging()
 
     async def run_until_signal(context: AppContext) -> None:
+        configure_logging()
         stop_event = asyncio.Event()
         for signal_number in (signal.SIGINT, signal.SIGTERM):
             asyncio.get_running_loop().add_signal_handler(signal_number, stop_event.set)

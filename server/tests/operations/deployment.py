@@ -1,0 +1,88 @@
+"""Real processes of an installed `heshu` command."""
+
+import asyncio
+import os
+import socket
+from contextlib import suppress
+
+import httpx
+
+from tests.sms.helpers import WAIT_TIMEOUT_SECONDS, wait_until
+
+
+def get_environment(settings):
+    return {
+        "DATABASE_URL": settings.database_url,
+        "FILES_DIRECTORY": str(settings.files_directory),
+        "SECRET_KEY": settings.secret_key.get_secret_value(),
+        "SMS_WEBHOOK_SECRET": settings.sms_webhook_secret.get_secret_value(),
+    }
+
+
+def find_free_port():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        return listener.getsockname()[1]
+
+
+class Deployment:
+    def __init__(self, command_path, working_directory, environment):
+        self.environment = environment
+        self._command_path = command_path
+        self._working_directory = working_directory
+        self._port = find_free_port()
+        self._output_paths = {}
+        self._clients = []
+
+    def create_client(self, headers=None):
+        client = httpx.AsyncClient(
+            base_url=f"http://127.0.0.1:{self._port}", headers=headers, timeout=WAIT_TIMEOUT_SECONDS, trust_env=False
+        )
+        self._clients.append(client)
+        return client
+
+    async def run_command(self, *arguments):
+        process = await self._start_process(*arguments)
+        assert await process.wait() == 0, self.read_output(process)
+
+    async def start_web_process(self):
+        process = await self._start_process("serve", "--port", str(self._port))
+        client = self.create_client()
+
+        async def is_serving():
+            assert process.returncode is None, self.read_output(process)
+            with suppress(httpx.ConnectError):
+                return (await client.get("/health")).is_success
+
+        await wait_until(is_serving)
+        return process
+
+    async def start_worker(self, expected_event="worker_active"):
+        process = await self._start_process("worker")
+        await wait_until(lambda: expected_event in self.read_output(process) or process.returncode is not None)
+        assert process.returncode is None, self.read_output(process)
+        return process
+
+    def read_output(self, process):
+        return self._output_paths[process].read_text(encoding="utf-8")
+
+    async def close(self):
+        for client in self._clients:
+            await client.aclose()
+        for process in self._output_paths:
+            with suppress(ProcessLookupError):
+                process.kill()
+            await process.wait()
+
+    async def _start_process(self, *arguments):
+        output_path = self._working_directory / f"process-{len(self._output_paths)}.log"
+        with output_path.open("wb") as output_file:
+            process = await asyncio.create_subprocess_exec(
+                self._command_path,
+                *arguments,
+                cwd=self._working_directory,
+                env=os.environ | self.environment,
+                stdout=output_file,
+                stderr=output_file,
+            )
+        self._output_paths[process] = output_path
+        return process

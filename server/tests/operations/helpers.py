@@ -1,0 +1,38 @@
+from datetime import UTC, datetime, timedelta
+from io import BytesIO
+from random import Random
+
+from PIL import Image
+
+from tests.documents.helpers import post_document
+from tests.helpers import get_body
+from tests.sms.helpers import send_notice
+
+
+def create_scan(document_id):
+    """Return an incompressible PNG of about 500 KB that is particular to `document_id`."""
+    stream = BytesIO()
+    Image.frombytes("L", (700, 700), Random(document_id).randbytes(700 * 700)).save(stream, "PNG", compress_level=0)
+    return stream.getvalue()
+
+
+async def upload_scan(client, recipient_client, document_id):
+    return await post_document(
+        client, [recipient_client], id=document_id, file=("扫描件.png", create_scan(document_id))
+    )
+
+
+async def check_sent_scans(client):
+    """Map each document in the Sent tab to whether its file downloads intact."""
+    results, parameters = {}, {"tab": "sent"}
+    while True:
+        page = get_body(await client.get("/documents", params=parameters))
+        for document in page["items"]:
+            results[document["id"]] = (await client.get(document["fileUrl"])).content == create_scan(document["id"])
+        if page["nextCursor"] is None:
+            return results
+        parameters["cursor"] = page["nextCursor"]
+
+
+async def send_upcoming_notice(admin_client, **fields):
+    return await send_notice(admin_client, startAt=(datetime.now(UTC) + timedelta(days=2)).isoformat(), **fields)
