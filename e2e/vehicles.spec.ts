@@ -210,6 +210,21 @@ test.describe('requester', () => {
     await expect(getVisibleText(page, '须晚于出发时间')).toBeVisible();
   });
 
+  test('a repeated request keeps its text and requires new times', async ({ page, openApp, scenario }) => {
+    const request = await scenario.createRequest();
+    await scenario.requester.api.post(`/vehicle-requests/${request.id}/cancel`);
+    await openApp(scenario.requester);
+    await pressButton(page, /^公务用车/);
+    await page.getByRole('tab', { name: '已结束' }).click();
+    await pressButton(page, new RegExp(request.destination));
+
+    await pressButton(page, '再次申请');
+    await pressButton(page, '提交申请');
+
+    await expect(page.getByRole('button', { name: /^出发时间/ })).toContainText('此项不能为空');
+    await expect(page.getByLabel('目的地')).toHaveValue(request.destination);
+  });
+
   test('the call button dials the driver', async ({ page, openApp, scenario }) => {
     const request = await scenario.createApprovedRequest();
     await openApp(scenario.requester);

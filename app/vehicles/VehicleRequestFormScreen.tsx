@@ -12,19 +12,27 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
 import { createFormResolver } from '@/services/api/formResolver';
+import type { VehicleRequestCreate } from '@/services/api/generated';
 import { maxLengths } from '@/services/api/generated/limits.gen';
 import { validateVehicleRequestCreate } from '@/services/api/generated/validators.gen';
 import type { StackScreenProps } from '@/types/navigation';
 import { findPeriodError, MAX_REQUEST_DAYS } from '@/utils/vehicles/period';
 
-const DEFAULT_VALUES = { startAt: '', endAt: '', pickupLocation: '', destination: '', passengers: 1, purpose: '' };
+const DEFAULT_VALUES = {
+  startAt: undefined,
+  endAt: undefined,
+  pickupLocation: '',
+  destination: '',
+  passengers: 1,
+  purpose: '',
+};
 
 export function VehicleRequestFormScreen({ navigation, route }: StackScreenProps<'VehicleRequestForm'>): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const isOnline = useIsOnline();
   const enqueueAction = useEnqueueAction();
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, setError, formState } = useForm<VehicleRequestCreate>({
     resolver: createFormResolver(validateVehicleRequestCreate),
     defaultValues: { ...DEFAULT_VALUES, ...route.params?.initialValues },
   });

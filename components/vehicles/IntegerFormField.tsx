@@ -23,7 +23,6 @@ export function IntegerFormField<Values extends FieldValues>({
           {...fieldProps}
           ref={field.ref}
           inputMode="numeric"
-          selectTextOnFocus
           value={String(field.value ?? '')}
           onChangeText={(text) => field.onChange(parseInteger(text))}
           errorMessage={fieldState.error?.message}

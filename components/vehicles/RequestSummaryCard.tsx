@@ -7,14 +7,15 @@ import { spacing } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { usePeriodFormatter } from '@/hooks/vehicles/usePeriodFormatter';
 import type { DisplayedRequest } from '@/services/vehicles/waitingOverlay';
+import { getDayOffset } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
+import type { Period } from '@/utils/vehicles/period';
 
 import { RequestStatusBadge } from './RequestStatusBadge';
 
 export function RequestSummaryCard({ request }: { request: DisplayedRequest }): ReactElement {
   const { t } = useTranslation();
   const { formatInstant } = useDateFormatter();
-  const { formatPeriod } = usePeriodFormatter();
   const { requester } = request;
   return (
     <Card style={styles.card}>
@@ -33,7 +34,7 @@ export function RequestSummaryCard({ request }: { request: DisplayedRequest }): 
       </Row>
       <Divider />
       <View style={styles.fields}>
-        <SummaryField label={t('vehicles.detail.period')} value={formatPeriod(request)} isStrong />
+        <PeriodSummary period={request} />
         {request.pickupLocation !== '' && (
           <SummaryField label={t('vehicles.detail.pickupLocation')} value={request.pickupLocation} />
         )}
@@ -51,6 +52,31 @@ export function RequestSummaryCard({ request }: { request: DisplayedRequest }): 
         </IconText>
       )}
     </Card>
+  );
+}
+
+/** One line for a period within a day, and a line for each bound of a longer one. */
+function PeriodSummary({ period }: { period: Period }): ReactElement {
+  const { t } = useTranslation();
+  const { formatClockTime, formatDayWithWeekday } = useDateFormatter();
+  const { formatPeriod } = usePeriodFormatter();
+  if (getDayOffset(period.endAt, period.startAt) === 0) {
+    return <SummaryField label={t('vehicles.detail.period')} value={formatPeriod(period)} isStrong />;
+  }
+  return (
+    <>
+      {(['startAt', 'endAt'] as const).map((bound) => (
+        <SummaryField
+          key={bound}
+          label={t(`vehicles.detail.${bound}`)}
+          value={t('dates.dayAndTime', {
+            day: formatDayWithWeekday(period[bound]),
+            time: formatClockTime(period[bound]),
+          })}
+          isStrong
+        />
+      ))}
+    </>
   );
 }
 

@@ -2,14 +2,13 @@ import {
   useInfiniteQuery,
   useQuery,
   useQueryClient,
-  type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { useCurrentPerson } from '@/hooks/auth/useCurrentPerson';
 import { useWaitingActions } from '@/hooks/offline/useActionQueue';
-import type { VehicleRequestPage, VehicleRequestScope, VehicleRequestTab } from '@/services/api/generated';
+import type { VehicleRequestResponse, VehicleRequestScope, VehicleRequestTab } from '@/services/api/generated';
 import {
   getVehicleRequestOptions,
   listVehicleRequestsInfiniteOptions,
@@ -25,12 +24,13 @@ export function useVehicleRequests(
   scope: VehicleRequestScope,
   tab: VehicleRequestTab,
 ): WithData<UseInfiniteQueryResult, DisplayedRequest[]> {
-  const query: UseInfiniteQueryResult<InfiniteData<VehicleRequestPage>> = useInfiniteQuery({
+  const query: UseInfiniteQueryResult<VehicleRequestResponse[]> = useInfiniteQuery({
     ...listVehicleRequestsInfiniteOptions({ query: { scope, tab } }),
     ...pagingOptions,
+    select: flattenPages,
   });
   const { unsentRequests, applyChanges } = useWaitingOverlay();
-  const fetchedRequests = query.data ? flattenPages(query.data) : [];
+  const fetchedRequests = query.data ?? [];
   // After a lost response, a request is both on the server and in the queue.
   const addedRequests =
     scope === 'requester' && tab === 'open'

@@ -67,8 +67,10 @@ export const vehicles: Translation<typeof source.vehicles> = {
   },
   detail: {
     title: 'Trip',
-    submittedAt: 'Sent {{time}}',
+    submittedAt: '{{time}}',
     period: 'Time',
+    startAt: 'Leave',
+    endAt: 'Return',
     pickupLocation: 'From',
     destination: 'To',
     passengers: 'Party',

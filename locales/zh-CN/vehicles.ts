@@ -55,6 +55,8 @@ export const vehicles = {
     title: '用车详情',
     submittedAt: '{{time}} 提交',
     period: '时间',
+    startAt: '出发',
+    endAt: '返回',
     pickupLocation: '上车点',
     destination: '目的地',
     passengers: '人数',

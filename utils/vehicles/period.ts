@@ -21,10 +21,10 @@ export function findPeriodError(period: Period, now: number): 'endBeforeStart' |
   return durationMs > MAX_REQUEST_DAYS * millisecondsInDay ? 'tooLong' : null;
 }
 
-/** Return the end that keeps the duration of `period` at `startAt`. An incomplete period gets the default duration. */
-export function getShiftedEnd(period: Period, startAt: string): string {
-  const durationMs = getDurationMs(period);
-  return new Date(Date.parse(startAt) + (durationMs > 0 ? durationMs : DEFAULT_DURATION_MS)).toISOString();
+/** Return the end that keeps the period's duration at `newStartAt`. An incomplete period gets the default one. */
+export function getShiftedEnd({ startAt, endAt }: Partial<Period>, newStartAt: string): string {
+  const durationMs = startAt && endAt ? getDurationMs({ startAt, endAt }) : 0;
+  return new Date(Date.parse(newStartAt) + (durationMs > 0 ? durationMs : DEFAULT_DURATION_MS)).toISOString();
 }
 
 function getDurationMs({ startAt, endAt }: Period): number {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, ScrollContent, Section } from '@/components/ui';
 import type { Refetch } from '@/components/ui/useRefreshControl';
@@ -38,32 +38,34 @@ export function DaySchedule({ date, schedules, onRefresh }: DayScheduleProps): R
 
   return (
     <>
-      <ScrollContent onRefresh={onRefresh}>
-        <Section
-          title={formatFullDay(date)}
-          color="textPrimary"
-          trailing={joinDetails(
-            t('vehicles.vehicleCount', { count: schedules.length }),
-            t('vehicles.requestCount', { count: requests.length }),
-          )}
-        >
-          <Card style={styles.card}>
-            <TimelineRuler axis={axis} nowPercent={nowPercent} />
-            {schedules.map((schedule) => (
-              <VehicleTimeline
-                key={schedule.vehicle.id}
-                schedule={schedule}
-                date={date}
-                axis={axis}
-                nowPercent={nowPercent}
-                selectedId={selectedRequest?.id}
-                onSelect={setSelectedId}
-              />
-            ))}
-            <TimelineLegend now={isNowVisible ? now : null} />
-          </Card>
-        </Section>
-      </ScrollContent>
+      <View style={styles.timelines}>
+        <ScrollContent onRefresh={onRefresh}>
+          <Section
+            title={formatFullDay(date)}
+            color="textPrimary"
+            trailing={joinDetails(
+              t('vehicles.vehicleCount', { count: schedules.length }),
+              t('vehicles.requestCount', { count: requests.length }),
+            )}
+          >
+            <Card style={styles.card}>
+              <TimelineRuler axis={axis} nowPercent={nowPercent} />
+              {schedules.map((schedule) => (
+                <VehicleTimeline
+                  key={schedule.vehicle.id}
+                  schedule={schedule}
+                  date={date}
+                  axis={axis}
+                  nowPercent={nowPercent}
+                  selectedId={selectedRequest?.id}
+                  onSelect={setSelectedId}
+                />
+              ))}
+              <TimelineLegend now={isNowVisible ? now : null} />
+            </Card>
+          </Section>
+        </ScrollContent>
+      </View>
       {selectedRequest && (
         <SelectedRequestPanel request={selectedRequest} dayRequests={requests} date={date} onSelect={setSelectedId} />
       )}
@@ -72,5 +74,6 @@ export function DaySchedule({ date, schedules, onRefresh }: DayScheduleProps): R
 }
 
 const styles = StyleSheet.create({
+  timelines: { flexShrink: 1 },
   card: { gap: spacing.lg, paddingVertical: spacing.lg },
 });

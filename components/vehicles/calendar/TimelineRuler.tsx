@@ -23,7 +23,11 @@ export function TimelineRuler({ axis, nowPercent }: { axis: TimelineAxis; nowPer
             color="textSecondary"
             isCentered
             allowFontScaling={false}
-            style={styles.label}
+            style={[
+              styles.label,
+              hour === axis.startHour && styles.firstLabel,
+              hour === axis.endHour && styles.lastLabel,
+            ]}
           >
             {t('vehicles.calendar.hour', { hour })}
           </Typography>
@@ -43,9 +47,11 @@ export function TimelineRuler({ axis, nowPercent }: { axis: TimelineAxis; nowPer
 
 const styles = StyleSheet.create({
   ruler: { gap: spacing.xxs },
-  // The negative margin centres the first and last labels on their ticks.
+  // The negative margin centres the labels on their ticks. The outer two then move clear of the card's edges.
   labels: { marginHorizontal: -LABEL_WIDTH / 2 },
   label: { width: LABEL_WIDTH },
+  firstLabel: { left: spacing.md },
+  lastLabel: { right: spacing.md },
   ticks: { borderBottomWidth: 1 },
   tick: { width: 1, height: 8 },
   nowDot: { position: 'absolute', bottom: -4, width: 8, height: 8, marginLeft: -4, borderRadius: radii.full },

@@ -27,6 +27,10 @@ def is_visible(request: VehicleRequest, *, actor: Person) -> bool:
 
 
 def check_action(request: VehicleRequest, action: Action, *, actor: Person, now: datetime) -> None:
+    if request.state not in _REQUIRED_STATES[action]:
+        raise ConflictError(
+            VehicleErrorCode.VEHICLE_REQUEST_STATE_CHANGED, f"action={action} is invalid in state={request.state}"
+        )
     error = _find_action_error(request, action, actor=actor, now=now)
     if error:
         raise error
@@ -36,16 +40,15 @@ def build_request_response(request: VehicleRequest, *, actor: Person, now: datet
     """Return `request` with the actions that `actor` may take."""
     response = VehicleRequestResponse.model_validate(request)
     response.allowed_actions = [
-        action for action in Action if _find_action_error(request, action, actor=actor, now=now) is None
+        action
+        for action, states in _REQUIRED_STATES.items()
+        if request.state in states and _find_action_error(request, action, actor=actor, now=now) is None
     ]
     return response
 
 
 def _find_action_error(request: VehicleRequest, action: Action, *, actor: Person, now: datetime) -> ApiError | None:
-    if request.state not in _REQUIRED_STATES[action]:
-        return ConflictError(
-            VehicleErrorCode.VEHICLE_REQUEST_STATE_CHANGED, f"action={action} is invalid in state={request.state}"
-        )
+    """Return the error for an `action` that the state allows, but `actor` or `now` does not."""
     if not _is_authorized(request, action, actor=actor):
         return ForbiddenError(f"action={action} is not permitted to the caller")
     if action in (Action.APPROVE, Action.REASSIGN) and request.end_at <= now:

@@ -25,6 +25,12 @@ from heshu.vehicles.models import (
 from heshu.vehicles.permissions import is_manager, is_visible
 from heshu.vehicles.schemas import Reservation, VehicleRequestScope, VehicleRequestTab
 
+_REQUEST_LOAD_OPTIONS = (
+    joinedload(VehicleRequest.requester).joinedload(Person.department),
+    joinedload(VehicleRequest.reviewer),
+    joinedload(VehicleRequest.vehicle),
+    joinedload(VehicleRequest.driver).joinedload(Driver.person),
+)
 _TAB_CONDITIONS = {
     VehicleRequestTab.PENDING: VehicleRequest.state == VehicleRequestState.PENDING,
     VehicleRequestTab.APPROVED: VehicleRequest.state == VehicleRequestState.APPROVED,
@@ -51,12 +57,7 @@ def select_drivers() -> Select[Driver]:
 
 def select_requests() -> Select[VehicleRequest]:
     """Select requests with every relationship that `VehicleRequestResponse` reads."""
-    return select(VehicleRequest).options(
-        joinedload(VehicleRequest.requester).joinedload(Person.department),
-        joinedload(VehicleRequest.reviewer),
-        joinedload(VehicleRequest.vehicle),
-        joinedload(VehicleRequest.driver).joinedload(Driver.person),
-    )
+    return select(VehicleRequest).options(*_REQUEST_LOAD_OPTIONS)
 
 
 def build_overlap_condition(

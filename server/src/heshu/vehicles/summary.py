@@ -38,7 +38,7 @@ _IS_ASSIGNED_TODAY = VehicleRequest.state.in_(ASSIGNED_STATES) & build_overlap_c
 )
 _OWN_DRIVER_ID = select(Driver.id).where(Driver.person_id == bindparam("person_id"))
 
-# Built once, because constructing this statement takes longer than executing it.
+# Built once, because constructing this statement costs more than half as much as executing it.
 _SUMMARY_STATEMENT = select(
     func.count().filter(_IS_OWN, _IS_PENDING).label("pending_count"),
     func.min(VehicleRequest.start_at).filter(_IS_OWN, _IS_RESERVED).label("next_start_at"),
