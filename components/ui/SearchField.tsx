@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, TextInput } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 
 import { radii, sizes, spacing, typography } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { TextButton } from './TextButton';
 
@@ -54,6 +55,11 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
           keyboardAppearance={isDark ? 'dark' : 'light'}
           style={[styles.input, { color: colors.textPrimary }]}
         />
+        {value !== '' && (
+          <View style={styles.clearButton}>
+            <IconButton icon="close-circle" iconSize={20} label={t('common.clear')} onPress={() => onChangeText('')} />
+          </View>
+        )}
       </Row>
       {value !== '' && <TextButton label={t('common.cancel')} onPress={cancelSearch} />}
     </Row>
@@ -68,6 +74,8 @@ const styles = StyleSheet.create({
     borderWidth: spacing.xxs,
     borderRadius: radii.control,
   },
+  // Overlaps the box's border and padding, so that the box keeps its height.
+  clearButton: { marginVertical: -spacing.xxs, marginRight: -spacing.lg },
   input: {
     flex: 1,
     minWidth: 0,
