@@ -80,7 +80,8 @@ class Deployment:
                 self._command_path,
                 *arguments,
                 cwd=self._working_directory,
-                env=os.environ | self.environment,
+                # Without cached bytecode, every process would spend seconds compiling its dependencies.
+                env=os.environ | self.environment | {"PYTHONDONTWRITEBYTECODE": ""},
                 stdout=output_file,
                 stderr=output_file,
             )

@@ -24,20 +24,21 @@ class ClaimedSms:
 async def claim_queued_sms(context: AppContext, *, limit: int) -> list[ClaimedSms]:
     """Claim up to `limit` unexpired messages: sign-in codes first, then the oldest."""
     now = context.clock.get_time()
+    next_sms = (
+        select(SmsLog.id)
+        .where(SmsLog.status == SmsStatus.QUEUED, SmsLog.claimed_at.is_(None), SmsLog.expires_at > now)
+        .order_by((SmsLog.kind == SmsKind.SIGN_IN_CODE).desc(), SmsLog.created_at)
+        .limit(limit)
+        .with_for_update(skip_locked=True)
+        .cte()
+    )
+    statement = update(SmsLog).where(SmsLog.id == next_sms.c.id).values(claimed_at=now).returning(SmsLog)
     async with context.db_session_factory.begin() as db_session:
-        sms_logs = await db_session.scalars(
-            select(SmsLog)
-            .where(SmsLog.status == SmsStatus.QUEUED, SmsLog.claimed_at.is_(None), SmsLog.expires_at > now)
-            .order_by((SmsLog.kind == SmsKind.SIGN_IN_CODE).desc(), SmsLog.created_at)
-            .limit(limit)
-            .with_for_update(skip_locked=True)
-        )
-        messages = []
-        for sms_log in sms_logs:
-            sms_log.claimed_at = now
-            text = sms_log.text or await _create_code_text(db_session, context, sms_log)
-            messages.append(ClaimedSms(sms_log.id, sms_log.phone, text))
-        return messages
+        sms_logs = await db_session.scalars(statement.execution_options(synchronize_session=False))
+        return [
+            ClaimedSms(sms_log.id, sms_log.phone, sms_log.text or await _create_code_text(db_session, context, sms_log))
+            for sms_log in sms_logs
+        ]
 
 
 async def fail_unsendable_sms(db_session: AsyncSession, *, now: datetime) -> None:
