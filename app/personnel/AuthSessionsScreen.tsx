@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { PERSON_ROW_INSET } from '@/components/people/PersonRow';
 import { DeviceRow } from '@/components/personnel/DeviceRow';
-import { ListCard, QueryView, Screen, ScrollContent, Typography } from '@/components/ui';
+import { ListCard, QueryView, Screen, ScrollContent, Section, Typography } from '@/components/ui';
 import { useAuthSessions } from '@/hooks/personnel/useAuthSessions';
+import type { AuthSessionResponse } from '@/services/api/generated';
 
 export function AuthSessionsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -14,11 +15,14 @@ export function AuthSessionsScreen(): ReactElement {
       <QueryView query={query}>
         {(authSessions) => (
           <ScrollContent onRefresh={query.refetch}>
-            <ListCard dividerInset={PERSON_ROW_INSET}>
-              {authSessions.map((authSession) => (
-                <DeviceRow key={authSession.id} authSession={authSession} />
-              ))}
-            </ListCard>
+            <DeviceSection
+              title={t('personnel.devices.current')}
+              authSessions={authSessions.filter(({ isCurrent }) => isCurrent)}
+            />
+            <DeviceSection
+              title={t('personnel.devices.others')}
+              authSessions={authSessions.filter(({ isCurrent }) => !isCurrent)}
+            />
             <Typography variant="bodySmall" color="textSecondary">
               {t('personnel.devices.hint')}
             </Typography>
@@ -26,5 +30,25 @@ export function AuthSessionsScreen(): ReactElement {
         )}
       </QueryView>
     </Screen>
+  );
+}
+
+interface DeviceSectionProps {
+  title: string;
+  authSessions: AuthSessionResponse[];
+}
+
+function DeviceSection({ title, authSessions }: DeviceSectionProps): ReactElement | null {
+  if (authSessions.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={title}>
+      <ListCard dividerInset={PERSON_ROW_INSET}>
+        {authSessions.map((authSession) => (
+          <DeviceRow key={authSession.id} authSession={authSession} />
+        ))}
+      </ListCard>
+    </Section>
   );
 }

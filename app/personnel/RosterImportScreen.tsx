@@ -10,14 +10,13 @@ import { RosterSummaryCard } from '@/components/personnel/RosterSummaryCard';
 import { Banner, Screen } from '@/components/ui';
 import { useRosterPreview } from '@/hooks/personnel/useRosterPreview';
 import { confirmDiscard, useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { getErrorMessage } from '@/services/api/errors';
 import type { RosterRow } from '@/services/api/generated';
 import type { StackScreenProps } from '@/types/navigation';
 import { formatRowError } from '@/utils/personnel/rosterText';
 
 export function RosterImportScreen({ navigation }: StackScreenProps<'RosterImport'>): ReactElement {
   const { t } = useTranslation();
-  const { roster, pickFile, isReadingFile, fileError, replaceRow, isCheckingRows } = useRosterPreview();
+  const { roster, pickFile, isReadingFile, fileErrorMessage, replaceRow, isCheckingRows } = useRosterPreview();
   const { disableGuard } = useDiscardGuard(Boolean(roster?.hasEdits));
   const [openRowIndex, setOpenRowIndex] = useState<number | null>(null);
   const openRow = openRowIndex === null ? undefined : roster?.rows[openRowIndex];
@@ -44,7 +43,9 @@ export function RosterImportScreen({ navigation }: StackScreenProps<'RosterImpor
   const sheetProps = { isSubmitting: isCheckingRows, onSubmit: submitRow, onClose: closeRow };
   return (
     <Screen title={t(roster ? 'personnel.roster.previewTitle' : 'personnel.roster.title')}>
-      {fileError && <Banner isFullWidth tone="error" icon="alert-circle-outline" text={getErrorMessage(fileError)} />}
+      {fileErrorMessage !== null && (
+        <Banner isFullWidth tone="error" icon="alert-circle-outline" text={fileErrorMessage} />
+      )}
       {roster ? (
         <>
           <RosterPreviewList

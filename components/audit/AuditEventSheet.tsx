@@ -10,9 +10,10 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { AuditEventResponse } from '@/services/api/generated';
 import { listFieldChanges } from '@/utils/audit/fieldChanges';
 
-function listEntities({ actorId, actorName, subjectId, subjectName }: AuditEventResponse): AuditEntity[] {
+function listEntities({ action, actorId, actorName, subjectId, subjectName }: AuditEventResponse): AuditEntity[] {
   const entities: AuditEntity[] = [];
-  if (subjectId && subjectName && subjectId !== actorId) {
+  // The log names a purged document only by its id, because its title can be confidential.
+  if (subjectId && subjectName && subjectId !== actorId && action !== 'document_purged') {
     entities.push({ id: subjectId, name: subjectName });
   }
   if (actorId && actorName) {

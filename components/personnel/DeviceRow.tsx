@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Button, IconContainer, ListRow } from '@/components/ui';
+import { IconButton, IconContainer, ListRow } from '@/components/ui';
 import { useRevokeAuthSession } from '@/hooks/personnel/useAuthSessions';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { AuthSessionResponse } from '@/services/api/generated';
@@ -37,15 +37,14 @@ export function DeviceRow({ authSession }: { authSession: AuthSessionResponse })
         // The server records use at most once a day.
         lastUsedDay: getRelativeDayName(lastUsedAt) ?? formatDay(lastUsedAt),
       })}
-      trailing={isCurrent && <Badge label={t('personnel.devices.current')} tone="success" />}
       actions={
         !isCurrent && (
-          <Button
-            variant="destructive"
-            isCompact
-            label={t('personnel.devices.signOut')}
-            accessibilityLabel={t('personnel.devices.signOutDevice', { name })}
-            isLoading={revokeAuthSession.isPending}
+          <IconButton
+            icon="log-out-outline"
+            color="error"
+            fill="errorContainer"
+            label={t('personnel.devices.signOutDevice', { name })}
+            isDisabled={revokeAuthSession.isPending}
             onPress={confirmSignOut}
           />
         )

@@ -51,7 +51,7 @@ function PeopleSection({ action, rows }: { action: 'add' | 'update'; rows: Roste
   function describeRow({ changes, departmentPath, title, phone }: RosterRowPreview): string {
     return action === 'update'
       ? changes.map(formatChange).join('\n')
-      : joinDetails(formatDepartmentPath(departmentPath), title, formatPhone(phone));
+      : joinDetails(formatPhone(phone), formatDepartmentPath(departmentPath), title);
   }
 
   const { name } = firstRow;

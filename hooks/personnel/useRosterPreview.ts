@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { useServices } from '@/hooks/useServices';
+import { getFailureMessage, parseFailure } from '@/services/api/errors';
 import { previewRosterFile, previewRosterRows, type RosterFilePreview, type RosterRow } from '@/services/api/generated';
 import { uploadOptions } from '@/services/api/upload';
 import type { LocalFile } from '@/services/device/types';
@@ -21,7 +22,7 @@ interface RosterPreviewState {
   roster: PreviewedRoster | null;
   pickFile(): void;
   isReadingFile: boolean;
-  fileError: Error | null;
+  fileErrorMessage: string | null;
   /** Replace one row and preview all rows again, because its change can affect the others. */
   replaceRow(rowIndex: number, row: RosterRow, callbacks: { onValid: () => void }): void;
   isCheckingRows: boolean;
@@ -59,7 +60,7 @@ export function useRosterPreview(): RosterPreviewState {
     roster,
     pickFile: () => filePreview.mutate(),
     isReadingFile: filePreview.isPending,
-    fileError: filePreview.error,
+    fileErrorMessage: filePreview.error && getFileErrorMessage(filePreview.error),
     replaceRow(rowIndex, newRow, { onValid }) {
       const rows = (roster?.rows ?? []).map((row, index) => (index === rowIndex ? newRow : row));
       rowsPreview.mutate(rows, {
@@ -73,4 +74,10 @@ export function useRosterPreview(): RosterPreviewState {
     },
     isCheckingRows: rowsPreview.isPending,
   };
+}
+
+function getFileErrorMessage(error: Error): string {
+  const failure = parseFailure(error);
+  // The text for the limit of any request names a larger size than a roster may have.
+  return getFailureMessage(failure.code === 'request_too_large' ? { code: 'roster_too_large' } : failure);
 }

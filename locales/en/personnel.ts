@@ -6,6 +6,7 @@ export const personnel: Translation<typeof source.personnel> = {
     title: 'My devices',
     count: '{{count}}',
     current: 'This phone',
+    others: 'Other devices',
     unnamed: 'Unnamed device',
     usage: 'Signed in: {{signInTime}}\nLast used: {{lastUsedDay}}',
     signOut: 'Sign out',
@@ -17,7 +18,7 @@ export const personnel: Translation<typeof source.personnel> = {
     hint: 'Sign out any device that you do not recognize. A device is signed out after 30 days without use. If you lose your phone, your office administrator can sign you out everywhere.',
   },
   prompt: {
-    title: 'Use the roster you already have',
+    title: 'Use your existing roster',
     formats: 'Excel (xlsx, xls) or CSV\nUp to 5 MB and 20,000 rows',
     requirements: 'About the file',
     columns: {
@@ -34,7 +35,7 @@ export const personnel: Translation<typeof source.personnel> = {
       description: 'An import deactivates nobody and grants no role',
     },
     export: { title: 'Export the directory', description: 'Edit it and import it again' },
-    hint: 'You see a preview before anything changes',
+    hint: 'Nothing changes until you confirm',
     pickFile: 'Choose a file',
   },
   roster: {
@@ -56,7 +57,7 @@ export const personnel: Translation<typeof source.personnel> = {
     ignoredColumns: 'Columns not imported: {{names}}',
     ignoredSheets: 'No roster was found on these sheets: {{names}}',
   },
-  actions: { add: 'Add', update: 'Update', error: 'Errors', conflict: 'Conflicts' },
+  actions: { add: 'Add', update: 'Update', error: 'Errors', conflict: 'Decide' },
   problems: {
     error: { title: 'Errors', hint: 'Skipped until fixed' },
     conflict: { title: 'Conflicts', hint: 'Tap to decide' },
@@ -122,8 +123,7 @@ export const personnel: Translation<typeof source.personnel> = {
   },
   import: {
     exportErrors: 'Export errors',
-    submit: 'Import {{count}} people',
-    submit_one: 'Import 1 person',
+    submit: 'Import {{count}}',
     submitOrder: 'Update the order',
     noChanges: 'Nothing to import',
     confirmTitle: 'Import this roster?',

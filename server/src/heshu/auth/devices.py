@@ -45,12 +45,10 @@ async def revoke_own_auth_session(
 async def revoke_person_auth_sessions(
     db_session: AsyncSession, *, person_id: UUID, actor: Person, now: datetime
 ) -> None:
-    """Sign a person out on every device and invalidate their current code."""
+    """Sign out a person whose phone is lost."""
     # The row lock makes a concurrent sign-in finish first, so that its session is revoked too.
     person = await lock_entity(db_session, Person, person_id)
-    await revoke_auth_sessions(db_session, person.id)
-    if person.phone:
-        await revoke_code(db_session, phone=person.phone, now=now)
+    await revoke_credentials(db_session, person=person, now=now)
     record_audit_event(
         db_session,
         action=AuditAction.AUTH_SESSIONS_REVOKED,
@@ -59,3 +57,10 @@ async def revoke_person_auth_sessions(
         subject_id=person.id,
         subject_name=person.name,
     )
+
+
+async def revoke_credentials(db_session: AsyncSession, *, person: Person, now: datetime) -> None:
+    """Sign a locked `person` out on every device and invalidate their current codes."""
+    await revoke_auth_sessions(db_session, person.id)
+    if person.phone:
+        await revoke_code(db_session, phone=person.phone, now=now)

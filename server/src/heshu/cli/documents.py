@@ -12,7 +12,9 @@ from heshu.documents import withdrawal
 
 
 def purge_document(
-    document_id: Annotated[UUID, typer.Argument(help="Copied below the document's trail, or read from its routing slip.")],
+    document_id: Annotated[
+        UUID, typer.Argument(help="Copied below the document's trail, or read from its routing slip.")
+    ],
 ) -> None:
     """Permanently delete a document's file and end its routing. The trail remains."""
 
