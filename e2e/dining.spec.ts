@@ -1,7 +1,9 @@
 import { getWeekDates, shiftIsoDate, toIsoDate } from '@/utils/dates';
 
-import { getBookedButton, getLunchCount, publishLunch, setServerTime } from './support/dining';
+import { setPhoneTime, setServerTime } from './support/clock';
+import { getBookedButton, getLunchCount, publishLunch } from './support/dining';
 import { expect, test } from './support/fixtures';
+import { disconnect, reconnect, restartOffline, waitForStoredQuery } from './support/offline';
 import { getVisibleText, pressButton } from './support/preview';
 import type { Account } from './support/testServer';
 
@@ -33,7 +35,7 @@ test('on a Sunday in Beijing, Monday’s lunch is two taps from Home', async ({ 
   // It is still Saturday in the time zones of both the phone and the server.
   const instant = `${sunday}T06:00:00+08:00`;
   await setServerTime(server, instant);
-  await page.clock.setSystemTime(instant);
+  await setPhoneTime(page, instant);
   await openApp(await server.createAccount());
 
   await pressButton(page, '食堂订餐 16:00 截止');
@@ -60,26 +62,40 @@ test('Home counts a meal that is booked for today', async ({ page, openApp }) =>
   const today = toIsoDate(Date.now());
   await publishLunch(manager, { date: today, cutoffAt: `${today}T23:59:59+08:00` });
   await openApp(manager);
-  await pressButton(page, '今日订餐 0');
+  await pressButton(page, '0 今日订餐');
 
   await pressButton(page, /^订餐：.*午餐/);
   await pressButton(page, '返回');
 
-  await expect(page.getByRole('button', { name: '今日订餐 1' })).toBeVisible();
+  await expect(page.getByRole('button', { name: '1 今日订餐' })).toBeVisible();
   await expect(getVisibleText(page, '午餐 1 人')).toBeVisible();
 });
 
-test('a booking made offline shows as waiting and is sent on reconnect', async ({ page, context, openApp }) => {
+test('menus open after a restart without a connection, a week later', async ({ page, openApp }) => {
+  const lunch = await publishLunch(manager, { date: shiftIsoDate(Date.now(), 7) });
+  await openApp(manager);
+  await waitForStoredQuery(page, 'listMenus');
+  await disconnect(page);
+  await setPhoneTime(page, `${lunch.date}T08:00:00+08:00`);
+  await restartOffline(page);
+
+  await pressButton(page, /^食堂订餐/);
+
+  await expect(getVisibleText(page, '红烧排骨、清炒菜心')).toBeVisible();
+  await expect(getVisibleText(page, '今天 09:00 截止')).toBeVisible();
+});
+
+test('a booking made offline shows as waiting and is sent on reconnect', async ({ page, openApp }) => {
   const lunch = await publishLunch(manager);
   await openApp(manager);
   await pressButton(page, /^食堂订餐/);
   await expect(getVisibleText(page, '红烧排骨、清炒菜心')).toBeVisible();
-  await context.setOffline(true);
+  await disconnect(page);
 
   await pressButton(page, /^订餐：.*午餐/);
   await expect(getBookedButton(page)).toBeVisible();
   await expect(getVisibleText(page, '待同步')).toBeVisible();
-  await context.setOffline(false);
+  await reconnect(page);
 
   await expect(getVisibleText(page, '待同步')).toBeHidden();
   expect(await getLunchCount(manager, lunch.date)).toBe(1);
@@ -88,7 +104,7 @@ test('a booking made offline shows as waiting and is sent on reconnect', async (
 test('the manager publishes a menu for Sunday', async ({ page, openApp }) => {
   await openApp(manager);
   await pressButton(page, /^菜单发布/);
-  await page.getByRole('tab', { name: /周日/ }).click();
+  await page.getByRole('tab').last().click();
 
   await pressButton(page, /^发布 .*晚餐/);
   await page.getByRole('textbox', { name: '菜品' }).fill('三鲜水饺\n凉拌木耳，紫菜汤');
@@ -135,7 +151,7 @@ test('a department’s headcount opens its names', async ({ page, server, openAp
   await openApp(manager);
   await pressButton(page, /^就餐统计/);
 
-  await pressButton(page, `${diner.departmentName} · 早餐 0 · 午餐 1 · 晚餐 0`);
+  await pressButton(page, `${diner.departmentName} 0 1 0`);
 
   await expect(getVisibleText(page, '郑薇')).toBeVisible();
   await expect(getVisibleText(page, manager.name)).toBeHidden();

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AccessEventRow } from '@/components/access/AccessEventRow';
 import { AccessLogFilters } from '@/components/access/AccessLogFilters';
-import { DayHeader } from '@/components/dining/DayHeader';
 import { PERSON_ROW_INSET } from '@/components/people/PersonRow';
-import { EmptyState, IconButton, ListCardSegment, QueryView, Screen, VirtualList } from '@/components/ui';
+import { DayHeader, EmptyState, IconButton, ListCardSegment, QueryView, Screen, VirtualList } from '@/components/ui';
 import {
   useAccessEvents,
   useAccessEventsExport,

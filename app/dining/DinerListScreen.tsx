@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DayHeader } from '@/components/dining/DayHeader';
 import { PERSON_ROW_INSET, PersonRow } from '@/components/people/PersonRow';
-import { EmptyState, ListCardSegment, QueryView, Screen, SearchField, VirtualList } from '@/components/ui';
+import { DayHeader, EmptyState, ListCardSegment, QueryView, Screen, SearchField, VirtualList } from '@/components/ui';
 import { useDiners } from '@/hooks/dining/useMealCounts';
 import type { PersonMealCounts } from '@/services/api/generated';
 import type { StackScreenProps } from '@/types/navigation';

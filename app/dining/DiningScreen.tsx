@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -17,14 +17,15 @@ import {
 } from '@/components/ui';
 import { useBookableMenus } from '@/hooks/dining/useMealBookings';
 import { useMenus } from '@/hooks/dining/useMenus';
-import { getWeekDates, shiftIsoDate, toIsoDate } from '@/utils/dates';
+import { useSelectedDate } from '@/hooks/dining/useSelectedDate';
+import { getWeekDates, shiftIsoDate } from '@/utils/dates';
 
 // The list continues past Sunday, so tomorrow's meals are always on the first screen.
 const LISTED_DAY_COUNT = 7;
 
 export function DiningScreen(): ReactElement {
   const { t } = useTranslation();
-  const [selectedDate, setSelectedDate] = useState(() => toIsoDate(Date.now()));
+  const [selectedDate, selectDate] = useSelectedDate();
   const { query, menus: syncedMenus } = useMenus(selectedDate);
   const menus = useBookableMenus(syncedMenus);
 
@@ -49,7 +50,7 @@ export function DiningScreen(): ReactElement {
     <Screen
       title={t('dining.title')}
       toolbar={
-        <WeekStrip value={selectedDate} markedDates={weekBookings.map(({ date }) => date)} onChange={setSelectedDate} />
+        <WeekStrip value={selectedDate} markedDates={weekBookings.map(({ date }) => date)} onChange={selectDate} />
       }
     >
       <QueryView query={query}>

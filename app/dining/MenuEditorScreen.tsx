@@ -6,14 +6,15 @@ import { MenuFormSheet, type MenuSlot } from '@/components/dining/MenuFormSheet'
 import { BottomBar, Button, QueryView, Screen, ScrollContent, WeekStrip } from '@/components/ui';
 import { useCopyPreviousWeek } from '@/hooks/dining/useMenuMutations';
 import { useMenus } from '@/hooks/dining/useMenus';
+import { useSelectedDate } from '@/hooks/dining/useSelectedDate';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { requestConfirmation } from '@/services/feedback';
-import { getWeekDates, toIsoDate } from '@/utils/dates';
+import { getWeekDates } from '@/utils/dates';
 import { MEALS } from '@/utils/dining/menus';
 
 export function MenuEditorScreen(): ReactElement {
   const { t } = useTranslation();
-  const [selectedDate, setSelectedDate] = useState(() => toIsoDate(Date.now()));
+  const [selectedDate, selectDate] = useSelectedDate();
   const [editedSlot, setEditedSlot] = useState<MenuSlot | null>(null);
   const { query, menus } = useMenus(selectedDate);
   const listedDates = getWeekDates(selectedDate).filter((date) => date >= selectedDate);
@@ -28,9 +29,7 @@ export function MenuEditorScreen(): ReactElement {
   return (
     <Screen
       title={t('dining.editor.title')}
-      toolbar={
-        <WeekStrip value={selectedDate} markedDates={menus.map(({ date }) => date)} onChange={setSelectedDate} />
-      }
+      toolbar={<WeekStrip value={selectedDate} markedDates={menus.map(({ date }) => date)} onChange={selectDate} />}
     >
       <QueryView query={query}>
         {() => (

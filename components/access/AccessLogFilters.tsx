@@ -8,13 +8,12 @@ import { StyleSheet } from 'react-native';
 import { PersonPicker } from '@/components/people/PersonPicker';
 import { ActionSheet, ChipTabs, DateTimeSheet, FilterButton, OptionSheet, Row } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import type { AccessEventFilter } from '@/hooks/access/useAccessEvents';
+import { useDayEventCounts, type AccessEventFilter } from '@/hooks/access/useAccessEvents';
 import { useDoors } from '@/hooks/access/useDoors';
 import { useDirectory } from '@/hooks/directory/useDirectory';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useNow } from '@/hooks/useNow';
 import { toAgencyTime, toIsoDate, type DateInput } from '@/utils/dates';
-
-const RESULT_TABS = ['all', 'allowed', 'denied'] as const;
 
 interface FilterProps {
   filter: AccessEventFilter;
@@ -23,20 +22,33 @@ interface FilterProps {
 }
 
 export function AccessLogFilters({ filter, onChange }: FilterProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <>
-      <ChipTabs
-        options={RESULT_TABS.map((value) => ({ value, label: t(`access.results.${value}`) }))}
-        value={filter.result ?? 'all'}
-        onChange={(tab) => onChange({ result: tab === 'all' ? undefined : tab })}
-      />
+      <ResultFilter filter={filter} onChange={onChange} />
       <Row isJustified style={styles.buttons}>
         <DateFilter filter={filter} onChange={onChange} />
         <PersonFilter filter={filter} onChange={onChange} />
         <DoorFilter filter={filter} onChange={onChange} />
       </Row>
     </>
+  );
+}
+
+/** While no date is chosen, the last tab shows the number of today's denials. */
+function ResultFilter({ filter, onChange }: FilterProps): ReactElement {
+  const { t } = useTranslation();
+  const { data: todayCounts } = useDayEventCounts(toIsoDate(useNow()), filter);
+  const count = filter.startDate ? 0 : todayCounts?.deniedCount;
+  return (
+    <ChipTabs
+      options={[
+        { value: 'all', label: t('access.results.all') },
+        { value: 'allowed', label: t('access.results.allowed') },
+        { value: 'denied', label: count ? t('access.log.deniedTab', { count }) : t('access.results.denied') },
+      ]}
+      value={filter.result ?? 'all'}
+      onChange={(tab) => onChange({ result: tab === 'all' ? undefined : tab })}
+    />
   );
 }
 

@@ -10,16 +10,15 @@ import { getDayOffset } from '@/utils/dates';
 /** A menu's cutoff, highlighted while it is due later today. */
 export function CutoffLabel({ menu }: { menu: ListedMenu }): ReactElement {
   const { t } = useTranslation();
-  const { formatInstant } = useDateFormatter();
+  const { formatClockTime, formatInstant } = useDateFormatter();
   const isDueToday = getDayOffset(menu.cutoffAt, useNow()) === 0 && !menu.isLocked;
-  const text = t(menu.isLocked ? 'dining.closedAt' : 'dining.closesAt', { time: formatInstant(menu.cutoffAt) });
   return isDueToday ? (
     <IconText icon="time-outline" color="warning" isStrong>
-      {text}
+      {t('dining.closesToday', { time: formatClockTime(menu.cutoffAt) })}
     </IconText>
   ) : (
     <Typography variant="bodySmall" color="textSecondary">
-      {text}
+      {t(menu.isLocked ? 'dining.closedAt' : 'dining.closesAt', { time: formatInstant(menu.cutoffAt) })}
     </Typography>
   );
 }

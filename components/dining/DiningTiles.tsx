@@ -15,8 +15,9 @@ export function DiningTile({ summary: { nextCutoffAt } }: { summary: DiningSumma
   const now = useNow();
 
   function formatCutoff(cutoffAt: string): string {
-    const isToday = getDayOffset(cutoffAt, now) === 0;
-    return t('dining.closesAt', { time: isToday ? formatClockTime(cutoffAt) : formatInstant(cutoffAt) });
+    return getDayOffset(cutoffAt, now) === 0
+      ? t('dining.tiles.closesToday', { time: formatClockTime(cutoffAt) })
+      : t('dining.closesAt', { time: formatInstant(cutoffAt) });
   }
 
   return (

@@ -6,7 +6,6 @@ import { Icon, Row, Touchable, Typography } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
 import type { MealCounts } from '@/services/api/generated';
 import { MEALS } from '@/utils/dining/menus';
-import { joinDetails } from '@/utils/text';
 
 export interface MealCountRowProps {
   label: string;
@@ -18,9 +17,8 @@ export interface MealCountRowProps {
 
 export function MealCountRow({ label, counts, kind, onPress }: MealCountRowProps): ReactElement {
   const { t } = useTranslation();
-  const countLabels = MEALS.map((meal) => `${t(`dining.meals.${meal}`)} ${counts[meal]}`);
   return (
-    <Touchable aria-label={joinDetails(label, ...countLabels)} onPress={onPress}>
+    <Touchable accessibilityHint={t('dining.counts.rowHint')} onPress={onPress}>
       <Row gap={0} style={styles.row}>
         <Row gap={spacing.xs} style={styles.labelCell}>
           <Typography color={kind === 'collapsed' ? 'primaryText' : 'textPrimary'} isStrong={kind === 'total'}>
@@ -38,11 +36,10 @@ export function MealCountRow({ label, counts, kind, onPress }: MealCountRowProps
   );
 }
 
-/** Decorative: each row's accessibility label names its meals. */
 export function MealCountHeader(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row aria-hidden gap={0} style={styles.row}>
+    <Row gap={0} style={styles.row}>
       <Typography variant="bodySmall" color="textSecondary" style={styles.labelCell}>
         {t('dining.counts.department')}
       </Typography>

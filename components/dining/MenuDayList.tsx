@@ -2,14 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ListCard, ListRow, Row, Typography } from '@/components/ui';
+import { DayHeader, ListCard, ListRow, Row, Typography } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { ListedMenu } from '@/hooks/dining/useMenus';
 import type { Meal } from '@/services/api/generated';
-import { formatDishNames } from '@/utils/dining/menus';
 
 import { CutoffLabel } from './CutoffLabel';
-import { DayHeader } from './DayHeader';
 
 export interface MealEntry {
   meal: Meal;
@@ -62,7 +60,7 @@ function MealRow({ meal, menu, badge, control, showsCutoff }: MealEntry & { show
           {badge}
         </Row>
         <Typography variant="bodySmall" color="textSecondary">
-          {menu ? formatDishNames(menu.items) : t('dining.notPublished')}
+          {menu ? menu.items.join(t('common.listSeparator')) : t('dining.notPublished')}
         </Typography>
         {menu && showsCutoff && <CutoffLabel menu={menu} />}
       </View>

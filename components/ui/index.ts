@@ -10,6 +10,7 @@ export * from './Chip';
 export * from './ChipTabs';
 export * from './DateTimeRow';
 export * from './DateTimeSheet';
+export * from './DayHeader';
 export * from './Divider';
 export * from './EmptyState';
 export * from './ErrorText';

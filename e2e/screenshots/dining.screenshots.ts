@@ -1,17 +1,20 @@
 import { test } from './fixtures';
+import { disconnect, reconnect } from '../support/offline';
 import { getVisibleText, pressButton } from '../support/preview';
 
-test('weekly menu', async ({ page, context, openDemo, captureScreen }) => {
+test('weekly menu', async ({ page, openDemo, captureScreen }) => {
   await openDemo('leader');
   await pressButton(page, /^食堂订餐/);
   await captureScreen('dining-menu');
-  await context.setOffline(true);
+  await disconnect(page);
   await page
     .getByRole('button', { name: /^订餐：.*午餐/ })
     .first()
     .click();
   await getVisibleText(page, '待同步').waitFor();
   await captureScreen('dining-menu-offline');
+  await reconnect(page);
+  await pressButton(page, '下一周');
   await pressButton(page, '下一周');
   await captureScreen('dining-menu-empty');
 });
@@ -24,6 +27,7 @@ test('menu editor', async ({ page, openDemo, captureScreen }) => {
   await captureScreen('dining-editor-form');
   await pressButton(page, '关闭');
   await pressButton(page, '下一周');
+  await page.getByRole('tab').last().click();
   await captureScreen('dining-editor-unpublished');
   await pressButton(page, '复制上周菜单');
   await captureScreen('dining-editor-copy');

@@ -1,15 +1,13 @@
 import type { Page } from '@playwright/test';
 import jsQR from 'jsqr';
 import { execFile } from 'node:child_process';
-import path from 'node:path';
 import { promisify } from 'node:util';
 import { PNG } from 'pngjs';
 
 import type { DoorWithReaderKey } from '@/services/api/generated';
 
+import { PYTHON_PATH, SERVER_DIRECTORY } from './serverProcess';
 import type { Account, TestServer } from './testServer';
-
-const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 
 export async function createDoor(manager: Account, name: string, people: Account[]): Promise<DoorWithReaderKey> {
   const { data: door } = await manager.api.post('/doors', { name });
@@ -35,10 +33,8 @@ export async function decodePassCode(page: Page): Promise<string> {
 
 /** Run the fake door reader once, and return "allowed" or "denied". */
 export async function scanAtReader(readerUrl: string, content: string): Promise<string> {
-  const { stdout } = await promisify(execFile)(
-    path.join(SERVER_DIRECTORY, '.venv/bin/python'),
-    ['-m', 'dev.fake_door_reader', readerUrl, content],
-    { cwd: SERVER_DIRECTORY },
-  );
+  const { stdout } = await promisify(execFile)(PYTHON_PATH, ['-m', 'dev.fake_door_reader', readerUrl, content], {
+    cwd: SERVER_DIRECTORY,
+  });
   return stdout.trim();
 }

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { MenuCreate, MenuResponse } from '@/services/api/generated';
 import { shiftIsoDate } from '@/utils/dates';
 
-import type { Account, TestServer } from './testServer';
+import type { Account } from './testServer';
 
 /** Publish a lunch. By default it is tomorrow's, and open for the rest of today. */
 export async function publishLunch(manager: Account, fields: Partial<MenuCreate> = {}): Promise<MenuResponse> {
@@ -14,12 +14,6 @@ export async function publishLunch(manager: Account, fields: Partial<MenuCreate>
 
 export async function getLunchCount(manager: Account, date: string): Promise<number> {
   return (await manager.api.get('/meal-counts', { params: { date } })).data.totals.lunch;
-}
-
-/** Move the clock of a test's own server forward to `instant`. */
-export async function setServerTime(server: TestServer, instant: string) {
-  const { data } = await server.api.post('/dev/clock/advance', { seconds: 0 });
-  await server.api.post('/dev/clock/advance', { seconds: (Date.parse(instant) - Date.parse(data.now)) / 1000 });
 }
 
 export function getBookedButton(page: Page) {

@@ -81,6 +81,7 @@ export const access: Translation<typeof source.access> = {
   log: {
     title: 'Entry log',
     dayCounts: '{{allowedCount}} allowed · {{deniedCount}} denied',
+    deniedTab: 'Denied {{count}}',
     unknownPerson: 'Unknown person',
     date: 'Filter by date',
     allDates: 'All dates',

@@ -75,6 +75,7 @@ export const access = {
   log: {
     title: '通行记录',
     dayCounts: '放行 {{allowedCount}} 次 · 拒绝 {{deniedCount}} 次',
+    deniedTab: '拒绝 {{count}}',
     unknownPerson: '未知人员',
     date: '按日期筛选',
     allDates: '全部日期',

@@ -12,6 +12,7 @@ export const dining = {
   bookedLabel: '已订：{{day}}{{meal}}，点按取消',
   lockedLabel: '{{day}}{{meal}}已截止，{{status}}',
   bookingActions: { booked: '预订{{day}}{{meal}}', cancelled: '取消{{day}}{{meal}}' },
+  closesToday: '今天 {{time}} 截止',
   closesAt: '{{time}} 截止',
   closedAt: '已于{{time}} 截止',
   notPublished: '未发布',
@@ -21,6 +22,7 @@ export const dining = {
   emptyTitle: '菜单尚未发布',
   emptyMessage: '后勤管理员发布菜单后，即可在这里订餐',
   tiles: {
+    closesToday: '{{time}} 截止',
     nothingOpen: '暂无可订餐次',
     nextWeekPublished: '下周已发布',
     nextWeekMissing: '下周未发布',
@@ -57,6 +59,7 @@ export const dining = {
     noDepartment: '未分配部门',
     otherDepartments: '其他 {{count}} 个部门',
     total: '合计',
+    rowHint: '依次为早餐、午餐、晚餐的人数',
     showDiners: '查看订餐名单',
     export: { week: '导出本周', day: '导出当日' },
     emptyTitle: '当天还没有人订餐',

@@ -13,7 +13,3 @@ export function parseDishNames(text: string): string[] {
     .map((name) => name.trim())
     .filter(Boolean);
 }
-
-export function formatDishNames(names: string[]): string {
-  return names.join('、');
-}

@@ -18,7 +18,7 @@ class AccessSummary(ApiModel):
     today_denied_count: int | None = None
 
 
-# The statements are built once, because building them takes longer than running them.
+# Home is requested often, so the statements are built once.
 _STAFF_SUMMARY = select(func.count().label("granted_door_count")).where(
     AccessGrant.person_id == bindparam("person_id"), AccessGrant.active
 )

@@ -19,7 +19,7 @@ class DiningSummary(ApiModel):
     is_next_week_published: bool | None = None
 
 
-# The statements are built once, because building them takes longer than running them.
+# Home is requested often, so the statements are built once.
 _TODAY_BOOKING_COUNT = (
     select(func.count())
     .join_from(MealBooking, Menu)

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { SectionHeader } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+
+import { SectionHeader } from './SectionHeader';
 
 /** The header of one day in a list: "今天 1月11日" or "周三 1月13日". */
 export function DayHeader({ date, trailing }: { date: string; trailing?: ReactNode }): ReactElement {
