@@ -1,4 +1,3 @@
-import { pickPeople } from './support/directory';
 import { expect, test } from './support/fixtures';
 import {
   createDraft,
@@ -13,9 +12,6 @@ import {
 } from './support/meetings';
 import { getVisibleText, pressButton } from './support/preview';
 
-// An administrator's lists hold every meeting, and some tests move the clock or make the gateway fail.
-test.use({ hasOwnServer: true });
-
 test('acceptance 5: 80 characters to 10 invitees are 2 segments and cost 1.20', async ({ page, server, openApp }) => {
   const department = await server.createDepartment();
   for (let index = 0; index < 10; index++) {
@@ -29,7 +25,9 @@ test('acceptance 5: 80 characters to 10 invitees are 2 segments and cost 1.20', 
   await pressButton(page, '下一步：预览短信');
 
   await pressButton(page, '修改');
-  await page.getByRole('textbox', { name: '短信正文' }).fill('会'.repeat(80 - '【合署】参加请回复1，请假回复2。'.length));
+  await page
+    .getByRole('textbox', { name: '短信正文' })
+    .fill('会'.repeat(80 - '【合署】参加请回复1，请假回复2。'.length));
   await pressButton(page, '保存');
 
   await expect(page.getByRole('group', { name: '短信字数 80' })).toBeVisible();
@@ -37,7 +35,11 @@ test('acceptance 5: 80 characters to 10 invitees are 2 segments and cost 1.20', 
   await expect(page.getByRole('button', { name: '确认发送 · ¥1.20' })).toBeVisible();
 });
 
-test('acceptance 6: after one leader confirms, the other is at the top of the tally', async ({ page, server, openApp }) => {
+test('acceptance 6: after one leader confirms, the other is at the top of the tally', async ({
+  page,
+  server,
+  openApp,
+}) => {
   const staff = [await server.createPerson(), await server.createPerson(), await server.createPerson()];
   const confirmingLeader = await server.createAccount({ isLeader: true });
   const otherLeader = await server.createPerson({ isLeader: true });
@@ -45,7 +47,7 @@ test('acceptance 6: after one leader confirms, the other is at the top of the ta
   await openApp(confirmingLeader);
 
   await pressButton(page, '参加');
-  await page.getByRole('button', { name: '待确认会议 0' }).waitFor();
+  await page.getByRole('button', { name: '0 待确认会议' }).waitFor();
   await openApp(server.admin);
   await openTally(page, meeting.title);
 
@@ -65,29 +67,6 @@ test('acceptance 7: the reply "2" declines by SMS, and the open tally shows it',
   await expect(getVisibleText(page, /请假 · 短信回复/)).toBeVisible();
 });
 
-test('acceptance 8: Resend excludes and names an invitee with 3 sends', async ({ page, server, openApp }) => {
-  const limitedInvitee = await server.createPerson();
-  const addedInvitee = await server.createPerson();
-  const meeting = await sendMeeting(server, [limitedInvitee]);
-  for (let resendCount = 0; resendCount < 2; resendCount++) {
-    await server.api.post('/dev/clock/advance', { seconds: 61 });
-    await server.admin.api.post(`/meetings/${meeting.id}/resend`);
-    await waitForOutbox(server, meeting.id);
-  }
-  await server.admin.api.post(`/meetings/${meeting.id}/invitees`, { personIds: [addedInvitee.id] });
-  await waitForOutbox(server, meeting.id);
-  await server.api.post('/dev/clock/advance', { seconds: 61 });
-  await openApp(server.admin);
-  await openTally(page, meeting.title);
-
-  await pressButton(page, '重发给未确认人员');
-  await pressButton(page, '重发');
-
-  await expect(getVisibleText(page, `已重发 1 人；${limitedInvitee.name}已达 3 次上限`)).toBeVisible();
-  await expect.poll(() => server.getSmsTexts(addedInvitee.phone)).toHaveLength(2);
-  expect(await server.getSmsTexts(limitedInvitee.phone)).toHaveLength(3);
-});
-
 test('a failed SMS is shown in the tally and can be retried', async ({ page, server, openApp }) => {
   const invitee = await server.createPerson();
   await server.api.put('/dev/sms/behavior', { failingPhones: [invitee.phone], delaySeconds: 0 });
@@ -102,7 +81,12 @@ test('a failed SMS is shown in the tally and can be retried', async ({ page, ser
   await expect.poll(() => server.getSmsTexts(invitee.phone)).toEqual([meeting.smsText]);
 });
 
-test('sending offline says that it needs a connection, and is not sent later', async ({ page, context, server, openApp }) => {
+test('sending offline says that it needs a connection, and is not sent later', async ({
+  page,
+  context,
+  server,
+  openApp,
+}) => {
   const meeting = await createDraft(server, [await server.createPerson()]);
   await openApp(server.admin);
   await openDraft(page, meeting.title);
@@ -128,17 +112,6 @@ test('editing a draft updates its SMS', async ({ page, server, openApp }) => {
   await pressButton(page, '下一步：预览短信');
 
   await expect(getVisibleText(page, /在大礼堂召开/)).toBeVisible();
-});
-
-test('a deleted draft leaves the list', async ({ page, server, openApp }) => {
-  const meeting = await createDraft(server, []);
-  await openApp(server.admin);
-  await openDraft(page, meeting.title);
-
-  await pressButton(page, '删除草稿');
-  await pressButton(page, '删除');
-
-  await expect(getVisibleText(page, '您还没有发起过会议')).toBeVisible();
 });
 
 test('cancelling texts the invitee', async ({ page, server, openApp }) => {
@@ -178,30 +151,68 @@ test('the tally exports as a workbook', async ({ page, server, openApp }) => {
   expect((await download).suggestedFilename()).toBe(`参会统计-${meeting.title}.xlsx`);
 });
 
-test('a 1,000-person tally mounts no more rows than a 100-person one', async ({ page, server, openApp }) => {
-  const rows = Array.from({ length: 1000 }, (_, index) => ({
-    rowNumber: index + 1,
-    action: 'add',
-    name: `职员${index}`,
-    phone: server.generatePhone(),
-    departmentPath: ['县直单位'],
-  }));
-  await server.admin.api.post('/people/import', { rows });
-  const { people } = (await server.admin.api.get('/directory')).data;
+test.describe('on a new installation', () => {
+  test.use({ hasOwnServer: true });
 
-  async function countMountedRows(inviteeCount: number) {
-    const meeting = await createDraft(server, people.slice(0, inviteeCount));
-    await server.admin.api.post(`/meetings/${meeting.id}/send`);
+  test('acceptance 8: Resend excludes and names an invitee with 3 sends', async ({ page, server, openApp }) => {
+    const limitedInvitee = await server.createPerson();
+    const addedInvitee = await server.createPerson();
+    const meeting = await sendMeeting(server, [limitedInvitee]);
+    for (let resendCount = 0; resendCount < 2; resendCount++) {
+      await server.api.post('/dev/clock/advance', { seconds: 61 });
+      await server.admin.api.post(`/meetings/${meeting.id}/resend`);
+      await waitForOutbox(server, meeting.id);
+    }
+    await server.admin.api.post(`/meetings/${meeting.id}/invitees`, { personIds: [addedInvitee.id] });
+    await waitForOutbox(server, meeting.id);
+    await server.api.post('/dev/clock/advance', { seconds: 61 });
     await openApp(server.admin);
     await openTally(page, meeting.title);
-    // The list has finished measuring its rows by the time of the next refresh.
-    await page.waitForResponse(/\/tally$/);
-    return page.getByRole('button', { name: /^呼叫/ }).count();
-  }
 
-  const smallRowCount = await countMountedRows(100);
-  const largeRowCount = await countMountedRows(1000);
+    await pressButton(page, '重发给未确认人员');
+    await pressButton(page, '重发');
 
-  expect(largeRowCount).toBeGreaterThan(0);
-  expect(largeRowCount).toBeLessThanOrEqual(smallRowCount);
+    await expect(getVisibleText(page, `已重发 1 人；${limitedInvitee.name}已达 3 次上限`)).toBeVisible();
+    await expect.poll(() => server.getSmsTexts(addedInvitee.phone)).toHaveLength(2);
+    expect(await server.getSmsTexts(limitedInvitee.phone)).toHaveLength(3);
+  });
+
+  test('a deleted draft leaves the list', async ({ page, server, openApp }) => {
+    const meeting = await createDraft(server, []);
+    await openApp(server.admin);
+    await openDraft(page, meeting.title);
+
+    await pressButton(page, '删除草稿');
+    await pressButton(page, '删除');
+
+    await expect(getVisibleText(page, '您还没有发起过会议')).toBeVisible();
+  });
+
+  test('a 1,000-person tally mounts no more rows than a 100-person one', async ({ page, server, openApp }) => {
+    const rows = Array.from({ length: 1000 }, (_, index) => ({
+      rowNumber: index + 1,
+      action: 'add',
+      name: `职员${index}`,
+      phone: server.generatePhone(),
+      departmentPath: ['县直单位'],
+    }));
+    await server.admin.api.post('/people/import', { rows });
+    const { people } = (await server.admin.api.get('/directory')).data;
+
+    async function countMountedRows(inviteeCount: number) {
+      const meeting = await createDraft(server, people.slice(0, inviteeCount));
+      await server.admin.api.post(`/meetings/${meeting.id}/send`);
+      await openApp(server.admin);
+      await openTally(page, meeting.title);
+      // The list has finished measuring its rows by the time of the next refresh.
+      await page.waitForResponse(/\/tally$/);
+      return page.getByRole('button', { name: /^呼叫/ }).count();
+    }
+
+    const smallRowCount = await countMountedRows(100);
+    const largeRowCount = await countMountedRows(1000);
+
+    expect(largeRowCount).toBeGreaterThan(0);
+    expect(largeRowCount).toBeLessThanOrEqual(smallRowCount);
+  });
 });

@@ -68,7 +68,7 @@ test.describe('after confirming offline', () => {
   });
 
   test('a new time rejects the response', async ({ page, context, server }) => {
-    await server.admin.api.post(`/meetings/${meetingId}/amend`, { startAt: getFutureInstant(2) });
+    await server.admin.api.post(`/meetings/${meetingId}/amend`, { startAt: getFutureInstant(48) });
 
     await context.setOffline(false);
 

@@ -9,7 +9,7 @@ import { TallySummaryCard } from '@/components/meetings/TallySummaryCard';
 import { Banner, QueryView, Screen } from '@/components/ui';
 import { useTally } from '@/hooks/meetings/useMeetings';
 import type { StackScreenProps } from '@/types/navigation';
-import { FOLLOW_UP_GROUPS } from '@/utils/meetings/tally';
+import { FOLLOW_UP_GROUPS, getGroupInvitations } from '@/utils/meetings/tally';
 
 export function MeetingTallyScreen({ route }: StackScreenProps<'MeetingTally'>): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +33,9 @@ export function MeetingTallyScreen({ route }: StackScreenProps<'MeetingTally'>):
               footer={<ResponseGroupRows tally={tally} />}
               emptyState={
                 <>
-                  <Banner tone="success" icon="checkmark-circle-outline" text={t('meetings.tally.noFollowUp')} />
+                  {getGroupInvitations(tally, 'needsReconfirmation').length === 0 && (
+                    <Banner tone="success" icon="checkmark-circle-outline" text={t('meetings.tally.noFollowUp')} />
+                  )}
                   <ResponseGroupRows tally={tally} />
                 </>
               }

@@ -43,8 +43,8 @@ export function InviteeStrip({ title, people, onPress }: InviteeStripProps): Rea
   return (
     <Section title={heading} trailing={leaderCount > 0 && t('meetings.invitees.leaderCount', { count: leaderCount })}>
       <ListCard>
-        <Touchable aria-label={heading} onPress={onPress} style={styles.strip}>
-          <Row>
+        <Touchable onPress={onPress} style={styles.strip}>
+          <Row role="img" aria-label={heading}>
             {people.slice(0, avatarCount).map((person) => (
               <Avatar key={person.id} name={person.name} size={AVATAR_SIZE} />
             ))}

@@ -18,7 +18,9 @@ export function ResponseGroupRows({ tally }: { tally: MeetingTally }): ReactElem
   const navigation = useNavigation();
 
   function renderGroup(group: ResponseGroup): ReactElement | null {
-    const names = getGroupInvitations(tally, group).map(({ person }) => person.name);
+    const invitations = getGroupInvitations(tally, group);
+    const names = invitations.map(({ person }) => person.name);
+    const replierCount = invitations.filter(({ replies }) => replies.length > 0).length;
     if (group === 'needsReconfirmation' && names.length === 0) {
       return null;
     }
@@ -27,6 +29,7 @@ export function ResponseGroupRows({ tally }: { tally: MeetingTally }): ReactElem
         key={group}
         leading={<Icon {...ICON_PROPS_BY_GROUP[group]} size={22} />}
         title={t(`meetings.tally.groups.${group}`)}
+        subtitle={replierCount > 0 && t('meetings.tally.otherReplies', { count: replierCount })}
         value={formatNames(names, 1, t) || t('meetings.tally.nobody')}
         onPress={() => navigation.navigate('MeetingResponses', { meetingId: tally.meeting.id, group })}
       />

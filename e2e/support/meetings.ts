@@ -6,16 +6,20 @@ import { listInvitations } from '@/utils/meetings/tally';
 import { getVisibleText, openTab, pressButton } from './preview';
 import type { TestServer } from './testServer';
 
-const DAY_MS = 86_400_000;
+const HOUR_MS = 3_600_000;
 
-export function getFutureInstant(dayCount: number): string {
-  return new Date(Date.now() + dayCount * DAY_MS).toISOString();
+let meetingCount = 0;
+
+export function getFutureInstant(hourCount: number): string {
+  return new Date(Date.now() + hourCount * HOUR_MS).toISOString();
 }
 
+/** Each meeting starts before the previous one, so that it is among the mounted rows of a shared server's list. */
 export async function createDraft(server: TestServer, people: { id: string }[], fields: Partial<MeetingCreate> = {}) {
+  meetingCount += 1;
   const { data } = await server.admin.api.post<MeetingDetail>('/meetings', {
-    title: '安全生产部署会',
-    startAt: getFutureInstant(1),
+    title: `第${meetingCount}次工作例会`,
+    startAt: getFutureInstant(24 - meetingCount / 4),
     place: '第一会议室',
     content: '请携带汇报材料',
     personIds: people.map((person) => person.id),

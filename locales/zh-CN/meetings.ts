@@ -164,6 +164,7 @@ export const meetings = {
       declined: '请假',
     },
     nobody: '暂无',
+    otherReplies: '{{count}} 人另有留言',
     emptyGroup: '暂无{{group}}的人员',
     emptyGroupMessage: '收到答复后，名单会自动更新',
     noFollowUp: '没有需要电话联系的人员',

@@ -1,0 +1,22 @@
+import { i18n } from '@/config/i18n';
+import type { InvitationDetail } from '@/services/api/generated';
+import { createDateFormatter } from '@/utils/dateFormatter';
+import { listInvitationNotes } from '@/utils/meetings/invitationNotes';
+
+import { buildInvitation } from './fixtures';
+
+const t = i18n.getFixedT('en');
+const context = { t, formatInstant: createDateFormatter(t, 'en').formatInstant, maxSendCount: 3 };
+
+test.each<[Partial<InvitationDetail>, string]>([
+  [{ sendCount: 0, smsStatus: null }, '副县长 · Not texted'],
+  [{ sendCount: 3, smsStatus: 'queued' }, '副县长 · Queued · 3/3 sends'],
+  [{ sendCount: 3 }, '3/3 sends. Please call.'],
+  [{ smsStatus: 'failed', smsFailureReason: 'outcome_unknown' }, 'SMS failed, but may have gone out'],
+  [
+    { status: 'confirmed', channel: 'phone', recordedByName: '林晓雯' },
+    '副县长 · Confirmed · By phone, recorded by 林晓雯',
+  ],
+])('an invitation with %j has the note "%s"', (overrides, expectedText) => {
+  expect(listInvitationNotes(buildInvitation(overrides), context)).toMatchObject([{ text: expectedText }]);
+});
