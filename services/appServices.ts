@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { configureHttpClient } from '@/services/api/httpClient';
 import { createQueryClient } from '@/services/api/queryClient';
 import type { DeviceServices } from '@/services/device/types';
+import { updateReminders } from '@/services/notifications/reminders';
 import { createActionQueue, type ActionQueue } from '@/services/offline/actionQueue';
 import { fetchUpdates } from '@/services/offline/fetchUpdates';
 import { createSessionData } from '@/services/offline/sessionData';
@@ -20,6 +21,7 @@ export interface AppServices extends DeviceServices {
   restoreState(): Promise<void>;
   /** Send what is waiting and fetch what has changed. An unreachable server is not an error. */
   synchronize(): Promise<void>;
+  updateReminders(): Promise<void>;
 }
 
 /** Build the platform-independent services on the device services that an entry point passes in. */
@@ -44,6 +46,7 @@ export function createAppServices(device: DeviceServices): AppServices {
     session,
     preferences,
     actionQueue,
+    updateReminders: coalesceCalls(() => updateReminders(services)),
     async restoreState() {
       restoration ??= Promise.all([preferences.restorePreferences(), session.restoreSession()]);
       await restoration;

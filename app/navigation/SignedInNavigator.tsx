@@ -15,6 +15,7 @@ import { AboutScreen } from '@/app/profile/AboutScreen';
 import { smsScreens } from '@/app/sms/screens';
 import { vehiclesScreens } from '@/app/vehicles/screens';
 import { CurrentPersonContext } from '@/hooks/auth/useCurrentPerson';
+import { useReminders } from '@/hooks/notifications/useReminders';
 import { useSystemNotifications } from '@/hooks/notifications/useSystemNotifications';
 import type { PersonResponse } from '@/services/api/generated';
 import { getCurrentPersonOptions } from '@/services/api/generated/@tanstack/react-query.gen';
@@ -42,6 +43,7 @@ const screens = {
 export function SignedInNavigator({ storedPerson }: { storedPerson: PersonResponse }): ReactElement {
   const { data: person = storedPerson } = useQuery(getCurrentPersonOptions());
   useSystemNotifications();
+  useReminders();
   return (
     <CurrentPersonContext value={person}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

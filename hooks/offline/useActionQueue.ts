@@ -2,11 +2,18 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/hooks/useServices';
-import type { ActionQueue, QueuedAction } from '@/services/offline/actionQueue';
+import { showError } from '@/services/feedback';
+import { filterWaitingActions, type ActionQueue, type QueuedAction } from '@/services/offline/actionQueue';
 import type { ActionType } from '@/services/offline/actions';
 
+/** The returned function shows an error and rejects if the action cannot be stored, so that a form stays open. */
 export function useEnqueueAction(): ActionQueue['enqueueAction'] {
-  return useServices().actionQueue.enqueueAction;
+  const { actionQueue } = useServices();
+  return (action) =>
+    actionQueue.enqueueAction(action).catch((error: unknown) => {
+      showError(error);
+      throw error;
+    });
 }
 
 /** Return the waiting and the rejected actions, oldest first. */
@@ -17,10 +24,7 @@ export function useQueuedActions(): QueuedAction[] {
 /** Return the unsent actions of one type, oldest first, which a screen overlays on the server's data. */
 export function useWaitingActions<Type extends ActionType>(type: Type): QueuedAction<Type>[] {
   const actions = useQueuedActions();
-  return useMemo(
-    () => actions.filter((action): action is QueuedAction<Type> => action.type === type && !action.failure),
-    [actions, type],
-  );
+  return useMemo(() => filterWaitingActions(actions, type), [actions, type]);
 }
 
 /** Return the uploaded share of the action's attachment from 0 to 1, or null while it is not being sent. */

@@ -26,7 +26,7 @@ export const offline: Translation<typeof source.offline> = {
   },
   download: {
     label: 'Download all pending',
-    progress: 'Downloading {{completedCount}}/{{totalCount}}',
+    progress: 'Downloading {{documentNumber}}/{{totalCount}}',
     completed: '{{count}} pending documents are ready to read offline',
     completed_one: '1 pending document is ready to read offline',
     nothingPending: 'No pending documents to download',

@@ -22,7 +22,7 @@ export const offline = {
   },
   download: {
     label: '下载全部待办公文',
-    progress: '正在下载 {{completedCount}}/{{totalCount}}',
+    progress: '正在下载 {{documentNumber}}/{{totalCount}}',
     completed: '已下载 {{count}} 件待办公文，可离线查看',
     nothingPending: '没有需要下载的待办公文',
   },

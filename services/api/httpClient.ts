@@ -4,7 +4,7 @@ import { parseFailure } from '@/services/api/errors';
 import { client } from '@/services/api/generated/client.gen';
 import type { SessionManager } from '@/services/session';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 /** Point the generated client at the server, and end the session when the server rejects its token. */
 export function configureHttpClient(serverUrl: string, session: SessionManager): void {

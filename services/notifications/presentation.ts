@@ -29,8 +29,10 @@ export async function presentNotifications(
   if (newNotifications.length === 0 && resolvedIds.length === 0) {
     return;
   }
-  for (const notification of newNotifications.slice(0, MAX_PRESENTED_COUNT).reverse()) {
-    await notificationCenter.scheduleNotification(createLocalNotification(notification));
+  if (await notificationCenter.hasPermission()) {
+    for (const notification of newNotifications.slice(0, MAX_PRESENTED_COUNT).reverse()) {
+      await notificationCenter.scheduleNotification(createLocalNotification(notification));
+    }
   }
   for (const id of resolvedIds) {
     await notificationCenter.removeNotification(id);

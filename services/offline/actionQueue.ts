@@ -41,6 +41,13 @@ export interface ActionQueue {
   removeActions(actionIds: string[]): Promise<void>;
 }
 
+export function filterWaitingActions<Type extends ActionType>(
+  actions: QueuedAction[],
+  type: Type,
+): QueuedAction<Type>[] {
+  return actions.filter((action): action is QueuedAction<Type> => action.type === type && !action.failure);
+}
+
 export function createActionQueue(device: DeviceServices, queryClient: QueryClient): ActionQueue {
   const store = createStore<ActionQueueState>(() => ({ actions: [], uploadProgress: null }));
   const runSerially = createSerialExecutor();

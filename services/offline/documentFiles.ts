@@ -22,6 +22,10 @@ function getDocumentId(fileName: string): string {
   return fileName.slice(0, fileName.indexOf('.'));
 }
 
+export async function listCachedDocumentIds(cachedFiles: FileStore): Promise<string[]> {
+  return (await cachedFiles.listFiles()).map(({ name }) => getDocumentId(name));
+}
+
 export async function deleteDocumentFiles(
   cachedFiles: FileStore,
   shouldDelete: (documentId: string) => boolean,

@@ -5,6 +5,7 @@ import { listUnreadNotificationsOptions } from '@/services/api/generated/@tansta
 import type { AppServices } from '@/services/appServices';
 import { acknowledgeVisibleNotifications, presentNotifications } from '@/services/notifications/presentation';
 
+import { evictInaccessibleDocuments } from './documentEviction';
 import { evictQueries } from './persistedQueries';
 import { prefetchOfflineData } from './prefetch';
 
@@ -24,10 +25,11 @@ function ignoreRequestError(error: unknown): void {
 
 /** Bring the phone's notifications and cached data up to date. A failed step does not prevent the next. */
 export async function fetchUpdates(services: AppServices): Promise<void> {
-  for (const runStep of [fetchNotifications, prefetchOfflineData]) {
+  for (const runStep of [fetchNotifications, evictInaccessibleDocuments, prefetchOfflineData]) {
     if (services.session.store.getState() && onlineManager.isOnline()) {
       await runStep(services).catch(ignoreRequestError);
     }
   }
   evictQueries(services.queryClient);
+  await services.updateReminders();
 }

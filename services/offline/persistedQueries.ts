@@ -9,31 +9,44 @@ const UNPERSISTED_QUERY_LIFETIME_MS = 10 * 60_000;
 
 type OperationName = keyof typeof sdk;
 
-/** Administrators' and managers' data is not listed, so it is never written to the phone. */
+/** Logs, tallies and statistics are not listed, so they are never written to the phone. */
 const PERSISTED_OPERATIONS = new Set<OperationName | undefined>([
+  'getAccessPass',
   'getAgency',
   'getCurrentPerson',
+  'getDelegation',
   'getDirectory',
+  'getDocument',
   'getHome',
+  'getMeeting',
+  'getVehicleRequest',
+  'listDocuments',
+  'listMeetingInvitees',
+  'listMeetings',
+  'listMenus',
   'listNotifications',
+  'listPendingSteps',
   'listUnreadNotifications',
+  'listVehicleRequests',
 ]);
 
 /** The only element of a generated query key. */
 interface QueryParameters {
   _id?: OperationName;
   _infinite?: boolean;
-  path?: Record<string, string>;
   query?: Record<string, unknown>;
 }
 
-export function getQueryParameters({ queryKey }: Pick<Query, 'queryKey'>): QueryParameters {
+function getQueryParameters({ queryKey }: Query): QueryParameters {
   return queryKey[0] as QueryParameters;
 }
 
+export function getOperationName(query: Query): OperationName | undefined {
+  return getQueryParameters(query)._id;
+}
+
 export function isPersistedQuery(query: Query): boolean {
-  const parameters = getQueryParameters(query);
-  return PERSISTED_OPERATIONS.has(parameters._id) && !parameters.query?.search;
+  return PERSISTED_OPERATIONS.has(getOperationName(query)) && !getQueryParameters(query).query?.search;
 }
 
 /** Return the query's data, with only the first pages of a paged list. */

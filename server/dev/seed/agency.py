@@ -6,6 +6,7 @@ from dev.seed.dining import seed_dining
 from dev.seed.directory import seed_directory
 from dev.seed.documents import seed_documents
 from dev.seed.meetings import seed_meetings
+from dev.seed.notifications import seed_notifications
 from dev.seed.vehicles import seed_vehicles
 from dev.settings import ADMIN_NAME, ADMIN_PHONE
 from heshu.core.clock import SystemClock
@@ -31,6 +32,7 @@ async def seed_demo_agency(settings: Settings) -> None:
             await create_admin(db_session, name=ADMIN_NAME, phone=ADMIN_PHONE, now=context.now)
         for seed_feature in (seed_directory, seed_documents, seed_meetings, seed_vehicles, seed_dining, seed_access):
             await seed_feature(context)
+        await seed_notifications(context)
     await app_context.engine.dispose()
 
     print("Loaded the demo agency. Test logins:")
