@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DepartmentFormSheet } from '@/components/directory/DepartmentFormSheet';
 import { DepartmentList } from '@/components/directory/DepartmentList';
 import { DepartmentMenu } from '@/components/directory/DepartmentMenu';
 import { FloatingActionButton, Screen, SearchField, SectionHeader, TextButton } from '@/components/ui';
@@ -17,8 +16,7 @@ export function DepartmentAdminScreen({ navigation }: StackScreenProps<'Departme
   const deleteDepartment = useDeleteDepartment();
   const [searchText, setSearchText] = useState('');
   const [menuDepartment, setMenuDepartment] = useState<DepartmentNode | null>(null);
-  const [formProps, setFormProps] = useState<{ department?: DepartmentNode; parentId: string | null } | null>(null);
-  const openCreateForm = (): void => setFormProps({ parentId: null });
+  const openCreateForm = (): void => navigation.navigate('DepartmentForm', { parentId: null });
 
   async function confirmDeletion({ id, name }: DepartmentNode): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -65,13 +63,10 @@ export function DepartmentAdminScreen({ navigation }: StackScreenProps<'Departme
       {menuDepartment && (
         <DepartmentMenu
           department={menuDepartment}
-          onEdit={() => setFormProps({ department: menuDepartment, parentId: menuDepartment.parentId })}
-          onAddChild={() => setFormProps({ parentId: menuDepartment.id })}
           onDelete={() => confirmDeletion(menuDepartment)}
           onClose={() => setMenuDepartment(null)}
         />
       )}
-      {formProps && <DepartmentFormSheet {...formProps} onClose={() => setFormProps(null)} />}
       <FloatingActionButton label={t('directory.departmentAdmin.add')} onPress={openCreateForm} />
     </Screen>
   );

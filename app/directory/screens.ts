@@ -3,6 +3,7 @@ import type { DirectoryRoutes } from '@/types/navigation/directory';
 
 import { DepartmentAdminScreen } from './DepartmentAdminScreen';
 import { DepartmentDetailScreen } from './DepartmentDetailScreen';
+import { DepartmentFormScreen } from './DepartmentFormScreen';
 import { DepartmentOrderScreen } from './DepartmentOrderScreen';
 import { HandoverScreen } from './HandoverScreen';
 import { PersonAdminScreen } from './PersonAdminScreen';
@@ -18,6 +19,7 @@ export const directoryScreens: ScreenRegistry<DirectoryRoutes> = {
   PersonCreate: PersonCreateScreen,
   PersonEdit: PersonEditScreen,
   DepartmentAdmin: DepartmentAdminScreen,
+  DepartmentForm: DepartmentFormScreen,
   DepartmentOrder: DepartmentOrderScreen,
   PersonOrder: PersonOrderScreen,
   Handover: HandoverScreen,

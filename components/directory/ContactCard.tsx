@@ -31,20 +31,22 @@ export function ContactCard({ person }: { person: PersonResponse }): ReactElemen
       {phone !== null && (
         <Row wraps style={styles.actions}>
           <Button grow={1} icon="call-outline" label={t('directory.detail.call')} onPress={() => callPhone(phone)} />
-          <Button
-            grow={1}
-            variant="tonal"
-            icon="chatbubble-outline"
-            label={t('directory.detail.sms')}
-            onPress={() => composeSms(phone)}
-          />
-          <Button
-            grow={1}
-            variant="tonal"
-            icon="copy-outline"
-            label={t('directory.detail.copy')}
-            onPress={() => copyPhone(phone)}
-          />
+          <Row style={styles.secondaryActions}>
+            <Button
+              grow={1}
+              variant="tonal"
+              icon="chatbubble-outline"
+              label={t('directory.detail.sms')}
+              onPress={() => composeSms(phone)}
+            />
+            <Button
+              grow={1}
+              variant="tonal"
+              icon="copy-outline"
+              label={t('directory.detail.copy')}
+              onPress={() => copyPhone(phone)}
+            />
+          </Row>
         </Row>
       )}
     </Card>
@@ -55,4 +57,6 @@ const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: spacing.xxs, paddingTop: spacing.xxl },
   name: { maxWidth: '100%', marginTop: spacing.md },
   actions: { alignSelf: 'stretch', marginTop: spacing.xl },
+  // On a narrow screen these two wrap together, below the call button.
+  secondaryActions: { flexGrow: 2, flexShrink: 1 },
 });

@@ -38,7 +38,8 @@ export function DepartmentField({ label, errorMessage, ...pickerProps }: Departm
         onPress={openPicker}
         style={[
           styles.box,
-          { backgroundColor: colors.surface, borderColor: errorMessage ? colors.error : colors.controlBorder },
+          { backgroundColor: colors.surface, borderColor: colors.controlBorder },
+          Boolean(errorMessage) && { borderWidth: 2, borderColor: colors.error },
         ]}
       >
         <Typography color={selectedLabel ? 'textPrimary' : 'textSecondary'}>{text}</Typography>

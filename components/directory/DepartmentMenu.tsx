@@ -7,16 +7,12 @@ import type { DepartmentNode } from '@/utils/directory/departmentTree';
 
 interface DepartmentMenuProps {
   department: DepartmentNode;
-  onEdit: () => void;
-  onAddChild: () => void;
   onDelete: () => void;
   onClose: () => void;
 }
 
 export function DepartmentMenu({
-  department: { id, name, people, children },
-  onEdit,
-  onAddChild,
+  department: { id, parentId, name, people, children },
   onDelete,
   onClose,
 }: DepartmentMenuProps): ReactElement {
@@ -25,8 +21,16 @@ export function DepartmentMenu({
   const isEmpty = people.length === 0 && children.length === 0;
 
   const actions: SheetAction[] = [
-    { icon: 'create-outline', label: t('directory.departmentAdmin.edit'), onPress: onEdit },
-    { icon: 'add-circle-outline', label: t('directory.departmentAdmin.addChild'), onPress: onAddChild },
+    {
+      icon: 'create-outline',
+      label: t('directory.departmentAdmin.edit'),
+      onPress: () => navigation.navigate('DepartmentForm', { departmentId: id, parentId }),
+    },
+    {
+      icon: 'add-circle-outline',
+      label: t('directory.departmentAdmin.addChild'),
+      onPress: () => navigation.navigate('DepartmentForm', { parentId: id }),
+    },
   ];
   if (people.length > 1) {
     actions.push({

@@ -1,17 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PersonRow } from '@/components/people/PersonRow';
 import { Badge, BottomBar, Button, ListCard, ScrollContent, Section } from '@/components/ui';
+import { useCloseAfterSave } from '@/hooks/directory/useCloseAfterSave';
 import { useDirectory } from '@/hooks/directory/useDirectory';
 import { useCompleteHandover } from '@/hooks/directory/useHandover';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { createFormResolver } from '@/services/api/formResolver';
 import type { HandoverPreview, HandoverRequest } from '@/services/api/generated';
 import { validateHandoverRequest } from '@/services/api/generated/validators.gen';
-import { requestConfirmation, showSuccess } from '@/services/feedback';
+import { requestConfirmation } from '@/services/feedback';
 
 import { HandoverOptions } from './HandoverOptions';
 import { HandoverWork } from './HandoverWork';
@@ -28,7 +27,6 @@ interface HandoverFormProps {
 
 export function HandoverForm({ preview, initialName = '', initialPhone = '' }: HandoverFormProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { predecessor } = preview;
   const completeHandover = useCompleteHandover(predecessor.id);
   const [kind, setKind] = useState<SuccessorKind>(initialName ? 'new' : 'existing');
@@ -44,7 +42,7 @@ export function HandoverForm({ preview, initialName = '', initialPhone = '' }: H
       transferGrants: false,
     },
   });
-  const { disableGuard } = useDiscardGuard(formState.isDirty);
+  const closeForm = useCloseAfterSave(formState.isDirty);
   const successorId = useWatch({ control, name: 'successorId' });
   const existingSuccessor = useDirectory().data?.people.find(({ id }) => id === successorId);
 
@@ -59,13 +57,7 @@ export function HandoverForm({ preview, initialName = '', initialPhone = '' }: H
       confirmLabel: t('directory.handover.confirm'),
     });
     if (isConfirmed) {
-      completeHandover.mutate(request, {
-        onSuccess() {
-          showSuccess(t('directory.handover.done', names));
-          disableGuard();
-          navigation.goBack();
-        },
-      });
+      completeHandover.mutate(request, { onSuccess: () => closeForm(t('directory.handover.done', names)) });
     }
   });
 

@@ -1,12 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomBar, Button, ListCard, Screen, ScrollContent, Section } from '@/components/ui';
-import { ReorderableList } from '@/components/ui/ReorderableList';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { showSuccess } from '@/services/feedback';
+import { BottomBar, Button, ListCard, ReorderableList, Screen, ScrollContent, Section } from '@/components/ui';
+import { useCloseAfterSave } from '@/hooks/directory/useCloseAfterSave';
 
 interface OrderEditorProps<Item> {
   title: string;
@@ -26,23 +23,16 @@ export function OrderEditor<Item extends { id: string }>({
   renderRow,
 }: OrderEditorProps<Item>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   // Only ids are stored, so the edit survives a sync that adds or removes an item.
   const [editedIds, setEditedIds] = useState<string[]>([]);
   const itemsById = new Map(items.map((item) => [item.id, item]));
   const orderedItems = [...new Set([...editedIds, ...itemsById.keys()])].flatMap((id) => itemsById.get(id) ?? []);
   const isDirty = orderedItems.some((item, index) => item !== items[index]);
-  const { disableGuard } = useDiscardGuard(isDirty);
+  const closeForm = useCloseAfterSave(isDirty);
 
   function saveOrder(): void {
     const orderedIds = orderedItems.map(({ id }) => id);
-    mutation.mutate(orderedIds, {
-      onSuccess() {
-        showSuccess(t('common.saved'));
-        disableGuard();
-        navigation.goBack();
-      },
-    });
+    mutation.mutate(orderedIds, { onSuccess: () => closeForm() });
   }
 
   return (

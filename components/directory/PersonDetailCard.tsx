@@ -62,5 +62,5 @@ function LabeledRow({ label, ...rowProps }: ListRowProps & { label: string }): R
 }
 
 const styles = StyleSheet.create({
-  label: { minWidth: 84 },
+  label: { minWidth: 88 },
 });

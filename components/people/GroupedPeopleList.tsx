@@ -20,6 +20,7 @@ export interface GroupedPeopleListProps extends Pick<
   tree: Pick<DepartmentTree, 'roots' | 'peopleWithoutDepartment'>;
   /** Without it, only the user's own department starts expanded. */
   startsExpanded: boolean;
+  dividerInset?: number;
   getRowProps: (person: PersonResponse) => Partial<ListRowProps>;
   renderDepartmentControl?: (department: DepartmentNode) => ReactNode;
 }
@@ -28,6 +29,7 @@ export interface GroupedPeopleListProps extends Pick<
 export function GroupedPeopleList({
   tree,
   startsExpanded,
+  dividerInset = PERSON_ROW_INSET,
   getRowProps,
   renderDepartmentControl,
   ...listProps
@@ -72,7 +74,7 @@ export function GroupedPeopleList({
           <ListCardSegment
             isFirst={row.startsCard}
             isLast={rows[index + 1]?.startsCard ?? true}
-            dividerInset={row.kind === 'person' && rows[index - 1]?.kind === 'person' ? PERSON_ROW_INSET : 0}
+            dividerInset={row.kind === 'person' && rows[index - 1]?.kind === 'person' ? dividerInset : 0}
           >
             {renderRow(row)}
           </ListCardSegment>

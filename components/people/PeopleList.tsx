@@ -44,7 +44,7 @@ export function PeopleList({
     return <GroupedPeopleList {...listProps} tree={tree} header={header} startsExpanded={startsExpanded} />;
   }
 
-  const { query, footer, emptyState, getRowProps } = listProps;
+  const { query, footer, emptyState, getRowProps, dividerInset = PERSON_ROW_INSET } = listProps;
   const noResultsState = (
     <EmptyState
       icon="search-outline"
@@ -63,7 +63,7 @@ export function PeopleList({
       emptyState={isSearching ? noResultsState : emptyState}
       keyExtractor={(entry) => entry.person.id}
       renderItem={({ item: entry, index }) => (
-        <ListCardSegment isFirst={index === 0} isLast={index === results.length - 1} dividerInset={PERSON_ROW_INSET}>
+        <ListCardSegment isFirst={index === 0} isLast={index === results.length - 1} dividerInset={dividerInset}>
           <SearchResultRow entry={entry} terms={terms} {...getRowProps(entry.person)} />
         </ListCardSegment>
       )}

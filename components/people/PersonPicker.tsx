@@ -21,6 +21,9 @@ import { DepartmentCheckbox } from './DepartmentCheckbox';
 import { NoPeopleState } from './NoPeopleState';
 import { PeopleList } from './PeopleList';
 
+// Aligns with the text of a row that starts with a selection mark and an avatar.
+const DIVIDER_INSET = 106;
+
 type PickerTab = 'all' | 'leaders' | 'selected';
 
 interface PersonPickerProps {
@@ -124,6 +127,7 @@ export function PersonPicker({
             people={{ all: people, leaders, selected: selection.selectedPeople }[tab]}
             searchText={searchText}
             isFlat={tab === 'selected'}
+            dividerInset={DIVIDER_INSET}
             getRowProps={getRowProps}
             renderHeader={renderHeader}
             renderDepartmentControl={allowsDepartments ? renderDepartmentCheckbox : undefined}

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Typography, type ListRowProps } from '@/components/ui';
+import { Row, Typography, type ListRowProps } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { hasMatch, highlightPinyin, highlightText } from '@/utils/directory/highlights';
 import type { SearchEntry, SearchTerm } from '@/utils/directory/search';
 import { formatPhone } from '@/utils/phone';
 import { joinDetails } from '@/utils/text';
 
 import { HighlightedText } from './HighlightedText';
+import { LeaderBadge } from './LeaderBadge';
 import { PersonRow } from './PersonRow';
 
 interface SearchResultRowProps extends Partial<ListRowProps> {
@@ -28,19 +31,24 @@ export function SearchResultRow({
   return (
     <PersonRow
       person={person}
-      title={
-        <>
-          <HighlightedText hasFill segments={pinyinMatch?.name ?? highlightText(person.name, terms)} />
+      title={<HighlightedText hasFill segments={pinyinMatch?.name ?? highlightText(person.name, terms)} />}
+      badge={
+        <Row gap={spacing.sm} style={pinyinMatch && styles.remainingWidth}>
           {pinyinMatch && (
-            <Typography variant="bodySmall" color="textSecondary">
-              {'  '}
+            <Typography variant="bodySmall" color="textSecondary" numberOfLines={1}>
               <HighlightedText segments={pinyinMatch.pinyin} />
             </Typography>
           )}
-        </>
+          {person.isLeader && <LeaderBadge />}
+        </Row>
       }
       subtitle={subtitle && <HighlightedText segments={highlightText(subtitle, terms)} />}
       {...rowProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // On a narrow screen the pinyin is truncated, and the name does not wrap.
+  remainingWidth: { flex: 1 },
+});

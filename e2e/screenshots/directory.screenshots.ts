@@ -1,5 +1,6 @@
 import { test } from './fixtures';
 import { openDepartmentMenu, openPersonDetail, openPersonEditor, pickPerson, searchPeople } from '../support/directory';
+import { openRoutingForm, selectTab } from '../support/documents';
 import { disconnect } from '../support/offline';
 import { getVisibleText, openTab, pressButton } from '../support/preview';
 
@@ -101,4 +102,18 @@ test('rank order', async ({ page, openDemo, captureScreen }) => {
   await pressButton(page, '人员排序');
   await pressButton(page, '移动第 2 项');
   await captureScreen('directory-admin-rank-order');
+});
+
+test('person picker', async ({ page, openDemo, captureScreen }) => {
+  await openDemo('staff');
+  await openRoutingForm(page);
+  await selectTab(page, '传阅');
+  await pressButton(page, '从通讯录添加');
+  await page.getByRole('checkbox', { name: '选择县政府', exact: true }).click();
+  await page.getByRole('checkbox', { name: '周卫东' }).click();
+  await captureScreen('directory-picker-departments');
+  await selectTab(page, '仅领导');
+  await captureScreen('directory-picker-leaders');
+  await selectTab(page, '已选');
+  await captureScreen('directory-picker-selected');
 });

@@ -1,13 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useCloseAfterSave } from '@/hooks/directory/useCloseAfterSave';
 import { getFailureMessage, parseFailure } from '@/services/api/errors';
 import { createFormResolver } from '@/services/api/formResolver';
 import type { PersonCreate, PersonResponse } from '@/services/api/generated';
 import { validatePersonCreate } from '@/services/api/generated/validators.gen';
-import { showError, showSuccess } from '@/services/feedback';
+import { showError } from '@/services/feedback';
 import { joinDetails } from '@/utils/text';
 
 interface PersonForm {
@@ -19,20 +18,13 @@ interface PersonForm {
 /** The form of a screen that edits `person`, or that adds a person without it. */
 export function usePersonForm(person?: PersonResponse): PersonForm {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const form = useForm({
     resolver: createFormResolver(validatePersonCreate),
     values: getFormValues(person),
     // A refetch of `person` updates only the fields that the user has not edited.
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
-  const { disableGuard } = useDiscardGuard(form.formState.isDirty);
-
-  function closeForm(): void {
-    showSuccess(t('common.saved'));
-    disableGuard();
-    navigation.goBack();
-  }
+  const closeForm = useCloseAfterSave(form.formState.isDirty);
 
   function showSaveError(error: unknown): void {
     const failure = parseFailure(error);
@@ -44,7 +36,7 @@ export function usePersonForm(person?: PersonResponse): PersonForm {
     }
   }
 
-  return { form, saveCallbacks: { onSuccess: closeForm, onError: showSaveError } };
+  return { form, saveCallbacks: { onSuccess: () => closeForm(), onError: showSaveError } };
 }
 
 function getFormValues(person: PersonResponse | undefined): PersonCreate {

@@ -5,6 +5,7 @@ export type DirectoryRoutes = {
   PersonCreate: undefined;
   PersonEdit: { personId: string };
   DepartmentAdmin: undefined;
+  DepartmentForm: { departmentId?: string; parentId: string | null };
   DepartmentOrder: { parentId: string | null };
   PersonOrder: { departmentId: string };
   Handover: { personId: string; successorName?: string; successorPhone?: string };

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { DepartmentField } from '@/components/directory/DepartmentField';
+import { BottomBar, Button, FormField, Screen, ScrollContent } from '@/components/ui';
+import { useCloseAfterSave } from '@/hooks/directory/useCloseAfterSave';
+import { useSaveDepartment } from '@/hooks/directory/useDepartmentAdmin';
+import { useDepartmentTree } from '@/hooks/directory/useDirectory';
+import { getErrorMessage, parseFailure } from '@/services/api/errors';
+import { createFormResolver } from '@/services/api/formResolver';
+import { validateDepartmentCreate } from '@/services/api/generated/validators.gen';
+import { showError } from '@/services/feedback';
+import type { StackScreenProps } from '@/types/navigation';
+import { findDepartment } from '@/utils/directory/departmentTree';
+
+/** Renames or moves the department `departmentId`, or adds one without it. */
+export function DepartmentFormScreen({ route }: StackScreenProps<'DepartmentForm'>): ReactElement {
+  const { t } = useTranslation();
+  const { departmentId, parentId } = route.params;
+  const department = findDepartment(useDepartmentTree(), departmentId);
+  const saveDepartment = useSaveDepartment(departmentId);
+  const { control, formState, handleSubmit, setError } = useForm({
+    resolver: createFormResolver(validateDepartmentCreate),
+    defaultValues: { name: department?.name ?? '', parentId },
+  });
+  const closeForm = useCloseAfterSave(formState.isDirty);
+
+  function showSaveError(error: unknown): void {
+    if (parseFailure(error).code === 'duplicate_department_name') {
+      setError('name', { message: getErrorMessage(error) });
+    } else {
+      showError(error);
+    }
+  }
+
+  const submitForm = handleSubmit((values) =>
+    saveDepartment.mutate(values, { onSuccess: () => closeForm(), onError: showSaveError }),
+  );
+
+  return (
+    <Screen kind="form" title={t(departmentId ? 'directory.departmentAdmin.edit' : 'directory.departmentAdmin.add')}>
+      <ScrollContent>
+        <FormField
+          control={control}
+          name="name"
+          label={t('directory.departmentAdmin.name')}
+          autoFocus={!departmentId}
+        />
+        <Controller
+          control={control}
+          name="parentId"
+          render={({ field }) => (
+            <DepartmentField
+              label={t('directory.departmentAdmin.parent')}
+              value={field.value ?? null}
+              nullOptionLabel={t('directory.departmentAdmin.noParent')}
+              excludedDepartment={department}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </ScrollContent>
+      <BottomBar>
+        <Button grow={1} label={t('common.save')} isLoading={saveDepartment.isPending} onPress={submitForm} />
+      </BottomBar>
+    </Screen>
+  );
+}
