@@ -2,8 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PERSON_ROW_INSET } from '@/components/people/PersonRow';
-import { EmptyState, ListCardSegment, SectionHeader, VirtualList } from '@/components/ui';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { DayHeader, EmptyState, ListCardSegment, VirtualList } from '@/components/ui';
 import type { AuditEventResponse } from '@/services/api/generated';
 import { getDayOffset } from '@/utils/dates';
 
@@ -23,7 +22,6 @@ interface AuditEventListProps {
 /** Events in one card for each day. */
 export function AuditEventList({ events, query, onOpenEvent, onClearFilter }: AuditEventListProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDay, formatWeekday, getRelativeDayName } = useDateFormatter();
   return (
     <VirtualList
       items={events}
@@ -41,12 +39,7 @@ export function AuditEventList({ events, query, onOpenEvent, onClearFilter }: Au
         const isFirstOfDay = !isSameDay(event, events[index - 1]);
         return (
           <>
-            {isFirstOfDay && (
-              <SectionHeader
-                title={getRelativeDayName(event.at) ?? formatWeekday(event.at)}
-                subtitle={formatDay(event.at)}
-              />
-            )}
+            {isFirstOfDay && <DayHeader date={event.at} />}
             <ListCardSegment
               isFirst={isFirstOfDay}
               isLast={!isSameDay(event, events[index + 1])}
