@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { pickPerson } from './support/directory';
 import { expect, test as base } from './support/fixtures';
-import { disconnect, reconnect } from './support/offline';
+import { disconnect, reconnect, restartOffline, waitForStoredQuery } from './support/offline';
 import { getDeviceCalls, getVisibleText, pressButton } from './support/preview';
 import {
   createVehicleScenario,
@@ -251,6 +251,22 @@ test.describe('driver', () => {
     await reconnect(page);
 
     await expect.poll(() => scenario.fetchRequest(request)).toMatchObject({ state: 'completed', distanceKm: 52 });
+  });
+
+  test('an assignment that was never opened is readable after an offline restart', async ({
+    page,
+    openApp,
+    scenario,
+  }) => {
+    const request = await scenario.createApprovedRequest();
+    await openApp(request.driver);
+    await waitForStoredQuery(page, 'getHome');
+    await page.waitForFunction(() => Object.keys(localStorage).some((key) => /queryTime.*"driver".*"open"/.test(key)));
+
+    await restartOffline(page);
+    await openRequest(page, '我的出车', request);
+
+    await expect(page.getByRole('button', { name: `呼叫${scenario.requester.name}` })).toBeVisible();
   });
 
   test('an end reading below the start reading is reported in the form', async ({ page, openApp, scenario }) => {
