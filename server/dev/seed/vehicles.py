@@ -2,7 +2,6 @@ from datetime import datetime, timedelta
 from typing import NamedTuple
 
 from dev.seed.context import SeedContext
-from heshu.notifications.recording import resolve_notifications
 from heshu.vehicles.fleet import create_driver, create_vehicle
 from heshu.vehicles.models import VehicleRequest
 from heshu.vehicles.requests import complete_request, create_request
@@ -72,8 +71,6 @@ async def seed_vehicles(context: SeedContext) -> None:
             actor=manager,
             now=get_review_time(request),
         )
-        # A driver's unread notification would be followed by an SMS.
-        await resolve_notifications(db_session, subject_id=request.id, now=context.now)
         if request.end_at <= context.now:
             await seed_completion(context, request, distance_km)
 
