@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DocumentLoader } from '@/components/documents/DocumentLoader';
 import { DocumentView } from '@/components/documents/detail/DocumentView';
+import { RoutingForm } from '@/components/documents/form/RoutingForm';
 import { useServices } from '@/hooks/useServices';
 import type { StackScreenProps } from '@/types/navigation';
 
@@ -14,7 +15,13 @@ export function DocumentDetailScreen({ route }: StackScreenProps<'DocumentDetail
 
   return (
     <DocumentLoader documentId={route.params.documentId} title={t('documents.detail.title')}>
-      {(document) => <DocumentView key={document.id} document={document} />}
+      {(document) =>
+        document.state === 'draft' ? (
+          <RoutingForm source={document} />
+        ) : (
+          <DocumentView key={document.id} document={document} />
+        )
+      }
     </DocumentLoader>
   );
 }

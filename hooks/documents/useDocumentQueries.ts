@@ -2,18 +2,21 @@ import {
   skipToken,
   useInfiniteQuery,
   useQuery,
-  type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { useServices } from '@/hooks/useServices';
-import type { DocumentDetail, DocumentPage, DocumentResponse, InboxTab } from '@/services/api/generated';
+import type { DocumentDetail, DocumentResponse, InboxTab } from '@/services/api/generated';
+import { flattenPages } from '@/services/api/paging';
 import { getDocumentDetailOptions, getInboxOptions } from '@/services/documents/queries';
 import { getDocumentFileUri } from '@/services/offline/documentFiles';
 
-export function useInbox(tab: InboxTab, search?: string): UseInfiniteQueryResult<InfiniteData<DocumentPage>> {
-  return useInfiniteQuery(getInboxOptions(tab, search));
+export function useInbox(
+  tab: InboxTab,
+  { search, enabled }: { search?: string; enabled?: boolean },
+): UseInfiniteQueryResult<DocumentResponse[]> {
+  return useInfiniteQuery({ ...getInboxOptions(tab, search), enabled, select: flattenPages });
 }
 
 export function useDocumentDetail(documentId: string): UseQueryResult<DocumentDetail> {

@@ -13,7 +13,7 @@ export const documents: Translation<typeof source.documents> = {
     purged: 'File removed',
   },
   progress: { sign: 'Step {{position}}/{{total}}', read: '{{position}}/{{total}} read' },
-  dueAt: 'Due {{time}}',
+  dueAt: 'Due: {{time}}',
   overdueToday: 'Overdue · {{time}}',
   overdueDays: '{{count}} days overdue · {{day}}',
   overdueDays_one: '1 day overdue · {{day}}',

@@ -2,8 +2,7 @@ import type { InboxTab } from '@/services/api/generated';
 import { getDocumentOptions, listDocumentsInfiniteOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { pagingOptions } from '@/services/api/paging';
 
-// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- The generated options type has no name.
-export function getInboxOptions(tab: InboxTab, search = '') {
+export function getInboxOptions(tab: InboxTab, search = ''): ReturnType<typeof listDocumentsInfiniteOptions> {
   return { ...listDocumentsInfiniteOptions({ query: search ? { tab, search } : { tab } }), ...pagingOptions };
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Chip, Row } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { applyPhrase } from '@/utils/documents/phrases';
 
 interface PhraseChipsProps {
@@ -15,7 +16,7 @@ export function PhraseChips({ phrases, comment, onChange }: PhraseChipsProps): R
   const { t } = useTranslation();
   const separator = t('documents.detail.phraseSeparator');
   return (
-    <Row wraps style={styles.chips}>
+    <Row wraps gap={0} style={styles.chips}>
       {phrases.map((phrase) => (
         <Chip
           key={phrase}
@@ -29,5 +30,5 @@ export function PhraseChips({ phrases, comment, onChange }: PhraseChipsProps): R
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
+  chips: { columnGap: spacing.md },
 });

@@ -30,6 +30,7 @@ export function ContentFields({
       <FormField
         control={control}
         name="title"
+        multiline
         component={TextRow}
         label={t('documents.form.titleLabel')}
         placeholder={t('documents.form.titlePlaceholder')}

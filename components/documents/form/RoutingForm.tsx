@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -13,8 +13,10 @@ import { RecipientsField } from './RecipientsField';
 import { RoutingOptions } from './RoutingOptions';
 
 /** `source` is a draft to finish or a document to resubmit. */
-export function RoutingForm({ source }: { source?: DocumentDetail }): ReactElement {
+export function RoutingForm(props: { source?: DocumentDetail }): ReactElement {
   const { t } = useTranslation();
+  // Sending a draft changes its state before the form closes.
+  const [source] = useState(props.source);
   const { form, attachmentField, uploadProgress, rejectionMessage, submitRouting, submitDraft, confirmDraftDeletion } =
     useRoutingForm(source);
   const { control } = form;
@@ -22,6 +24,13 @@ export function RoutingForm({ source }: { source?: DocumentDetail }): ReactEleme
   const firstRecipient = useDirectory().data?.people.find(({ id }) => id === recipientIds[0]);
   const isDraft = source?.state === 'draft';
   const isUploading = uploadProgress !== null;
+
+  function getTitle(): string {
+    if (!source) {
+      return t('documents.form.title');
+    }
+    return t(isDraft ? 'documents.states.draft' : 'documents.form.resubmitTitle');
+  }
 
   function getSendLabel(): string {
     if (!firstRecipient) {
@@ -35,7 +44,7 @@ export function RoutingForm({ source }: { source?: DocumentDetail }): ReactEleme
   return (
     <Screen
       kind="form"
-      title={t(source && !isDraft ? 'documents.form.resubmitTitle' : 'documents.form.title')}
+      title={getTitle()}
       headerAction={
         isDraft ? (
           <IconButton icon="trash-outline" label={t('documents.form.deleteDraft')} onPress={confirmDraftDeletion} />

@@ -6,7 +6,15 @@ import { sizes, spacing, typography } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 /** A borderless variant of `TextField` for a row of a `ListCard`. */
-export function TextRow({ label, errorMessage, ref, value, placeholder, onChangeText }: TextFieldProps): ReactElement {
+export function TextRow({
+  label,
+  errorMessage,
+  ref,
+  value,
+  placeholder,
+  multiline,
+  onChangeText,
+}: TextFieldProps): ReactElement {
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -21,7 +29,9 @@ export function TextRow({ label, errorMessage, ref, value, placeholder, onChange
         placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
+        multiline={multiline}
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
@@ -38,7 +48,9 @@ const styles = StyleSheet.create({
   input: {
     minHeight: sizes.minTouchTarget,
     marginTop: -spacing.md,
-    padding: 0,
+    paddingHorizontal: 0,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.md,
     fontSize: typography.body.fontSize,
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -9,7 +9,6 @@ import { useInbox } from '@/hooks/documents/useDocumentQueries';
 import { useHomeSummary } from '@/hooks/home/useHomeSummary';
 import { useWaitingActions } from '@/hooks/offline/useActionQueue';
 import type { DocumentResponse, InboxTab } from '@/services/api/generated';
-import { flattenPages } from '@/services/api/paging';
 import { isTaskTab } from '@/utils/documents/inbox';
 
 import { DocumentCard } from './DocumentCard';
@@ -23,7 +22,7 @@ interface InboxListProps {
 
 export function InboxList(props: InboxListProps): ReactElement {
   const { tab, search } = props;
-  const query = useInbox(tab, search);
+  const query = useInbox(tab, { search });
   const summaryQuery = useHomeSummary();
   const sendActions = useWaitingActions('sendDocument');
   const waitingActions = tab === 'sent' && !search ? sendActions : [];
@@ -53,7 +52,7 @@ export function InboxList(props: InboxListProps): ReactElement {
   if (!query.data && waitingActions.length > 0) {
     return renderList([]);
   }
-  return <QueryView query={query}>{(data) => renderList(flattenPages(data))}</QueryView>;
+  return <QueryView query={query}>{renderList}</QueryView>;
 }
 
 function TaskCount({ count }: { count: number }): ReactElement {

@@ -67,7 +67,10 @@ export function StepRow({ document, step }: StepRowProps): ReactElement {
     if (step.actedAt) {
       return formatInstant(step.actedAt);
     }
-    return dueLabel?.isOverdue ? t('documents.trail.overdue') : dueLabel?.text;
+    if (dueLabel?.isOverdue) {
+      return t('documents.trail.overdue');
+    }
+    return step.action === 'sign' ? dueLabel?.text : undefined;
   }
 
   return (

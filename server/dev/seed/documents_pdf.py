@@ -6,9 +6,11 @@ from datetime import date
 from io import BytesIO
 
 from fpdf import FPDF, Align, XPos, YPos
-from fpdf.enums import TextMode, WrapMode
+from fpdf.enums import TextMode
 from pylopdf_fonts_zh_cn import serif_path
 from pypdf import PdfReader, PdfWriter
+
+from heshu.documents.line_breaking import wrap_paragraph
 
 RED = (200, 30, 30)
 BLACK = (20, 20, 20)
@@ -48,27 +50,24 @@ def write_official_text(pdf: FPDF, text: OfficialText) -> None:
         pdf.line(pdf.l_margin, pdf.y + 2, pdf.w - pdf.r_margin, pdf.y + 2)
     pdf.ln(10)
     with pdf.local_context(draw_color=BLACK, text_mode=TextMode.FILL_STROKE, line_width=0.25):
-        write_paragraph(pdf, text.title, font_size=26, align=Align.C, side_padding=18)
+        write_paragraph(pdf, text.title, font_size=26, align=Align.C, max_width=122)
     pdf.ln(5)
     write_paragraph(pdf, f"{text.addressee}：")
     for paragraph in text.paragraphs:
         write_paragraph(pdf, f"　　{paragraph}")
     pdf.ln(10)
     day = text.issue_date
-    write_paragraph(pdf, f"{text.issuer}\n{day.year}年{day.month}月{day.day}日", align=Align.R)
+    write_paragraph(pdf, text.issuer, align=Align.R)
+    write_paragraph(pdf, f"{day.year}年{day.month}月{day.day}日", align=Align.R)
 
 
-def write_paragraph(
-    pdf: FPDF, text: str, *, font_size: int = 19, align: Align = Align.L, side_padding: int = 0
-) -> None:
+def write_paragraph(pdf: FPDF, text: str, *, font_size: int = 19, align: Align = Align.L, max_width: int = 168) -> None:
     pdf.set_font_size(font_size)
     pdf.multi_cell(
         w=0,
         h=font_size * 0.62,
-        text=text,
+        text=wrap_paragraph(text, max_width=max_width, measure_width=pdf.get_string_width),
         align=align,
-        padding=(0, side_padding),
-        wrapmode=WrapMode.CHAR,
         new_x=XPos.LMARGIN,
         new_y=YPos.NEXT,
     )

@@ -12,11 +12,9 @@ from heshu.documents.decisions import check_can_act, check_step_action, record_a
 from heshu.documents.errors import DocumentErrorCode
 from heshu.documents.loading import StepNotFoundError, lock_step
 from heshu.documents.models import Document, RouteStep, SkipReason, StepAction, StepOrigin, StepState
-from heshu.documents.notifications import list_reassigner_ids
 from heshu.documents.permissions import get_permissions
 from heshu.documents.routing import advance_routing
-from heshu.documents.steps import check_step_count, get_pending_steps, has_task, insert_step_after, skip_step
-from heshu.notifications.recording import resolve_notifications
+from heshu.documents.steps import check_step_count, has_task, insert_step_after, skip_step
 
 
 async def transfer_step(
@@ -72,8 +70,9 @@ async def reassign_step(
         raise ForbiddenError(f"an officeAdmin cannot reassign step_id={step_id} to themselves")
     _check_no_duplicate(document, person, step.action)
 
+    step.needs_reassignment = False
     insert_step_after(document, step, person=person, origin=StepOrigin.REASSIGNMENT, added_by=actor)
-    await _finish_reassignment(db_session, document=document, step=step, now=now)
+    await advance_routing(db_session, document=document, now=now)
     return document
 
 
@@ -85,7 +84,7 @@ async def dismiss_step(db_session: AsyncSession, *, step_id: UUID, actor: Person
     await _check_can_reassign(db_session, document=document, step=step, actor=actor, now=now)
     check_step_action(step, StepAction.READ)
     skip_step(step, SkipReason.DISMISSAL)
-    await _finish_reassignment(db_session, document=document, step=step, now=now)
+    await advance_routing(db_session, document=document, now=now)
     return document
 
 
@@ -129,13 +128,3 @@ def _check_no_duplicate(document: Document, person: Person, action: StepAction) 
             f"person_id={person.id} already has a step in document_id={document.id}",
             {"name": person.name},
         )
-
-
-async def _finish_reassignment(db_session: AsyncSession, *, document: Document, step: RouteStep, now: datetime) -> None:
-    step.needs_reassignment = False
-    if not any(other_step.needs_reassignment for other_step in document.steps):
-        # A reassigner who also holds a pending step still needs the notification about that step.
-        holder_ids = {pending_step.person_id for pending_step in get_pending_steps(document)}
-        person_ids = set(await list_reassigner_ids(db_session, document)) - holder_ids
-        await resolve_notifications(db_session, subject_id=document.id, person_ids=person_ids, now=now)
-    await advance_routing(db_session, document=document, now=now)

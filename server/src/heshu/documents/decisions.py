@@ -44,11 +44,9 @@ async def decide_step(
     step.comment = comment or None
     await record_actor(db_session, document=document, step=step, actor=actor, now=now)
     if decision is StepState.RETURNED:
-        document.state = DocumentState.RETURNED
-        cancel_unresolved_steps(get_required_steps(document))
-        kind = NotificationKind.DOCUMENT_RETURNED
-        notify_people(db_session, document=document, person_ids=[document.sender_id], kind=kind, now=now)
-    await advance_routing(db_session, document=document, now=now)
+        await _return_to_sender(db_session, document=document, now=now)
+    else:
+        await advance_routing(db_session, document=document, now=now)
     return document
 
 
@@ -86,3 +84,11 @@ async def record_actor(
         await db_session.merge(DoneEntry(person_id=person_id, document_id=document.id, acted_at=now))
     holder_ids = await list_step_holder_ids(db_session, document=document, step=step, now=now)
     await resolve_notifications(db_session, subject_id=document.id, person_ids=holder_ids, now=now)
+
+
+async def _return_to_sender(db_session: AsyncSession, *, document: Document, now: datetime) -> None:
+    document.state = DocumentState.RETURNED
+    cancel_unresolved_steps(get_required_steps(document))
+    await advance_routing(db_session, document=document, now=now)
+    kind = NotificationKind.DOCUMENT_RETURNED
+    notify_people(db_session, document=document, person_ids=[document.sender_id], kind=kind, now=now)

@@ -14,7 +14,7 @@ from heshu.directory.queries import lock_active_people
 from heshu.documents.errors import DocumentErrorCode
 from heshu.documents.models import Delegation, Document, RouteStep
 from heshu.documents.notifications import notify_people
-from heshu.documents.permissions import select_actionable_steps
+from heshu.documents.permissions import ACTIONABLE_STEPS, get_viewer_parameters
 from heshu.documents.schemas import DelegationUpdate
 from heshu.notifications.models import NotificationKind
 
@@ -69,6 +69,9 @@ def _validate_delegation(fields: DelegationUpdate, *, actor: Person, now: dateti
 async def _get_delegated_documents(
     db_session: AsyncSession, *, person: Person, delegate: Person, now: datetime
 ) -> set[Document]:
-    step_ids = select(select_actionable_steps(delegate, now).c.id)
-    statement = select(Document).join(Document.steps).where(RouteStep.person_id == person.id)
-    return set(await db_session.scalars(statement.where(RouteStep.id.in_(step_ids))))
+    statement = (
+        select(Document)
+        .join(Document.steps)
+        .where(RouteStep.person_id == person.id, RouteStep.id.in_(select(ACTIONABLE_STEPS.c.id)))
+    )
+    return set(await db_session.scalars(statement, get_viewer_parameters(delegate, now)))

@@ -9,7 +9,7 @@ from sqlalchemy.orm import joinedload
 
 from heshu.directory.models import Person
 from heshu.documents.models import Document, DocumentFile
-from heshu.documents.permissions import can_open_document, select_actionable_steps
+from heshu.documents.permissions import ACTIONABLE_STEPS, CAN_OPEN, get_viewer_parameters
 from heshu.documents.responses import build_document_response
 from heshu.documents.schemas import PendingStepResponse
 
@@ -17,13 +17,13 @@ MAX_PENDING_STEP_COUNT = 500
 
 
 async def list_pending_steps(db_session: AsyncSession, *, actor: Person, now: datetime) -> list[PendingStepResponse]:
-    steps = select_actionable_steps(actor, now)
     result = await db_session.execute(
-        select(Document, steps.c.id)
-        .join(steps, steps.c.document_id == Document.id)
+        select(Document, ACTIONABLE_STEPS.c.id)
+        .join(ACTIONABLE_STEPS, ACTIONABLE_STEPS.c.document_id == Document.id)
         .options(joinedload(Document.file))
         .order_by(Document.due_at, Document.created_at)
-        .limit(MAX_PENDING_STEP_COUNT)
+        .limit(MAX_PENDING_STEP_COUNT),
+        get_viewer_parameters(actor, now),
     )
     return [
         PendingStepResponse(
@@ -40,6 +40,6 @@ async def filter_accessible_ids(
     statement = (
         select(Document.id)
         .outerjoin(Document.file)
-        .where(Document.id.in_(document_ids), DocumentFile.purged_at.is_(None), can_open_document(actor, now))
+        .where(Document.id.in_(document_ids), DocumentFile.purged_at.is_(None), CAN_OPEN)
     )
-    return list(await db_session.scalars(statement))
+    return list(await db_session.scalars(statement, get_viewer_parameters(actor, now)))

@@ -1,21 +1,14 @@
 """Document files in `FILES_DIRECTORY`. These functions block, so they run in a thread."""
 
-import errno
 import hashlib
 import os
 import shutil
-from http import HTTPStatus
 from pathlib import Path
 from typing import BinaryIO
 from uuid import UUID, uuid4
 
-from heshu.core.errors import ApiError, CommonErrorCode
 from heshu.documents.file_validation import validate_file
 from heshu.documents.models import DocumentFile
-
-
-class StorageFullError(ApiError):
-    status_code = HTTPStatus.INSUFFICIENT_STORAGE
 
 
 def get_file_path(files_directory: Path, file_id: UUID) -> Path:
@@ -30,10 +23,8 @@ def store_file(files_directory: Path, *, stream: BinaryIO, name: str) -> Documen
     path = get_file_path(files_directory, file_id)
     try:
         _write_durably(stream, path)
-    except OSError as error:
+    except OSError:
         path.unlink(missing_ok=True)
-        if error.errno in (errno.ENOSPC, errno.EDQUOT, errno.EFBIG):
-            raise StorageFullError(CommonErrorCode.STORAGE_FULL, "FILES_DIRECTORY has no free space") from error
         raise
     with path.open("rb") as stored_file:
         sha256 = hashlib.file_digest(stored_file, "sha256").hexdigest()

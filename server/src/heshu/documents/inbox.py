@@ -4,14 +4,14 @@ from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, Subquery, func, literal, or_, select, union
+from sqlalchemy import Select, SQLColumnExpression, func, literal, or_, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from heshu.core.pagination import fetch_page
 from heshu.directory.models import Person
 from heshu.documents.models import Document, DoneEntry, StepAction
-from heshu.documents.permissions import can_open_document, can_reassign_steps, select_actionable_steps
+from heshu.documents.permissions import ACTIONABLE_STEPS, CAN_OPEN, CAN_REASSIGN, get_viewer_parameters
 from heshu.documents.responses import build_document_response
 from heshu.documents.schemas import DocumentPage, InboxTab
 
@@ -26,24 +26,23 @@ _SORT_COLUMNS: dict[InboxTab, tuple[SQLColumnExpression[Any], ...]] = {
     InboxTab.DONE: (DoneEntry.acted_at, DoneEntry.document_id),
 }
 
-
-def select_tasks(person: Person, now: datetime) -> Subquery:
-    """Select `document_id` and `action` of each row of To read and To sign. A reassignment is listed in To sign."""
-    steps = select_actionable_steps(person, now)
-    reassignments = select(Document.id, literal(StepAction.SIGN.value)).where(can_reassign_steps(person))
-    return union(select(steps.c.document_id, steps.c.action), reassignments).subquery()
+# The rows of the viewer's To read and To sign tabs. A reassignment is listed in To sign.
+TASKS = union(
+    select(ACTIONABLE_STEPS.c.document_id, ACTIONABLE_STEPS.c.action),
+    select(Document.id, literal(StepAction.SIGN.value)).where(CAN_REASSIGN),
+).subquery()
 
 
 async def list_documents(
     db_session: AsyncSession, *, tab: InboxTab, search_text: str, cursor: str | None, actor: Person, now: datetime
 ) -> DocumentPage:
-    statement = _select_tab(tab, actor, now).options(joinedload(Document.file))
+    statement = _select_tab(tab, actor).options(joinedload(Document.file))
     for term in search_text.split():
         columns = (Document.title, Document.reference_number, Document.author_name)
         statement = statement.where(or_(*(column.icontains(term, autoescape=True) for column in columns)))
     documents, next_cursor = await fetch_page(
         db_session,
-        statement,
+        statement.params(get_viewer_parameters(actor, now)),
         sort_columns=_SORT_COLUMNS[tab],
         descending=tab in (InboxTab.SENT, InboxTab.DONE),
         cursor=cursor,
@@ -53,14 +52,13 @@ async def list_documents(
     return DocumentPage(items=items, next_cursor=next_cursor)
 
 
-def _select_tab(tab: InboxTab, person: Person, now: datetime) -> Select[Document]:
+def _select_tab(tab: InboxTab, person: Person) -> Select[Document]:
     if tab is InboxTab.SENT:
         return select(Document).where(Document.sender_id == person.id)
     if tab is InboxTab.DONE:
         return select(Document).join(DoneEntry).where(DoneEntry.person_id == person.id)
-    tasks = select_tasks(person, now)
     action = StepAction.SIGN if tab is InboxTab.TO_SIGN else StepAction.READ
-    return select(Document).join(tasks, tasks.c.document_id == Document.id).where(tasks.c.action == action)
+    return select(Document).join(TASKS, TASKS.c.document_id == Document.id).where(TASKS.c.action == action)
 
 
 async def _get_restricted_ids(
@@ -70,5 +68,5 @@ async def _get_restricted_ids(
     candidate_ids = [document.id for document in documents if document.needs_reassignment]
     if not candidate_ids:
         return set()
-    statement = select(Document.id).where(Document.id.in_(candidate_ids), ~can_open_document(actor, now))
-    return set(await db_session.scalars(statement))
+    statement = select(Document.id).where(Document.id.in_(candidate_ids), ~CAN_OPEN)
+    return set(await db_session.scalars(statement, get_viewer_parameters(actor, now)))

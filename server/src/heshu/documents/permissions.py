@@ -1,15 +1,61 @@
-"""Who may open a document and who may act on it. The inbox, Home and every action share these conditions."""
+"""Who may open a document and who may act on it. The inbox, Home and every action share these conditions.
+
+Building these expressions costs more than running them, so they are built once, with bind parameters.
+A statement that contains one takes its values from `get_viewer_parameters`.
+"""
 
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Subquery, and_, exists, func, or_, select, union_all
+from sqlalchemy import Boolean, Date, Uuid, and_, bindparam, exists, func, or_, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.core.clock import get_local_date
 from heshu.directory.models import Person, Role
 from heshu.documents.models import Delegation, Document, RouteStep, StepAction, StepState
+
+_VIEWER_ID = bindparam("viewer_id", type_=Uuid)
+_VIEWER_IS_ADMIN = bindparam("viewer_is_admin", type_=Boolean)
+_TODAY = bindparam("today", type_=Date)
+
+_PENDING_STEPS = select(RouteStep.id, RouteStep.document_id, RouteStep.action).where(
+    RouteStep.state == StepState.PENDING
+)
+_DELEGATED_STEPS = (
+    _PENDING_STEPS.join(Delegation, Delegation.person_id == RouteStep.person_id)
+    .join(Document, Document.id == RouteStep.document_id)
+    .where(
+        Delegation.delegate_id == _VIEWER_ID,
+        _TODAY.between(Delegation.start_date, Delegation.end_date),
+        RouteStep.action == StepAction.SIGN,
+        Document.sender_id != _VIEWER_ID,
+        Document.author_id != _VIEWER_ID,
+    )
+)
+
+# The pending steps that the viewer holds or covers as a delegate.
+ACTIONABLE_STEPS = union_all(_PENDING_STEPS.where(RouteStep.person_id == _VIEWER_ID), _DELEGATED_STEPS).subquery()
+
+CAN_OPEN = or_(
+    Document.sender_id == _VIEWER_ID,
+    Document.steps.any(
+        or_(and_(RouteStep.grants_access, RouteStep.person_id == _VIEWER_ID), RouteStep.actor_id == _VIEWER_ID)
+    ),
+    exists().where(ACTIONABLE_STEPS.c.document_id == Document.id),
+)
+
+CAN_REASSIGN = and_(
+    Document.needs_reassignment,
+    or_(Document.sender_id == _VIEWER_ID, and_(_VIEWER_IS_ADMIN, Document.sender.has(~Person.active))),
+)
+
+_ACTIONABLE_STEP_IDS = select(func.array_agg(ACTIONABLE_STEPS.c.id)).where(
+    ACTIONABLE_STEPS.c.document_id == Document.id
+)
+_PERMISSIONS_STATEMENT = select(CAN_OPEN, CAN_REASSIGN, _ACTIONABLE_STEP_IDS.scalar_subquery()).where(
+    Document.id == bindparam("document_id")
+)
 
 
 @dataclass(frozen=True)
@@ -24,52 +70,13 @@ class DocumentPermissions:
         return not self.can_open and not self.can_reassign
 
 
-def is_delegation_in_effect(now: datetime) -> ColumnElement[bool]:
-    today = get_local_date(now)
-    return and_(Delegation.start_date <= today, Delegation.end_date >= today)
-
-
-def select_actionable_steps(person: Person, now: datetime) -> Subquery:
-    """Select `id`, `document_id` and `action` of the pending steps that `person` holds or covers as a delegate."""
-    pending_steps = select(RouteStep.id, RouteStep.document_id, RouteStep.action).where(
-        RouteStep.state == StepState.PENDING
-    )
-    delegated_steps = (
-        pending_steps.join(Delegation, Delegation.person_id == RouteStep.person_id)
-        .join(Document, Document.id == RouteStep.document_id)
-        .where(
-            Delegation.delegate_id == person.id,
-            is_delegation_in_effect(now),
-            RouteStep.action == StepAction.SIGN,
-            Document.sender_id != person.id,
-            Document.author_id != person.id,
-        )
-    )
-    return union_all(pending_steps.where(RouteStep.person_id == person.id), delegated_steps).subquery()
-
-
-def can_open_document(person: Person, now: datetime) -> ColumnElement[bool]:
-    return or_(
-        Document.sender_id == person.id,
-        Document.steps.any(and_(RouteStep.grants_access, RouteStep.person_id == person.id)),
-        Document.steps.any(RouteStep.actor_id == person.id),
-        exists().where(select_actionable_steps(person, now).c.document_id == Document.id),
-    )
-
-
-def can_reassign_steps(person: Person) -> ColumnElement[bool]:
-    is_responsible = Document.sender_id == person.id
-    if Role.OFFICE_ADMIN in person.roles:
-        is_responsible = or_(is_responsible, Document.sender.has(~Person.active))
-    return and_(Document.needs_reassignment, is_responsible)
+def get_viewer_parameters(viewer: Person, now: datetime) -> dict[str, object]:
+    return {"viewer_id": viewer.id, "viewer_is_admin": Role.OFFICE_ADMIN in viewer.roles, "today": get_local_date(now)}
 
 
 async def get_permissions(
     db_session: AsyncSession, *, document: Document, person: Person, now: datetime
 ) -> DocumentPermissions:
-    steps = select_actionable_steps(person, now)
-    step_ids = select(func.array_agg(steps.c.id)).where(steps.c.document_id == document.id).scalar_subquery()
-    statement = select(can_open_document(person, now), can_reassign_steps(person), step_ids)
-    result = await db_session.execute(statement.where(Document.id == document.id))
-    can_open, can_reassign, actionable_step_ids = result.one()
+    parameters = get_viewer_parameters(person, now) | {"document_id": document.id}
+    can_open, can_reassign, actionable_step_ids = (await db_session.execute(_PERMISSIONS_STATEMENT, parameters)).one()
     return DocumentPermissions(can_open, can_reassign, list(actionable_step_ids or []))

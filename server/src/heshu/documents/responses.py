@@ -11,7 +11,7 @@ from heshu.documents.file_validation import PDF_MEDIA_TYPE
 from heshu.documents.forwarding import is_forwardable
 from heshu.documents.loading import DocumentNotFoundError, load_document
 from heshu.documents.models import Document, DocumentState, FileType, RouteStep, StepAction
-from heshu.documents.permissions import DocumentPermissions, can_open_document, get_permissions
+from heshu.documents.permissions import CAN_OPEN, DocumentPermissions, get_permissions, get_viewer_parameters
 from heshu.documents.reminders import get_blocking_steps
 from heshu.documents.schemas import DocumentAction, DocumentDetail, DocumentResponse, RouteStepResponse
 from heshu.documents.submission import RESUBMITTABLE_STATES
@@ -55,7 +55,9 @@ async def _build_detail(
     db_session: AsyncSession, *, document: Document, permissions: DocumentPermissions, actor: Person, now: datetime
 ) -> DocumentDetail:
     async def find_openable_id(condition: ColumnElement[bool]) -> UUID | None:
-        return await db_session.scalar(select(Document.id).where(condition, can_open_document(actor, now)))
+        return await db_session.scalar(
+            select(Document.id).where(condition, CAN_OPEN), get_viewer_parameters(actor, now)
+        )
 
     previous_id = next_id = None
     if document.previous_document_id:

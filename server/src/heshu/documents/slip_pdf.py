@@ -7,6 +7,7 @@ from fpdf.enums import WrapMode
 from fpdf.fonts import TTFFont
 from pylopdf_fonts_zh_cn import serif_path
 
+from heshu.documents.line_breaking import wrap_paragraph
 from heshu.documents.slip_content import SlipContent, SlipEntry
 
 _FONT_FAMILY = "noto-serif-sc"
@@ -63,9 +64,8 @@ class _SlipPdf(FPDF):
         self.multi_cell(
             w=0,
             h=line_height,
-            text="\n".join(map(self._escape_missing_glyphs, text.splitlines())),
+            text="\n".join(map(self._wrap_paragraph, text.splitlines())),
             align=align,
-            wrapmode=WrapMode.CHAR,
             new_x=XPos.LMARGIN,
             new_y=YPos.NEXT,
         )
@@ -96,6 +96,12 @@ class _SlipPdf(FPDF):
     def draw_divider(self) -> None:
         self.ln(_GAP)
         self.line(self.l_margin, self.y, self.w - self.r_margin, self.y)
+
+    def _wrap_paragraph(self, paragraph: str) -> str:
+        text_width = self.epw - 2 * self.c_margin
+        return wrap_paragraph(
+            self._escape_missing_glyphs(paragraph), max_width=text_width, measure_width=self.get_string_width
+        )
 
     def _escape_missing_glyphs(self, line: str) -> str:
         """Print a character that the font lacks as its code point, because fpdf2 would omit it."""

@@ -2,13 +2,20 @@
 
 from datetime import datetime
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.core.schemas import ApiModel
 from heshu.directory.models import Person
-from heshu.documents.inbox import select_tasks
+from heshu.documents.inbox import TASKS
 from heshu.documents.models import Document, StepAction
+from heshu.documents.permissions import get_viewer_parameters
+
+_SUMMARY_STATEMENT = select(
+    func.count().filter(TASKS.c.action == StepAction.SIGN).label("pending_sign_count"),
+    func.count().filter(TASKS.c.action == StepAction.READ).label("pending_read_count"),
+    func.count().filter(Document.due_at < bindparam("now")).label("overdue_count"),
+).join_from(TASKS, Document, Document.id == TASKS.c.document_id)
 
 
 class DocumentsSummary(ApiModel):
@@ -18,12 +25,5 @@ class DocumentsSummary(ApiModel):
 
 
 async def get_documents_summary(db_session: AsyncSession, *, person: Person, now: datetime) -> DocumentsSummary:
-    tasks = select_tasks(person, now)
-    result = await db_session.execute(
-        select(
-            func.count().filter(tasks.c.action == StepAction.SIGN).label("pending_sign_count"),
-            func.count().filter(tasks.c.action == StepAction.READ).label("pending_read_count"),
-            func.count().filter(Document.due_at < now).label("overdue_count"),
-        ).join_from(tasks, Document, Document.id == tasks.c.document_id)
-    )
+    result = await db_session.execute(_SUMMARY_STATEMENT, get_viewer_parameters(person, now) | {"now": now})
     return DocumentsSummary.model_validate(result.one())
