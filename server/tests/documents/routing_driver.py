@@ -1,6 +1,5 @@
 """Sends routing actions and staff changes through HTTP, and records what the invariants are checked against."""
 
-from collections import Counter
 from dataclasses import dataclass
 from uuid import uuid4
 
@@ -23,18 +22,17 @@ STEP_ACTION_PATHS = {
     "addSigner": "add-signer",
     "reassign": "reassign",
 }
-DOCUMENT_ACTIONS = ("forward", "remind", "withdraw")
-ROUTING_ACTIONS = (*STEP_ACTION_PATHS, *DOCUMENT_ACTIONS, "resubmit", "editDraft")
+SUBMISSION_ID_FIELDS = {"editDraft": "id", "resubmit": "previousDocumentId"}
 
 # An allowed action can still fail for its target person or its timing.
-EXPECTED_ERROR_CODES = {"duplicate_task", "sender_cannot_sign", "reminder_rate_limited", "self_delegation"}
+EXPECTED_ERROR_CODES = {"duplicate_task", "sender_cannot_sign", "reminder_rate_limited"}
 
 
 @dataclass(frozen=True)
-class DocumentView:
-    """A document as one active person sees it."""
-
+class AllowedAction:
+    name: str
     client: PersonClient
+    # The document as `client` received it.
     document: dict
 
 
@@ -44,20 +42,20 @@ class RoutingDriver:
         self.admin_client = admin_client
         # A deactivated person is replaced by a new one, so every index always refers to an active person.
         self.staff_clients = staff_clients
-        self.views = []
         self.signature_counts_by_document_id = {}
-        self.action_counts = Counter()
 
-    async def refresh_views(self):
-        self.views = []
-        for document_id in self.signature_counts_by_document_id:
-            for client in [*self.staff_clients, self.admin_client]:
-                response = await client.get(f"/documents/{document_id}")
-                if response.status_code != 404:
-                    self.views.append(DocumentView(client, get_body(response)))
+    def get_active_clients(self):
+        return [*self.staff_clients, self.admin_client]
 
-    def get_views_allowing(self, action):
-        return [view for view in self.views if action in view.document["allowedActions"]]
+    async def list_allowed_actions(self, document_id):
+        allowed_actions = []
+        for client in self.get_active_clients():
+            response = await client.get(f"/documents/{document_id}")
+            if response.status_code != 404:
+                document = get_body(response)
+                names = [name for name in document["allowedActions"] if name != "exportSlip"]
+                allowed_actions += [AllowedAction(name, client, document) for name in names]
+        return allowed_actions
 
     async def send_document(self, sender_client, recipient_clients, **fields):
         document = get_body(await post_document(sender_client, recipient_clients, **fields))
@@ -67,52 +65,43 @@ class RoutingDriver:
         draft = get_body(await put_draft(sender_client, uuid4(), recipient_clients))
         self.signature_counts_by_document_id[draft["id"]] = 0
 
-    async def take_action(self, action, view, target_client):
-        client, document = view.client, view.document
-        if action in STEP_ACTION_PATHS:
-            await self._take_step_action(action, view, target_client)
-        elif action in DOCUMENT_ACTIONS:
-            response = await post_document_action(client, document, action, personIds=[target_client.person_id])
-            self._record_response(action, response)
+    async def take_action(self, action, target_client):
+        if action.name in STEP_ACTION_PATHS:
+            await self._take_step_action(action, target_client)
+        elif action.name in SUBMISSION_ID_FIELDS:
+            source_id = action.document["id"]
+            fields = {SUBMISSION_ID_FIELDS[action.name]: source_id, "fileSourceId": source_id, "file": None}
+            await self.send_document(action.client, [target_client], mode="sign", **fields)
         else:
-            id_field = "id" if action == "editDraft" else "previousDocumentId"
-            fields = {id_field: document["id"], "fileSourceId": document["id"], "file": None, "mode": "sign"}
-            await self.send_document(client, [target_client], **fields)
-            self.action_counts[action] += 1
+            person_ids = [target_client.person_id]
+            check_response(
+                await post_document_action(action.client, action.document, action.name, personIds=person_ids)
+            )
 
     async def set_delegation(self, client, delegate_client):
-        self._record_response("delegate", await put_delegation(client, delegate_client))
+        get_body(await put_delegation(client, delegate_client))
 
     async def deactivate_person(self, client, successor_client=None):
         await deactivate_person(self.admin_client, client)
         self.staff_clients[self.staff_clients.index(client)] = await self.create_client()
-        self.action_counts["deactivate"] += 1
         if successor_client:
             await self.hand_over_post(client, successor_client)
 
     async def hand_over_post(self, predecessor_client, successor_client):
         await hand_over_post(self.admin_client, predecessor_client, successor_client)
-        self.action_counts["handover"] += 1
 
-    async def _take_step_action(self, action, view, target_client):
-        document = view.document
-        if action == "reassign":
+    async def _take_step_action(self, action, target_client):
+        document = action.document
+        if action.name == "reassign":
             step = next(step for step in document["steps"] if step["needsReassignment"])
         else:
             step = next(step for step in document["steps"] if step["id"] == document["actionableStepId"])
-        response = await post_step_action(
-            view.client,
-            step,
-            STEP_ACTION_PATHS[action],
-            personId=target_client.person_id,
-            comment=view.client.person.name,
-        )
-        self._record_response(action, response)
-        if action == "addSigner" and response.is_success and response.json()["steps"] != document["steps"]:
+        body = {"personId": target_client.person_id, "comment": action.client.person.name}
+        response = await post_step_action(action.client, step, STEP_ACTION_PATHS[action.name], **body)
+        check_response(response)
+        if action.name == "addSigner" and response.is_success and response.json()["steps"] != document["steps"]:
             self.signature_counts_by_document_id[document["id"]] += 1
 
-    def _record_response(self, action, response):
-        if response.is_success:
-            self.action_counts[action] += 1
-        else:
-            assert response.json()["code"] in EXPECTED_ERROR_CODES, f"action={action} body={response.text}"
+
+def check_response(response):
+    assert response.is_success or response.json()["code"] in EXPECTED_ERROR_CODES, f"{response.url}: {response.text}"
