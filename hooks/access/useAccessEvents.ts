@@ -11,6 +11,7 @@ import {
   exportAccessEvents,
   type AccessEventCounts,
   type AccessEventPage,
+  type AccessEventResponse,
   type ExportAccessEventsData,
 } from '@/services/api/generated';
 import {
@@ -18,17 +19,17 @@ import {
   listAccessEventsInfiniteOptions,
 } from '@/services/api/generated/@tanstack/react-query.gen';
 import { flattenPages, pagingOptions } from '@/services/api/paging';
-import { buildEventRows, type EventRow } from '@/utils/access/eventRows';
+import { buildEventRows, type EventRow } from '@/utils/eventRows';
 
 const REFETCH_INTERVAL_MS = 15_000;
 
 export type AccessEventFilter = NonNullable<ExportAccessEventsData['query']>;
 
-function selectEventRows(data: InfiniteData<AccessEventPage>): EventRow[] {
+function selectEventRows(data: InfiniteData<AccessEventPage>): EventRow<AccessEventResponse>[] {
   return buildEventRows(flattenPages(data));
 }
 
-export function useAccessEvents(filter: AccessEventFilter): UseInfiniteQueryResult<EventRow[]> {
+export function useAccessEvents(filter: AccessEventFilter): UseInfiniteQueryResult<EventRow<AccessEventResponse>[]> {
   return useInfiniteQuery({
     ...listAccessEventsInfiniteOptions({ query: filter }),
     ...pagingOptions,

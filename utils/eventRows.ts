@@ -1,15 +1,14 @@
-import type { AccessEventResponse } from '@/services/api/generated';
 import { toIsoDate } from '@/utils/dates';
 
-export interface EventRow {
-  event: AccessEventResponse;
+export interface EventRow<LogEvent> {
+  event: LogEvent;
   date: string;
   startsDay: boolean;
   endsDay: boolean;
 }
 
 /** Mark where each Beijing day starts and ends in a sorted list of events. */
-export function buildEventRows(events: AccessEventResponse[]): EventRow[] {
+export function buildEventRows<LogEvent extends { at: string }>(events: LogEvent[]): EventRow<LogEvent>[] {
   const datedEvents = events.map((event) => ({ event, date: toIsoDate(event.at) }));
   return datedEvents.map(({ event, date }, index) => ({
     event,
