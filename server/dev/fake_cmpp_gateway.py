@@ -2,6 +2,7 @@
 
 import asyncio
 from collections import defaultdict
+from collections.abc import Iterator
 from itertools import count
 
 from dev import fake_cmpp_gateway_codec as gateway_codec
@@ -31,7 +32,7 @@ class FakeCmppGateway(FakeSocketGateway):
         self.response_secret = SECRET
         self.answers_heartbeats = True
         # From August to December a real Msg_Id has its top bit set.
-        self._message_ids = count(2**63)
+        self.message_ids: Iterator[int] = count(2**63)
         self._sequence_ids = count()
         self._pending_responses: dict[int, asyncio.Future[bytes]] = {}
         self._incomplete_messages: defaultdict[tuple[str, bytes], dict[int, Submit]] = defaultdict(dict)
@@ -60,7 +61,7 @@ class FakeCmppGateway(FakeSocketGateway):
     async def send_part_report(self, part_id: int, state: str) -> None:
         content = gateway_codec.encode_report(self.version, message_id=part_id, state=state)
         body = gateway_codec.encode_deliver(
-            self.version, content, message_id=next(self._message_ids), phone="", is_report=True
+            self.version, content, message_id=next(self.message_ids), phone="", is_report=True
         )
         await self.send_request(Command.DELIVER, body)
 
@@ -121,7 +122,7 @@ class FakeCmppGateway(FakeSocketGateway):
 
     def _accept_part(self, submit: Submit) -> int:
         self.accepted_submits.append(submit)
-        part_id = next(self._message_ids)
+        part_id = next(self.message_ids)
         # The parts of one message differ only in the last byte of their header.
         message_key = (submit.phone, submit.part_header[:-1])
         self._incomplete_messages[message_key][part_id] = submit

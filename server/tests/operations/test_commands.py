@@ -49,6 +49,7 @@ def get_cause(result):
         ("SMS_GATEWAY", "fake"),
         ("SMS_CMPP_ACCOUNT", "1234567"),
         ("DATABASE_URL", "sqlite:///heshu.db"),
+        ("DATABASE_URL", "postgresql://localhost:port/heshu"),
         ("ACCESS_EVENT_RETENTION_DAYS", "30"),
     ],
 )

@@ -6,6 +6,7 @@ import pytest
 from sqlalchemy import update
 
 from dev.fake_sms_gateway import FakeSmsGateway
+from heshu.auth.models import AuthSession
 from heshu.sms.models import SmsLog, WorkerHeartbeat
 from heshu.worker.lock import open_lock_connection, try_acquire_lock
 from heshu.worker.sms_sender import send_queued_sms
@@ -142,6 +143,20 @@ async def test_results_in_flight_survive_cut_database_connections(
         await wait_until(lambda: blocking_gateway.connection_count == 2)
 
     assert len(await fetch_rows(SmsLog, SmsLog.status == "sent")) == WINDOW_SIZE
+
+
+async def test_advancing_the_clock_triggers_periodic_jobs(context, sms_gateway, create_client, clock, fetch_rows):
+    await create_client()
+
+    async def has_no_auth_session():
+        return await fetch_rows(AuthSession) == []
+
+    async with start_worker(context, sms_gateway):
+        await wait_until(lambda: fetch_rows(WorkerHeartbeat))
+        assert not await has_no_auth_session()
+
+        clock.advance_time(timedelta(days=31))
+        assert await wait_until(has_no_auth_session)
 
 
 async def test_active_worker_holds_the_lock(context, blocking_gateway):

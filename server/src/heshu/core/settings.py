@@ -1,10 +1,13 @@
 """Process settings, read from environment variables."""
 
+from contextlib import suppress
 from pathlib import Path
 from typing import Annotated
 
 from pydantic import AfterValidator, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 MIN_SECRET_LENGTH = 32
 MIN_DISTINCT_SECRET_CHARACTERS = 8
@@ -19,6 +22,14 @@ def check_secret_strength(secret: SecretStr) -> SecretStr:
     return secret
 
 
+def check_database_url(database_url: str) -> str:
+    # The parser's own message can quote the password.
+    with suppress(ArgumentError, ValueError):
+        if make_url(database_url).get_backend_name() in ("postgres", "postgresql"):
+            return database_url
+    raise ValueError("expected postgresql://[user[:password]@][host[:port]]/database")
+
+
 StrongSecret = Annotated[SecretStr, AfterValidator(check_secret_strength)]
 
 
@@ -27,7 +38,7 @@ class EnvironmentSettings(BaseSettings):
 
 
 class Settings(EnvironmentSettings):
-    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
+    database_url: Annotated[str, AfterValidator(check_database_url)] = Field(repr=False)
     database_pool_size: int = Field(default=10, ge=2)
     files_directory: Path
     secret_key: StrongSecret

@@ -41,16 +41,19 @@ class HttpGatewaySettings(EnvironmentSettings):
 
 
 class HttpSmsGateway:
-    _client: httpx.AsyncClient
-
     def __init__(self, settings: HttpGatewaySettings) -> None:
         self._settings = settings
+        self._ssl_context = httpx.create_ssl_context()
+        # Each request in flight has its own client, because the CPU time of httpx's pool is quadratic in its size.
+        self._idle_clients: list[httpx.AsyncClient] = []
 
     @asynccontextmanager
     async def open_connection(self, callbacks: SmsCallbacks) -> AsyncIterator[None]:
-        self._client = httpx.AsyncClient(headers=self._settings.headers, timeout=self._settings.timeout_seconds)
-        async with self._client:
+        try:
             yield
+        finally:
+            while self._idle_clients:
+                await self._idle_clients.pop().aclose()
 
     async def send(self, phone: str, text: str) -> str:
         response = await self._post_message(phone, text)
@@ -63,14 +66,21 @@ class HttpSmsGateway:
     async def _post_message(self, phone: str, text: str) -> httpx.Response:
         settings = self._settings
         fields = {**settings.extra_fields, settings.phone_field: phone, settings.text_field: text}
+        client = self._idle_clients.pop() if self._idle_clients else self._create_client()
         try:
             if settings.body_format == "form":
-                return await self._client.post(str(settings.url), data=fields)
-            return await self._client.post(str(settings.url), json=fields)
+                return await client.post(str(settings.url), data=fields)
+            return await client.post(str(settings.url), json=fields)
         except (httpx.ConnectError, httpx.ConnectTimeout, httpx.PoolTimeout, httpx.ProxyError) as error:
             raise SmsGatewayUnavailableError(type(error).__name__) from error
         except httpx.HTTPError as error:
             raise SmsOutcomeUnknownError(type(error).__name__) from error
+        finally:
+            self._idle_clients.append(client)
+
+    def _create_client(self) -> httpx.AsyncClient:
+        settings = self._settings
+        return httpx.AsyncClient(headers=settings.headers, timeout=settings.timeout_seconds, verify=self._ssl_context)
 
     def _get_provider_id(self, response_body: object) -> str:
         if self._settings.result_field:

@@ -1,6 +1,7 @@
 """Jobs that the active worker repeats. They fall due by the injected clock."""
 
 import asyncio
+from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from typing import Protocol
@@ -48,10 +49,9 @@ def create_periodic_jobs(settings: Settings) -> list[PeriodicJob]:
     ]
 
 
-async def run_periodic_jobs(context: AppContext) -> None:
-    """Run until cancelled."""
+async def run_periodic_jobs(context: AppContext, *, should_stop: Callable[[], bool]) -> None:
     jobs = create_periodic_jobs(context.settings)
-    while True:
+    while not should_stop():
         await run_due_jobs(context, jobs)
         await asyncio.sleep(CLOCK_POLL_INTERVAL_SECONDS)
 

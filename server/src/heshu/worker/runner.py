@@ -46,10 +46,13 @@ async def _run_active_worker(
     """Own the gateway connection, the outbox and the periodic jobs until the lock is lost or `stop_event` is set."""
     async with sms_gateway.open_connection(create_sms_callbacks(context)), asyncio.TaskGroup() as task_group:
         heartbeat_task = task_group.create_task(record_heartbeats(lock_connection, context.clock))
-        jobs_task = task_group.create_task(run_periodic_jobs(context))
-        await _poll_outbox(context, sms_gateway, should_stop=lambda: stop_event.is_set() or heartbeat_task.done())
+
+        def should_stop() -> bool:
+            return stop_event.is_set() or heartbeat_task.done()
+
+        task_group.create_task(run_periodic_jobs(context, should_stop=should_stop))
+        await _poll_outbox(context, sms_gateway, should_stop=should_stop)
         heartbeat_task.cancel()
-        jobs_task.cancel()
 
 
 async def _poll_outbox(context: AppContext, sms_gateway: SmsGateway, *, should_stop: Callable[[], bool]) -> None:

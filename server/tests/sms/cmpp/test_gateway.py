@@ -1,6 +1,7 @@
 import asyncio
 from contextlib import asynccontextmanager
 from datetime import timedelta
+from itertools import repeat
 from random import Random
 
 import pytest
@@ -80,6 +81,13 @@ async def test_one_report_suffices_on_an_account_that_reports_whole_messages(
         await fake_gateway.send_part_report(part_ids[1], "DELIVRD")
 
     assert (await get_sms_log()).status == "delivered"
+
+
+async def test_parts_may_share_one_id(fake_gateway, connect_adapter):
+    fake_gateway.message_ids = repeat(7)
+
+    async with connect_adapter() as adapter:
+        assert await adapter.send(PHONE, LONG_TEXT) == "7"
 
 
 async def test_part_reports_combine_across_a_restart(fake_gateway, connect_adapter, send_long_sms, get_sms_log):

@@ -48,12 +48,20 @@ class CmppConnection:
             structlog.get_logger().warning("cmpp_gateway_authenticator_mismatch")
 
     async def exchange_packets(self, handle_delivery: DeliveryHandler) -> None:
-        """Run until the connection fails, and raise the cause in an exception group."""
-        async with asyncio.TaskGroup() as task_group:
-            task_group.create_task(self._dispatch_packets())
-            task_group.create_task(self._send_heartbeats())
-            # A separate task, so that a slow database does not delay the responses to SUBMIT packets.
-            task_group.create_task(self._process_deliveries(handle_delivery))
+        """Run until the connection fails, and raise the cause."""
+        reader_task = asyncio.create_task(self._dispatch_packets())
+        heartbeat_task = asyncio.create_task(self._send_heartbeats())
+        # A separate task, so that a slow database does not delay the responses to SUBMIT packets.
+        delivery_task = asyncio.create_task(self._process_deliveries(handle_delivery))
+        tasks = [reader_task, heartbeat_task, delivery_task]
+        try:
+            failed_tasks, _ = await asyncio.wait(tasks, return_when=asyncio.FIRST_EXCEPTION)
+            await failed_tasks.pop()
+        finally:
+            for task in tasks:
+                task.cancel()
+            # A stream allows one reader at a time, and `log_out` is next.
+            await asyncio.wait([reader_task])
 
     async def send_request(self, command: Command, body: bytes = b"") -> bytes:
         """Return the body of the response. `exchange_packets` must be running."""

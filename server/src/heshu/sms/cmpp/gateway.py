@@ -103,11 +103,11 @@ class CmppSmsGateway:
             start_time = time.monotonic()
             try:
                 await self._run_connection()
-            except* (OSError, MalformedPacketError) as errors:
-                self._disconnection_cause = repr(errors.exceptions[0])
+            except (OSError, MalformedPacketError) as error:
+                self._disconnection_cause = repr(error)
                 structlog.get_logger().warning("cmpp_disconnected", cause=self._disconnection_cause)
-            except* Exception as errors:
-                log_exception("cmpp_connection_failed", errors.exceptions[0])
+            except Exception as error:
+                log_exception("cmpp_connection_failed", error)
             if time.monotonic() - start_time > MAX_RECONNECT_DELAY_SECONDS:
                 delay_seconds = MIN_RECONNECT_DELAY_SECONDS
             await asyncio.sleep(delay_seconds)

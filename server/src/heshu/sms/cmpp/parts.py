@@ -22,7 +22,8 @@ async def record_parts(db_session: AsyncSession, *, message_ids: list[str], now:
         insert(CmppPart)
         .on_conflict_do_update(index_elements=["message_id"], set_={"provider_id": provider_id})
         .returning(CmppPart),
-        [{"message_id": message_id, "provider_id": provider_id, "created_at": now} for message_id in message_ids],
+        # A gateway that reports whole messages may give every part the same id.
+        [{"message_id": message_id, "provider_id": provider_id, "created_at": now} for message_id in set(message_ids)],
     )
     return list(result)
 
