@@ -8,6 +8,8 @@ const TRANSFORMED_PACKAGES = [
   '@noble',
   '@shopify/flash-list',
   '@sentry',
+  'fast-check',
+  'pure-rand',
 ];
 
 module.exports = {

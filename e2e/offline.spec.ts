@@ -1,14 +1,202 @@
+import type { Page } from '@playwright/test';
+
+import { createDoor, decodePassCode, getReaderUrl, scanAtReader } from './support/access';
+import { publishLunch } from './support/dining';
+import { pickPeople } from './support/directory';
+import { attachFile, createRouting, getTrailRow, openDocument, openRoutingForm, selectTab } from './support/documents';
 import { expect, test } from './support/fixtures';
-import { restartOffline, waitForStoredQuery } from './support/offline';
-import { getVisibleText } from './support/preview';
+import { getFutureInstant, getInvitations, sendMeeting } from './support/meetings';
+import { disconnect, openActionQueue, reconnect, restartOffline, waitForStoredQuery } from './support/offline';
+import { getVisibleText, openTab, pressButton } from './support/preview';
+import type { Account } from './support/testServer';
+import { createVehicleScenario, openRequest } from './support/vehicles';
 
-test('Home opens after a restart without a connection', async ({ page, server, openApp }) => {
-  const account = await server.createAccount();
-  await openApp(account);
+const FIRST_PAGE_LABEL = '第 1/2 页';
+
+let account: Account;
+
+test.beforeEach(async ({ server }) => {
+  account = await server.createAccount();
+});
+
+/** Answer the next meeting on Home without a connection. */
+async function attendOffline(page: Page) {
   await waitForStoredQuery(page, 'getHome');
+  await disconnect(page);
+  await pressButton(page, '参加');
+  await getVisibleText(page, '待同步').waitFor();
+}
 
-  await restartOffline(page);
+async function requestSignOut(page: Page) {
+  await openTab(page, '我的');
+  await pressButton(page, '退出登录');
+}
 
-  await expect(getVisibleText(page, account.name)).toBeVisible();
-  await expect(getVisibleText(page, '离线')).toBeVisible();
+test.describe('after a restart without a connection', () => {
+  test('Home shows the last counts', async ({ page, server, openApp }) => {
+    await createRouting(server.admin, [account]);
+    await openApp(account);
+    await waitForStoredQuery(page, 'getHome');
+
+    await restartOffline(page);
+
+    await expect(page.getByRole('button', { name: '1 待我签批' })).toBeVisible();
+    await expect(getVisibleText(page, '离线')).toBeVisible();
+  });
+
+  test('a document that was opened shows its file and its trail', async ({ page, server, openApp }) => {
+    const { title } = await createRouting(server.admin, [account]);
+    await openApp(account);
+    await openDocument(page, title);
+    await getVisibleText(page, FIRST_PAGE_LABEL).waitFor();
+
+    await restartOffline(page);
+    await openDocument(page, title);
+
+    await expect(getVisibleText(page, FIRST_PAGE_LABEL)).toBeVisible();
+    await selectTab(page, '流转记录');
+    await expect(getTrailRow(page, account.name)).toBeVisible();
+  });
+
+  test('"Download all pending" has stored a document that was never opened', async ({ page, server, openApp }) => {
+    const { title } = await createRouting(server.admin, [account], { mode: 'read' });
+    await openApp(account);
+    await waitForStoredQuery(page, 'listDocuments', 'toRead');
+    await openTab(page, '公文');
+    await pressButton(page, '下载全部待办公文');
+    await getVisibleText(page, '已下载 1 件待办公文').waitFor();
+
+    await restartOffline(page);
+    await openDocument(page, title, '待阅');
+
+    await expect(getVisibleText(page, FIRST_PAGE_LABEL)).toBeVisible();
+  });
+
+  test('a meeting that was never opened shows its content', async ({ page, server, openApp }) => {
+    const { title, content } = await sendMeeting(server, [account]);
+    await openApp(account);
+    await waitForStoredQuery(page, 'getMeeting');
+
+    await restartOffline(page);
+    await openTab(page, '会议');
+    await pressButton(page, new RegExp(title));
+
+    await expect(getVisibleText(page, content)).toBeVisible();
+  });
+
+  test("a driver's trip shows its vehicle", async ({ page, server, openApp }) => {
+    const trip = await (await createVehicleScenario(server)).createApprovedRequest();
+    await openApp(trip.driver);
+    await waitForStoredQuery(page, 'listVehicleRequests', 'driver');
+
+    await restartOffline(page);
+    await openRequest(page, '我的出车', trip);
+
+    await expect(getVisibleText(page, trip.plate)).toBeVisible();
+  });
+
+  test('the pass opens the door', async ({ page, server, openApp }) => {
+    const door = await createDoor(await server.createAccount({ roles: ['affairsManager'] }), '地下车库', [account]);
+    await openApp(account);
+    await waitForStoredQuery(page, 'getAccessPass');
+
+    await restartOffline(page);
+    await pressButton(page, /^门禁通行/);
+
+    expect(await scanAtReader(getReaderUrl(server, door), await decodePassCode(page))).toBe('allowed');
+  });
+
+  test.describe(() => {
+    test.use({ hasOwnServer: true });
+
+    test('the menus are shown', async ({ page, server, openApp }) => {
+      await publishLunch(await server.createAccount({ roles: ['affairsManager'] }));
+      await openApp(account);
+      await waitForStoredQuery(page, 'listMenus');
+
+      await restartOffline(page);
+      await pressButton(page, /^食堂订餐/);
+
+      await expect(getVisibleText(page, '红烧排骨、清炒菜心')).toBeVisible();
+    });
+  });
+
+  test('a queued answer is listed under Me and sent on reconnect', async ({ page, server, openApp }) => {
+    const meeting = await sendMeeting(server, [account]);
+    await openApp(account);
+    await attendOffline(page);
+
+    await restartOffline(page);
+    await openActionQueue(page);
+    await expect(getVisibleText(page, meeting.title)).toBeVisible();
+    await reconnect(page);
+
+    await expect(getVisibleText(page, '没有待同步的操作')).toBeVisible();
+    expect(await getInvitations(server, meeting.id)).toMatchObject([{ status: 'confirmed' }]);
+  });
+
+  test('a queued routing is uploaded with its file on reconnect', async ({ page, server, openApp }) => {
+    const signer = await server.createAccount();
+    await openApp(account);
+    await waitForStoredQuery(page, 'getDirectory');
+    await disconnect(page);
+    await openRoutingForm(page);
+    await attachFile(page);
+    await pressButton(page, '从通讯录添加');
+    await pickPeople(page, [signer.name]);
+    await pressButton(page, `发送给${signer.name}`);
+    await getVisibleText(page, '待同步').waitFor();
+
+    await restartOffline(page);
+    await openActionQueue(page);
+    await reconnect(page);
+
+    await expect(getVisibleText(page, '没有待同步的操作')).toBeVisible();
+    expect((await signer.api.get('/documents?tab=toSign')).data.items).toMatchObject([{ fileName: '值班通知.pdf' }]);
+  });
+});
+
+test('a rejected action shows its reason until it is deleted', async ({ page, server, openApp }) => {
+  const meeting = await sendMeeting(server, [account]);
+  await openApp(account);
+  await attendOffline(page);
+  await server.admin.api.post(`/meetings/${meeting.id}/amend`, { startAt: getFutureInstant(2) });
+  await openActionQueue(page);
+
+  await reconnect(page);
+  await getVisibleText(page, '未能提交').waitFor();
+  await page.reload();
+  await openActionQueue(page);
+  await expect(page.getByRole('alert')).toContainText('会议时间');
+
+  await pressButton(page, '删除');
+  await getVisibleText(page, '删除这项操作？').waitFor();
+  await pressButton(page, '删除');
+  await expect(getVisibleText(page, '没有待同步的操作')).toBeVisible();
+});
+
+test('signing out with a waiting action asks first', async ({ page, server, openApp }) => {
+  await sendMeeting(server, [account]);
+  await openApp(account);
+  await attendOffline(page);
+
+  await requestSignOut(page);
+  await expect(getVisibleText(page, '还有 1 项操作未同步')).toBeVisible();
+  await pressButton(page, '取消');
+
+  await expect(page.getByRole('button', { name: /^待同步操作/ })).toContainText('1 项');
+});
+
+test("signing out leaves none of the person's records or actions on the phone", async ({ page, server, openApp }) => {
+  const meeting = await sendMeeting(server, [account]);
+  await openApp(account);
+  await attendOffline(page);
+
+  await requestSignOut(page);
+  await pressButton(page, '仍要退出');
+
+  await expect(page.getByLabel('手机号码')).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toMatch(new RegExp(`${account.name}|${meeting.title}`));
 });

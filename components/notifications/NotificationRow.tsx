@@ -30,10 +30,10 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
     <Touchable onPress={onPress} style={styles.row}>
       <IconContainer {...SUBJECT_ICONS[subjectType]} />
       <View style={styles.text}>
-        <Row gap={spacing.sm}>
+        <Row gap={spacing.sm} wraps>
           <Typography isStrong={isUnread}>{t(`notifications.kinds.${notification.kind}`)}</Typography>
           {subjectType === 'document' && notification.isUrgent && (
-            <Badge label={t('notifications.urgent')} tone="error" />
+            <Badge label={t('notifications.urgent')} tone="errorFilled" />
           )}
         </Row>
         <Typography variant="bodySmall" color={isUnread ? 'textPrimary' : 'textSecondary'} numberOfLines={2}>

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import path from 'node:path';
 
+import { openTab, pressButton } from './preview';
+
 const PREVIEW_DIRECTORY = path.resolve(__dirname, '../../dev/dist');
 
 export function disconnect(page: Page) {
@@ -18,14 +20,24 @@ export async function restartOffline(page: Page) {
     const fileName = pathname === '/' ? 'index.html' : decodeURIComponent(pathname);
     return route.fulfill({ path: path.join(PREVIEW_DIRECTORY, fileName) });
   });
+  // Chromium treats a page that came from no address as public, and asks before it reaches the loopback server.
+  await page.context().grantPermissions(['local-network-access']);
   await disconnect(page);
   await page.reload();
 }
 
-/** Wait until a query of the generated operation has been stored, so that it survives a restart. */
-export async function waitForStoredQuery(page: Page, operationName: string) {
+/** Wait until a query survives a restart. `keyValues` are its operation's name and any of its parameter values. */
+export async function waitForStoredQuery(page: Page, ...keyValues: string[]) {
   await page.waitForFunction(
-    (name) => Object.keys(localStorage).some((key) => key.startsWith('record.queryTime.') && key.includes(`"${name}"`)),
-    operationName,
+    (values) =>
+      Object.keys(localStorage).some(
+        (key) => key.startsWith('record.queryTime.') && values.every((value) => key.includes(`"${value}"`)),
+      ),
+    keyValues,
   );
+}
+
+export async function openActionQueue(page: Page) {
+  await openTab(page, '我的');
+  await pressButton(page, /^待同步操作/);
 }

@@ -9,7 +9,7 @@ export const notifications = {
   markAllRead: '全部已读',
   urgent: '紧急',
   emptyTitle: '暂无消息',
-  emptyMessage: '有新的公文、会议或用车安排时，会在这里通知您',
+  emptyMessage: '新的公文、会议和用车消息会显示在这里',
   settings: '消息提醒',
   enabled: '已开启',
   disabled: '未开启',

@@ -1,4 +1,4 @@
-/** Import this first in a test of the native services. It replaces the libraries that jest-expo leaves without behaviour. */
+/** Import this first in a test of the native services. It fakes the libraries that jest-expo leaves inert. */
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

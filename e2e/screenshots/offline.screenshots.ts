@@ -1,0 +1,61 @@
+import { test } from './fixtures';
+import { getFutureInstant, sendMeeting } from '../support/meetings';
+import { disconnect, openActionQueue, reconnect, waitForStoredQuery } from '../support/offline';
+import { getVisibleText, openPreview, openTab, pressButton } from '../support/preview';
+
+test('notifications', async ({ page, server, openDemo, captureScreen }) => {
+  await openDemo('leader');
+  await getVisibleText(page, '常用功能').waitFor();
+  await captureScreen('notifications-bell');
+  await pressButton(page, /^消息，/);
+  await captureScreen('notifications-list');
+  await openPreview(page, server, await server.createAccount());
+  await pressButton(page, /^消息，/);
+  await captureScreen('notifications-empty');
+});
+
+test('download of pending documents', async ({ page, openDemo, captureScreen }) => {
+  await openDemo('leader');
+  await openTab(page, '公文');
+  await pressButton(page, '下载全部待办公文');
+  await getVisibleText(page, /^已下载/).waitFor();
+  await captureScreen('offline-downloaded');
+});
+
+test('queued actions', async ({ page, server, openDemo, captureScreen }) => {
+  const account = (await openDemo('driver'))!;
+  const fields = { title: '春运期间行车安全教育会', startAt: getFutureInstant(0.05) };
+  const meeting = await sendMeeting(server, [account], fields);
+  await page.reload();
+  await getVisibleText(page, meeting.title).waitFor();
+  await waitForStoredQuery(page, 'listMenus');
+  await openActionQueue(page);
+  await captureScreen('offline-queue-empty');
+  await pressButton(page, '返回');
+
+  await disconnect(page);
+  await openTab(page, '首页');
+  await pressButton(page, '参加');
+  await pressButton(page, /^食堂订餐/);
+  await pressButton(page, /^(订餐|已订)：/);
+  await pressButton(page, '返回');
+  await openTab(page, '我的');
+  await captureScreen('offline-profile');
+  await pressButton(page, '退出登录');
+  await captureScreen('offline-sign-out');
+  await pressButton(page, '取消');
+  await openActionQueue(page);
+  await captureScreen('offline-queue');
+
+  await server.admin.api.post(`/meetings/${meeting.id}/amend`, { startAt: getFutureInstant(2) });
+  await reconnect(page);
+  await getVisibleText(page, '未能提交').waitFor();
+  await captureScreen('offline-queue-rejected');
+});
+
+test('error boundary', async ({ page, server, openDemo, captureScreen }) => {
+  await page.route(`${server.url}/home`, (route) => route.fulfill({ json: { vehicles: {} } }));
+  await openDemo('staff');
+  await getVisibleText(page, '页面出错了').waitFor();
+  await captureScreen('error-boundary');
+});

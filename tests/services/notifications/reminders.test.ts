@@ -1,0 +1,71 @@
+import { MAX_SCHEDULED_COUNT } from '@/services/notifications/reminders';
+import { getInstantAfterHours } from '@/tests/support/scenario';
+import { setUpPhoneFixture } from '@/tests/support/testPhone';
+
+const fixture = setUpPhoneFixture();
+
+function getReminders() {
+  const notifications = fixture.phone.device.notificationCenter.getNotifications();
+  return notifications.filter(({ target }) => !target.notificationId);
+}
+
+async function receiveDocumentDueIn(hourCount: number) {
+  const document = await fixture.scenario.routeDocument({ dueAt: getInstantAfterHours(hourCount) });
+  await fixture.phone.services.synchronize();
+  return document;
+}
+
+test('a pending step has one reminder at its due time, keyed by its id', async () => {
+  const { dueAt, steps } = await receiveDocumentDueIn(2);
+
+  expect(getReminders()).toMatchObject([{ id: steps[0].id, triggerAt: new Date(dueAt!) }]);
+});
+
+test('a step that is already overdue is reminded at once', async () => {
+  await receiveDocumentDueIn(-1);
+
+  expect(getReminders()).toMatchObject([{ triggerAt: null }]);
+});
+
+test('a reminder that has fired is not repeated after a restart', async () => {
+  const { phone } = fixture;
+  const { steps } = await receiveDocumentDueIn(2);
+  jest.spyOn(Date, 'now').mockReturnValue(Date.parse(getInstantAfterHours(3)));
+
+  await phone.restartApp();
+  await phone.services.synchronize();
+
+  const { calls } = jest.mocked(phone.device.notificationCenter.scheduleNotification).mock;
+  expect(calls.filter(([{ id }]) => id === steps[0].id)).toHaveLength(1);
+});
+
+test('a step that was done on another phone loses its reminder', async () => {
+  const { steps } = await receiveDocumentDueIn(2);
+  await fixture.scenario.account.api.post(`/route-steps/${steps[0].id}/read`, {});
+
+  await fixture.phone.services.synchronize();
+
+  expect(getReminders()).toEqual([]);
+});
+
+test('a step that is marked read offline loses its reminder', async () => {
+  const { phone, scenario } = fixture;
+  const document = await receiveDocumentDueIn(2);
+  phone.disconnect();
+  await phone.enqueueAction(scenario.actions.markStepRead(document));
+
+  await phone.services.updateReminders();
+
+  expect(getReminders()).toEqual([]);
+});
+
+test('the reminder beyond the limit is the latest one', async () => {
+  for (let hourCount = 1; hourCount <= MAX_SCHEDULED_COUNT; hourCount++) {
+    await fixture.scenario.routeDocument({ dueAt: getInstantAfterHours(hourCount) });
+  }
+
+  const { steps } = await receiveDocumentDueIn(MAX_SCHEDULED_COUNT + 1);
+
+  expect(getReminders()).toHaveLength(MAX_SCHEDULED_COUNT);
+  expect(getReminders().map(({ id }) => id)).not.toContain(steps[0].id);
+});
