@@ -177,6 +177,17 @@ test.describe('on a new installation', () => {
     expect(await server.getSmsTexts(limitedInvitee.phone)).toHaveLength(3);
   });
 
+  test('the tally says that notices wait for an unreachable gateway', async ({ page, server, openApp }) => {
+    const meeting = await createDraft(server, [await server.createPerson()]);
+    await server.api.put('/dev/sms/behavior', { isUnreachable: true });
+    await server.admin.api.post(`/meetings/${meeting.id}/send`);
+    await openApp(server.admin);
+
+    await openTally(page, meeting.title);
+
+    await expect(getVisibleText(page, /短信通道暂时不通/)).toBeVisible();
+  });
+
   test('a deleted draft leaves the list', async ({ page, server, openApp }) => {
     const meeting = await createDraft(server, []);
     await openApp(server.admin);

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ListCardSegment, QueryView, SectionHeader, VirtualList } from '@/components/ui';
+import { DayHeader, EmptyState, ListCardSegment, QueryView, VirtualList } from '@/components/ui';
 import { useHasRole } from '@/hooks/auth/useCurrentPerson';
 import { useMeetingList } from '@/hooks/meetings/useMeetings';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { MeetingListItem, MeetingTab } from '@/services/api/generated';
 import { toIsoDate } from '@/utils/dates';
 
@@ -57,7 +56,7 @@ export function MeetingList({ tab, prefersTally }: MeetingListProps): ReactEleme
             const isLast = !isSameDay(meeting, meetings[index + 1]);
             return (
               <>
-                {isFirst && <DayHeader startAt={meeting.startAt} />}
+                {isFirst && <DayHeader date={meeting.startAt} />}
                 <ListCardSegment isFirst={isFirst} isLast={isLast} dividerInset={MEETING_ROW_INSET}>
                   {renderRow(meeting)}
                 </ListCardSegment>
@@ -74,16 +73,6 @@ export function MeetingList({ tab, prefersTally }: MeetingListProps): ReactEleme
         />
       )}
     </QueryView>
-  );
-}
-
-function DayHeader({ startAt }: { startAt: string }): ReactElement {
-  const { getRelativeDayName, formatDay, formatWeekday } = useDateFormatter();
-  const relativeName = getRelativeDayName(startAt);
-  return relativeName ? (
-    <SectionHeader title={relativeName} subtitle={`${formatDay(startAt)} ${formatWeekday(startAt)}`} />
-  ) : (
-    <SectionHeader title={formatWeekday(startAt)} subtitle={formatDay(startAt)} />
   );
 }
 

@@ -1,6 +1,6 @@
+import { test } from './fixtures';
 import { openDraft, openTally, selectTallyAction } from '../support/meetings';
 import { getVisibleText, openTab, pressButton } from '../support/preview';
-import { test } from './fixtures';
 
 const TITLE = '全县安全生产工作部署会';
 
@@ -78,6 +78,12 @@ test('the tally', async ({ page, openDemo, captureScreen }) => {
   await pressButton(page, '返回');
   await pressButton(page, '返回');
   await captureScreen('meetings-tally-list');
+});
+
+test('a cancelled meeting', async ({ page, openDemo, captureScreen }) => {
+  await openDemo('officeAdmin');
+  await openTally(page, '年度档案工作培训会');
+  await captureScreen('meetings-tally-cancelled');
 });
 
 test('actions on a sent meeting', async ({ page, openDemo, captureScreen }) => {

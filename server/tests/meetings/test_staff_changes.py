@@ -57,6 +57,18 @@ async def test_reactivated_person_returns_with_their_response(
     assert (await get_invitation())["status"] == "confirmed"
 
 
+async def test_second_deactivation_keeps_the_person_in_a_past_tally(
+    admin_client, meeting_url, invitee, clock, deactivate_invitee
+):
+    await deactivate_invitee()
+    await admin_client.post(f"/people/{invitee.id}/reactivate")
+    clock.advance_time(TIME_UNTIL_START)
+
+    await deactivate_invitee()
+
+    assert get_names(await list_invitations(admin_client, meeting_url)) == [invitee.name]
+
+
 async def test_department_selection_omits_a_deactivated_person(admin_client, department, deactivate_invitee):
     await deactivate_invitee()
 

@@ -7,7 +7,7 @@ from heshu.api.dependencies import CurrentPerson, DbSession, Now, OfficeAdmin
 from heshu.api.responses import WorkbookResponse
 from heshu.core.pagination import Cursor
 from heshu.directory.schemas import PersonSummary
-from heshu.meetings import changes, drafts, groups, queries, reports, resending, responses, sending
+from heshu.meetings import amendments, cancellation, drafts, groups, queries, reports, resending, responses, sending
 from heshu.meetings.invitations import get_invitation_detail
 from heshu.meetings.invitees import list_invitees
 from heshu.meetings.queries import build_meeting_detail, get_visible_meeting
@@ -99,14 +99,14 @@ async def resend_meeting_notice(meeting_id: UUID, db_session: DbSession, actor: 
 async def preview_meeting_amendment(
     meeting_id: UUID, body: MeetingAmendment, db_session: DbSession, _actor: OfficeAdmin, now: Now
 ) -> SmsPreview:
-    return await changes.preview_amendment(db_session, meeting_id=meeting_id, amendment=body, now=now)
+    return await amendments.preview_amendment(db_session, meeting_id=meeting_id, amendment=body, now=now)
 
 
 @router.post("/meetings/{meeting_id}/amend")
 async def amend_meeting(
     meeting_id: UUID, body: MeetingAmendment, db_session: DbSession, actor: OfficeAdmin, now: Now
 ) -> MeetingDetail:
-    meeting = await changes.amend_meeting(db_session, meeting_id=meeting_id, amendment=body, actor=actor, now=now)
+    meeting = await amendments.amend_meeting(db_session, meeting_id=meeting_id, amendment=body, actor=actor, now=now)
     return await build_meeting_detail(db_session, meeting=meeting, viewer=actor, now=now)
 
 
@@ -114,12 +114,12 @@ async def amend_meeting(
 async def preview_meeting_cancellation(
     meeting_id: UUID, db_session: DbSession, _actor: OfficeAdmin, now: Now
 ) -> SmsPreview:
-    return await changes.preview_cancellation(db_session, meeting_id=meeting_id, now=now)
+    return await cancellation.preview_cancellation(db_session, meeting_id=meeting_id, now=now)
 
 
 @router.post("/meetings/{meeting_id}/cancel")
 async def cancel_meeting(meeting_id: UUID, db_session: DbSession, actor: OfficeAdmin, now: Now) -> MeetingDetail:
-    meeting = await changes.cancel_meeting(db_session, meeting_id=meeting_id, actor=actor, now=now)
+    meeting = await cancellation.cancel_meeting(db_session, meeting_id=meeting_id, actor=actor, now=now)
     return await build_meeting_detail(db_session, meeting=meeting, viewer=actor, now=now)
 
 

@@ -1,4 +1,4 @@
-"""Amendment and cancellation of a sent meeting."""
+"""Changes to a sent meeting's time or place."""
 
 from datetime import datetime
 from uuid import UUID
@@ -12,8 +12,8 @@ from heshu.directory.models import Person
 from heshu.meetings.invitations import list_invitation_details
 from heshu.meetings.invitees import count_invitees, lock_meeting_with_invitees
 from heshu.meetings.messaging import discard_outdated_messages, enqueue_meeting_sms, notify_invitees
-from heshu.meetings.models import Invitation, InvitationStatus, Meeting, MeetingState
-from heshu.meetings.schemas import InvitationDetail, MeetingAmendment, SmsPreview
+from heshu.meetings.models import Invitation, InvitationStatus, Meeting
+from heshu.meetings.schemas import MeetingAmendment, SmsPreview
 from heshu.meetings.sms_text import build_sms_preview
 from heshu.meetings.states import require_open, validate_start_time
 from heshu.notifications.models import NotificationKind
@@ -76,46 +76,8 @@ async def amend_meeting(
     return meeting
 
 
-async def preview_cancellation(db_session: AsyncSession, *, meeting_id: UUID, now: datetime) -> SmsPreview:
-    meeting = await get_entity(db_session, Meeting, meeting_id)
-    require_open(meeting, now)
-    invitations = await _list_undeclined_invitations(db_session, meeting_id)
-    return await build_sms_preview(
-        db_session, meeting=meeting, kind=SmsKind.MEETING_CANCELLATION, recipient_count=len(invitations)
-    )
-
-
-async def cancel_meeting(db_session: AsyncSession, *, meeting_id: UUID, actor: Person, now: datetime) -> Meeting:
-    meeting = await lock_meeting_with_invitees(db_session, meeting_id)
-    if meeting.state is MeetingState.CANCELLED:
-        return meeting
-    require_open(meeting, now)
-    meeting.state = MeetingState.CANCELLED
-
-    await discard_outdated_messages(db_session, meeting=meeting, now=now)
-    invitations = await _list_undeclined_invitations(db_session, meeting_id)
-    await enqueue_meeting_sms(
-        db_session,
-        meeting=meeting,
-        invitations=invitations,
-        kind=SmsKind.MEETING_CANCELLATION,
-        audit_action=AuditAction.MEETING_CANCELLED,
-        actor=actor,
-        now=now,
-    )
-    notify_invitees(
-        db_session, meeting=meeting, invitations=invitations, kind=NotificationKind.MEETING_CANCELLED, now=now
-    )
-    return meeting
-
-
 def _get_amended_schedule(meeting: Meeting, amendment: MeetingAmendment) -> tuple[datetime, str]:
     return amendment.start_at or meeting.start_at, amendment.place or meeting.place
-
-
-async def _list_undeclined_invitations(db_session: AsyncSession, meeting_id: UUID) -> list[InvitationDetail]:
-    invitations = await list_invitation_details(db_session, meeting_id)
-    return [invitation for invitation in invitations if invitation.status is not InvitationStatus.DECLINED]
 
 
 async def _reset_responses(db_session: AsyncSession, meeting_id: UUID) -> None:
