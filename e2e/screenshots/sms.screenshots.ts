@@ -10,7 +10,8 @@ test('SMS usage', async ({ page, openDemo, captureScreen }) => {
   await captureScreen('sms-usage');
   await page.mouse.wheel(0, 4000);
   await captureScreen('sms-usage-end');
-  for (let index = 0; index < 6; index++) {
+  // The demo agency's messages begin about six months ago.
+  for (let index = 0; index < 8; index++) {
     await pressButton(page, '上个月');
   }
   await getVisibleText(page, '这个月没有发送短信').waitFor();
