@@ -27,7 +27,7 @@ export const access = {
     doors: '可通行区域',
     lastEntry: '{{time}} 通行',
     emptyTitle: '您还没有门禁权限',
-    emptyMessage: '请联系后勤管理员开通，开通后这里会显示通行码',
+    emptyMessage: '请联系后勤管理员，开通后即显示通行码',
   },
   doors: {
     title: '门禁授权',
