@@ -34,7 +34,9 @@ export function PersonEditForm({ person }: { person: PersonResponse }): ReactEle
       return;
     }
     // Unedited fields are omitted, so that another administrator's concurrent edit of them is kept.
-    const changes = Object.fromEntries(Object.entries(values).filter(([name]) => name in dirtyFields));
+    const changes = Object.fromEntries(
+      Object.entries(values).filter(([name]) => dirtyFields[name as keyof PersonCreate]),
+    );
     updatePerson.mutate(changes, saveCallbacks);
   }
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnExpressionArgument
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.core.database import acquire_transaction_lock
@@ -16,7 +16,7 @@ async def lock_directory(db_session: AsyncSession) -> None:
     await acquire_transaction_lock(db_session, "directory")
 
 
-async def lock_people(db_session: AsyncSession, *conditions: ColumnElement[bool]) -> list[Person]:
+async def lock_people(db_session: AsyncSession, *conditions: ColumnExpressionArgument[bool]) -> list[Person]:
     """Lock the directory and the matching people for a change, and return them in rank order.
 
     This waits for transactions that assign them work through `lock_active_people`, which locks in the same order.

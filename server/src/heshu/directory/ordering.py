@@ -4,7 +4,6 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.audit.models import AuditAction
@@ -36,7 +35,7 @@ async def reorder_departments(
 async def reorder_people(
     db_session: AsyncSession, *, department_id: UUID, person_ids: list[UUID], actor: Person, now: datetime
 ) -> None:
-    people = await lock_people(db_session, Person.department_id == department_id, Person.active == true())
+    people = await lock_people(db_session, Person.department_id == department_id, Person.active)
     _apply_order(
         db_session,
         parent=await get_entity(db_session, Department, department_id),

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.access.staff_changes import revoke_person_grants
 from heshu.audit.models import AuditAction
+from heshu.auth.devices import revoke_credentials
 from heshu.core.errors import ConflictError
 from heshu.dining.staff_changes import cancel_future_bookings
 from heshu.directory import people
@@ -15,7 +16,6 @@ from heshu.directory.locking import lock_person
 from heshu.directory.models import Person
 from heshu.documents.staff_changes import release_document_work
 from heshu.meetings.staff_changes import release_invitations
-from heshu.personnel.updates import revoke_credentials
 from heshu.vehicles.staff_changes import release_vehicle_work
 
 

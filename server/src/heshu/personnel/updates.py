@@ -6,8 +6,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.audit.models import AuditAction
-from heshu.auth.codes import revoke_code
-from heshu.auth.sessions import revoke_auth_sessions
+from heshu.auth.devices import revoke_credentials
 from heshu.core.database import get_entity
 from heshu.directory import people
 from heshu.directory.locking import lock_person
@@ -60,9 +59,3 @@ async def change_phone(db_session: AsyncSession, *, person: Person, phone: str, 
             now=now,
         )
     person.phone = phone
-
-
-async def revoke_credentials(db_session: AsyncSession, *, person: Person, now: datetime) -> None:
-    await revoke_auth_sessions(db_session, person.id)
-    if person.phone:
-        await revoke_code(db_session, phone=person.phone, now=now)
