@@ -33,7 +33,7 @@ export function MeetingTallyScreen({ route }: StackScreenProps<'MeetingTally'>):
               footer={<ResponseGroupRows tally={tally} />}
               emptyState={
                 <>
-                  {getGroupInvitations(tally, 'needsReconfirmation').length === 0 && (
+                  {!tally.isSmsStalled && getGroupInvitations(tally, 'needsReconfirmation').length === 0 && (
                     <Banner tone="success" icon="checkmark-circle-outline" text={t('meetings.tally.noFollowUp')} />
                   )}
                   <ResponseGroupRows tally={tally} />
