@@ -18,7 +18,7 @@ function encodeFileUri(content: Buffer): string {
   return `data:;base64,${content.toString('base64')}`;
 }
 
-export function readFileUri(uri: string): Buffer<ArrayBuffer> {
+function readFileUri(uri: string): Buffer<ArrayBuffer> {
   return Buffer.from(uri.slice(uri.indexOf(',') + 1), 'base64');
 }
 

@@ -6,8 +6,6 @@ import type { AddressInfo } from 'node:net';
 /** Dropping closes the connection, and holding leaves it open. With a status code, the proxy itself responds. */
 export type Fault = 'dropRequest' | 'holdRequest' | 'dropResponse' | 'holdResponse' | { statusCode: number };
 
-export type FaultProxy = Awaited<ReturnType<typeof startFaultProxy>>;
-
 export async function startFaultProxy(serverUrl: string) {
   const events = new EventEmitter();
   const forwardedRequests: { path?: string; statusCode?: number }[] = [];
