@@ -1,10 +1,9 @@
-import { readFileSync } from 'node:fs';
-
 import { pickPeople, pickPerson } from './support/directory';
 import {
   approveDocument,
   createRouting,
   getTrailRow,
+  IMAGE_FILE,
   openDocument,
   PDF_FILE,
   selectMenuAction,
@@ -184,8 +183,6 @@ test('a delegate signs a pending step on behalf of its assignee', async ({ page,
   await selectTab(page, '流转记录');
   await expect(getTrailRow(page, `${secondSigner.name} 代 ${firstSigner.name}`)).toContainText('已同意');
 });
-
-const IMAGE_FILE = { name: '照片.png', mimeType: 'image/png', buffer: readFileSync('assets/images/icon.png') };
 
 for (const file of [PDF_FILE, IMAGE_FILE]) {
   test(`the viewer watermarks ${file.mimeType} and blocks screenshots`, async ({ page, openApp }) => {

@@ -1,6 +1,6 @@
 import { test } from './fixtures';
 import { pickPeople, pickPerson } from '../support/directory';
-import { attachFile, createRouting, openDocument, openRoutingForm, selectTab } from '../support/documents';
+import { attachFile, createRouting, IMAGE_FILE, openDocument, openRoutingForm, selectTab } from '../support/documents';
 import { getVisibleText, openTab, pressButton } from '../support/preview';
 
 test('signing', async ({ page, openDemo, captureScreen }) => {
@@ -86,6 +86,25 @@ test('reassignment', async ({ page, server, openDemo, captureScreen }) => {
   await captureScreen('documents-reassign');
   await selectTab(page, '正文');
   await captureScreen('documents-restricted');
+});
+
+test('an image with the longest texts', async ({ page, server, openDemo, captureScreen }) => {
+  const sender = await server.createAccount({ name: '阿卜杜热合曼'.repeat(5), title: '乡村振兴办主任兼'.repeat(5) });
+  const signer = await openDemo('driver');
+  const fields = {
+    title: '关于进一步加强农村公路养护管理'.repeat(8),
+    referenceNumber: '溪政办〔27〕13号'.repeat(4),
+    urgency: 'urgent',
+  };
+  await createRouting(sender, [signer!, sender], fields, IMAGE_FILE);
+  await openTab(page, '公文');
+  await selectTab(page, '待签');
+  await captureScreen('documents-longest-inbox');
+  await openDocument(page, '关于进一步加强');
+  await getVisibleText(page, '双指放大').waitFor();
+  await captureScreen('documents-longest-image');
+  await selectTab(page, '流转记录');
+  await captureScreen('documents-longest-trail');
 });
 
 test('delegation', async ({ page, openDemo, captureScreen }) => {

@@ -14,6 +14,12 @@ export const PDF_FILE = {
   buffer: readFileSync(path.join(__dirname, 'notice.pdf')) as Buffer,
 };
 
+export const IMAGE_FILE = {
+  name: '照片.png',
+  mimeType: 'image/png',
+  buffer: readFileSync(path.join(__dirname, '../../assets/images/icon.png')),
+};
+
 type RoutingFields = Partial<Record<'title' | 'mode' | 'urgency' | 'dueAt' | 'referenceNumber', string>>;
 
 /** Send a document through the API, in sign mode unless `fields` says otherwise. */

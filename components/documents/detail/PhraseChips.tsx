@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Chip, Row } from '@/components/ui';
+import { Chip } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { applyPhrase } from '@/utils/documents/phrases';
 
@@ -16,7 +16,7 @@ export function PhraseChips({ phrases, comment, onChange }: PhraseChipsProps): R
   const { t } = useTranslation();
   const separator = t('documents.detail.phraseSeparator');
   return (
-    <Row wraps gap={0} style={styles.chips}>
+    <View style={styles.chips}>
       {phrases.map((phrase) => (
         <Chip
           key={phrase}
@@ -25,10 +25,10 @@ export function PhraseChips({ phrases, comment, onChange }: PhraseChipsProps): R
           onPress={() => onChange(applyPhrase(comment, phrase, { phrases, separator }))}
         />
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { columnGap: spacing.md },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
 });

@@ -42,7 +42,7 @@ export function TrailRow({
         {!isLast && <View style={[styles.line, { backgroundColor: lineColor }]} />}
       </View>
       <View style={styles.content}>
-        <Row isJustified wraps gap={0} style={styles.summary}>
+        <Row isJustified wraps gap={spacing.xs} style={styles.summary}>
           <Row style={styles.person}>
             <Typography variant="bodyStrong">{name}</Typography>
             {badge}
@@ -69,6 +69,6 @@ const styles = StyleSheet.create({
   timeline: { alignItems: 'center' },
   line: { flex: 1, width: 2, marginVertical: spacing.xxs },
   content: { flex: 1, paddingBottom: spacing.xl },
-  summary: { minHeight: 26, columnGap: spacing.md },
+  summary: { minHeight: 26 },
   person: { flexShrink: 1 },
 });

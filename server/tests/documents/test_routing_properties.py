@@ -22,6 +22,7 @@ from tests.helpers import get_body
 
 STAFF_COUNT = 6
 MAX_DOCUMENT_COUNT = 3
+MIN_ACTIONS_BETWEEN_STAFF_CHANGES = 2
 # These end a routing or are almost always allowed, so an equal weight would keep the routings short.
 RARE_ACTIONS = ("forward", "remind", "return", "withdraw")
 # Shrinking is off, because it would replay hundreds of HTTP sequences.
@@ -44,6 +45,7 @@ class RoutingMachine(RuleBasedStateMachine):
         self.fetch_rows = fetch_rows
         self.steps_by_document = {}
         self.decisions_by_step_id = {}
+        self.actions_since_staff_change = 0
 
     def get_clients(self, indexes):
         return [self.driver.staff_clients[index] for index in indexes]
@@ -65,8 +67,9 @@ class RoutingMachine(RuleBasedStateMachine):
             if document.mode is StepAction.SIGN and document.state is DocumentState.ROUTING
         ]
 
-    @initialize(indexes=recipient_indexes)
-    def send_first_document(self, indexes):
+    @initialize(indexes=recipient_indexes, random=st.randoms(use_true_random=True))
+    def send_first_document(self, indexes, random):
+        self.random = random
         self.apply_change(
             self.driver.send_document(self.driver.staff_clients[-1], self.get_clients(indexes), mode="sign")
         )
@@ -80,16 +83,19 @@ class RoutingMachine(RuleBasedStateMachine):
         else:
             self.apply_change(self.driver.send_document(*clients, mode=kind))
 
-    @rule(random=st.randoms(use_true_random=True))
-    def take_allowed_action(self, random):
-        document_id = random.choice(list(self.driver.signature_counts_by_document_id))
+    @rule()
+    def take_allowed_action(self):
+        self.actions_since_staff_change += 1
+        document_id = self.random.choice(list(self.driver.signature_counts_by_document_id))
         actions = self.run_coroutine(self.driver.list_allowed_actions(document_id))
         if actions:
-            [action] = random.choices(actions, [1 if action.name in RARE_ACTIONS else 8 for action in actions])
-            self.apply_change(self.driver.take_action(action, random.choice(self.driver.staff_clients)))
+            [action] = self.random.choices(actions, [1 if action.name in RARE_ACTIONS else 8 for action in actions])
+            self.apply_change(self.driver.take_action(action, self.random.choice(self.driver.staff_clients)))
 
+    @precondition(lambda self: self.actions_since_staff_change >= MIN_ACTIONS_BETWEEN_STAFF_CHANGES)
     @rule(indexes=index_pairs, change=st.sampled_from(["delegate", "deactivate", "handover", "late handover"]))
     def change_staff(self, indexes, change):
+        self.actions_since_staff_change = 0
         client, other_client = self.get_clients(indexes)
         match change:
             case "delegate":
