@@ -6,7 +6,7 @@ import { createBrowserServices } from './browser';
 
 const services = createAppServices(createBrowserServices());
 
-// The screenshot run switches language and theme on the open screen through this function.
-Object.assign(window, { updatePreferences: services.preferences.updatePreferences });
+// The screenshot run switches language and theme, and resets queries, on the open screen.
+Object.assign(window, { services });
 
 registerRootComponent(() => <App services={services} />);

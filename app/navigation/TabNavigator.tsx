@@ -25,7 +25,7 @@ function getTabOptions(
   badgeCount = 0,
 ): BottomTabNavigationOptions {
   return {
-    tabBarAccessibilityLabel: badgeCount > 0 ? `${label} ${badgeCount}` : label,
+    tabBarAccessibilityLabel: badgeCount > 0 ? `${formatBadgeCount(badgeCount)} ${label}` : label,
     tabBarBadge: badgeCount > 0 ? formatBadgeCount(badgeCount) : undefined,
     tabBarIcon: ({ focused }) => (
       <Icon name={focused ? icon : `${icon}-outline`} size={24} color={focused ? 'primaryText' : 'textSecondary'} />

@@ -1,8 +1,11 @@
 import { test as base, expect } from '@playwright/test';
 
-import { findAccessibilityViolations } from './accessibility';
-import { openPreview } from '../support/preview';
+import { collectConsoleProblems, findAccessibilityViolations } from './pageChecks';
+import { disconnect, reconnect } from '../support/offline';
+import { getVisibleText, openPreview } from '../support/preview';
 import { startTestServer, type Account, type TestServer } from '../support/testServer';
+
+const API_URL_PATTERN = /^http:\/\/127\.0\.0\.1:/;
 
 const DEMO_PHONES = {
   leader: '19900000002',
@@ -23,6 +26,8 @@ interface ScreenshotFixtures {
   openDemo: (role?: keyof typeof DEMO_PHONES) => Promise<Account | undefined>;
   /** Save the current screen in each variant, as screenshots/<variant>/<name>.png. */
   captureScreen: (name: string) => Promise<void>;
+  /** Save the loading, error and offline states of the current screen, then load its data again. */
+  captureQueryStates: (name: string) => Promise<void>;
 }
 
 const accountsByPhone = new Map<string, Account>();
@@ -48,18 +53,48 @@ export const test = base.extend<ScreenshotFixtures, { server: TestServer }>({
     });
   },
   captureScreen: async ({ page }, provide) => {
+    const consoleProblems = collectConsoleProblems(page);
     await provide(async (name) => {
       if (!name.endsWith('loading')) {
         await expect(page.getByRole('progressbar', { name: '正在加载' }).first()).not.toBeInViewport();
       }
       for (const { language, colorScheme, width, height } of VARIANTS) {
         await page.setViewportSize({ width, height });
-        await page.evaluate((changes) => window.updatePreferences(changes), { language, appearance: colorScheme });
+        await page.evaluate((changes) => window.services.preferences.updatePreferences(changes), {
+          language,
+          appearance: colorScheme,
+        });
         // Virtualized lists measure their rows over several frames after a resize.
         await page.waitForTimeout(300);
         await page.screenshot({ path: `screenshots/${language}-${colorScheme}-${width}/${name}.png` });
         expect.soft(await findAccessibilityViolations(page), `${name} in ${language}`).toEqual([]);
       }
+    });
+    expect(consoleProblems).toEqual([]);
+  },
+  captureQueryStates: async ({ page, captureScreen }, provide) => {
+    const resetQueries = () => page.evaluate(() => void window.services.queryClient.resetQueries());
+    await provide(async (name) => {
+      const responseDelay = Promise.withResolvers<void>();
+      await page.route(API_URL_PATTERN, async (route) => {
+        await responseDelay.promise;
+        await route.fulfill({ status: 503, json: { code: 'database_unavailable' } });
+      });
+      await resetQueries();
+      await captureScreen(`states/${name}-loading`);
+
+      responseDelay.resolve();
+      await getVisibleText(page, '加载失败').last().waitFor();
+      await captureScreen(`states/${name}-error`);
+      await page.unroute(API_URL_PATTERN);
+
+      await disconnect(page);
+      await getVisibleText(page, /^离线$/)
+        .last()
+        .waitFor();
+      await resetQueries();
+      await captureScreen(`states/${name}-offline`);
+      await reconnect(page);
     });
   },
 });

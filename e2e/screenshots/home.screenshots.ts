@@ -42,3 +42,9 @@ test('profile', async ({ page, openDemo, captureScreen }) => {
   await pressButton(page, /^关于合署/);
   await captureScreen('profile-about');
 });
+
+test('Home without data', async ({ page, openDemo, captureQueryStates }) => {
+  await openDemo('staff');
+  await getVisibleText(page, '常用功能').waitFor();
+  await captureQueryStates('home');
+});
