@@ -1,4 +1,4 @@
-"""The effects of a deactivation or a handover on invitations."""
+"""The effects of a deactivation, a reactivation or a handover on invitations."""
 
 from datetime import datetime
 from uuid import UUID
@@ -38,6 +38,11 @@ async def release_invitations(db_session: AsyncSession, *, person: Person, now: 
     await delete_queued_sms(db_session, and_(SmsLog.person_id == person.id, SmsLog.meeting_id.is_not(None)))
 
 
+async def restore_invitations(db_session: AsyncSession, *, person: Person, now: datetime) -> None:
+    """Return a reactivated person to the meetings that have not started. Those held in the meantime stay released."""
+    await _update_upcoming_invitations(db_session, person=person, is_released=False, now=now)
+
+
 async def list_transferable_invitations(
     db_session: AsyncSession, *, person: Person, now: datetime
 ) -> list[TransferableInvitation]:
@@ -62,6 +67,18 @@ async def transfer_invitations(
         elif not await find_invitation(db_session, meeting_id=meeting.id, person_id=successor.id):
             create_invitations(db_session, meeting_id=meeting.id, person_ids=[successor.id])
     await replace_group_member(db_session, old_person_id=predecessor.id, new_person_id=successor.id)
+
+
+async def _update_upcoming_invitations(
+    db_session: AsyncSession, *, person: Person, is_released: bool, now: datetime
+) -> None:
+    # A draft whose time has passed can still be rescheduled.
+    meeting_ids = select(Meeting.id).where((Meeting.start_at > now) | (Meeting.state == MeetingState.DRAFT))
+    await db_session.execute(
+        update(Invitation)
+        .where(Invitation.person_id == person.id, Invitation.meeting_id.in_(meeting_ids))
+        .values(is_released=is_released)
+    )
 
 
 def _select_upcoming_meetings(person: Person, now: datetime) -> Select[Meeting]:
