@@ -11,6 +11,8 @@ export interface DateFormatter {
   formatPattern(input: DateInput, pattern: string): string;
   /** 15:00 */
   formatClockTime(input: DateInput): string;
+  /** 15:00:42 */
+  formatTimeWithSeconds(input: DateInput): string;
   /** 1月11日, with the year when it is not the current one. */
   formatDay(input: DateInput): string;
   /** 2027年1月11日 */
@@ -21,6 +23,10 @@ export interface DateFormatter {
   formatWeekday(input: DateInput): string;
   /** 1月11日（周一） */
   formatDayWithWeekday(input: DateInput): string;
+  /** 1月11日 15:00 */
+  formatDayAndTime(input: DateInput): string;
+  /** 1月11日（周一）15:00 */
+  formatDayWithWeekdayAndTime(input: DateInput): string;
   /** 今天, 明天 or 昨天; null for any other day. */
   getRelativeDayName(input: DateInput): string | null;
   /** 今天 15:00, or 1月15日 15:00 */
@@ -34,6 +40,7 @@ export function createDateFormatter(t: TFunction, language: string): DateFormatt
   const formatter: DateFormatter = {
     formatPattern,
     formatClockTime: (input) => formatPattern(input, 'HH:mm'),
+    formatTimeWithSeconds: (input) => formatPattern(input, 'HH:mm:ss'),
     formatDay(input) {
       const isCurrentYear = toAgencyTime(input).getFullYear() === toAgencyTime(Date.now()).getFullYear();
       return formatPattern(input, t(isCurrentYear ? 'dates.dayPattern' : 'dates.fullDayPattern'));
@@ -43,6 +50,9 @@ export function createDateFormatter(t: TFunction, language: string): DateFormatt
     formatWeekday: (input) => formatPattern(input, 'EEE'),
     formatDayWithWeekday: (input) =>
       t('dates.dayWithWeekday', { day: formatter.formatDay(input), weekday: formatter.formatWeekday(input) }),
+    formatDayAndTime: (input) => `${formatter.formatDay(input)} ${formatter.formatClockTime(input)}`,
+    formatDayWithWeekdayAndTime: (input) =>
+      t('dates.dayAndTime', { day: formatter.formatDayWithWeekday(input), time: formatter.formatClockTime(input) }),
     getRelativeDayName(input) {
       const key = (['yesterday', 'today', 'tomorrow'] as const)[getDayOffset(input, Date.now()) + 1];
       return key ? t(`dates.${key}`) : null;

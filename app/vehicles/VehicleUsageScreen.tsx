@@ -1,4 +1,3 @@
-import { addMonths } from 'date-fns/addMonths';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,14 +6,13 @@ import { UsageTotals } from '@/components/vehicles/UsageTotals';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
 import { useVehicleUsage, useVehicleUsageExport } from '@/hooks/vehicles/useVehicleUsage';
-import { toAgencyTime } from '@/utils/dates';
+import { shiftIsoMonth } from '@/utils/dates';
 
 export function VehicleUsageScreen(): ReactElement {
   const { t } = useTranslation();
-  const { formatMonth, formatPattern } = useDateFormatter();
+  const { formatMonth } = useDateFormatter();
   const [monthOffset, setMonthOffset] = useState(0);
-  const dayInMonth = addMonths(toAgencyTime(useNow()), monthOffset);
-  const month = formatPattern(dayInMonth, 'yyyy-MM');
+  const month = shiftIsoMonth(useNow(), monthOffset);
   const query = useVehicleUsage(month);
   const { exportFile, isExporting } = useVehicleUsageExport(month);
   return (
@@ -23,7 +21,7 @@ export function VehicleUsageScreen(): ReactElement {
       toolbar={
         <PeriodStepper
           unit="month"
-          label={formatMonth(dayInMonth)}
+          label={formatMonth(month)}
           hasNext={monthOffset < 0}
           onStep={(direction) => setMonthOffset(monthOffset + direction)}
         />
@@ -39,7 +37,7 @@ export function VehicleUsageScreen(): ReactElement {
               <BottomBar>
                 <Button
                   label={t('vehicles.usage.export')}
-                  icon="share-outline"
+                  icon="download-outline"
                   grow={1}
                   isLoading={isExporting}
                   onPress={exportFile}

@@ -14,7 +14,7 @@ const RESULT_BADGES = {
 
 export function AccessEventRow({ event }: { event: AccessEventResponse }): ReactElement {
   const { t } = useTranslation();
-  const { formatPattern } = useDateFormatter();
+  const { formatTimeWithSeconds } = useDateFormatter();
   return (
     <ListRow
       leading={event.personName ? <Avatar name={event.personName} /> : <IconContainer icon="help" tone="neutral" />}
@@ -37,7 +37,7 @@ export function AccessEventRow({ event }: { event: AccessEventResponse }): React
         <View style={styles.outcome}>
           <Badge {...RESULT_BADGES[event.result]} label={t(`access.results.${event.result}`)} />
           <Typography variant="bodySmall" color="textSecondary" style={styles.time}>
-            {formatPattern(event.at, 'HH:mm:ss')}
+            {formatTimeWithSeconds(event.at)}
           </Typography>
         </View>
       }

@@ -58,24 +58,15 @@ export function RequestSummaryCard({ request }: { request: DisplayedRequest }): 
 /** One line for a period within a day, and a line for each bound of a longer one. */
 function PeriodSummary({ period }: { period: Period }): ReactElement {
   const { t } = useTranslation();
-  const { formatClockTime, formatDayWithWeekday } = useDateFormatter();
+  const { formatDayWithWeekdayAndTime } = useDateFormatter();
   const { formatPeriod } = usePeriodFormatter();
   if (getDayOffset(period.endAt, period.startAt) === 0) {
     return <SummaryField label={t('vehicles.detail.period')} value={formatPeriod(period)} isStrong />;
   }
   return (
     <>
-      {(['startAt', 'endAt'] as const).map((bound) => (
-        <SummaryField
-          key={bound}
-          label={t(`vehicles.detail.${bound}`)}
-          value={t('dates.dayAndTime', {
-            day: formatDayWithWeekday(period[bound]),
-            time: formatClockTime(period[bound]),
-          })}
-          isStrong
-        />
-      ))}
+      <SummaryField label={t('vehicles.detail.startAt')} value={formatDayWithWeekdayAndTime(period.startAt)} isStrong />
+      <SummaryField label={t('vehicles.detail.endAt')} value={formatDayWithWeekdayAndTime(period.endAt)} isStrong />
     </>
   );
 }

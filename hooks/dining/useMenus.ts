@@ -3,7 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useNow } from '@/hooks/useNow';
 import type { PersonalMenu } from '@/services/api/generated';
 import { buildMenusOptions, type MenuList } from '@/services/dining/queries';
-import { getWeekDates, shiftIsoDate } from '@/utils/dates';
+import { getWeekStart, shiftIsoDate } from '@/utils/dates';
 import { isPastCutoff } from '@/utils/dining/menus';
 
 const LOCK_CHECK_INTERVAL_MS = 5000;
@@ -17,8 +17,8 @@ export interface ListedMenu extends PersonalMenu {
 export function useMenus(date: string): { query: UseQueryResult<MenuList>; menus: ListedMenu[] } {
   const now = useNow(LOCK_CHECK_INTERVAL_MS);
   // This week and the next share the query that is kept for offline use.
-  const isThisOrNextWeek = [now, shiftIsoDate(now, 7)].some((day) => getWeekDates(day).includes(date));
-  const query = useQuery(buildMenusOptions(isThisOrNextWeek ? undefined : getWeekDates(date)[0]));
+  const isThisOrNextWeek = [now, shiftIsoDate(now, 7)].some((day) => getWeekStart(day) === getWeekStart(date));
+  const query = useQuery(buildMenusOptions(isThisOrNextWeek ? undefined : getWeekStart(date)));
   const { menus = [], clockOffsetMs = 0 } = query.data ?? {};
   return { query, menus: menus.map((menu) => ({ ...menu, isLocked: isPastCutoff(menu, now + clockOffsetMs) })) };
 }

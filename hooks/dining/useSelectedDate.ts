@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { getWeekDates, toIsoDate } from '@/utils/dates';
+import { getWeekStart, toIsoDate } from '@/utils/dates';
 
 /**
  * The state of a `WeekStrip` above a list that starts at the selected day. A step to another week selects its Monday,
@@ -10,13 +10,12 @@ export function useSelectedDate(): [string, (date: string) => void] {
   const [selectedDate, setSelectedDate] = useState(() => toIsoDate(Date.now()));
 
   function selectDate(date: string): void {
-    const weekDates = getWeekDates(date);
-    const [monday = date] = weekDates;
+    const monday = getWeekStart(date);
     const today = toIsoDate(Date.now());
-    if (weekDates.includes(selectedDate)) {
+    if (monday === getWeekStart(selectedDate)) {
       setSelectedDate(date);
     } else {
-      setSelectedDate(weekDates.includes(today) ? today : monday);
+      setSelectedDate(monday === getWeekStart(today) ? today : monday);
     }
   }
 

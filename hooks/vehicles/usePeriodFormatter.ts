@@ -13,11 +13,11 @@ interface PeriodFormatter {
 
 export function usePeriodFormatter(): PeriodFormatter {
   const { t } = useTranslation();
-  const { formatClockTime, formatDay, formatDayWithWeekday } = useDateFormatter();
+  const { formatClockTime, formatDayAndTime, formatDayWithWeekday } = useDateFormatter();
 
   function formatTimeRange({ startAt, endAt }: Period, day: DateInput): string {
     const formatBound = (instant: string): string =>
-      getDayOffset(instant, day) === 0 ? formatClockTime(instant) : `${formatDay(instant)} ${formatClockTime(instant)}`;
+      getDayOffset(instant, day) === 0 ? formatClockTime(instant) : formatDayAndTime(instant);
     return `${formatBound(startAt)}–${formatBound(endAt)}`;
   }
 
