@@ -27,7 +27,6 @@ class FakeCmppGateway(FakeSocketGateway):
         self.received_command_ids: list[int] = []
         self.accepted_submits: list[Submit] = []
         self.part_ids_by_provider_id: dict[str, list[int]] = {}
-        self.max_unanswered_submit_count = 0
         self.faults_by_part_number: dict[int, Fault] = {}
         self.response_secret = SECRET
         self.answers_heartbeats = True
@@ -93,7 +92,6 @@ class FakeCmppGateway(FakeSocketGateway):
             task = asyncio.create_task(self._handle_submit(writer, packet))
             self._submit_tasks.add(task)
             task.add_done_callback(self._submit_tasks.discard)
-            self.max_unanswered_submit_count = max(self.max_unanswered_submit_count, len(self._submit_tasks))
         elif packet.command_id == Command.ACTIVE_TEST and self.answers_heartbeats:
             _write_response(writer, packet, bytes(1))
         elif packet.command_id == Command.TERMINATE:
@@ -107,7 +105,7 @@ class FakeCmppGateway(FakeSocketGateway):
             return
 
         part_id = self._accept_part(submit)
-        await asyncio.sleep(self.delay_seconds)
+        await self._delay_response()
         if fault is Fault.EARLY_REPORT:
             await self.send_part_report(part_id, "DELIVRD")
         match fault:

@@ -61,7 +61,7 @@ class FakeHttpGateway(FakeSocketGateway):
 
         provider_id = uuid4().hex
         self.messages.append(RecordedSms(phone=phone, text=text, provider_id=provider_id))
-        await asyncio.sleep(self.delay_seconds)
+        await self._delay_response()
         if fault is Fault.EARLY_REPORT:
             await self.send_report(provider_id, is_delivered=True)
         match fault:

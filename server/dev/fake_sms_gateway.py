@@ -3,6 +3,7 @@ from contextlib import AbstractAsyncContextManager, nullcontext
 from uuid import uuid4
 
 from heshu.core.schemas import ApiModel
+from heshu.core.settings import DEFAULT_SMS_WINDOW_SIZE
 from heshu.sms.gateway import SmsCallbacks, SmsGatewayUnavailableError, SmsRejectedError
 
 
@@ -20,12 +21,14 @@ class FakeSmsGateway:
         self.failing_phones: set[str] = set()
         self.delay_seconds = delay_seconds
         self.is_unreachable = False
+        self._window = asyncio.Semaphore(DEFAULT_SMS_WINDOW_SIZE)
 
     def open_connection(self, callbacks: SmsCallbacks) -> AbstractAsyncContextManager[None]:
         return nullcontext()
 
     async def send(self, phone: str, text: str) -> str:
-        await asyncio.sleep(self.delay_seconds)
+        async with self._window:
+            await asyncio.sleep(self.delay_seconds)
         if self.is_unreachable:
             raise SmsGatewayUnavailableError("is_unreachable is set")
         if phone in self.failing_phones:

@@ -31,6 +31,8 @@ class FakeSocketGateway(ABC):
         self.messages: list[RecordedSms] = []
         self.faults_by_phone: dict[str, Fault] = {}
         self.delay_seconds = 0.0
+        self.max_unanswered_count = 0
+        self._unanswered_count = 0
         self._writers: list[asyncio.StreamWriter] = []
 
     async def __aenter__(self) -> Self:
@@ -64,6 +66,12 @@ class FakeSocketGateway(ABC):
 
     @abstractmethod
     async def _serve_connection(self, reader: asyncio.StreamReader, writer: asyncio.StreamWriter) -> None: ...
+
+    async def _delay_response(self) -> None:
+        self._unanswered_count += 1
+        self.max_unanswered_count = max(self.max_unanswered_count, self._unanswered_count)
+        await asyncio.sleep(self.delay_seconds)
+        self._unanswered_count -= 1
 
     async def _accept_connection(self, reader: asyncio.StreamReader, writer: asyncio.StreamWriter) -> None:
         self._writers.append(writer)

@@ -67,6 +67,15 @@ async def test_text_arrives_unchanged(fake_gateway, enqueue_sms, wait_for_status
     assert (message.phone, message.text, message.provider_id) == (PHONE, f"【合署】{body}", sms_log.provider_id)
 
 
+async def test_unanswered_requests_never_exceed_the_window(settings, fake_gateway, enqueue_sms):
+    fake_gateway.delay_seconds = 0.1
+
+    await enqueue_sms(generate_phones(60), LONG_BODY)
+    await wait_until(lambda: len(fake_gateway.messages) == 60)
+
+    assert 1 < fake_gateway.max_unanswered_count <= settings.sms_window_size
+
+
 async def test_shuffled_reports_reach_their_own_messages(fake_gateway, enqueue_sms, wait_for_status):
     phones = generate_phones(20)
     await enqueue_sms(phones, LONG_BODY)

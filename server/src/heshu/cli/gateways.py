@@ -26,4 +26,4 @@ def load_gateway_settings() -> GatewaySettings:
 def create_sms_gateway(gateway_settings: GatewaySettings, context: AppContext) -> SmsGateway:
     if isinstance(gateway_settings, CmppSettings):
         return CmppSmsGateway(gateway_settings, context)
-    return HttpSmsGateway(gateway_settings)
+    return HttpSmsGateway(gateway_settings, window_size=context.settings.sms_window_size)

@@ -9,6 +9,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
 
+DEFAULT_SMS_WINDOW_SIZE = 16
 MIN_SECRET_LENGTH = 32
 MIN_DISTINCT_SECRET_CHARACTERS = 8
 # The longest six calendar months.
@@ -44,7 +45,7 @@ class Settings(EnvironmentSettings):
     secret_key: StrongSecret
     sms_webhook_secret: StrongSecret
     # The number of messages, or CMPP parts, that may await the gateway's response.
-    sms_window_size: int = Field(default=16, ge=1, le=100)
+    sms_window_size: int = Field(default=DEFAULT_SMS_WINDOW_SIZE, ge=1, le=100)
     # Comma-separated addresses or networks whose X-Forwarded-For header gives the client address.
     trusted_proxies: str = "127.0.0.1"
     access_event_retention_days: int | None = Field(default=None, ge=MIN_ACCESS_EVENT_RETENTION_DAYS, le=36500)

@@ -41,5 +41,8 @@ class SmsGateway(Protocol):
         ...
 
     async def send(self, phone: str, text: str) -> str:
-        """Submit one message and return the gateway's id for it, or raise a subclass of `SmsGatewayError`."""
+        """Submit one message and return the gateway's id for it, or raise a subclass of `SmsGatewayError`.
+
+        Calls are concurrent. Those beyond the gateway's window wait in order.
+        """
         ...

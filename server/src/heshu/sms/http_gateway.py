@@ -1,5 +1,6 @@
 """A gateway that takes one HTTP POST a message. Replies and reports arrive through the webhooks."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from http import HTTPStatus
@@ -41,8 +42,9 @@ class HttpGatewaySettings(EnvironmentSettings):
 
 
 class HttpSmsGateway:
-    def __init__(self, settings: HttpGatewaySettings) -> None:
+    def __init__(self, settings: HttpGatewaySettings, *, window_size: int) -> None:
         self._settings = settings
+        self._window = asyncio.Semaphore(window_size)
         self._ssl_context = httpx.create_ssl_context()
         # Each request in flight has its own client, because the CPU time of httpx's pool is quadratic in its size.
         self._idle_clients: list[httpx.AsyncClient] = []
@@ -56,7 +58,8 @@ class HttpSmsGateway:
                 await self._idle_clients.pop().aclose()
 
     async def send(self, phone: str, text: str) -> str:
-        response = await self._post_message(phone, text)
+        async with self._window:
+            response = await self._post_message(phone, text)
         _check_status(response)
         try:
             return self._get_provider_id(response.json())

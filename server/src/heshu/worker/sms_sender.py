@@ -46,10 +46,10 @@ async def send_queued_sms(
     async with asyncio.TaskGroup() as task_group:
         while True:
             # The window is refilled before `results` are recorded, so that the gateway does not wait for that write.
-            free_slot_count = context.settings.sms_window_size - len(tasks)
-            if free_slot_count and is_gateway_available and not should_stop():
+            claim_limit = _get_task_limit(context.settings.sms_window_size, completed_count=len(results)) - len(tasks)
+            if claim_limit > 0 and is_gateway_available and not should_stop():
                 with suppress_database_errors():
-                    for message in await claim_queued_sms(context, limit=free_slot_count):
+                    for message in await claim_queued_sms(context, limit=claim_limit):
                         tasks.add(task_group.create_task(_send_message(sms_gateway, message, context.clock)))
             if results:
                 await _record_results(context, results)
@@ -62,6 +62,14 @@ async def send_queued_sms(
             results = [task.result() for task in done_tasks]
             if any("deferred_at" in result for result in results):
                 is_gateway_available = False
+
+
+def _get_task_limit(window_size: int, *, completed_count: int) -> int:
+    """Exceed the window by the calls that have just completed, so that the next ones do not wait for a claim.
+
+    A claimed message can no longer be dropped, so an account with a low rate should have few claimed ahead.
+    """
+    return window_size + min(completed_count, window_size)
 
 
 async def _send_message(sms_gateway: SmsGateway, message: ClaimedSms, clock: Clock) -> SendResult:

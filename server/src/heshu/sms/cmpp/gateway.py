@@ -1,4 +1,4 @@
-"""The CMPP implementation of `SmsGateway`: reconnection, the rate limit, long messages, replies and reports."""
+"""The CMPP implementation of `SmsGateway`: reconnection, flow control, long messages, replies and reports."""
 
 import asyncio
 import secrets
@@ -43,6 +43,7 @@ class CmppSmsGateway:
         self._context = context
         self._is_connected = asyncio.Event()
         self._disconnection_cause = "login is in progress"
+        self._window = asyncio.Semaphore(context.settings.sms_window_size)
         self._rate_limiter = RateLimiter(requests_per_second=settings.submits_per_second)
         self._references_by_phone: defaultdict[str, int] = defaultdict(lambda: secrets.randbelow(256))
 
@@ -57,7 +58,16 @@ class CmppSmsGateway:
             await asyncio.wait([connection_task])
 
     async def send(self, phone: str, text: str) -> str:
-        """Return the first part's id. Parts are submitted in turn, so the worker's window also bounds the packets."""
+        """Return the first part's id."""
+        async with self._window:
+            message_ids = await self._submit_message(phone, text)
+        now = self._context.clock.get_time()
+        parts = await commit_with_retry(self._context, partial(record_parts, message_ids=message_ids, now=now))
+        await self._report_message_status(parts)
+        return message_ids[0]
+
+    async def _submit_message(self, phone: str, text: str) -> list[str]:
+        """Submit the parts in turn, so that a message has one packet in the window and stops at a rejected part."""
         reference = self._references_by_phone[phone] = (self._references_by_phone[phone] + 1) % 256
         message_ids: list[str] = []
         for part in encode_parts(text, reference=reference, signature_mode=self._settings.signature_mode):
@@ -67,10 +77,7 @@ class CmppSmsGateway:
                 if message_ids:
                     raise SmsOutcomeUnknownError(f"part {part.number} was not submitted") from error
                 raise
-        now = self._context.clock.get_time()
-        parts = await commit_with_retry(self._context, partial(record_parts, message_ids=message_ids, now=now))
-        await self._report_message_status(parts)
-        return message_ids[0]
+        return message_ids
 
     async def _submit_part(self, phone: str, part: MessagePart) -> str:
         body = codec.encode_submit(self._settings, phone, part)
