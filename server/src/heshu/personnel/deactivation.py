@@ -15,7 +15,7 @@ from heshu.directory.errors import DirectoryErrorCode
 from heshu.directory.locking import lock_person
 from heshu.directory.models import Person
 from heshu.documents.staff_changes import release_document_work
-from heshu.meetings.staff_changes import release_invitations
+from heshu.meetings.staff_changes import release_invitations, restore_invitations
 from heshu.vehicles.staff_changes import release_vehicle_work
 
 
@@ -29,7 +29,7 @@ async def deactivate_person(db_session: AsyncSession, *, person_id: UUID, actor:
 
 
 async def reactivate_person(db_session: AsyncSession, *, person_id: UUID, actor: Person, now: datetime) -> Person:
-    """Restore the directory entry and the roles. Released work and revoked door grants are not restored."""
+    """Restore the directory entry, the roles and upcoming invitations, but no other work and no door grant."""
     person = await lock_person(db_session, person_id)
     if person.phone is None:
         raise ConflictError(DirectoryErrorCode.PHONE_REQUIRED, f"person_id={person_id} has no phone")
@@ -39,6 +39,7 @@ async def reactivate_person(db_session: AsyncSession, *, person_id: UUID, actor:
         people.record_person_change(
             db_session, action=AuditAction.PERSON_REACTIVATED, person=person, before=before, actor=actor, now=now
         )
+        await restore_invitations(db_session, person=person, now=now)
     return person
 
 

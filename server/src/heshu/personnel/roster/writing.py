@@ -12,6 +12,7 @@ from heshu.directory.locking import lock_people
 from heshu.directory.models import Department, Person, Role
 from heshu.directory.people import get_audit_values, record_person_change
 from heshu.directory.pinyin import get_name_pinyin
+from heshu.meetings.staff_changes import restore_invitations
 from heshu.personnel.roster.cells import DepartmentPath
 from heshu.personnel.roster.plan import RosterPlan, RowPlan
 from heshu.personnel.roster.ranking import sort_by_rank
@@ -138,6 +139,8 @@ async def _update_person(
     person.name_pinyin = get_name_pinyin(person.name)
     person.department = department
     record_person_change(db_session, action=action, person=person, before=before, actor=actor, now=now)
+    if action is AuditAction.PERSON_REACTIVATED:
+        await restore_invitations(db_session, person=person, now=now)
 
 
 def _record_reordering(
