@@ -35,7 +35,7 @@ export function DateTimeRow({
   onClear,
 }: DateTimeRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDayWithWeekday, formatClockTime } = useDateFormatter();
+  const { formatDayWithWeekdayAndTime } = useDateFormatter();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function openPicker(): void {
@@ -49,11 +49,7 @@ export function DateTimeRow({
         title={label}
         subtitle={errorMessage}
         subtitleColor="error"
-        value={
-          value
-            ? t('dates.dayAndTime', { day: formatDayWithWeekday(value), time: formatClockTime(value) })
-            : (placeholder ?? t('common.select'))
-        }
+        value={value ? formatDayWithWeekdayAndTime(value) : (placeholder ?? t('common.select'))}
         actions={
           value &&
           onClear && <IconButton icon="close-circle" iconSize={20} label={t('common.clear')} onPress={onClear} />

@@ -14,7 +14,13 @@ export function Row({ gap = spacing.md, isJustified, wraps, style, ...viewProps 
   return (
     <View
       {...viewProps}
-      style={[styles.row, { gap }, isJustified && styles.justified, wraps && styles.wrapping, style]}
+      style={[
+        styles.row,
+        { columnGap: gap, rowGap: gap },
+        isJustified && styles.justified,
+        wraps && styles.wrapping,
+        style,
+      ]}
     />
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useTheme } from '@/hooks/useTheme';
 
 import { ConnectionIndicator } from './ConnectionIndicator';
@@ -29,6 +30,7 @@ export function Screen({ title, kind = 'pushed', onBack, headerAction, toolbar, 
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -53,7 +55,7 @@ export function Screen({ title, kind = 'pushed', onBack, headerAction, toolbar, 
             {title}
           </Typography>
           <Row gap={0} style={styles.end}>
-            <ConnectionIndicator />
+            <ConnectionIndicator isLabelHidden={Boolean(headerAction) && isNarrow} />
             {headerAction ?? <View style={styles.endMargin} />}
           </Row>
         </Row>
