@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
     borderWidth: 1,
     borderRadius: radii.control,
   },

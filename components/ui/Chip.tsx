@@ -40,7 +40,9 @@ const styles = StyleSheet.create({
   chip: {
     minHeight: 36,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
+    minWidth: 60,
+    alignItems: 'center',
     borderWidth: 1,
     borderRadius: radii.full,
   },

@@ -50,7 +50,7 @@ export function ListRow({
     <>
       {icon && <Icon name={icon} color="primaryText" />}
       {leading}
-      <View style={styles.text}>
+      <View style={[styles.text, Boolean(value) && styles.textBeforeValue]}>
         <Row gap={spacing.sm}>
           <Typography color={isDisabled ? 'textSecondary' : titleColor} isStrong={isTitleStrong}>
             {title}
@@ -109,6 +109,7 @@ const styles = StyleSheet.create({
   },
   contentBeforeActions: { paddingRight: spacing.md },
   text: { flex: 1 },
+  textBeforeValue: { minWidth: 88 },
   value: { maxWidth: '62%', textAlign: 'right' },
   chevron: { marginLeft: -spacing.sm },
   actions: { paddingRight: spacing.lg },
