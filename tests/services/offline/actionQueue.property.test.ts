@@ -15,6 +15,8 @@ interface Step {
   isAffirmative: boolean;
   networkState: (typeof NETWORK_STATES)[number];
   restartsApp: boolean;
+  /** A fault hits only the first queued action, so a backlog that never drained would shield the others. */
+  drainsQueue: boolean;
 }
 
 type LastActionIds = Partial<Record<ActionType, string>>;
@@ -24,6 +26,7 @@ const stepArbitrary = fc.record<Step>({
   isAffirmative: fc.boolean(),
   networkState: fc.constantFrom(...NETWORK_STATES),
   restartsApp: fc.boolean(),
+  drainsQueue: fc.boolean(),
 });
 
 let server: TestServer;
@@ -51,7 +54,11 @@ function buildAction({ actions }: Scenario, step: Step, stepIndex: number, lastI
   }
 }
 
-async function runStep(phone: TestPhone, { networkState, restartsApp }: Step, action: NewAction): Promise<string> {
+async function runStep(
+  phone: TestPhone,
+  { networkState, restartsApp, drainsQueue }: Step,
+  action: NewAction,
+): Promise<string> {
   const isHeld = networkState === 'holdRequest' || networkState === 'holdResponse';
   phone.device.network.setOnline(networkState !== 'offline');
   phone.proxy.setFault(networkState === 'online' || networkState === 'offline' ? null : networkState);
@@ -60,6 +67,9 @@ async function runStep(phone: TestPhone, { networkState, restartsApp }: Step, ac
   await (isHeld ? phone.proxy.waitUntilHeld() : phone.replayQueue());
   if (isHeld || restartsApp) {
     await phone.restartApp();
+  }
+  if (drainsQueue) {
+    await phone.reconnect();
   }
   return actionId;
 }
@@ -92,7 +102,7 @@ test(
       expect(await runSteps(steps)).toEqual(expectedState);
     });
 
-    await fc.assert(property, { seed: 20270111, numRuns: 10 });
+    await fc.assert(property, { seed: 20270111, numRuns: 20 });
   },
   TEST_TIMEOUT_MS,
 );
