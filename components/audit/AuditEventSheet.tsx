@@ -30,13 +30,13 @@ interface AuditEventSheetProps {
 
 export function AuditEventSheet({ event, onSelectEntity, onClose }: AuditEventSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { formatFullDay, formatPattern } = useDateFormatter();
+  const { formatFullDay, formatTimeWithSeconds } = useDateFormatter();
   const { formatValues } = useChangeFormatter();
   const changes = listFieldChanges(event);
   return (
     <BottomSheet title={t(`audit.actions.${event.action}`, { subject: event.subjectName })} onClose={onClose}>
       <DetailRow label={t('audit.actor')} value={event.actorName ?? t('audit.consoleActor')} />
-      <DetailRow label={t('audit.time')} value={`${formatFullDay(event.at)} ${formatPattern(event.at, 'HH:mm:ss')}`} />
+      <DetailRow label={t('audit.time')} value={`${formatFullDay(event.at)} ${formatTimeWithSeconds(event.at)}`} />
       {changes.length > 0 && <Divider />}
       {changes.map((change) => (
         <DetailRow key={change.field} label={t(`audit.fields.${change.field}`)} value={formatValues(change)} />

@@ -1,4 +1,4 @@
-import type { AuditAction, AuditCategory, SmsFallbackScope } from '@/services/api/generated';
+import type { AuditAction, AuditCategory, AuditField, SmsFallbackScope } from '@/services/api/generated';
 
 export const audit = {
   title: '操作日志',
@@ -43,6 +43,7 @@ export const audit = {
     handover_completed: '办理{{subject}}的岗位交接',
     settings_updated: '修改单位设置',
     document_purged: '清除误发的公文文件',
+    odometer_readings_corrected: '更正“{{subject}}”行程的里程',
     meeting_sent: '发送会议通知“{{subject}}”',
     meeting_resent: '重发会议通知“{{subject}}”',
     meeting_amended: '变更会议“{{subject}}”',
@@ -51,7 +52,7 @@ export const audit = {
     test_sms_sent: '发送测试短信',
     door_created: '添加门禁“{{subject}}”',
     door_updated: '修改门禁“{{subject}}”',
-    reader_key_rotated: '更换“{{subject}}”的扫码器密钥',
+    reader_key_rotated: '更换“{{subject}}”的读卡器密钥',
     access_granted: '为{{subject}}开通门禁',
     access_revoked: '收回{{subject}}的门禁权限',
     directory_exported: '导出通讯录',
@@ -89,11 +90,13 @@ export const audit = {
     place: '地点',
     recipientCount: '通知人数',
     estimatedCost: '预计费用',
+    startOdometerKm: '出车里程',
+    endOdometerKm: '收车里程',
     doorName: '门禁',
     startDate: '开始日期',
     endDate: '结束日期',
     rowCount: '导出行数',
-  },
+  } satisfies Record<AuditField | 'entityName', string>,
   values: { empty: '（空）', yes: '是', no: '否' },
   smsFallbackScopes: { off: '关闭', urgent: '仅紧急事项', all: '全部待办' } satisfies Record<SmsFallbackScope, string>,
 };

@@ -4,7 +4,7 @@ import type { Role, SmsFallbackScope } from '@/services/api/generated';
 import type { DateFormatter } from '@/utils/dateFormatter';
 import { formatPhone } from '@/utils/phone';
 
-import { isEmptyValue, type AuditField, type FieldChange } from './fieldChanges';
+import { isEmptyValue, type FieldLabelKey, type FieldChange } from './fieldChanges';
 
 export interface ChangeFormatter {
   /** 科员 → 股长 */
@@ -13,8 +13,8 @@ export interface ChangeFormatter {
   formatChange(change: FieldChange): string;
 }
 
-export function createChangeFormatter(t: TFunction, { formatDay, formatClockTime }: DateFormatter): ChangeFormatter {
-  function formatValue(field: AuditField, value: unknown): string {
+export function createChangeFormatter(t: TFunction, { formatDay, formatDayAndTime }: DateFormatter): ChangeFormatter {
+  function formatValue(field: FieldLabelKey, value: unknown): string {
     if (isEmptyValue(value)) {
       return t('audit.values.empty');
     }
@@ -27,7 +27,7 @@ export function createChangeFormatter(t: TFunction, { formatDay, formatClockTime
     return formatText(field, String(value));
   }
 
-  function formatText(field: AuditField, text: string): string {
+  function formatText(field: FieldLabelKey, text: string): string {
     switch (field) {
       case 'phone':
         return formatPhone(text);
@@ -39,7 +39,7 @@ export function createChangeFormatter(t: TFunction, { formatDay, formatClockTime
       case 'estimatedCost':
         return `¥${text}`;
       case 'startAt':
-        return `${formatDay(text)} ${formatClockTime(text)}`;
+        return formatDayAndTime(text);
       case 'startDate':
       case 'endDate':
         return formatDay(text);

@@ -1,11 +1,11 @@
 import { audit } from '@/locales/zh-CN/audit';
-import type { AuditEventResponse } from '@/services/api/generated';
+import type { AuditEventResponse, AuditField } from '@/services/api/generated';
 
-export type AuditField = keyof typeof audit.fields;
+export type FieldLabelKey = keyof typeof audit.fields;
 
 /** A value that was only created has no `before`, and one that was only removed has no `after`. */
 export interface FieldChange {
-  field: AuditField;
+  field: FieldLabelKey;
   before?: unknown;
   after?: unknown;
 }
@@ -19,7 +19,7 @@ export function listFieldChanges({
   after,
 }: Pick<AuditEventResponse, 'action' | 'before' | 'after'>): FieldChange[] {
   // Chinese has one word for the name of a person and another for the name of anything else.
-  const nameField: AuditField = action.startsWith('person_') ? 'name' : 'entityName';
+  const nameField: FieldLabelKey = action.startsWith('person_') ? 'name' : 'entityName';
   return DISPLAY_ORDER.filter((field) => !isEmptyValue(before[field]) || !isEmptyValue(after[field])).map((field) => ({
     field: field === 'name' ? nameField : field,
     before: before[field],

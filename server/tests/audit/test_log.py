@@ -6,8 +6,9 @@ from sqlalchemy.exc import DBAPIError
 
 from heshu.audit.categories import ACTIONS_BY_CATEGORY
 from heshu.audit.models import AuditAction, AuditEvent
+from heshu.audit.recording import record_audit_event
 from heshu.core.pagination import PAGE_SIZE
-from tests.helpers import get_body, get_error
+from tests.helpers import START_TIME, get_body, get_error
 
 
 async def list_events(client, **params):
@@ -76,3 +77,19 @@ async def test_database_rejects_a_change_to_the_log(context, statement):
 
 def test_every_action_has_exactly_one_category():
     assert sorted(action for actions in ACTIONS_BY_CATEGORY.values() for action in actions) == sorted(AuditAction)
+
+
+async def test_deactivation_records_the_active_flag(admin_client, staff_client):
+    await admin_client.post(f"/people/{staff_client.person_id}/deactivate")
+
+    events = await list_events(admin_client, entityId=staff_client.person_id, category="directory")
+
+    assert (events[0]["before"], events[0]["after"]) == ({"active": True}, {"active": False})
+
+
+async def test_undeclared_field_cannot_be_recorded(context):
+    async with context.db_session_factory() as db_session:
+        with pytest.raises(ValueError, match="'nickname' is not a valid AuditField"):
+            record_audit_event(
+                db_session, action=AuditAction.PERSON_UPDATED, actor=None, now=START_TIME, after={"nickname": "小方"}
+            )

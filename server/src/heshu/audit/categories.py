@@ -56,5 +56,9 @@ ACTIONS_BY_CATEGORY = {
         AuditAction.MEAL_COUNTS_EXPORTED,
         AuditAction.ACCESS_EVENTS_EXPORTED,
     ],
-    AuditCategory.SYSTEM: [AuditAction.SETTINGS_UPDATED, AuditAction.DOCUMENT_PURGED],
+    AuditCategory.SYSTEM: [
+        AuditAction.SETTINGS_UPDATED,
+        AuditAction.DOCUMENT_PURGED,
+        AuditAction.ODOMETER_READINGS_CORRECTED,
+    ],
 }

@@ -28,6 +28,7 @@ class AuditAction(StrEnum):
     HANDOVER_COMPLETED = auto()
     SETTINGS_UPDATED = auto()
     DOCUMENT_PURGED = auto()
+    ODOMETER_READINGS_CORRECTED = auto()
     MEETING_SENT = auto()
     MEETING_RESENT = auto()
     MEETING_AMENDED = auto()

@@ -8,6 +8,7 @@ from uuid import UUID
 from pydantic_core import to_jsonable_python
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from heshu.audit.fields import AuditField
 from heshu.audit.models import AuditAction, AuditEvent
 
 
@@ -32,8 +33,8 @@ def record_audit_event(
 ) -> None:
     """Add an event to the caller's transaction.
 
-    `before` and `after` map camelCase field names to readable values: a department's name, not its id.
-    Fields that are equal in both are omitted.
+    `before` and `after` map `AuditField` values to readable values: a department's name, not its id.
+    Any other key raises `ValueError`. Fields that are equal in both are omitted.
     """
     before, after = before or {}, after or {}
     db_session.add(
@@ -50,5 +51,5 @@ def record_audit_event(
     )
 
 
-def _omit_equal_fields(values: Mapping[str, object], other_values: Mapping[str, object]) -> dict[str, object]:
-    return {field: value for field, value in values.items() if (field, value) not in other_values.items()}
+def _omit_equal_fields(values: Mapping[str, object], other_values: Mapping[str, object]) -> dict[AuditField, object]:
+    return {AuditField(field): value for field, value in values.items() if (field, value) not in other_values.items()}

@@ -3,6 +3,7 @@ from typing import Any
 from uuid import UUID
 
 from heshu.audit.categories import AuditCategory
+from heshu.audit.fields import AuditField
 from heshu.audit.models import AuditAction
 from heshu.core.pagination import Cursor, Page
 from heshu.core.schemas import ApiModel, InputDate
@@ -24,8 +25,8 @@ class AuditEventResponse(ApiModel):
     actor_name: str | None
     subject_id: UUID | None
     subject_name: str | None
-    before: dict[str, Any]
-    after: dict[str, Any]
+    before: dict[AuditField, Any]
+    after: dict[AuditField, Any]
 
 
 class AuditEventPage(Page[AuditEventResponse]):

@@ -17,7 +17,17 @@ from heshu.directory.pinyin import get_name_pinyin
 from heshu.directory.queries import find_person_by_phone, list_active_people_with_role
 from heshu.directory.schemas import PersonCreate, PersonResponse
 
-_AUDITED_FIELDS = {"name", "phone", "department_name", "title", "office_phone", "duties", "is_leader", "roles"}
+_AUDITED_FIELDS = {
+    "name",
+    "phone",
+    "department_name",
+    "title",
+    "office_phone",
+    "duties",
+    "is_leader",
+    "roles",
+    "active",
+}
 
 
 async def create_person(
