@@ -28,14 +28,60 @@ test('the code from the SMS opens Home', async ({ page, server, openApp }) => {
   await expect(getVisibleText(page, person.name)).toBeVisible();
 });
 
-test('a wrong code shows an error', async ({ page, server, openApp }) => {
+test('a wrong code is cleared, with the remaining attempts', async ({ page, server, openApp }) => {
   const person = await server.createPerson();
   await openApp();
 
   const code = await server.receiveCode(person.phone, () => requestCode(page, person.phone));
   await page.getByRole('textbox', { name: '验证码' }).fill(code === '000000' ? '000001' : '000000');
 
-  await expect(page.getByRole('alert')).toContainText('验证码不正确或已过期');
+  await expect(page.getByRole('alert')).toContainText('验证码不正确或已过期，还可以再试 4 次');
+  await expect(page.getByRole('textbox', { name: '验证码' })).toBeEmpty();
+});
+
+test('a second request within a minute continues with the first code', async ({ page, server, openApp }) => {
+  const { name, phone } = await server.createPerson();
+  await openApp();
+  const code = await server.receiveCode(phone, () => requestCode(page, phone));
+  await pressButton(page, '返回');
+
+  await pressButton(page, '获取验证码');
+  await page.getByRole('textbox', { name: '验证码' }).fill(code);
+
+  await expect(getVisibleText(page, name)).toBeVisible();
+});
+
+test.describe('rate limits', () => {
+  test.use({ hasOwnServer: true });
+
+  test('a locked number shows the remaining time', async ({ page, server, openApp }) => {
+    const { phone } = await server.createPerson();
+    await openApp();
+    await Promise.allSettled(
+      Array.from({ length: 5 }, () => server.api.post('/auth/verify', { phone, code: '000000' })),
+    );
+    await server.api.post('/dev/clock/advance', { seconds: 6 * 60 });
+
+    await requestCode(page, phone);
+
+    await expect(page.getByRole('alert')).toContainText('该号码已锁定，请 4 分钟后再试');
+  });
+
+  test('a valid code can be entered after the hourly limit', async ({ page, server, openApp }) => {
+    const { name, phone } = await server.createPerson();
+    let code = '';
+    for (let codeCount = 0; codeCount < 5; codeCount++) {
+      await server.api.post('/dev/clock/advance', { seconds: 60 });
+      code = await server.receiveCode(phone, () => server.api.post('/auth/request-code', { phone }));
+    }
+    await openApp();
+    await requestCode(page, phone);
+
+    await pressButton(page, '已有验证码？直接输入');
+    await page.getByRole('textbox', { name: '验证码' }).fill(code);
+
+    await expect(getVisibleText(page, name)).toBeVisible();
+  });
 });
 
 test('an unreachable server shows an error and keeps the number', async ({ page, context, openApp }) => {

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CODE_LENGTH, CodeInput } from '@/components/auth/CodeInput';
+import { ResendControl } from '@/components/auth/ResendControl';
 import { SignInLayout } from '@/components/auth/SignInLayout';
 import { SupportButton } from '@/components/auth/SupportButton';
 import { BottomSheet, Button, ErrorText, IconButton, IconText, Row, TextButton, Typography } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
-import { getSignInErrorMessage, useRequestCode, useVerifyCode } from '@/hooks/auth/useSignIn';
-import { useNow } from '@/hooks/useNow';
+import { useRequestCode, useVerifyCode } from '@/hooks/auth/useSignIn';
+import { parseFailure } from '@/services/api/errors';
+import { getSignInFailureMessage } from '@/services/auth/signInErrors';
 import type { StackScreenProps } from '@/types/navigation';
 import { formatPhone } from '@/utils/phone';
 
@@ -19,8 +21,18 @@ export function CodeEntryScreen({ navigation, route }: StackScreenProps<'CodeEnt
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const requestCode = useRequestCode();
   const verifyCode = useVerifyCode(phone);
-  const remainingSeconds = Math.ceil((resendAt - useNow(1000)) / 1000);
   const error = verifyCode.error ?? requestCode.error;
+
+  function submitCode(submittedCode: string): void {
+    verifyCode.mutate(submittedCode, {
+      onError(verificationError) {
+        // Submitting a wrong code again would use up another attempt. After a network error, the code is kept.
+        if (parseFailure(verificationError).code === 'invalid_code') {
+          setCode('');
+        }
+      },
+    });
+  }
 
   function changeCode(newCode: string): void {
     if (newCode === code || verifyCode.isPending) {
@@ -29,12 +41,13 @@ export function CodeEntryScreen({ navigation, route }: StackScreenProps<'CodeEnt
     setCode(newCode);
     verifyCode.reset();
     if (newCode.length === CODE_LENGTH) {
-      verifyCode.mutate(newCode);
+      submitCode(newCode);
     }
   }
 
   function resendCode(): void {
-    changeCode('');
+    setCode('');
+    verifyCode.reset();
     requestCode.mutate(phone, { onSuccess: (newResendAt) => navigation.setParams({ resendAt: newResendAt }) });
   }
 
@@ -60,16 +73,10 @@ export function CodeEntryScreen({ navigation, route }: StackScreenProps<'CodeEnt
       </View>
       <View style={styles.group}>
         <CodeInput value={code} hasError={verifyCode.isError} onChange={changeCode} />
-        <ErrorText message={error ? getSignInErrorMessage(error) : undefined} />
+        <ErrorText message={error ? getSignInFailureMessage(parseFailure(error)) : undefined} />
         <Row isJustified style={styles.resendRow}>
           <IconText icon="time-outline">{t('auth.codeLifetime')}</IconText>
-          {remainingSeconds > 0 ? (
-            <Typography variant="bodySmall" color="textSecondary">
-              {t('auth.resendCountdown', { remainingSeconds })}
-            </Typography>
-          ) : (
-            <TextButton label={t('auth.resend')} onPress={resendCode} />
-          )}
+          <ResendControl key={resendAt} resendAt={resendAt} onResend={resendCode} />
         </Row>
       </View>
       <View style={styles.group}>
@@ -77,7 +84,7 @@ export function CodeEntryScreen({ navigation, route }: StackScreenProps<'CodeEnt
           label={t('auth.signIn')}
           isDisabled={code.length < CODE_LENGTH}
           isLoading={verifyCode.isPending}
-          onPress={() => verifyCode.mutate(code)}
+          onPress={() => submitCode(code)}
         />
         <TextButton label={t('auth.helpTitle')} onPress={() => setIsHelpOpen(true)} />
       </View>

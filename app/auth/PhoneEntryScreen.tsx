@@ -7,10 +7,12 @@ import { BrandHeader } from '@/components/auth/BrandHeader';
 import { SignInLayout } from '@/components/auth/SignInLayout';
 import { SupportButton } from '@/components/auth/SupportButton';
 import { Button, FormField, IconText, PhoneField, TextButton, Typography } from '@/components/ui';
-import { getSignInErrorMessage, useRequestCode } from '@/hooks/auth/useSignIn';
+import { useRequestCode } from '@/hooks/auth/useSignIn';
 import { useServices } from '@/hooks/useServices';
+import { parseFailure } from '@/services/api/errors';
 import { createFormResolver } from '@/services/api/formResolver';
 import { validateCodeRequest } from '@/services/api/generated/validators.gen';
+import { getSignInFailureMessage, isCodeRequestLimited } from '@/services/auth/signInErrors';
 import type { StackScreenProps } from '@/types/navigation';
 
 export function PhoneEntryScreen({ navigation }: StackScreenProps<'PhoneEntry'>): ReactElement {
@@ -25,9 +27,15 @@ export function PhoneEntryScreen({ navigation }: StackScreenProps<'PhoneEntry'>)
   const submitForm = handleSubmit(({ phone }) =>
     requestCode.mutate(phone, {
       onSuccess: (resendAt) => navigation.navigate('CodeEntry', { phone, resendAt }),
-      onError: (error) => setError('phone', { message: getSignInErrorMessage(error) }),
+      onError: (error) => setError('phone', { message: getSignInFailureMessage(parseFailure(error)) }),
     }),
   );
+
+  const failure = requestCode.error && parseFailure(requestCode.error);
+  const enterExistingCode = handleSubmit(({ phone }) => {
+    const resendAt = requestCode.submittedAt + Number(failure?.details?.retryAfterSeconds) * 1000;
+    navigation.navigate('CodeEntry', { phone, resendAt });
+  });
 
   return (
     <SignInLayout
@@ -50,6 +58,9 @@ export function PhoneEntryScreen({ navigation }: StackScreenProps<'PhoneEntry'>)
         onSubmitEditing={() => submitForm()}
       />
       <Button label={t('auth.requestCode')} isLoading={requestCode.isPending} onPress={submitForm} />
+      {failure && isCodeRequestLimited(failure) && (
+        <Button variant="tonal" label={t('auth.enterExistingCode')} onPress={enterExistingCode} />
+      )}
       <Typography variant="bodySmall" color="textSecondary" isCentered>
         {t('auth.phoneHint')}
       </Typography>

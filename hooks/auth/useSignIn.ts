@@ -1,8 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { i18n } from '@/config/i18n';
 import { useServices } from '@/hooks/useServices';
-import { getErrorMessage, parseFailure } from '@/services/api/errors';
+import { parseFailure } from '@/services/api/errors';
 import { requestCode, verifyCode } from '@/services/api/generated';
 
 /** Request a code for a number, and resolve to the time from which another can be requested. */
@@ -35,8 +34,4 @@ export function useVerifyCode(phone: string): UseMutationResult<void, Error, str
       await session.startSession(data);
     },
   });
-}
-
-export function getSignInErrorMessage(error: unknown): string {
-  return parseFailure(error).code === 'connection_needed' ? i18n.t('auth.connectionNeeded') : getErrorMessage(error);
 }

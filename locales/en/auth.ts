@@ -15,8 +15,11 @@ export const auth: Translation<typeof source.auth> = {
   codeTitle: 'Enter the code',
   codeLabel: 'Code',
   codeSentTo: 'Code sent to',
+  enterExistingCode: 'I already have a code',
   codeLifetime: 'Valid for 5 minutes',
-  resendCountdown: 'Resend in {{remainingSeconds}} s',
+  resendCountdown: 'Resend in {{waitTime}}',
+  waitTime: { seconds: '{{seconds}} s', minutes: '{{minutes}} min', hours: '{{hours}} h' },
+  lastAttemptFailed: 'Five wrong codes. This number is locked for 10 minutes. After that, request a new code.',
   resend: 'Resend',
   signIn: 'Sign in',
   helpTitle: 'Didn’t get the code?',
@@ -26,9 +29,9 @@ export const auth: Translation<typeof source.auth> = {
 
 export const authErrors: Translation<typeof source.authErrors> = {
   not_registered: 'Not registered. Contact your office administrator',
-  invalid_code: 'The code is wrong or has expired',
-  phone_locked: 'Too many wrong codes. This number is locked for 10 minutes.',
-  code_recently_sent: 'A code was just sent. Try again in {{retryAfterSeconds}} s.',
-  code_limit_reached: 'The limit is 5 codes an hour and 10 a day. Try again later.',
-  address_throttled: 'Too many attempts from this network. Try again later.',
+  invalid_code: 'The code is wrong or has expired. Attempts left: {{remainingAttemptCount}}.',
+  phone_locked: 'This number is locked after too many wrong codes. Try again in {{waitTime}}.',
+  code_recently_sent: 'A code was just sent. Try again in {{waitTime}}.',
+  code_limit_reached: 'The limit is 5 codes an hour and 10 a day. Try again in {{waitTime}}.',
+  address_throttled: 'Too many attempts from this network. Try again in {{waitTime}}.',
 };

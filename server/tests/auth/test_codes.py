@@ -4,6 +4,7 @@ from datetime import timedelta
 
 import pytest
 
+from heshu.auth.codes import issue_console_code
 from heshu.auth.models import SignInState
 from heshu.sms.models import SmsLog
 from tests.helpers import get_body, get_error
@@ -98,6 +99,12 @@ async def test_failures_accumulate_across_codes(receive_code, verify_code):
     assert get_error(await verify_code(code)) == (429, "phone_locked")
 
 
+async def test_each_failure_reports_the_remaining_attempts(verify_code):
+    responses = [await verify_code("000000") for _ in range(5)]
+
+    assert [response.json()["details"]["remainingAttemptCount"] for response in responses] == [4, 3, 2, 1, 0]
+
+
 async def test_lock_ends_after_ten_minutes(receive_code, verify_code, clock):
     for _ in range(5):
         await verify_code("000000")
@@ -126,6 +133,17 @@ async def test_sent_codes_are_limited_per_hour_and_per_day(receive_code, request
         clock.advance_time(interval)
 
     assert get_error(await request_code()) == (429, "code_limit_reached")
+
+
+async def test_console_code_signs_in_after_the_code_limit(receive_code, verify_code, context, clock):
+    for _ in range(5):
+        await receive_code()
+    async with context.db_session_factory.begin() as db_session:
+        code = await issue_console_code(
+            db_session, phone=PHONE, secret_key=context.settings.secret_key, now=clock.get_time()
+        )
+
+    assert (await verify_code(code)).status_code == 200
 
 
 async def test_codes_that_the_gateway_rejected_do_not_count(request_code, send_queued_sms, sms_gateway, clock):

@@ -1,6 +1,7 @@
 """One-time sign-in codes."""
 
 import secrets
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -25,6 +26,12 @@ CODE_LENGTH = 6
 CODE_LIFETIME = timedelta(minutes=5)
 MAX_FAILURE_COUNT = 5
 LOCK_DURATION = timedelta(minutes=10)
+
+
+@dataclass(frozen=True)
+class CodeRejection:
+    # Zero when this failure locked the number.
+    remaining_attempt_count: int
 
 
 def format_code_sms(code: str) -> str:
@@ -94,8 +101,8 @@ async def issue_console_code(db_session: AsyncSession, *, phone: str, secret_key
 
 async def verify_code(
     db_session: AsyncSession, *, phone: str, code: str, secret_key: SecretStr, now: datetime
-) -> Person | None:
-    """Consume the code and return its person. Return None, with the failure recorded, if it is not valid.
+) -> Person | CodeRejection:
+    """Consume the code and return its person. Return a rejection, with the failure recorded, if it is not valid.
 
     Failures are counted for unlisted numbers too, so that the response does not reveal who is in the directory.
     """
@@ -112,11 +119,12 @@ async def verify_code(
         return person
 
     state.failure_count += 1
-    if state.failure_count >= MAX_FAILURE_COUNT:
+    remaining_attempt_count = MAX_FAILURE_COUNT - state.failure_count
+    if remaining_attempt_count <= 0:
         _clear_codes(state)
         state.failure_count = 0
         state.locked_until = now + LOCK_DURATION
-    return None
+    return CodeRejection(remaining_attempt_count)
 
 
 async def revoke_code(db_session: AsyncSession, *, phone: str, now: datetime) -> None:

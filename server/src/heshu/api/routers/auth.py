@@ -34,13 +34,15 @@ async def request_code(
 async def verify_code(
     body: CodeVerification, db_session: DbSession, settings: ProcessSettings, now: Now
 ) -> SignInResponse | Response:
-    person = await codes.verify_code(
+    result = await codes.verify_code(
         db_session, phone=body.phone, code=body.code, secret_key=settings.secret_key, now=now
     )
-    if person is None:
-        return create_error_response(AuthenticationError(AuthErrorCode.INVALID_CODE, "code is wrong, used or expired"))
-    token = sessions.create_auth_session(db_session, person=person, device_name=body.device_name, now=now)
-    return SignInResponse(token=token, person=PersonResponse.model_validate(person))
+    if isinstance(result, codes.CodeRejection):
+        details = {"remainingAttemptCount": result.remaining_attempt_count}
+        error = AuthenticationError(AuthErrorCode.INVALID_CODE, "code is wrong, used or expired", details)
+        return create_error_response(error)
+    token = sessions.create_auth_session(db_session, person=result, device_name=body.device_name, now=now)
+    return SignInResponse(token=token, person=PersonResponse.model_validate(result))
 
 
 @router.post("/auth/sign-out", status_code=HTTPStatus.NO_CONTENT)
