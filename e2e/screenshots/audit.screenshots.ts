@@ -16,3 +16,9 @@ test('audit log', async ({ page, openDemo, captureScreen }) => {
   await getVisibleText(page, '没有符合条件的记录').waitFor();
   await captureScreen('audit-empty');
 });
+
+test('audit log without data', async ({ page, openDemo, captureQueryStates }) => {
+  await openDemo('officeAdmin');
+  await pressButton(page, /^操作日志/);
+  await captureQueryStates('audit-log');
+});

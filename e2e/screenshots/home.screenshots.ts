@@ -12,6 +12,21 @@ test('sign-in', async ({ page, openDemo, captureScreen }) => {
   await pressButton(page, '获取验证码');
   await page.getByRole('textbox', { name: '验证码' }).fill('4827');
   await captureScreen('auth-code');
+  await page.getByRole('textbox', { name: '验证码' }).fill('482700');
+  await getVisibleText(page, '还可以再试').waitFor();
+  await captureScreen('auth-code-wrong');
+  await pressButton(page, '收不到验证码？');
+  await captureScreen('auth-code-help');
+});
+
+test('sign-in after the code limit', async ({ page, openDemo, captureScreen }) => {
+  await openDemo();
+  const failure = { code: 'code_limit_reached', details: { retryAfterSeconds: 3000 } };
+  await page.route('**/auth/request-code', (route) => route.fulfill({ status: 429, json: failure }));
+  await page.getByLabel('手机号码').fill('19900000003');
+  await pressButton(page, '获取验证码');
+  await page.getByRole('alert').waitFor();
+  await captureScreen('auth-code-limit');
 });
 
 for (const role of ['leader', 'officeAdmin', 'affairsManager', 'driver'] as const) {

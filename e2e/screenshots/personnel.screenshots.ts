@@ -49,7 +49,7 @@ test('roster conflicts', async ({ page, openDemo, captureScreen }) => {
   await captureScreen('roster-conflict-decision');
 });
 
-test('devices', async ({ page, server, captureScreen }) => {
+test('devices', async ({ page, server, captureScreen, captureQueryStates }) => {
   const phone = '19900000021';
   await server.signIn(phone);
   await server.api.post('/dev/clock/advance', { seconds: 60 });
@@ -57,4 +57,5 @@ test('devices', async ({ page, server, captureScreen }) => {
   await openTab(page, '我的');
   await pressButton(page, /^登录设备/);
   await captureScreen('devices');
+  await captureQueryStates('devices');
 });
