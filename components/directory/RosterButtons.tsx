@@ -5,13 +5,12 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Row } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { useFileExport } from '@/hooks/useFileExport';
-import { exportRoster } from '@/services/api/generated';
+import { useRosterExport } from '@/hooks/personnel/useRosterActions';
 
 export function RosterButtons(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { exportFile, isExporting } = useFileExport(exportRoster);
+  const { exportFile, isExporting } = useRosterExport();
   const buttonProps = { grow: 1, isCompact: true, variant: 'secondary' } as const;
   return (
     <Row gap={spacing.lg} style={styles.row}>

@@ -16,7 +16,7 @@ interface RosterSummaryCardProps {
 
 export function RosterSummaryCard({ roster, isReadingFile, onReplaceFile }: RosterSummaryCardProps): ReactElement {
   const { t } = useTranslation();
-  const { file, rows, ignoredSheets } = roster;
+  const { file, rows, ignoredSheets, filledDepartmentCount } = roster;
   const counts = countRows(rows);
   const stats: ComponentProps<typeof StatRow>['stats'] = [
     { value: counts.add, label: t('personnel.actions.add'), color: 'success' },
@@ -49,6 +49,9 @@ export function RosterSummaryCard({ roster, isReadingFile, onReplaceFile }: Rost
         <Divider />
         <StatRow stats={stats} />
       </Card>
+      {filledDepartmentCount > 0 && (
+        <Banner text={t('personnel.roster.filledDepartments', { count: filledDepartmentCount })} />
+      )}
       {ignoredSheets.length > 0 && (
         <Banner text={t('personnel.roster.ignoredSheets', { names: ignoredSheets.join(t('common.listSeparator')) })} />
       )}

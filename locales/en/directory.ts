@@ -191,6 +191,7 @@ export const directoryErrors: Translation<typeof source.directoryErrors> = {
   person_inactive: '{{name}} is deactivated. Choose someone else.',
   phone_required: 'The number was handed over. Enter and save a new one first.',
   phone_already_transferred: 'This number has already been handed over',
+  successor_phone_required: 'Enter the successor’s number, or pass the work number on',
   successor_is_predecessor: 'The successor must be someone else',
   successor_is_actor: 'You cannot hand documents over to yourself. Ask another office admin.',
 };

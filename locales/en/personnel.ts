@@ -55,6 +55,7 @@ export const personnel: Translation<typeof source.personnel> = {
     unchanged: '{{count}} people are unchanged',
     unchanged_one: '1 person is unchanged',
     ignoredColumns: 'Columns not imported: {{names}}',
+    filledDepartments: 'Rows without a department ({{count}}) use the one above. Please check them.',
     ignoredSheets: 'No roster was found on these sheets: {{names}}',
   },
   actions: { add: 'Add', update: 'Update', error: 'Errors', conflict: 'Decide' },
@@ -71,6 +72,7 @@ export const personnel: Translation<typeof source.personnel> = {
   },
   rowErrors: {
     extra_cells: 'The row has more cells than the header. Check each value',
+    mixed_delimiters: 'The row mixes Chinese and English commas, so its cells may have shifted. Check each one',
     formula_error: 'A cell holds a formula error, such as #N/A',
     invalid_leader_flag: 'Leader must be Yes or No',
     missing_name: 'The name is missing',
@@ -144,7 +146,8 @@ export const personnelErrors: Translation<typeof source.personnelErrors> = {
   roster_workbook_too_large: 'The workbook spans too many cells. Copy the roster into a new workbook',
   roster_unreadable: 'The file is damaged or encrypted, or is not Excel or CSV. Save it as xlsx and try again',
   roster_encrypted: 'The file has a password. Remove it and try again',
-  roster_unbalanced_quote: 'Row {{rowNumber}} has an unmatched quotation mark. Correct it and try again',
+  roster_unbalanced_quote:
+    'Row {{rowNumber}} has an unclosed quotation mark, or text after a closing one. Correct it and try again.',
   roster_header_not_found: 'No header found. One row must have both a Name and a Mobile column',
   roster_duplicate_column: 'The header has more than one “{{header}}” column. Keep only one',
   roster_empty: 'There is nobody below the header. Check that this is the right file',

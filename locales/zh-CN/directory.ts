@@ -175,6 +175,7 @@ export const directoryErrors = {
   person_inactive: '{{name}}已停用，请选择其他人',
   phone_required: '原号码已移交，请先填写并保存新号码',
   phone_already_transferred: '该号码已经移交过了',
+  successor_phone_required: '请填写接任人的手机号码，或一并移交工作号码',
   successor_is_predecessor: '接任人不能是本人',
   successor_is_actor: '不能把他人的公文交接给自己，请由另一名管理员办理',
 } satisfies Record<DirectoryErrorCode, string>;

@@ -143,6 +143,12 @@ async def test_deactivated_successor_is_rejected(admin_client, predecessor, staf
     assert get_error(response) == (409, "person_inactive")
 
 
+async def test_new_successor_needs_a_number(admin_client, predecessor):
+    response = await post_handover(admin_client, predecessor, successorName="高明", transferPhone=False)
+
+    assert get_error(response) == (422, "successor_phone_required")
+
+
 async def test_predecessor_cannot_be_the_successor(admin_client, predecessor):
     response = await post_handover(admin_client, predecessor, successorId=str(predecessor.id))
 
@@ -153,7 +159,6 @@ async def test_predecessor_cannot_be_the_successor(admin_client, predecessor):
     "fields",
     [
         {},
-        {"successorName": "高明"},
         {"successorName": "高明", "successorId": str(uuid4()), "transferPhone": True},
         {"successorName": "高明", "successorPhone": OWN_PHONE, "transferPhone": True},
     ],

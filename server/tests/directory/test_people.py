@@ -32,10 +32,23 @@ async def test_invalid_number_is_rejected(post_person, phone):
 
 @pytest.mark.parametrize(
     ("name", "expected_pinyin"),
-    [("曾敏", ["zeng", "min"]), ("单国强", ["shan", "guo", "qiang"]), ("尉迟兰", ["yu", "chi", "lan"])],
+    [
+        ("曾敏", ["zeng", "min"]),
+        ("单国强", ["shan", "guo", "qiang"]),
+        ("卜凡", ["bu", "fan"]),
+        ("尉迟兰", ["yu", "chi", "lan"]),
+    ],
 )
 async def test_pinyin_uses_the_surname_reading(post_person, name, expected_pinyin):
     assert get_body(await post_person(name=name))["namePinyin"] == expected_pinyin
+
+
+async def test_pasted_name_loses_its_padding(post_person):
+    assert get_body(await post_person(name="\u202d曾\u3000敏\n"))["name"] == "曾敏"
+
+
+async def test_invisible_name_is_rejected(post_person):
+    assert get_error(await post_person(name="\u200b")) == (422, "validation_failed")
 
 
 async def test_duplicate_number_error_names_the_holder(post_person, create_person):

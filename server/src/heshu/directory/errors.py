@@ -12,5 +12,6 @@ class DirectoryErrorCode(StrEnum):
     PERSON_INACTIVE = auto()
     PHONE_REQUIRED = auto()
     PHONE_ALREADY_TRANSFERRED = auto()
+    SUCCESSOR_PHONE_REQUIRED = auto()
     SUCCESSOR_IS_PREDECESSOR = auto()
     SUCCESSOR_IS_ACTOR = auto()

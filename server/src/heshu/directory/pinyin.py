@@ -25,6 +25,19 @@ _SURNAME_READINGS = {
     "秘": "bi",
     "召": "shao",
     "折": "she",
+    "柏": "bai",
+    "卜": "bu",
+    "薄": "bo",
+    "阚": "kan",
+    "都": "du",
+    "员": "yun",
+    "粘": "nian",
+    "藏": "zang",
+    "句": "gou",
+    "洗": "xian",
+    "繁": "po",
+    "长": "chang",
+    "朝": "chao",
 }
 
 

@@ -2,11 +2,12 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, BeforeValidator, Field
 
 from heshu.core.phone import Phone
 from heshu.core.schemas import ApiModel
 from heshu.directory.models import Role
+from heshu.directory.text import normalize_name
 
 
 def normalize_roles(roles: list[Role]) -> list[Role]:
@@ -14,8 +15,10 @@ def normalize_roles(roles: list[Role]) -> list[Role]:
     return [role for role in Role if role is Role.STAFF or role in roles]
 
 
-DepartmentName = Annotated[str, Field(min_length=1, max_length=40)]
-PersonName = Annotated[str, Field(min_length=1, max_length=30)]
+_NAME_NORMALIZER = BeforeValidator(lambda value: normalize_name(value) if isinstance(value, str) else value)
+
+DepartmentName = Annotated[str, Field(min_length=1, max_length=40), _NAME_NORMALIZER]
+PersonName = Annotated[str, Field(min_length=1, max_length=30), _NAME_NORMALIZER]
 JobTitle = Annotated[str, Field(max_length=40)]
 OfficePhone = Annotated[str, Field(max_length=30)]
 Duties = Annotated[str, Field(max_length=100)]

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from heshu.access.staff_changes import list_transferable_grants, transfer_grants
 from heshu.audit.models import AuditAction
 from heshu.audit.recording import record_audit_event
-from heshu.core.errors import ConflictError
+from heshu.core.errors import ConflictError, InvalidInputError
 from heshu.directory import people
 from heshu.directory.errors import DirectoryErrorCode
 from heshu.directory.locking import lock_people
@@ -79,6 +79,11 @@ async def complete_handover(
 async def _check_handover(
     db_session: AsyncSession, *, predecessor: Person, request: HandoverRequest, actor: Person, now: datetime
 ) -> None:
+    if request.successor_name and not request.transfer_phone and not request.successor_phone:
+        raise InvalidInputError(
+            DirectoryErrorCode.SUCCESSOR_PHONE_REQUIRED,
+            "a new successor needs a number to sign in: pass successorPhone, or transferPhone=true",
+        )
     if request.successor_id == predecessor.id:
         raise ConflictError(
             DirectoryErrorCode.SUCCESSOR_IS_PREDECESSOR, f"successor_id={request.successor_id} equals person_id"

@@ -24,9 +24,8 @@ class HandoverRequest(ApiModel):
     def check_successor_fields(self) -> Self:
         if (self.successor_id is None) == (self.successor_name is None):
             raise ValueError("exactly one of successorId and successorName is required")
-        needs_own_phone = self.successor_name is not None and not self.transfer_phone
-        if needs_own_phone != (self.successor_phone is not None):
-            raise ValueError("successorPhone is required with successorName and transferPhone=false, and only then")
+        if self.successor_phone and (self.successor_id or self.transfer_phone):
+            raise ValueError("successorPhone cannot be combined with successorId or transferPhone=true")
         return self
 
 

@@ -4,6 +4,7 @@ from hypothesis import strategies as st
 
 from heshu.audit.models import AuditAction, AuditEvent
 from heshu.directory.people import create_admin
+from heshu.directory.text import normalize_name
 from tests.helpers import START_TIME, get_body, get_error, read_workbook_rows
 from tests.personnel.roster.helpers import import_rows, preview_file
 
@@ -18,7 +19,7 @@ round_trip_settings = settings(max_examples=25, suppress_health_check=[HealthChe
 
 def generate_directories(texts):
     """Generate people's fields by department path. Paths have two levels."""
-    names = texts.filter(bool)
+    names = texts.map(normalize_name).filter(bool)
     person_fields = st.fixed_dictionaries(
         {"name": names, "title": texts, "office_phone": texts, "duties": texts, "is_leader": st.booleans()}
     )

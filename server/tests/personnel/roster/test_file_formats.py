@@ -33,6 +33,8 @@ EQUIVALENT_FILES = {
     "utf-16 with tabs": TEXT.replace(",", "\t").encode("utf-16"),
     "semicolons": TEXT.replace(",", ";").encode(),
     "full-width commas": TEXT.replace(",", "，").encode(),
+    "one line with full-width commas": build_csv(HEADER, LINES[0].replace(",", "，"), *LINES[1:]),
+    "notes below the rows": build_csv(TEXT, "注：如有变动，请联系办公室", "制表人：林晓,,,日期：2027年1月,"),
     "carriage returns": TEXT.replace("\n", "").encode(),
     "titles above the header": build_csv("清河县通讯录", "请填写姓名、手机号", "", TEXT),
     "empty rows and a repeated header": build_csv(HEADER, LINES[0], ",,,,", HEADER, *LINES[1:]),

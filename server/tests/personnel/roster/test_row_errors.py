@@ -5,6 +5,7 @@ from tests.personnel.roster.helpers import import_rows, preview_file, preview_li
 
 LINES_BY_ERROR_CODE = {
     "extra_cells": "方圆,19900003002,县水利局,书记,局长,是",
+    "mixed_delimiters": "方圆,19900003002,县水利局，局长,是",
     "formula_error": "方圆,19900003002,县水利局,#N/A,否",
     "invalid_leader_flag": "方圆,19900003002,县水利局,科员,x",
     "missing_name": ",19900003002,县水利局",

@@ -5,16 +5,12 @@ import unicodedata
 from collections.abc import Iterable
 
 from heshu.core.phone import PHONE_PATTERN, normalize_phone
+from heshu.directory.text import normalize_name, normalize_text
 
 DepartmentPath = tuple[str, ...]
 
-# Includes the private use area, where older Chinese systems encode rare characters of names.
-HAN_CHARACTER = "[\u3400-\u9fff\ue000-\ufaff\U00020000-\U0003ffff]"
 SCIENTIFIC_NOTATION = re.compile(r"([0-9])(?:[.,]([0-9]+))?E\+?([0-9]{1,3})", re.IGNORECASE)
 
-_INVISIBLE_CHARACTER = re.compile("[\x00-\x08\x0e-\x1b\x7f\xad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]")
-_SPACE_BETWEEN_HAN = re.compile(f"(?<={HAN_CHARACTER}) (?={HAN_CHARACTER})")
-_LETTER_SPACED_WORD = re.compile(f"{HAN_CHARACTER}( {HAN_CHARACTER})+")
 _PATH_SEPARATOR = re.compile(r"[/／\\>＞]")
 _TEXT_FORMULA = re.compile(r'^="(.*)"$')
 _ZERO_FRACTION = re.compile(r"[.,]0{1,2}$")
@@ -22,17 +18,6 @@ _LEADER_FLAGS = {
     **dict.fromkeys(["是", "领导", "√", "✓", "✔", "☑", "y", "yes", "true", "1", "1.0"], True),
     **dict.fromkeys(["", "否", "不是", "非领导", "无", "×", "✗", "-", "—", "/", "n", "no", "false", "0", "0.0"], False),
 }
-
-
-def normalize_text(text: str) -> str:
-    """Remove invisible characters and collapse whitespace. `主 任` loses its space, and `书记 局长` keeps it."""
-    text = " ".join(_INVISIBLE_CHARACTER.sub("", text).split())
-    return text.replace(" ", "") if _LETTER_SPACED_WORD.fullmatch(text) else text
-
-
-def normalize_name(text: str) -> str:
-    """Normalize the name of a person or a department, in which no space separates Chinese characters."""
-    return _SPACE_BETWEEN_HAN.sub("", normalize_text(text))
 
 
 def get_name_key(name: str) -> str:

@@ -5,8 +5,8 @@ import unicodedata
 from enum import Enum
 
 from heshu.core.errors import InvalidInputError
+from heshu.directory.text import HAN_CHARACTER
 from heshu.personnel.errors import PersonnelErrorCode
-from heshu.personnel.roster.cells import HAN_CHARACTER
 
 
 class Column(Enum):
@@ -32,16 +32,17 @@ DEPARTMENT_COLUMNS = (Column.ORGANIZATION, Column.DEPARTMENT, Column.SECTION)
 _SYNONYMS = {
     Column.NAME: "人员姓名 员工姓名 职工姓名 干部姓名 名字 fullname employeename staffname name 联系人",
     Column.PHONE: (
-        "手机号码 手机 移动电话 联系手机 工作手机 mobile mobilephone mobilenumber mobileno cellphone cell "
-        "联系电话 电话号码 电话 联系方式 号码 phone phonenumber phoneno telephone tel"
+        "手机号码 手机 移动电话 联系手机 工作手机 工作号码 mobile mobilephone mobilenumber mobileno cellphone cell "
+        "联系电话 电话号码 电话 联系方式 号码 phone phonenumber phoneno telephone tel number"
     ),
     Column.ORGANIZATION: "单位名称 工作单位 所在单位 所属单位 一级部门 上级部门 organization organisation agency",
     Column.DEPARTMENT: (
-        "部门名称 所在部门 所属部门 部门科室 单位部门 单位及科室 二级部门 department departmentname departmentpath dept"
+        "部门名称 所在部门 所属部门 部门科室 科室部门 单位部门 单位及部门 单位及科室 二级部门 "
+        "department departmentname departmentpath dept"
     ),
     Column.SECTION: "科室名称 所在科室 所属科室 股室 科股室 处室 内设机构 三级部门 section division",
-    Column.TITLE: "现任职务 现职务 行政职务 职务名称 职务职级 职位 岗位 jobtitle position title",
-    Column.IS_LEADER: "是否为领导 是否领导干部 领导标识 领导 isleader leader",
+    Column.TITLE: "现任职务 现职务 行政职务 职务名称 职务职级 职务职称 职位 岗位 jobtitle position post title",
+    Column.IS_LEADER: "是否为领导 是否领导干部 领导标识 领导干部 领导 isleader leaderflag leader",
     Column.OFFICE_PHONE: "办公室电话 办公座机 座机 座机号 座机号码 固定电话 固话 officephone officetel landline",
     Column.DUTIES: "工作职责 职责 岗位职责 工作分工 职责分工 分工 分管工作 负责事项 duties responsibilities",
 }

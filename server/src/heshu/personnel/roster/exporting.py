@@ -43,7 +43,10 @@ async def export_error_rows(rows: list[RosterErrorRow]) -> bytes:
 
 
 def _build_directory_sheet(snapshot: DirectorySnapshot) -> Sheet:
-    records = [_get_cells(person, snapshot.get_department_path(person)) for person in snapshot.people if person.active]
+    people = [person for person in snapshot.people if person.active]
+    # People without a department come first, where the import cannot fill their empty cell from the row above.
+    people.sort(key=lambda person: person.department_id is not None)
+    records = [_get_cells(person, snapshot.get_department_path(person)) for person in people]
     return Sheet(
         name="通讯录",
         column_widths={column.value: width for column, width in _COLUMN_WIDTHS.items()},

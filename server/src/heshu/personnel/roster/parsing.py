@@ -4,12 +4,12 @@ import re
 from dataclasses import dataclass, field
 
 from heshu.core.errors import InvalidInputError
+from heshu.directory.text import normalize_text
 from heshu.personnel.errors import PersonnelErrorCode
 from heshu.personnel.roster.cells import (
     get_name_key,
     is_valid_phone,
     normalize_phone_cell,
-    normalize_text,
     parse_department_path,
     parse_leader_flag,
 )
@@ -20,12 +20,14 @@ from heshu.personnel.roster.columns import (
     find_column_indexes,
     is_header_row,
 )
+from heshu.personnel.roster.fill_down import RowValues, fill_grouped_departments, replace_ditto_marks
 from heshu.personnel.roster.limits import check_row_count
 from heshu.personnel.roster.schemas import MAX_CELL_LENGTH, MAX_PATH_LENGTH, RosterRow, RosterRowErrorCode
 from heshu.personnel.roster.tables import Table, read_tables
 
 _FORMULA_ERRORS = {"#N/A", "#REF!", "#VALUE!", "#NAME?", "#DIV/0!", "#NUM!", "#NULL!", "#SPILL!"}
 _TOTAL_LABELS = {"合计", "总计", "小计", "total"}
+_ANY_COMMA = re.compile("[,，]")
 _EMBEDDED_PHONE = re.compile(r"(?<![0-9])1[0-9]{10}(?![0-9])")
 
 
@@ -34,6 +36,7 @@ class ParsedRoster:
     rows: list[RosterRow]
     ignored_columns: list[str]
     ignored_sheets: list[str]
+    filled_department_count: int
 
 
 @dataclass(frozen=True)
@@ -51,9 +54,14 @@ def parse_roster(content: bytes) -> ParsedRoster:
     sheet_names = {block.sheet_name for block in blocks}
     rows: list[RosterRow] = []
     ignored_headers: list[str] = []
+    filled_department_count = 0
     for block in blocks:
         column_indexes = find_column_indexes(block.header_cells)
-        rows += _parse_block(block, column_indexes, sheet_name=block.sheet_name if len(sheet_names) > 1 else "")
+        values_by_row_number = _read_person_values(block, column_indexes)
+        row_values = list(values_by_row_number.values())
+        replace_ditto_marks(row_values)
+        filled_department_count += fill_grouped_departments(row_values)
+        rows += _create_rows(block, values_by_row_number, sheet_name=block.sheet_name if len(sheet_names) > 1 else "")
         ignored_headers += [
             normalize_text(cell)
             for index, cell in enumerate(block.header_cells)
@@ -65,6 +73,7 @@ def parse_roster(content: bytes) -> ParsedRoster:
         rows=rows,
         ignored_columns=[header for header in dict.fromkeys(ignored_headers) if header],
         ignored_sheets=[table.name for table in tables if table.name not in sheet_names],
+        filled_department_count=filled_department_count,
     )
 
 
@@ -81,7 +90,8 @@ def _find_blocks(tables: list[Table]) -> list[_Block]:
                 block = _Block(table.name, cells)
                 blocks.append(block)
             elif block:
-                block.cells_by_row_number[row_number] = cells
+                # A line that is typed entirely with the other kind of comma is read as one cell.
+                block.cells_by_row_number[row_number] = _ANY_COMMA.split(cells[0]) if len(cells) == 1 else cells
                 row_count += 1
                 check_row_count(row_count)
             elif row_number > MAX_HEADER_ROW_NUMBER:
@@ -94,29 +104,39 @@ def _find_blocks(tables: list[Table]) -> list[_Block]:
     return [block for block in blocks if block.cells_by_row_number]
 
 
-def _parse_block(block: _Block, column_indexes: dict[Column, int], *, sheet_name: str) -> list[RosterRow]:
-    rows = []
+def _read_person_values(block: _Block, column_indexes: dict[Column, int]) -> dict[int, RowValues]:
+    """Return the recognized cells of each row that describes a person, by row number."""
+    values_by_row_number = {}
     for row_number, cells in block.cells_by_row_number.items():
         values = {
             column: normalize_text(cells[index]) if index < len(cells) else ""
             for column, index in column_indexes.items()
         }
         if _describes_person(values, cells):
-            row = _create_row(values, row_number=row_number, sheet_name=sheet_name)
-            row.error_code = _find_cell_error(values, extra_cells=cells[len(block.header_cells) :])
-            rows.append(row)
+            values_by_row_number[row_number] = values
+    return values_by_row_number
+
+
+def _create_rows(block: _Block, values_by_row_number: dict[int, RowValues], *, sheet_name: str) -> list[RosterRow]:
+    rows = []
+    for row_number, values in values_by_row_number.items():
+        row = _create_row(values, row_number=row_number, sheet_name=sheet_name)
+        cells = block.cells_by_row_number[row_number]
+        row.error_code = _find_cell_error(values, cells=cells, column_count=len(block.header_cells))
+        rows.append(row)
     return rows
 
 
-def _describes_person(values: dict[Column, str], cells: list[str]) -> bool:
+def _describes_person(values: RowValues, cells: list[str]) -> bool:
     """Return False for a note, a total or a vacant post. A row with a mobile number in any column is never dropped."""
     if any(map(_EMBEDDED_PHONE.search, cells)) or is_valid_phone(normalize_phone_cell(values[Column.PHONE])):
         return True
     is_total = any(get_name_key(cell).rstrip(":") in _TOTAL_LABELS for cell in cells)
-    return not is_total and any(map(str.isalnum, values[Column.NAME] + values[Column.PHONE]))
+    is_note = ":" in get_name_key(values[Column.NAME])
+    return not is_total and not is_note and any(map(str.isalnum, values[Column.NAME] + values[Column.PHONE]))
 
 
-def _create_row(values: dict[Column, str], *, row_number: int, sheet_name: str) -> RosterRow:
+def _create_row(values: RowValues, *, row_number: int, sheet_name: str) -> RosterRow:
     """A truncated value still exceeds its field's limit, so it is reported and never stored."""
     texts = {column: value[:MAX_CELL_LENGTH] for column, value in values.items()}
     # A unit without sections often has its own name in both columns.
@@ -135,9 +155,12 @@ def _create_row(values: dict[Column, str], *, row_number: int, sheet_name: str) 
     )
 
 
-def _find_cell_error(values: dict[Column, str], *, extra_cells: list[str]) -> RosterRowErrorCode | None:
-    if any(cell.strip() for cell in extra_cells):
+def _find_cell_error(values: RowValues, *, cells: list[str], column_count: int) -> RosterRowErrorCode | None:
+    if any(cell.strip() for cell in cells[column_count:]):
         return RosterRowErrorCode.EXTRA_CELLS
+    # In a short row, a comma inside a cell can be a mistyped delimiter that shifted the later cells.
+    if len(cells) < column_count and any(map(_ANY_COMMA.search, cells)):
+        return RosterRowErrorCode.MIXED_DELIMITERS
     if _FORMULA_ERRORS.intersection(values.values()):
         return RosterRowErrorCode.FORMULA_ERROR
     if parse_leader_flag(values.get(Column.IS_LEADER, "")) is None:

@@ -1,7 +1,8 @@
 """Comparison of a file's rows with the directory. It changes nothing and runs in a thread."""
 
 from heshu.directory.models import Person
-from heshu.personnel.roster.cells import DepartmentPath, get_name_key, normalize_text, parse_department_path
+from heshu.directory.text import normalize_text
+from heshu.personnel.roster.cells import DepartmentPath, get_name_key, parse_department_path
 from heshu.personnel.roster.department_index import DepartmentIndex
 from heshu.personnel.roster.matching import match_people
 from heshu.personnel.roster.plan import RosterPlan, RowPlan

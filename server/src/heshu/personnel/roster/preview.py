@@ -23,7 +23,10 @@ async def preview_file(db_session: AsyncSession, content: bytes) -> RosterFilePr
     roster = await asyncio.to_thread(parse_roster, content)
     preview = await preview_rows(db_session, roster.rows)
     return RosterFilePreview(
-        **dict(preview), ignored_columns=roster.ignored_columns, ignored_sheets=roster.ignored_sheets
+        **dict(preview),
+        ignored_columns=roster.ignored_columns,
+        ignored_sheets=roster.ignored_sheets,
+        filled_department_count=roster.filled_department_count,
     )
 
 

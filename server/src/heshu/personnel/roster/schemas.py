@@ -26,6 +26,7 @@ class RosterRowAction(StrEnum):
 
 class RosterRowErrorCode(StrEnum):
     EXTRA_CELLS = auto()
+    MIXED_DELIMITERS = auto()
     FORMULA_ERROR = auto()
     INVALID_LEADER_FLAG = auto()
     MISSING_NAME = auto()
@@ -116,6 +117,8 @@ class RosterPreview(ApiModel):
 class RosterFilePreview(RosterPreview):
     ignored_columns: list[str]
     ignored_sheets: list[str]
+    # The number of rows whose empty department cell was filled from the row above.
+    filled_department_count: int
 
 
 class RosterImportResponse(ApiModel):

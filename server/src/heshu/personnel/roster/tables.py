@@ -69,7 +69,7 @@ def _read_text_rows(content: bytes) -> Iterator[list[str]]:
     except csv.Error as error:
         raise InvalidInputError(
             PersonnelErrorCode.ROSTER_UNBALANCED_QUOTE,
-            f"row_number={row_number} has an unbalanced quotation mark: {error}",
+            f"row_number={row_number} has an unbalanced or misplaced quotation mark: {error}",
             {"rowNumber": row_number},
         ) from error
 

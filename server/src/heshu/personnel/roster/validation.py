@@ -4,12 +4,14 @@ from pydantic import TypeAdapter, ValidationError
 
 from heshu.directory.departments import MAX_DEPARTMENT_DEPTH
 from heshu.directory.schemas import DepartmentName, Duties, JobTitle, OfficePhone, PersonName
+from heshu.directory.text import normalize_name, normalize_text
 from heshu.personnel.roster import cells
 from heshu.personnel.roster.schemas import RosterRow, RosterRowErrorCode
 
 # A row's fields do not show these errors, so they hold until the client clears `error_code`.
 _CELL_ERROR_CODES = {
     RosterRowErrorCode.EXTRA_CELLS,
+    RosterRowErrorCode.MIXED_DELIMITERS,
     RosterRowErrorCode.FORMULA_ERROR,
     RosterRowErrorCode.INVALID_LEADER_FLAG,
 }
@@ -25,11 +27,11 @@ _DEPARTMENT_NAME_ADAPTER: TypeAdapter[str] = TypeAdapter(DepartmentName)
 def normalize_row(row: RosterRow) -> RosterRow:
     return row.model_copy(
         update={
-            "name": cells.normalize_name(row.name),
+            "name": normalize_name(row.name),
             "phone": cells.normalize_phone_cell(row.phone),
-            "title": row.title and cells.normalize_text(row.title),
-            "office_phone": row.office_phone and cells.normalize_text(row.office_phone),
-            "duties": row.duties and cells.normalize_text(row.duties),
+            "title": row.title and normalize_text(row.title),
+            "office_phone": row.office_phone and normalize_text(row.office_phone),
+            "duties": row.duties and normalize_text(row.duties),
         }
     )
 
