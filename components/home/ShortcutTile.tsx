@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, IconContainer, Touchable, Typography, type Glyph } from '@/components/ui';
 import { spacing, type ColorToken, type Tone } from '@/constants/theme';
-
-// Below this width, in points at the default text size, the icon moves above the label.
-const MIN_HORIZONTAL_LAYOUT_WIDTH = 360;
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 interface ShortcutTileProps {
   icon: Glyph;
@@ -25,10 +23,10 @@ export function ShortcutTile({
   statusColor = 'textSecondary',
   onPress,
 }: ShortcutTileProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Touchable onPress={onPress} style={styles.cell}>
-      <Card style={[styles.card, width / fontScale >= MIN_HORIZONTAL_LAYOUT_WIDTH && styles.horizontalCard]}>
+      <Card style={[styles.card, !isNarrowScreen && styles.horizontalCard]}>
         <IconContainer icon={icon} tone={tone} />
         <View style={styles.text}>
           <Typography variant="bodyStrong">{label}</Typography>

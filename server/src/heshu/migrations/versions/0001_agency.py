@@ -48,6 +48,7 @@ def upgrade() -> None:
                 "handover_completed",
                 "settings_updated",
                 "document_purged",
+                "odometer_readings_corrected",
                 "meeting_sent",
                 "meeting_resent",
                 "meeting_amended",
