@@ -54,6 +54,12 @@ async def test_other_replies_appear_beside_the_invitee_and_change_nothing(get_in
     assert (invitation["status"], invitation["replies"]) == ("confirmed", ["收到", "晚到十分钟"])
 
 
+async def test_blank_reply_does_not_appear_beside_the_invitee(get_invitation, send_reply):
+    await send_reply(" ")
+
+    assert (await get_invitation())["replies"] == []
+
+
 async def test_reply_replaces_a_response_from_the_app(staff_client, meeting_url, get_invitation, send_reply):
     await put_response(staff_client, meeting_url, "confirmed")
 

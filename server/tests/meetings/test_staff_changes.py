@@ -22,14 +22,14 @@ def deactivate_invitee(admin_client, invitee):
 
 
 @pytest.fixture
-def hand_over_number(admin_client, invitee):
+def complete_handover(admin_client, invitee):
     """Return a function that passes the post and number of `invitee` to a new person named 继任者."""
 
-    async def hand_over_number():
+    async def complete_handover():
         handover = {"successorName": "继任者", "transferPhone": True}
         get_body(await admin_client.post(f"/people/{invitee.id}/handover", json=handover))
 
-    return hand_over_number
+    return complete_handover
 
 
 async def test_deactivated_person_leaves_an_upcoming_tally(admin_client, meeting_url, deactivate_invitee):
@@ -55,6 +55,27 @@ async def test_reactivated_person_returns_with_their_response(
     get_body(await admin_client.post(f"/people/{invitee.id}/reactivate"))
 
     assert (await get_invitation())["status"] == "confirmed"
+
+
+@pytest.fixture
+async def missed_meeting_url(admin_client, meeting_url, invitee, clock, deactivate_invitee):
+    """A meeting that was held between the deactivation and the reactivation of `invitee`."""
+    await deactivate_invitee()
+    clock.advance_time(TIME_UNTIL_START)
+    get_body(await admin_client.post(f"/people/{invitee.id}/reactivate"))
+    return meeting_url
+
+
+async def test_reactivated_person_stays_out_of_a_meeting_held_in_the_meantime(admin_client, missed_meeting_url):
+    assert await list_invitations(admin_client, missed_meeting_url) == []
+
+
+async def test_second_deactivation_does_not_add_the_person_to_a_missed_meeting(
+    admin_client, missed_meeting_url, deactivate_invitee
+):
+    await deactivate_invitee()
+
+    assert await list_invitations(admin_client, missed_meeting_url) == []
 
 
 async def test_second_deactivation_keeps_the_person_in_a_past_tally(
@@ -99,36 +120,36 @@ async def test_person_deactivated_during_the_send_is_not_texted(
     assert [message.phone for message in sms_gateway.messages] == [admin_client.person.phone]
 
 
-async def test_moved_invitation_starts_unconfirmed(staff_client, meeting_url, hand_over_number, get_invitation):
+async def test_moved_invitation_starts_unconfirmed(staff_client, meeting_url, complete_handover, get_invitation):
     await put_response(staff_client, meeting_url, "confirmed")
 
-    await hand_over_number()
+    await complete_handover()
 
     invitation = await get_invitation()
     assert (invitation["person"]["name"], invitation["status"]) == ("继任者", "unconfirmed")
 
 
-async def test_successor_receives_the_notice(meeting_url, invitee, hand_over_number, send_queued_sms, sms_gateway):
+async def test_successor_receives_the_notice(meeting_url, invitee, complete_handover, send_queued_sms, sms_gateway):
     [notice] = sms_gateway.get_texts(invitee.phone)
 
-    await hand_over_number()
+    await complete_handover()
     await send_queued_sms()
 
     assert sms_gateway.get_texts(invitee.phone).count(notice) == 2
 
 
-async def test_invitation_of_a_deactivated_person_can_be_moved(deactivate_invitee, hand_over_number, get_invitation):
+async def test_invitation_of_a_deactivated_person_can_be_moved(deactivate_invitee, complete_handover, get_invitation):
     await deactivate_invitee()
 
-    await hand_over_number()
+    await complete_handover()
 
     assert (await get_invitation())["person"]["name"] == "继任者"
 
 
-async def test_invitation_of_a_draft_moves_without_a_notice(admin_client, invitee, hand_over_number):
+async def test_invitation_of_a_draft_moves_without_a_notice(admin_client, invitee, complete_handover):
     meeting_url = await create_draft(admin_client, [invitee])
 
-    await hand_over_number()
+    await complete_handover()
 
     [invitation] = await list_invitations(admin_client, meeting_url)
     assert (invitation["person"]["name"], invitation["sendCount"]) == ("继任者", 0)

@@ -9,7 +9,6 @@ from sqlalchemy.orm import Bundle
 from heshu.core.errors import NotFoundError
 from heshu.directory.models import Department, Person
 from heshu.directory.queries import RANK_ORDER
-from heshu.meetings.invitees import IS_COUNTED_INVITEE
 from heshu.meetings.models import Invitation, SmsReply
 from heshu.meetings.schemas import InvitationDetail
 from heshu.sms.models import SmsKind, SmsLog, SmsStatus
@@ -24,19 +23,15 @@ _PERSON_SUMMARY: Bundle[object] = Bundle(
     Person.active,
     func.coalesce(Department.name, "").label("department_name"),
 )
-_SEND_TOTALS = (
-    select(
-        func.count().filter(SmsLog.kind == SmsKind.MEETING_NOTICE).label("send_count"),
-        func.max(func.coalesce(SmsLog.sent_at, SmsLog.created_at)).label("last_sent_at"),
-    )
-    .where(SmsLog.invitation_id == Invitation.id, SmsLog.status != SmsStatus.FAILED)
-    .lateral()
-)
+_IS_NOT_FAILED = SmsLog.status != SmsStatus.FAILED
+# The window aggregates cover all of the invitation's messages, so that one index scan also yields the totals.
 _LATEST_SMS = (
     select(
-        SmsLog.kind.label("sms_kind"),
-        SmsLog.status.label("sms_status"),
-        SmsLog.failure_reason.label("sms_failure_reason"),
+        SmsLog.kind,
+        SmsLog.status,
+        SmsLog.failure_reason,
+        func.count().filter(_IS_NOT_FAILED, SmsLog.kind == SmsKind.MEETING_NOTICE).over().label("send_count"),
+        func.max(func.coalesce(SmsLog.sent_at, SmsLog.created_at)).filter(_IS_NOT_FAILED).over().label("last_sent_at"),
     )
     .where(SmsLog.invitation_id == Invitation.id)
     .order_by(SmsLog.created_at.desc())
@@ -45,24 +40,26 @@ _LATEST_SMS = (
 )
 _UNRECOGNIZED_REPLIES = (
     select(SmsReply.body)
-    .where(SmsReply.invitation_id == Invitation.id, ~SmsReply.is_recognized)
+    .where(SmsReply.invitation_id == Invitation.id, ~SmsReply.is_recognized, SmsReply.body != "")
     .order_by(SmsReply.received_at)
     .scalar_subquery()
 )
 _INVITATION_DETAILS = (
     select(
         *Invitation.__table__.columns,
-        *_SEND_TOTALS.columns,
-        *_LATEST_SMS.columns,
         _PERSON_SUMMARY,
+        _LATEST_SMS.c.kind.label("sms_kind"),
+        _LATEST_SMS.c.status.label("sms_status"),
+        _LATEST_SMS.c.failure_reason.label("sms_failure_reason"),
+        _LATEST_SMS.c.last_sent_at,
+        func.coalesce(_LATEST_SMS.c.send_count, 0).label("send_count"),
         func.array(_UNRECOGNIZED_REPLIES).label("replies"),
     )
     .select_from(Invitation)
     .join(Person)
     .outerjoin(Person.department)
-    .join(_SEND_TOTALS, true())
     .outerjoin(_LATEST_SMS, true())
-    .where(IS_COUNTED_INVITEE)
+    .where(~Invitation.is_released)
     .order_by(*RANK_ORDER)
 )
 # Built once, because an open tally polls and the cache key of so large a statement is costly to compute.
@@ -72,17 +69,18 @@ _DETAILS_BY_MEETING_ID = _INVITATION_DETAILS.where(Invitation.meeting_id == bind
 async def list_invitation_details(db_session: AsyncSession, meeting_id: UUID) -> list[InvitationDetail]:
     """Return a meeting's invitations in rank order."""
     result = await db_session.execute(_DETAILS_BY_MEETING_ID, {"meeting_id": meeting_id})
-    # Otherwise each field is first looked up by its absent camelCase alias, which makes validation 6 times slower.
-    return [InvitationDetail.model_validate(row, by_alias=False, by_name=True) for row in result]
+    # Otherwise each field is first looked up by its absent camelCase alias, which dominates the validation time.
+    return [InvitationDetail.model_validate(row._asdict(), by_alias=False, by_name=True) for row in result]
 
 
 async def get_invitation_detail(db_session: AsyncSession, invitation_id: UUID) -> InvitationDetail:
     result = await db_session.execute(_INVITATION_DETAILS.where(Invitation.id == invitation_id))
     row = result.one_or_none()
     if row is None:
-        raise NotFoundError(f"invitation_id={invitation_id} does not exist, or its person is deactivated")
+        raise NotFoundError(f"invitation_id={invitation_id} does not exist or is released")
     return InvitationDetail.model_validate(row)
 
 
 async def find_invitation(db_session: AsyncSession, *, meeting_id: UUID, person_id: UUID) -> Invitation | None:
-    return await db_session.scalar(select(Invitation).filter_by(meeting_id=meeting_id, person_id=person_id))
+    statement = select(Invitation).filter_by(meeting_id=meeting_id, person_id=person_id, is_released=False)
+    return await db_session.scalar(statement)

@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Select, func, or_, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.core.database import lock_entity
@@ -14,12 +14,9 @@ from heshu.meetings.errors import MeetingErrorCode
 from heshu.meetings.models import Invitation, Meeting
 from heshu.meetings.schemas import MAX_INVITEE_COUNT, InviteeSelection
 
-# Excludes people who were deactivated before the meeting. Requires a join from Invitation to Person.
-IS_COUNTED_INVITEE = or_(Person.active, ~Invitation.is_released)
-
 
 def select_invitee_count() -> Select[int]:
-    return select(func.count()).select_from(Invitation).join(Person).where(IS_COUNTED_INVITEE)
+    return select(func.count()).select_from(Invitation).where(~Invitation.is_released)
 
 
 async def count_invitees(db_session: AsyncSession, meeting_id: UUID) -> int:
@@ -28,7 +25,7 @@ async def count_invitees(db_session: AsyncSession, meeting_id: UUID) -> int:
 
 
 async def list_invitees(db_session: AsyncSession, meeting_id: UUID) -> list[Person]:
-    statement = select_people().join(Invitation).where(Invitation.meeting_id == meeting_id, IS_COUNTED_INVITEE)
+    statement = select_people().join(Invitation).where(Invitation.meeting_id == meeting_id, ~Invitation.is_released)
     return list(await db_session.scalars(statement))
 
 

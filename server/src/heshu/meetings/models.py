@@ -62,7 +62,7 @@ class Invitation(Entity):
 
     meeting_id: Mapped[UUID] = mapped_column(ForeignKey("meetings.id", ondelete="CASCADE"))
     person_id: Mapped[UUID] = mapped_column(ForeignKey("people.id"), index=True)
-    # Set when the person is deactivated before the meeting. The row stays for a reactivation or a handover.
+    # Set when the person is deactivated before the meeting. The row is hidden, and kept for a reactivation or handover.
     is_released: Mapped[bool] = mapped_column(default=False)
     status: Mapped[InvitationStatus] = mapped_column(default=InvitationStatus.UNCONFIRMED)
     channel: Mapped[ResponseChannel | None]

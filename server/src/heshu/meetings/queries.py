@@ -62,7 +62,7 @@ def build_meeting_header(
 
 def select_meetings_for(viewer: Person) -> Select[Meeting]:
     """Select meetings with `own_invitation` loaded from an outer join to the viewer's Invitation."""
-    own_invitation = Meeting.own_invitation.and_(Invitation.person_id == viewer.id)
+    own_invitation = Meeting.own_invitation.and_(Invitation.person_id == viewer.id, ~Invitation.is_released)
     return select(Meeting).outerjoin(own_invitation).options(contains_eager(Meeting.own_invitation))
 
 

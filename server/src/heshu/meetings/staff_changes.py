@@ -27,14 +27,7 @@ class TransferableInvitation(ApiModel):
 
 async def release_invitations(db_session: AsyncSession, *, person: Person, now: datetime) -> None:
     """Remove a deactivated person from the tallies and sends of meetings that have not started."""
-    # A draft whose time has passed can still be rescheduled.
-    meeting_ids = select(Meeting.id).where((Meeting.start_at > now) | (Meeting.state == MeetingState.DRAFT))
-    # This also clears flags left by an earlier deactivation, so that the person stays in every past tally.
-    await db_session.execute(
-        update(Invitation)
-        .where(Invitation.person_id == person.id)
-        .values(is_released=Invitation.meeting_id.in_(meeting_ids))
-    )
+    await _update_upcoming_invitations(db_session, person=person, is_released=True, now=now)
     await delete_queued_sms(db_session, and_(SmsLog.person_id == person.id, SmsLog.meeting_id.is_not(None)))
 
 
