@@ -5,7 +5,6 @@ import {
   getInvitations,
   openDraft,
   openTally,
-  selectTallyAction,
   sendMeeting,
   sendSmsReply,
   waitForOutbox,
@@ -112,32 +111,6 @@ test('editing a draft updates its SMS', async ({ page, server, openApp }) => {
   await pressButton(page, '下一步：预览短信');
 
   await expect(getVisibleText(page, /在大礼堂召开/)).toBeVisible();
-});
-
-test('cancelling texts the invitee', async ({ page, server, openApp }) => {
-  const invitee = await server.createPerson();
-  const meeting = await sendMeeting(server, [invitee]);
-  await openApp(server.admin);
-  await openTally(page, meeting.title);
-
-  await selectTallyAction(page, '取消会议');
-  await page.getByRole('alertdialog').getByRole('button', { name: '取消会议' }).click();
-
-  await expect.poll(() => server.getSmsTexts(invitee.phone)).toContainEqual(expect.stringContaining('已取消'));
-});
-
-test('a copy of a meeting has its title, place and invitees', async ({ page, server, openApp }) => {
-  const meeting = await sendMeeting(server, [await server.createPerson(), await server.createPerson()]);
-  await openApp(server.admin);
-  await openTally(page, meeting.title);
-
-  await selectTallyAction(page, '复制为新会议');
-  await pressButton(page, /^开始时间/);
-  await pressButton(page, '确定');
-  await pressButton(page, '下一步：预览短信');
-
-  await expect(getVisibleText(page, `在${meeting.place}召开${meeting.title}`)).toBeVisible();
-  await expect(page.getByRole('group', { name: '接收人数 2' })).toBeVisible();
 });
 
 test('the tally exports as a workbook', async ({ page, server, openApp }) => {

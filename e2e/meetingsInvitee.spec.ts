@@ -3,6 +3,16 @@ import { getFutureInstant, getInvitations, sendMeeting, sendSmsReply } from './s
 import { getDeviceCalls, getVisibleText, pressButton } from './support/preview';
 import type { Account } from './support/testServer';
 
+test('one tap on Home confirms the next meeting', async ({ page, server, openApp }) => {
+  const invitee = await server.createAccount();
+  await sendMeeting(server, [invitee]);
+  await openApp(invitee);
+
+  await pressButton(page, '参加');
+
+  await expect(getVisibleText(page, '已确认参加')).toBeVisible();
+});
+
 test('a decline with a reason and a substitute reaches the tally', async ({ page, server, openApp }) => {
   const invitee = await server.createAccount();
   const meeting = await sendMeeting(server, [invitee]);

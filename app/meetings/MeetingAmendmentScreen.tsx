@@ -3,17 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { AmendmentForm } from '@/components/meetings/AmendmentForm';
 import { QueryView, Screen } from '@/components/ui';
-import { useTally } from '@/hooks/meetings/useMeetings';
+import { useMeeting } from '@/hooks/meetings/useMeetings';
 import type { StackScreenProps } from '@/types/navigation';
 
 export function MeetingAmendmentScreen({ navigation, route }: StackScreenProps<'MeetingAmendment'>): ReactElement {
   const { t } = useTranslation();
-  // The tally opens this screen, so its cached copy of the meeting is the most recent.
-  const query = useTally(route.params.meetingId);
+  const query = useMeeting(route.params.meetingId);
   return (
     <Screen kind="form" title={t('meetings.amendment.title')}>
       <QueryView query={query}>
-        {({ meeting }) => <AmendmentForm meeting={meeting} onAmended={navigation.goBack} />}
+        {(meeting) => <AmendmentForm meeting={meeting} onAmended={navigation.goBack} />}
       </QueryView>
     </Screen>
   );

@@ -6,7 +6,7 @@ import { QueryView, Screen } from '@/components/ui';
 import { useInvitees, useMeeting } from '@/hooks/meetings/useMeetings';
 import type { StackScreenProps } from '@/types/navigation';
 
-const EMPTY_VALUES = { title: '', place: '', content: '', personIds: [] };
+const EMPTY_VALUES = { title: '', startAt: '', place: '', content: '', personIds: [] };
 
 export function MeetingFormScreen({ navigation, route: { params } }: StackScreenProps<'MeetingForm'>): ReactElement {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function MeetingFormScreen({ navigation, route: { params } }: StackScreen
       {params ? (
         <PrefilledForm meetingId={params.meetingId} isEditing={isEditing} onSaved={showPreview} />
       ) : (
-        <MeetingForm defaultValues={EMPTY_VALUES} onSaved={showPreview} />
+        <MeetingForm values={EMPTY_VALUES} onSaved={showPreview} />
       )}
     </Screen>
   );
@@ -41,9 +41,9 @@ function PrefilledForm({ meetingId, isEditing, onSaved }: PrefilledFormProps): R
           {(invitees) => (
             <MeetingForm
               draft={isEditing ? meeting : undefined}
-              defaultValues={{
+              values={{
                 title: meeting.title,
-                startAt: isEditing ? meeting.startAt : undefined,
+                startAt: isEditing ? meeting.startAt : '',
                 place: meeting.place,
                 content: meeting.content,
                 personIds: invitees.filter((person) => person.active).map((person) => person.id),

@@ -34,7 +34,7 @@ export function MeetingListScreen({ navigation, route }: TabScreenProps<'Meeting
         />
       }
     >
-      <MeetingList tab={selectedTab} />
+      <MeetingList tab={selectedTab} prefersTally={selectedTab === 'created'} />
       {isOfficeAdmin && (
         <FloatingActionButton
           label={t('meetings.form.createTitle')}

@@ -2,41 +2,51 @@ import { isEqual } from 'date-fns/isEqual';
 import type { ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Banner, BottomBar, Button, Card, FormField, ScrollContent, Section } from '@/components/ui';
+import { Banner, BottomBar, Button, Card, FormField, IconText, ScrollContent, Section } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { useAmendMeeting } from '@/hooks/meetings/useMeetingChanges';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { createFormResolver } from '@/services/api/formResolver';
-import type { MeetingHeader } from '@/services/api/generated';
+import type { MeetingDetail } from '@/services/api/generated';
 import { validateMeetingAmendment } from '@/services/api/generated/validators.gen';
 
 import { StartTimeField } from './StartTimeField';
 
-export function AmendmentForm({ meeting, onAmended }: { meeting: MeetingHeader; onAmended: () => void }): ReactElement {
+export function AmendmentForm({ meeting, onAmended }: { meeting: MeetingDetail; onAmended: () => void }): ReactElement {
   const { t } = useTranslation();
   const amendMeeting = useAmendMeeting(meeting.id);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: createFormResolver(validateMeetingAmendment),
-    // An untouched field follows another administrator's amendment, so that submitting does not revert it.
-    values: { startAt: meeting.startAt, place: meeting.place },
+    // The form can open on a cached meeting. Untouched fields follow the refetched one.
+    values: { startAt: meeting.startAt, place: meeting.place, smsBody: meeting.smsBody },
     resetOptions: { keepDirtyValues: true },
   });
   const { field: startAt } = useController({ control, name: 'startAt' });
   const place = useWatch({ control, name: 'place' });
   const hasNewTime = !isEqual(startAt.value ?? meeting.startAt, meeting.startAt);
-  const hasChanges = hasNewTime || place?.trim() !== meeting.place;
-  const { disableGuard } = useDiscardGuard(hasChanges);
+  const hasNewPlace = place?.trim() !== meeting.place;
+  const hasChanges = hasNewTime || hasNewPlace;
+  const hasNewSmsBody = Boolean(formState.dirtyFields.smsBody);
+  const { disableGuard } = useDiscardGuard(hasChanges || hasNewSmsBody);
 
-  const submitForm = handleSubmit((values) =>
-    amendMeeting.mutate(values, {
+  const submitForm = handleSubmit((values) => {
+    // Untouched fields are omitted, so that they cannot revert another administrator's amendment.
+    const amendment = {
+      startAt: hasNewTime ? values.startAt : undefined,
+      place: hasNewPlace ? values.place : undefined,
+      smsBody: hasNewSmsBody ? values.smsBody : undefined,
+    };
+    amendMeeting.mutate(amendment, {
       onSuccess(isApplied) {
         if (isApplied) {
           disableGuard();
           onAmended();
         }
       },
-    }),
-  );
+    });
+  });
 
   return (
     <>
@@ -51,6 +61,16 @@ export function AmendmentForm({ meeting, onAmended }: { meeting: MeetingHeader; 
           tone={hasNewTime ? 'warning' : 'primary'}
           text={t(hasNewTime ? 'meetings.amendment.resetsResponses' : 'meetings.amendment.keepsResponses')}
         />
+        {meeting.hasCustomSmsBody && (
+          <Card style={styles.smsBody}>
+            <FormField control={control} name="smsBody" label={t('meetings.amendment.smsBody')} multiline />
+            {!hasNewSmsBody && (
+              <IconText icon="alert-circle-outline" color="warning">
+                {t('meetings.amendment.resetsSmsBody')}
+              </IconText>
+            )}
+          </Card>
+        )}
       </ScrollContent>
       <BottomBar hint={t(hasChanges ? 'meetings.amendment.hint' : 'meetings.amendment.unchanged')}>
         <Button
@@ -64,3 +84,7 @@ export function AmendmentForm({ meeting, onAmended }: { meeting: MeetingHeader; 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  smsBody: { gap: spacing.md },
+});

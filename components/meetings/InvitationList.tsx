@@ -25,7 +25,6 @@ interface InvitationListProps {
 /** The invitees of `groups`, each group under its heading. */
 export function InvitationList({ tally, groups, header, footer, ...listProps }: InvitationListProps): ReactElement {
   const [calledInvitation, setCalledInvitation] = useState<InvitationDetail | null>(null);
-  const { allowedActions } = tally.meeting;
   return (
     <>
       <VirtualList
@@ -44,11 +43,8 @@ export function InvitationList({ tally, groups, header, footer, ...listProps }: 
             >
               <InvitationRow
                 invitation={invitation}
-                maxSendCount={tally.maxSendCount}
-                canRetry={allowedActions.includes('retrySms')}
-                onRecordCall={
-                  allowedActions.includes('recordResponse') ? () => setCalledInvitation(invitation) : undefined
-                }
+                tally={tally}
+                onRecordCall={() => setCalledInvitation(invitation)}
               />
             </ListCardSegment>
           </>

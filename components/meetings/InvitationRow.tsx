@@ -6,23 +6,26 @@ import { PersonRow } from '@/components/people/PersonRow';
 import { Button, Typography } from '@/components/ui';
 import { useRetrySms } from '@/hooks/meetings/useTallyActions';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import type { InvitationDetail } from '@/services/api/generated';
+import type { InvitationDetail, MeetingTally } from '@/services/api/generated';
 import { listInvitationNotes } from '@/utils/meetings/invitationNotes';
 import { hasRelevantSmsFailure } from '@/utils/meetings/tally';
 
 interface InvitationRowProps {
   invitation: InvitationDetail;
-  maxSendCount: number;
-  canRetry: boolean;
+  tally: MeetingTally;
   /** Called when the row is pressed, and when the dialer opens so that the form is there on return. */
-  onRecordCall?: () => void;
+  onRecordCall: () => void;
 }
 
-export function InvitationRow({ invitation, maxSendCount, canRetry, onRecordCall }: InvitationRowProps): ReactElement {
+export function InvitationRow({ invitation, tally, onRecordCall }: InvitationRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatInstant } = useDateFormatter();
   const { person } = invitation;
-  const notes = listInvitationNotes(invitation, { t, formatInstant, maxSendCount });
+  const { meeting, maxSendCount } = tally;
+  const acceptsResponses = meeting.allowedActions.includes('recordResponse');
+  const canRetry = meeting.allowedActions.includes('retrySms') && hasRelevantSmsFailure(invitation);
+  const recordCall = acceptsResponses ? onRecordCall : undefined;
+  const notes = listInvitationNotes(invitation, { t, formatInstant, maxSendCount, acceptsResponses });
   const isUnconfirmedLeader = person.isLeader && invitation.status === 'unconfirmed';
   return (
     <PersonRow
@@ -34,15 +37,11 @@ export function InvitationRow({ invitation, maxSendCount, canRetry, onRecordCall
       ))}
       actions={
         <>
-          {canRetry && hasRelevantSmsFailure(invitation) && <RetryButton key={invitation.id} invitation={invitation} />}
-          <CallButton
-            person={person}
-            variant={isUnconfirmedLeader ? 'filled' : 'tonal'}
-            onDialerOpened={onRecordCall}
-          />
+          {canRetry && <RetryButton key={invitation.id} invitation={invitation} />}
+          <CallButton person={person} variant={isUnconfirmedLeader ? 'filled' : 'tonal'} onDialerOpened={recordCall} />
         </>
       }
-      onPress={onRecordCall}
+      onPress={recordCall}
     />
   );
 }

@@ -19,23 +19,25 @@ import { StartTimeField } from './StartTimeField';
 interface MeetingFormProps {
   /** The draft to update. Without it, the form creates one. */
   draft?: MeetingDetail;
-  defaultValues: Partial<MeetingUpdate>;
+  values: MeetingUpdate;
   onSaved: (meetingId: string) => void;
 }
 
-export function MeetingForm({ draft, defaultValues, onSaved }: MeetingFormProps): ReactElement {
+export function MeetingForm({ draft, values, onSaved }: MeetingFormProps): ReactElement {
   const { t } = useTranslation();
   const saveDraft = useSaveDraft(draft?.id);
   const { control, handleSubmit, formState } = useForm<MeetingUpdate>({
     resolver: createFormResolver(validateMeetingUpdate),
-    defaultValues,
+    // The form can open on a cached meeting. Untouched fields follow the refetched one.
+    values,
+    resetOptions: { keepDirtyValues: true },
   });
   const { isDirty, dirtyFields } = formState;
   const { disableGuard } = useDiscardGuard(isDirty);
   const resetsSmsBody = draft?.hasCustomSmsBody && (dirtyFields.title || dirtyFields.startAt || dirtyFields.place);
 
-  const submitForm = handleSubmit((values) =>
-    saveDraft.mutate(values, {
+  const submitForm = handleSubmit((fields) =>
+    saveDraft.mutate(fields, {
       onSuccess(meeting) {
         disableGuard();
         onSaved(meeting.id);
@@ -53,6 +55,9 @@ export function MeetingForm({ draft, defaultValues, onSaved }: MeetingFormProps)
             name="title"
             label={t('meetings.form.title')}
             placeholder={t('meetings.form.titlePlaceholder')}
+            multiline
+            returnKeyType="done"
+            submitBehavior="blurAndSubmit"
           />
           <FormField
             control={control}

@@ -16,7 +16,7 @@ import { MeetingBadge } from './MeetingBadge';
 
 export function MeetingInfoCard({ meeting }: { meeting: MeetingDetail }): ReactElement {
   const { t } = useTranslation();
-  const { formatInstant, formatDayWithWeekday, formatClockTime, getRelativeDayName } = useDateFormatter();
+  const { formatInstant, formatDayWithWeekdayAndTime, getRelativeDayName } = useDateFormatter();
   const invitation = useOwnInvitation(meeting);
   const { startAt, organizer } = meeting;
   const notifiedAt = meeting.amendedAt ?? meeting.sentAt;
@@ -41,7 +41,7 @@ export function MeetingInfoCard({ meeting }: { meeting: MeetingDetail }): ReactE
       </View>
       <InfoRow
         icon="time-outline"
-        title={t('dates.dayAndTime', { day: formatDayWithWeekday(startAt), time: formatClockTime(startAt) })}
+        title={formatDayWithWeekdayAndTime(startAt)}
         subtitle={getRelativeDayName(startAt) ?? t('meetings.form.startAt')}
       />
       <Divider inset={PERSON_ROW_INSET} />

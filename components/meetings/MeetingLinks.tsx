@@ -26,7 +26,7 @@ export function MeetingLinks({ meeting }: { meeting: MeetingDetail }): ReactElem
           onPress={() => navigation.navigate('MeetingTally', params, { pop: true })}
         />
       )}
-      {meeting.state === 'sent' && (
+      {meeting.allowedActions.includes('addToCalendar') && (
         <ListRow
           icon="calendar-outline"
           title={t('meetings.detail.addToCalendar')}

@@ -28,7 +28,9 @@ export function NextMeetingCard({ summary }: { summary: MeetingsSummary }): Reac
           </Typography>
           <MeetingBadge meeting={meeting} />
         </Row>
-        <Typography variant="titleMedium">{meeting.title}</Typography>
+        <Typography variant="titleMedium" numberOfLines={2}>
+          {meeting.title}
+        </Typography>
         <IconText icon="time-outline">{formatInstant(meeting.startAt)}</IconText>
         <IconText icon="location-outline">{meeting.place}</IconText>
       </Touchable>

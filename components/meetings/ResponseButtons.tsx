@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui';
+import { Button, Icon, Row, Typography } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { useOwnInvitation, useRespondToMeeting, type MeetingWithInvitation } from '@/hooks/meetings/useOwnInvitation';
 
 import { DeclineSheet } from './DeclineSheet';
@@ -15,7 +17,7 @@ interface ResponseButtonsProps {
 export function ResponseButtons({ meeting, isCompact }: ResponseButtonsProps): ReactElement | null {
   const { t } = useTranslation();
   const invitation = useOwnInvitation(meeting);
-  const respond = useRespondToMeeting(meeting);
+  const respondToMeeting = useRespondToMeeting(meeting);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!invitation) {
     return null;
@@ -24,7 +26,7 @@ export function ResponseButtons({ meeting, isCompact }: ResponseButtonsProps): R
   const { declineReason, substitute } = invitation;
   const decline = { status: 'declined', declineReason, substitute } as const;
   const status = invitation.needsReconfirmation ? 'unconfirmed' : invitation.status;
-  const pendingStatus = respond.isPending ? respond.variables.status : null;
+  const pendingStatus = respondToMeeting.isPending ? respondToMeeting.variables.status : null;
   const closeSheet = (): void => setIsSheetOpen(false);
   return (
     <>
@@ -34,25 +36,44 @@ export function ResponseButtons({ meeting, isCompact }: ResponseButtonsProps): R
         isCompact={isCompact}
         label={t(`meetings.response.declineButton.${status}`)}
         isLoading={pendingStatus === 'declined'}
-        onPress={() => (status === 'declined' ? setIsSheetOpen(true) : respond.mutate(decline))}
+        onPress={() => (status === 'declined' ? setIsSheetOpen(true) : respondToMeeting.mutate(decline))}
       />
-      <Button
-        grow={1}
-        variant={status === 'declined' ? 'tonal' : 'primary'}
-        isCompact={isCompact}
-        label={t(`meetings.response.attendButton.${status}`)}
-        isDisabled={status === 'confirmed'}
-        isLoading={pendingStatus === 'confirmed'}
-        onPress={() => respond.mutate({ status: 'confirmed' })}
-      />
+      {status === 'confirmed' ? (
+        <ConfirmedStatus />
+      ) : (
+        <Button
+          grow={1}
+          variant={status === 'declined' ? 'tonal' : 'primary'}
+          isCompact={isCompact}
+          label={t(`meetings.response.attendButton.${status}`)}
+          isLoading={pendingStatus === 'confirmed'}
+          onPress={() => respondToMeeting.mutate({ status: 'confirmed' })}
+        />
+      )}
       {isSheetOpen && (
         <DeclineSheet
           defaultValues={decline}
-          isSubmitting={respond.isPending}
-          onSubmit={(response) => respond.mutate(response, { onSuccess: closeSheet })}
+          isSubmitting={respondToMeeting.isPending}
+          onSubmit={(response) => respondToMeeting.mutate(response, { onSuccess: closeSheet })}
           onClose={closeSheet}
         />
       )}
     </>
   );
 }
+
+function ConfirmedStatus(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row gap={spacing.sm} style={styles.confirmedStatus}>
+      <Icon name="checkmark-circle" size={22} color="success" />
+      <Typography variant="bodyStrong" color="success">
+        {t('meetings.response.confirmed')}
+      </Typography>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  confirmedStatus: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
+});

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomBar, Button } from '@/components/ui';
-import { useResendNotice } from '@/hooks/meetings/useResendNotice';
 import { useTallyExport } from '@/hooks/meetings/useTallyActions';
 import type { MeetingTally } from '@/services/api/generated';
 import { describeResend } from '@/utils/meetings/tallyText';
 
+import { ResendButton } from './ResendButton';
+
 export function TallyBar({ tally }: { tally: MeetingTally }): ReactElement {
   const { t } = useTranslation();
   const { exportFile, isExporting } = useTallyExport(tally.meeting.id);
-  const { confirmResend, isResending } = useResendNotice(tally);
   const hasUnconfirmed = tally.unconfirmedLeaders.length + tally.unconfirmedStaff.length > 0;
   const canResend = hasUnconfirmed && tally.meeting.allowedActions.includes('resend');
   const hint = describeResend(tally, { t, maxNameCount: 1 }).join(t('meetings.clauseSeparator'));
@@ -24,9 +24,7 @@ export function TallyBar({ tally }: { tally: MeetingTally }): ReactElement {
         isLoading={isExporting}
         onPress={exportFile}
       />
-      {canResend && (
-        <Button grow={1} label={t('meetings.resend.button')} isLoading={isResending} onPress={confirmResend} />
-      )}
+      {canResend && <ResendButton tally={tally} />}
     </BottomBar>
   );
 }

@@ -3,6 +3,7 @@ import { openDraft, openTally, selectTallyAction } from '../support/meetings';
 import { getVisibleText, openTab, pressButton } from '../support/preview';
 
 const TITLE = '全县安全生产工作部署会';
+const DRAFT_TITLE = '全县森林防灭火暨道路交通安全工作电视电话会议';
 
 test('meetings of an invitee', async ({ page, context, openDemo, captureScreen }) => {
   await openDemo('leader');
@@ -23,16 +24,47 @@ test('meetings of an invitee', async ({ page, context, openDemo, captureScreen }
   await captureScreen('meetings-decline');
   await pressButton(page, '保存');
   await captureScreen('meetings-detail-waiting');
+  await pressButton(page, '改为参加');
+  await captureScreen('meetings-detail-confirmed');
+  await pressButton(page, '返回');
+  await openTab(page, '首页');
+  await captureScreen('meetings-home-confirmed');
 });
 
-test('empty and failed meeting lists', async ({ page, openDemo, captureScreen }) => {
-  await page.route(/\/meetings\?.*tab=past/, (route) => route.abort());
-  await openDemo('driver');
+test('query states of an invitee', async ({ page, openDemo, captureQueryStates }) => {
+  await openDemo('leader');
   await openTab(page, '会议');
-  await captureScreen('meetings-empty');
-  await page.getByRole('tab', { name: '已结束' }).click();
-  await getVisibleText(page, '加载失败').waitFor();
-  await captureScreen('meetings-error');
+  await captureQueryStates('meetings-list');
+  await pressButton(page, new RegExp(TITLE));
+  await captureQueryStates('meetings-detail');
+  await pressButton(page, /^参会人员/);
+  await captureQueryStates('meetings-invitees');
+});
+
+test('query states of a draft', async ({ page, openDemo, captureQueryStates }) => {
+  await openDemo('officeAdmin');
+  await openDraft(page, DRAFT_TITLE);
+  await captureQueryStates('meetings-preview');
+  await pressButton(page, '编辑会议');
+  await captureQueryStates('meetings-form');
+  await pressButton(page, '管理');
+  await captureQueryStates('meetings-groups');
+});
+
+test('query states of a tally', async ({ page, openDemo, captureQueryStates }) => {
+  await openDemo('officeAdmin');
+  await openTally(page, TITLE);
+  await captureQueryStates('meetings-tally');
+  await selectTallyAction(page, '变更时间或地点');
+  await page.getByLabel('会议地点').waitFor();
+  await captureQueryStates('meetings-amendment');
+});
+
+test('query states of the responses', async ({ page, openDemo, captureQueryStates }) => {
+  await openDemo('officeAdmin');
+  await openTally(page, TITLE);
+  await pressButton(page, '请假 郑薇');
+  await captureQueryStates('meetings-responses');
 });
 
 test('creating a meeting', async ({ page, openDemo, captureScreen }) => {
@@ -50,7 +82,7 @@ test('creating a meeting', async ({ page, openDemo, captureScreen }) => {
 
 test('previewing a draft', async ({ page, openDemo, captureScreen }) => {
   await openDemo('officeAdmin');
-  await openDraft(page, '全县森林防灭火');
+  await openDraft(page, DRAFT_TITLE);
   await captureScreen('meetings-preview');
   await pressButton(page, '修改');
   await captureScreen('meetings-sms-body');

@@ -5,12 +5,18 @@ import {
   exportMeetingTally,
   recordPhoneResponse,
   recordUnansweredCall,
+  resendMeetingNotice,
   retryInvitationSms,
   type InvitationResponse,
+  type ResendResult,
 } from '@/services/api/generated';
 
 export function useTallyExport(meetingId: string): ReturnType<typeof useFileExport> {
   return useFileExport((options) => exportMeetingTally({ ...options, path: { meeting_id: meetingId } }));
+}
+
+export function useResendNotice(meetingId: string): UseMutationResult<{ data: ResendResult }, Error, void> {
+  return useMutation({ mutationFn: () => resendMeetingNotice({ path: { meeting_id: meetingId } }) });
 }
 
 export function useRetrySms(invitationId: string): UseMutationResult<unknown, Error, void> {

@@ -16,6 +16,8 @@ interface NoteContext {
   t: TFunction;
   formatInstant: DateFormatter['formatInstant'];
   maxSendCount: number;
+  /** False once the meeting has started or is cancelled, when no call is suggested. */
+  acceptsResponses: boolean;
 }
 
 /** Return the lines under an invitee's name in the tally. */
@@ -49,7 +51,10 @@ export function formatDeclineDetails(
   return joinDetails(declineReason, substitute && t('meetings.notes.substitute', { name: substitute }));
 }
 
-function getStatusNote(invitation: InvitationDetail, { t, maxSendCount }: NoteContext): InvitationNote {
+function getStatusNote(
+  invitation: InvitationDetail,
+  { t, maxSendCount, acceptsResponses }: NoteContext,
+): InvitationNote {
   const { person, status, channel, sendCount, smsStatus, smsFailureReason, recordedByName } = invitation;
   if (hasRelevantSmsFailure(invitation)) {
     const isOutcomeUnknown = smsFailureReason === 'outcome_unknown';
@@ -58,12 +63,12 @@ function getStatusNote(invitation: InvitationDetail, { t, maxSendCount }: NoteCo
       color: 'error',
     };
   }
-  const position = person.title || person.departmentName;
+  const position = person.departmentName + person.title;
   if (channel) {
     const channelText = t(`meetings.channel.${channel}`, { name: recordedByName });
     return { text: joinDetails(position, t(`meetings.tally.counts.${status}`), channelText), color: 'textSecondary' };
   }
-  if (sendCount >= maxSendCount && smsStatus !== 'queued') {
+  if (acceptsResponses && sendCount >= maxSendCount && smsStatus !== 'queued') {
     return { text: t('meetings.notes.limitReached', { sendCount, maxSendCount }), color: 'warning' };
   }
   const smsText = t(`meetings.smsStatus.${smsStatus ?? 'none'}`);

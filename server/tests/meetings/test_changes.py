@@ -68,6 +68,24 @@ async def test_amendment_replaces_a_custom_body_for_later_resends(admin_client, 
     assert meeting["smsBody"] == "定于1月12日（周二）上午9:00在大礼堂召开安全生产部署会。"
 
 
+async def test_added_invitee_receives_the_body_given_with_the_amendment(
+    admin_client, meeting_url, send_queued_sms, sms_gateway
+):
+    await admin_client.post(f"{meeting_url}/amend", json=NEW_PLACE | {"smsBody": "请带材料到大礼堂开会。"})
+
+    await admin_client.post(f"{meeting_url}/invitees", json={"personIds": [admin_client.person_id]})
+    await send_queued_sms()
+
+    expected_text = "【合署】请带材料到大礼堂开会。参加请回复1，请假回复2。"
+    assert sms_gateway.get_texts(admin_client.person.phone) == [expected_text]
+
+
+async def test_amendment_with_a_body_over_the_sms_limit_is_rejected(admin_client, meeting_url):
+    response = await admin_client.post(f"{meeting_url}/amend", json=NEW_PLACE | {"smsBody": "会" * 500})
+
+    assert get_error(response) == (422, "sms_too_long")
+
+
 async def test_amendment_is_audited_with_the_changed_value(admin_client, meeting_url, fetch_rows):
     await admin_client.post(f"{meeting_url}/amend", json=NEW_PLACE)
 

@@ -70,8 +70,8 @@ async def test_draft_is_hidden_from_its_invitees(admin_client, staff_client, inv
     assert get_error(await staff_client.get(await create_draft(admin_client, [invitee]))) == (404, "not_found")
 
 
-async def test_invitee_may_only_respond(staff_client, meeting_url):
-    assert get_body(await staff_client.get(meeting_url))["allowedActions"] == ["respond"]
+async def test_invitee_has_no_administrator_action(staff_client, meeting_url):
+    assert get_body(await staff_client.get(meeting_url))["allowedActions"] == ["addToCalendar", "respond"]
 
 
 async def test_started_meeting_allows_only_its_tally(admin_client, meeting_url, clock):

@@ -21,6 +21,12 @@ async def test_response_in_the_app_has_the_app_channel(staff_client, meeting_url
     assert (invitation["status"], invitation["channel"]) == ("confirmed", "app")
 
 
+async def test_response_in_the_app_replaces_an_equal_sms_reply(staff_client, meeting_url, send_reply):
+    await send_reply("1")
+
+    assert get_body(await put_response(staff_client, meeting_url, "confirmed"))["channel"] == "app"
+
+
 async def test_decline_carries_a_reason_and_a_substitute(staff_client, meeting_url):
     invitation = get_body(
         await put_response(staff_client, meeting_url, "declined", declineReason="出差", substitute="王磊")

@@ -14,7 +14,7 @@ from heshu.meetings.invitees import count_invitees, lock_meeting_with_invitees
 from heshu.meetings.messaging import discard_outdated_messages, enqueue_meeting_sms, notify_invitees
 from heshu.meetings.models import Invitation, InvitationStatus, Meeting
 from heshu.meetings.schemas import MeetingAmendment, SmsPreview
-from heshu.meetings.sms_text import build_sms_preview
+from heshu.meetings.sms_text import build_sms_preview, validate_notice_length
 from heshu.meetings.states import require_open, validate_start_time
 from heshu.notifications.models import NotificationKind
 from heshu.sms.models import SmsKind
@@ -54,8 +54,9 @@ async def amend_meeting(
     meeting.start_at = start_at
     meeting.place = place
     meeting.amended_at = now
-    # A later resend must not repeat the old time or place.
-    meeting.custom_sms_body = None
+    # The previous custom body is never kept, because it states the old time or place.
+    meeting.custom_sms_body = amendment.sms_body
+    await validate_notice_length(db_session, meeting)
 
     await discard_outdated_messages(db_session, meeting=meeting, now=now)
     invitations = await list_invitation_details(db_session, meeting_id)

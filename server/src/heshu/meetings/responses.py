@@ -84,7 +84,7 @@ def _is_repetition(response: AppInvitationResponse, *, invitation: Invitation, m
     if response.precondition:
         # An invitee who saw the stored response and gives it again reconfirms it.
         return response.precondition.response_id != invitation.response_id
-    return not (invitation.needs_reconfirmation or invitation.needs_call)
+    return invitation.channel is ResponseChannel.APP and not invitation.needs_reconfirmation
 
 
 def _check_precondition(precondition: ResponsePrecondition, *, invitation: Invitation, meeting: Meeting) -> None:

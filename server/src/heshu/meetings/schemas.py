@@ -28,6 +28,7 @@ class MeetingTab(StrEnum):
 
 class MeetingAction(StrEnum):
     RESPOND = "respond"
+    ADD_TO_CALENDAR = "addToCalendar"
     VIEW_TALLY = "viewTally"
     RESEND = "resend"
     RETRY_SMS = "retrySms"
@@ -66,6 +67,9 @@ class SmsBodyUpdate(ApiModel):
 class MeetingAmendment(ApiModel):
     start_at: InputInstant | None = None
     place: Place | None = None
+    sms_body: SmsBody | None = Field(
+        default=None, description="The body for later resends and added invitees. Null generates it."
+    )
 
 
 class InvitationResponse(ApiModel):

@@ -56,12 +56,15 @@ def validate_start_time(start_at: datetime, now: datetime) -> None:
 
 
 def list_allowed_actions(meeting: Meeting, *, viewer: Person, is_invited: bool, now: datetime) -> list[MeetingAction]:
-    actions = [MeetingAction.RESPOND] if is_invited and is_meeting_open(meeting, now) else []
+    is_open = is_meeting_open(meeting, now)
+    actions = [MeetingAction.ADD_TO_CALENDAR] if is_open else []
+    if is_open and is_invited:
+        actions.append(MeetingAction.RESPOND)
     if Role.OFFICE_ADMIN not in viewer.roles or meeting.state is MeetingState.DRAFT:
         return actions
     actions.append(MeetingAction.VIEW_TALLY)
     if meeting.start_at > now:
         actions.append(MeetingAction.RETRY_SMS)
-    if is_meeting_open(meeting, now):
+    if is_open:
         actions.extend(OPEN_MEETING_ADMIN_ACTIONS)
     return actions

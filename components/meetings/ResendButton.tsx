@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui';
+import { useResendNotice } from '@/hooks/meetings/useTallyActions';
+import type { MeetingTally, ResendResult } from '@/services/api/generated';
+import { requestConfirmation, showInfo, showSuccess } from '@/services/feedback';
+import { describeExclusions, describeResend } from '@/utils/meetings/tallyText';
+
+const MAX_TOAST_NAME_COUNT = 3;
+
+/** States the cost and names everyone who is excluded, and resends once the user confirms. */
+export function ResendButton({ tally }: { tally: MeetingTally }): ReactElement {
+  const { t } = useTranslation();
+  const resendNotice = useResendNotice(tally.meeting.id);
+
+  function showResult({ sentPersonIds, exclusions }: ResendResult): void {
+    const text = [
+      t('meetings.resend.done', { count: sentPersonIds.length }),
+      ...describeExclusions(exclusions, { t, maxSendCount: tally.maxSendCount, maxNameCount: MAX_TOAST_NAME_COUNT }),
+    ].join(t('meetings.clauseSeparator'));
+    const showToast = sentPersonIds.length > 0 ? showSuccess : showInfo;
+    showToast(text);
+  }
+
+  async function confirmResend(): Promise<void> {
+    const message = describeResend(tally, { t }).join('\n');
+    if (tally.resendEstimate.recipientCount === 0) {
+      const title = t('meetings.resend.noRecipients');
+      await requestConfirmation({ title, message, confirmLabel: t('common.acknowledge'), cancelLabel: null });
+      return;
+    }
+    const isConfirmed = await requestConfirmation({
+      title: t('meetings.resend.title'),
+      message,
+      confirmLabel: t('meetings.resend.confirm'),
+    });
+    if (isConfirmed) {
+      resendNotice.mutate(undefined, { onSuccess: ({ data }) => showResult(data) });
+    }
+  }
+
+  return (
+    <Button grow={1} label={t('meetings.resend.button')} isLoading={resendNotice.isPending} onPress={confirmResend} />
+  );
+}

@@ -1,0 +1,96 @@
+import { maxLengths } from '@/services/api/generated/limits.gen';
+
+import { test } from './fixtures';
+import { createDraft, openDraft, openTally, selectTallyAction, sendMeeting, sendSmsReply } from '../support/meetings';
+import { getVisibleText, openPreview, openTab, pressButton } from '../support/preview';
+import { startTestServer, type TestServer } from '../support/testServer';
+
+const { DepartmentCreate, InvitationResponse, MeetingCreate, PersonCreate } = maxLengths;
+const LONGEST_FIELDS = {
+  title: repeatText('全县安全生产工作部署会', MeetingCreate.title),
+  place: repeatText('县政府三楼第一会议室', MeetingCreate.place),
+  smsBody: repeatText('请携带汇报材料准时参会。', MeetingCreate.smsBody - '【合署】参加请回复1，请假回复2。'.length),
+};
+
+let server: TestServer;
+
+function repeatText(text: string, length: number): string {
+  return text.padEnd(length, text);
+}
+
+async function createLongestMeeting() {
+  const department = await server.createDepartment(repeatText('住房和城乡建设局', DepartmentCreate.name));
+  const fields = {
+    name: repeatText('阿不都热合曼', PersonCreate.name),
+    title: repeatText('党组书记兼局长', PersonCreate.title),
+    departmentId: department.id,
+    isLeader: true,
+  };
+  const decliner = await server.createAccount(fields);
+  const unreachable = await server.createPerson(fields);
+  await server.api.put('/dev/sms/behavior', { failingPhones: [unreachable.phone] });
+  const meeting = await sendMeeting(server, [decliner, unreachable], LONGEST_FIELDS);
+  await sendSmsReply(server, decliner, '在外地，请回电');
+  await decliner.api.put(`/meetings/${meeting.id}/response`, {
+    status: 'declined',
+    declineReason: repeatText('赴市政府参加专题会议', InvitationResponse.declineReason),
+    substitute: repeatText('副局长张伟', InvitationResponse.substitute),
+  });
+  return { meeting, decliner };
+}
+
+test.beforeEach(async () => {
+  server = await startTestServer();
+});
+
+test.afterEach(() => server.stopServer());
+
+test('meetings on a new installation', async ({ page, captureScreen }) => {
+  await openPreview(page, server, server.admin);
+  await openTab(page, '会议');
+  await captureScreen('meetings-empty');
+  await pressButton(page, '新建会议');
+  await captureScreen('meetings-form-empty');
+  await pressButton(page, '管理');
+  await captureScreen('meetings-groups-empty');
+});
+
+test('the longest draft, without invitees', async ({ page, captureScreen }) => {
+  const meeting = await createDraft(server, [], LONGEST_FIELDS);
+  await openPreview(page, server, server.admin);
+  await openDraft(page, meeting.title);
+  await captureScreen('meetings-longest-preview');
+});
+
+test('the longest texts for an invitee', async ({ page, captureScreen }) => {
+  const { meeting, decliner } = await createLongestMeeting();
+  await openPreview(page, server, decliner);
+  await getVisibleText(page, '下一场会议').waitFor();
+  await captureScreen('meetings-longest-home');
+  await openTab(page, '会议');
+  await captureScreen('meetings-longest-list');
+  await pressButton(page, new RegExp(meeting.title));
+  await captureScreen('meetings-longest-detail');
+});
+
+test('the longest texts in a tally', async ({ page, captureScreen }) => {
+  const { meeting } = await createLongestMeeting();
+  await openPreview(page, server, server.admin);
+  await openTally(page, meeting.title);
+  await captureScreen('meetings-longest-tally');
+  await pressButton(page, /^请假/);
+  await captureScreen('meetings-longest-responses');
+  await pressButton(page, /^呼叫/);
+  await captureScreen('meetings-longest-call');
+  await pressButton(page, '关闭');
+  await pressButton(page, '返回');
+  await pressButton(page, '参加 暂无');
+  await captureScreen('meetings-responses-empty');
+  await pressButton(page, '返回');
+  await selectTallyAction(page, '变更时间或地点');
+  await page.getByLabel('会议地点').fill('大礼堂');
+  await captureScreen('meetings-longest-amendment');
+  await pressButton(page, '预览变更短信');
+  await page.getByRole('alertdialog').waitFor();
+  await captureScreen('meetings-longest-amendment-cost');
+});
