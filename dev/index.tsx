@@ -9,4 +9,7 @@ const services = createAppServices(createBrowserServices());
 // The screenshot run switches language and theme, and resets queries, on the open screen.
 Object.assign(window, { services });
 
+// A multiline TextInput grows with its text on a phone.
+document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content; }</style>');
+
 registerRootComponent(() => <App services={services} />);
