@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.notifications.models import Notification, NotificationKind
@@ -44,3 +44,8 @@ async def resolve_notifications(
     if person_ids is not None:
         statement = statement.where(Notification.person_id.in_(person_ids))
     await db_session.execute(statement.values(read_at=now))
+
+
+async def delete_notifications(db_session: AsyncSession, *, subject_id: UUID) -> None:
+    """Delete the notifications about `subject_id`, because their recipients may no longer see its title."""
+    await db_session.execute(delete(Notification).where(Notification.subject_id == subject_id))
