@@ -10,7 +10,7 @@ import { QueryView, Screen } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useSmsUsage } from '@/hooks/sms/useSmsUsage';
 import { useNow } from '@/hooks/useNow';
-import { shiftIsoMonth } from '@/utils/sms/months';
+import { shiftIsoMonth } from '@/utils/dates';
 
 export function SmsUsageScreen(): ReactElement {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ from contextlib import suppress
 from pathlib import Path
 from typing import Annotated
 
-from pydantic import AfterValidator, Field, SecretStr
+from pydantic import AfterValidator, Field, FilePath, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
@@ -49,3 +49,5 @@ class Settings(EnvironmentSettings):
     # Comma-separated addresses or networks whose X-Forwarded-For header gives the client address.
     trusted_proxies: str = "127.0.0.1"
     access_event_retention_days: int | None = Field(default=None, ge=MIN_ACCESS_EVENT_RETENTION_DAYS, le=36500)
+    # A TrueType or OpenType file for characters that the routing slip's own fonts lack.
+    slip_extra_font: FilePath | None = None
