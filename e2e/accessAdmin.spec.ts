@@ -4,6 +4,8 @@ import { expect, test } from './support/fixtures';
 import { getVisibleText, pressButton } from './support/preview';
 import type { Account } from './support/testServer';
 
+const NO_MATCH_TEXT = '没有符合条件的记录';
+
 let manager: Account;
 
 test.beforeEach(async ({ server }) => {
@@ -85,27 +87,33 @@ test.describe('entry log', () => {
     await expect(getVisibleText(page, '东门 · 无法识别的二维码')).toBeVisible();
   });
 
-  test('each filter narrows the log', async ({ page }) => {
-    async function expectNoMatchAndReset() {
-      await expect(getVisibleText(page, '没有符合条件的记录')).toBeVisible();
-      await pressButton(page, '清除筛选');
-      await expect(getVisibleText(page, '放行 0 次 · 拒绝 1 次')).toBeVisible();
-    }
-
+  test('the result filter omits other results', async ({ page }) => {
     await page.getByRole('tab', { name: '放行' }).click();
-    await expectNoMatchAndReset();
 
+    await expect(getVisibleText(page, NO_MATCH_TEXT)).toBeVisible();
+  });
+
+  test('the door filter omits other doors', async ({ page }) => {
     await pressButton(page, '全部门禁');
     await page.getByRole('radio', { name: '西门' }).click();
-    await expectNoMatchAndReset();
 
+    await expect(getVisibleText(page, NO_MATCH_TEXT)).toBeVisible();
+  });
+
+  test('the person filter omits other people', async ({ page }) => {
     await pressButton(page, '全部人员');
     await pickPerson(page, manager.name);
-    await expectNoMatchAndReset();
 
+    await expect(getVisibleText(page, NO_MATCH_TEXT)).toBeVisible();
+  });
+
+  test('a date filter without a match can be cleared', async ({ page }) => {
     await pressButton(page, '全部日期');
     await pressButton(page, '上月');
-    await expectNoMatchAndReset();
+
+    await pressButton(page, '清除筛选');
+
+    await expect(getVisibleText(page, '放行 0 次 · 拒绝 1 次')).toBeVisible();
   });
 
   test('the log exports as a workbook', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { getWeekDates, shiftIsoDate, toIsoDate } from '@/utils/dates';
+import { getWeekDates, getWeekStart, shiftIsoDate, toIsoDate } from '@/utils/dates';
 
 import { setPhoneTime, setServerTime } from './support/clock';
 import { getBookedButton, getLunchCount, publishLunch } from './support/dining';
@@ -56,6 +56,17 @@ test('a second tap cancels a booking', async ({ page, openApp }) => {
 
   await expect(page.getByRole('button', { name: /^订餐：/ })).toBeVisible();
   await expect.poll(() => getLunchCount(manager, lunch.date)).toBe(0);
+});
+
+test('a booking of next week is counted apart from this week’s', async ({ page, openApp }) => {
+  await publishLunch(manager, { date: getWeekStart(shiftIsoDate(Date.now(), 7)) });
+  await openApp(manager);
+  await pressButton(page, /^食堂订餐/);
+  await page.getByRole('tab').last().click();
+
+  await pressButton(page, /^订餐：.*午餐/);
+
+  await expect(getVisibleText(page, '本周已订 0 餐，下周 1 餐')).toBeVisible();
 });
 
 test('Home counts a meal that is booked for today', async ({ page, openApp }) => {

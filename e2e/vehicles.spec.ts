@@ -79,6 +79,33 @@ test.describe('manager', () => {
     await expect(page.getByRole('radio', { name: assignment.plate })).toBeChecked();
   });
 
+  test('a retired vehicle is listed as unavailable', async ({ page, openApp, scenario }) => {
+    const { plate, body } = await scenario.createAssignment();
+    await scenario.manager.api.patch(`/vehicles/${body.vehicleId}`, { active: false });
+    const request = await scenario.createRequest();
+    await openApp(scenario.manager);
+
+    await openRequest(page, '用车审批', request);
+
+    await expect(page.getByRole('radio', { name: plate, disabled: true })).toContainText('已停用');
+  });
+
+  test('a mistyped odometer reading is corrected', async ({ page, openApp, scenario }) => {
+    const request = await scenario.createApprovedRequest(getStartedPeriod());
+    const readings = { startOdometerKm: 48210, endOdometerKm: 482620 };
+    await request.driver.api.post(`/vehicle-requests/${request.id}/complete`, readings);
+    await openApp(scenario.manager);
+    await pressButton(page, /^用车审批/);
+    await page.getByRole('tab', { name: '已结束' }).click();
+    await pressButton(page, new RegExp(request.destination));
+
+    await pressButton(page, '更正里程');
+    await page.getByLabel('收车里程（公里）').fill('48262');
+    await pressButton(page, '保存');
+
+    await expect(getVisibleText(page, /^52 公里$/)).toBeVisible();
+  });
+
   test('a rejection stores its reason', async ({ page, openApp, scenario }) => {
     const request = await scenario.createRequest();
     await openApp(scenario.manager);

@@ -1,24 +1,21 @@
 import type { ReactElement } from 'react';
-import { Trans, useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
 import { BookingControl } from '@/components/dining/BookingControl';
+import { BookingSummaryBar } from '@/components/dining/BookingSummaryBar';
 import { MenuDayList, type MealEntry } from '@/components/dining/MenuDayList';
 import {
-  BottomBar,
   EmptyState,
   QueryView,
-  Row,
   Screen,
   ScrollContent,
-  Typography,
   WaitingBadge,
   WeekStrip,
 } from '@/components/ui';
 import { useBookableMenus } from '@/hooks/dining/useMealBookings';
 import { useMenus } from '@/hooks/dining/useMenus';
 import { useSelectedDate } from '@/hooks/dining/useSelectedDate';
-import { getWeekDates, shiftIsoDate } from '@/utils/dates';
+import { shiftIsoDate } from '@/utils/dates';
 
 // The list continues past Sunday, so tomorrow's meals are always on the first screen.
 const LISTED_DAY_COUNT = 7;
@@ -32,8 +29,7 @@ export function DiningScreen(): ReactElement {
   const endDate = shiftIsoDate(selectedDate, LISTED_DAY_COUNT);
   const listedMenus = menus.filter(({ date }) => date >= selectedDate && date < endDate);
   const listedDates = [...new Set([selectedDate, ...listedMenus.map(({ date }) => date)])];
-  const weekDates = getWeekDates(selectedDate);
-  const weekBookings = menus.filter((menu) => menu.isBooked && weekDates.includes(menu.date));
+  const bookedDates = menus.filter((menu) => menu.isBooked).map((menu) => menu.date);
 
   function getEntries(date: string): MealEntry[] {
     return listedMenus
@@ -50,7 +46,7 @@ export function DiningScreen(): ReactElement {
     <Screen
       title={t('dining.title')}
       toolbar={
-        <WeekStrip value={selectedDate} markedDates={weekBookings.map(({ date }) => date)} onChange={selectDate} />
+        <WeekStrip value={selectedDate} markedDates={bookedDates} onChange={selectDate} />
       }
     >
       <QueryView query={query}>
@@ -64,31 +60,7 @@ export function DiningScreen(): ReactElement {
           </ScrollContent>
         )}
       </QueryView>
-      {listedMenus.length > 0 && <WeekSummaryBar bookingCount={weekBookings.length} />}
+      {listedMenus.length > 0 && <BookingSummaryBar date={selectedDate} menus={menus} />}
     </Screen>
   );
 }
-
-function WeekSummaryBar({ bookingCount }: { bookingCount: number }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <BottomBar>
-      <Row isJustified wraps style={styles.summary}>
-        <Typography>
-          <Trans
-            i18nKey="dining.weekBookingCount"
-            count={bookingCount}
-            components={{ highlight: <Typography color="primaryText" isStrong /> }}
-          />
-        </Typography>
-        <Typography variant="bodySmall" color="textSecondary">
-          {t('dining.cancelHint')}
-        </Typography>
-      </Row>
-    </BottomBar>
-  );
-}
-
-const styles = StyleSheet.create({
-  summary: { flex: 1, rowGap: 0 },
-});

@@ -6,7 +6,6 @@ import { BottomBar, Button, ListCard, QueryView, ScrollContent, Section } from '
 import { useAssignmentChoices } from '@/hooks/vehicles/useAssignmentChoices';
 import { useAssignmentOptions, useAssignRequest, type AssignmentAction } from '@/hooks/vehicles/useRequestReview';
 import type { VehicleRequestResponse } from '@/services/api/generated';
-import { showSuccess } from '@/services/feedback';
 
 import { AssignmentChoiceList } from './AssignmentChoiceList';
 import { ContactRow } from './ContactRow';
@@ -25,7 +24,7 @@ export function AssignmentForm({ request, action, secondaryButton }: AssignmentF
   const navigation = useNavigation();
   const query = useAssignmentOptions(request.id);
   const choices = useAssignmentChoices(request, query.data);
-  const assignRequest = useAssignRequest(action);
+  const assignRequest = useAssignRequest(request.id, action);
   const [selectedVehicleId, setSelectedVehicleId] = useState(request.vehicleId);
   const [selectedDriverId, setSelectedDriverId] = useState(request.driverId);
   // A refetch can make a selected choice unavailable.
@@ -34,14 +33,9 @@ export function AssignmentForm({ request, action, secondaryButton }: AssignmentF
   const isChanged = vehicleId !== request.vehicleId || driverId !== request.driverId;
   const assignment = vehicleId && driverId && isChanged ? { vehicleId, driverId } : null;
 
-  function handleAssigned(): void {
-    showSuccess(t(`vehicles.assignment.${action}.done`));
-    navigation.goBack();
-  }
-
   function submitAssignment(): void {
     if (assignment) {
-      assignRequest.mutate({ path: { request_id: request.id }, body: assignment }, { onSuccess: handleAssigned });
+      assignRequest.mutate(assignment, { onSuccess: () => navigation.goBack() });
     }
   }
 

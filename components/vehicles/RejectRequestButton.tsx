@@ -8,7 +8,6 @@ import { useRejectRequest } from '@/hooks/vehicles/useRequestReview';
 import { createFormResolver } from '@/services/api/formResolver';
 import { maxLengths } from '@/services/api/generated/limits.gen';
 import { validateVehicleRequestRejection } from '@/services/api/generated/validators.gen';
-import { showSuccess } from '@/services/feedback';
 
 export function RejectRequestButton({ requestId }: { requestId: string }): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +28,7 @@ export function RejectRequestButton({ requestId }: { requestId: string }): React
 function RejectionSheet({ requestId, onClose }: { requestId: string; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const rejectRequest = useRejectRequest();
+  const rejectRequest = useRejectRequest(requestId);
   const { control, handleSubmit, formState } = useForm({
     resolver: createFormResolver(validateVehicleRequestRejection),
     defaultValues: { reason: '' },
@@ -37,12 +36,11 @@ function RejectionSheet({ requestId, onClose }: { requestId: string; onClose: ()
 
   function handleRejected(): void {
     onClose();
-    showSuccess(t('vehicles.rejection.done'));
     navigation.goBack();
   }
 
-  const submitForm = handleSubmit((body) =>
-    rejectRequest.mutate({ path: { request_id: requestId }, body }, { onSuccess: handleRejected }),
+  const submitForm = handleSubmit((rejection) =>
+    rejectRequest.mutate(rejection, { onSuccess: handleRejected }),
   );
 
   return (

@@ -6,26 +6,30 @@ import { BottomBar, Button } from '@/components/ui';
 import { useCurrentPerson } from '@/hooks/auth/useCurrentPerson';
 import { useNow } from '@/hooks/useNow';
 import type { VehicleRequestResponse } from '@/services/api/generated';
+import { getRequestStatus } from '@/utils/vehicles/requestStatus';
 
 import { CancelRequestButton } from './CancelRequestButton';
 import { CompleteRequestButton } from './CompleteRequestButton';
-import { RejectRequestButton } from './RejectRequestButton';
+import { CorrectReadingsButton } from './CorrectReadingsButton';
 
 export function RequestActionBar({ request }: { request: VehicleRequestResponse }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isRequester = useCurrentPerson().id === request.requesterId;
-  const hasStarted = Date.parse(request.startAt) <= useNow();
-  const { allowedActions, pickupLocation, destination, passengers, purpose } = request;
+  const status = getRequestStatus(request, useNow());
+  const { pickupLocation, destination, passengers, purpose } = request;
+  // An expired request is already listed as closed, so it needs no cancellation or rejection.
+  const allowedActions = status === 'expired' ? [] : request.allowedActions;
+  const hasStarted = status !== 'approved';
+  const canRequestAgain = isRequester && !allowedActions.includes('cancel');
   const canComplete = allowedActions.includes('complete');
 
-  if (allowedActions.length === 0 && !isRequester) {
+  if (allowedActions.length === 0 && !canRequestAgain) {
     return null;
   }
   return (
     <BottomBar hint={canComplete && !hasStarted ? t('vehicles.completion.notStarted') : undefined}>
       {allowedActions.includes('cancel') && <CancelRequestButton request={request} />}
-      {allowedActions.includes('reject') && <RejectRequestButton requestId={request.id} />}
       {allowedActions.includes('reassign') && (
         <Button
           label={t('vehicles.detail.reassign')}
@@ -35,7 +39,8 @@ export function RequestActionBar({ request }: { request: VehicleRequestResponse 
         />
       )}
       {canComplete && <CompleteRequestButton request={request} isDisabled={!hasStarted} />}
-      {allowedActions.length === 0 && (
+      {allowedActions.includes('correct_readings') && <CorrectReadingsButton request={request} />}
+      {canRequestAgain && (
         <Button
           label={t('vehicles.detail.requestAgain')}
           variant="tonal"

@@ -2,26 +2,30 @@ import { test } from './fixtures';
 import { getVisibleText, openPreview, pressButton } from '../support/preview';
 import { startTestServer } from '../support/testServer';
 
-test('pass', async ({ page, openDemo, captureScreen }) => {
+test('pass', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
   await openDemo('leader');
   await pressButton(page, /^门禁通行/);
   await captureScreen('access-pass');
+  await captureQueryStates('access-pass');
 });
 
-test('doors and grants', async ({ page, openDemo, captureScreen }) => {
+test('doors and grants', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
   await openDemo('affairsManager');
   await pressButton(page, /^门禁授权/);
   await captureScreen('access-doors');
+  await captureQueryStates('access-doors');
   await pressButton(page, /^档案室/);
   await captureScreen('access-door');
+  await captureQueryStates('access-door');
   await pressButton(page, '添加授权');
   await captureScreen('access-grant-picker');
 });
 
-test('entry log', async ({ page, openDemo, captureScreen }) => {
+test('entry log', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
   await openDemo('affairsManager');
   await pressButton(page, /^通行记录/);
   await captureScreen('access-log');
+  await captureQueryStates('access-log');
   await pressButton(page, '全部日期');
   await captureScreen('access-log-dates');
 });

@@ -4,12 +4,22 @@ import { getVisibleText, openPreview, pressButton } from '../support/preview';
 import { startTestServer } from '../support/testServer';
 import { createVehicleScenario, fillRequestForm, getStartedPeriod, selectAssignment } from '../support/vehicles';
 
-test('vehicle requests of a staff member', async ({ page, openDemo, captureScreen }) => {
+const EMPTY_SCREEN_TILES = {
+  requests: /^公务用车/,
+  queue: /^用车审批/,
+  calendar: /^车辆日历/,
+  fleet: /^车队管理/,
+  usage: /^用车台账/,
+};
+
+test('vehicle requests of a staff member', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
   await openDemo('staff');
   await pressButton(page, /^公务用车/);
   await captureScreen('vehicles-requests');
+  await captureQueryStates('vehicles-requests');
   await pressButton(page, /^市政府办公室/);
   await captureScreen('vehicles-detail-approved');
+  await captureQueryStates('vehicles-detail-approved');
   await pressButton(page, '返回');
   await page.getByRole('tab', { name: '已结束' }).click();
   await pressButton(page, /^市档案馆/);
@@ -35,10 +45,11 @@ test('offline vehicle request', async ({ page, openDemo, captureScreen }) => {
   await captureScreen('vehicles-detail-waiting');
 });
 
-test('vehicle approval', async ({ page, openDemo, captureScreen }) => {
+test('vehicle approval', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
   await openDemo('affairsManager');
   await pressButton(page, /^用车审批/);
   await captureScreen('vehicles-queue');
+  await captureQueryStates('vehicles-queue');
   await pressButton(page, /^石桥镇工业园/);
   await selectAssignment(page, { plate: '溪A·0012', driver: { name: '马长顺' } });
   await captureScreen('vehicles-approval');
@@ -46,22 +57,30 @@ test('vehicle approval', async ({ page, openDemo, captureScreen }) => {
   await captureScreen('vehicles-rejection');
 });
 
-test('vehicle calendar and usage', async ({ page, openDemo, captureScreen }) => {
+test('vehicle calendar and usage', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
   await openDemo('affairsManager');
   await pressButton(page, /^车辆日历/);
   await captureScreen('vehicles-calendar');
+  await captureQueryStates('vehicles-calendar');
   await pressButton(page, '返回');
   await pressButton(page, /^用车台账/);
   await captureScreen('vehicles-usage');
+  await captureQueryStates('vehicles-usage');
 });
 
-test('fleet', async ({ page, openDemo, captureScreen }) => {
+test('fleet', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
   await openDemo('affairsManager');
   await pressButton(page, /^车队管理/);
   await captureScreen('vehicles-fleet');
+  await captureQueryStates('vehicles-fleet');
   await pressButton(page, '添加车辆');
+  await page.getByLabel('车牌号').fill('溪A0012');
+  await page.getByLabel('乘客座位数').fill('4');
+  await pressButton(page, '保存');
+  await getVisibleText(page, '该车牌号已在车辆列表中').last().waitFor();
   await captureScreen('vehicles-fleet-vehicle-form');
-  await pressButton(page, '关闭');
+  await page.getByLabel('车牌号').fill('溪A·0021');
+  await pressButton(page, '保存');
   await page.getByRole('tab', { name: '驾驶员' }).click();
   await pressButton(page, /^马长顺/);
   await captureScreen('vehicles-fleet-menu');
@@ -75,12 +94,14 @@ test('fleet', async ({ page, openDemo, captureScreen }) => {
   await captureScreen('vehicles-fleet-reservations');
   await pressButton(page, /^省财政厅/);
   await captureScreen('vehicles-reassignment');
+  await captureQueryStates('vehicles-reassignment');
 });
 
-test('assignments of a driver', async ({ page, openDemo, captureScreen }) => {
+test('assignments of a driver', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
   await openDemo('driver');
   await pressButton(page, /^我的出车/);
   await captureScreen('vehicles-driver');
+  await captureQueryStates('vehicles-driver');
   await pressButton(page, /^省财政厅/);
   await captureScreen('vehicles-driver-detail');
 });
@@ -90,11 +111,11 @@ test('first vehicle and its request in progress', async ({ page, captureScreen }
   const server = await startTestServer();
   const scenario = await createVehicleScenario(server);
   await openPreview(page, server, scenario.manager);
-  await pressButton(page, /^车辆日历/);
-  await captureScreen('vehicles-calendar-empty');
-  await pressButton(page, '返回');
-  await pressButton(page, /^公务用车/);
-  await captureScreen('vehicles-requests-empty');
+  for (const [screenName, tileLabel] of Object.entries(EMPTY_SCREEN_TILES)) {
+    await pressButton(page, tileLabel);
+    await captureScreen(`vehicles-${screenName}-empty`);
+    await pressButton(page, '返回');
+  }
 
   await scenario.createApprovedRequest(getStartedPeriod());
   await openPreview(page, server, scenario.manager);
@@ -106,5 +127,8 @@ test('first vehicle and its request in progress', async ({ page, captureScreen }
   await page.getByLabel('出车里程（公里）').fill('48210');
   await page.getByLabel('收车里程（公里）').fill('48262');
   await captureScreen('vehicles-completion');
+  await pressButton(page, '确认收车');
+  await pressButton(page, '更正里程');
+  await captureScreen('vehicles-correction');
   await server.stopServer();
 });

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useEnqueueAction, useWaitingActions } from '@/hooks/offline/useActionQueue';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { showError } from '@/services/feedback';
 
 import type { ListedMenu } from './useMenus';
 
@@ -27,17 +26,17 @@ export function useBookableMenus(menus: ListedMenu[]): BookableMenu[] {
 }
 
 /** Return a function that queues a booking of a menu, or the cancellation of its booking. */
-export function useToggleBooking(): (menu: BookableMenu) => void {
+export function useToggleBooking(): (menu: BookableMenu) => Promise<void> {
   const { t } = useTranslation();
   const { formatDay } = useDateFormatter();
   const enqueueAction = useEnqueueAction();
-  return (menu) => {
+  return async (menu) => {
     const state = menu.isBooked ? 'cancelled' : 'booked';
     const subject = t(`dining.bookingActions.${state}`, {
       day: formatDay(menu.date),
       meal: t(`dining.meals.${menu.meal}`),
     });
     void Haptics.selectionAsync();
-    enqueueAction({ type: 'setMealBooking', payload: { menuId: menu.id, state }, subject }).catch(showError);
+    await enqueueAction({ type: 'setMealBooking', payload: { menuId: menu.id, state }, subject });
   };
 }

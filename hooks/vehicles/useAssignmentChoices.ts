@@ -20,31 +20,36 @@ export function useAssignmentChoices(
   const { t } = useTranslation();
   const { formatTimeRange } = usePeriodFormatter();
 
-  function buildVehicleChoice({ vehicle, hasEnoughSeats, conflict }: VehicleOption): AssignmentChoice {
-    return {
-      id: vehicle.id,
-      name: vehicle.plate,
-      detail: t('vehicles.seatCount', { count: vehicle.seats }),
-      disabledReason: hasEnoughSeats
-        ? conflict && t('vehicles.assignment.vehicles.conflict', { period: formatTimeRange(conflict, request.startAt) })
-        : t('errors.insufficient_seats', { passengers: request.passengers }),
-    };
+  function getVehicleDisabledReason({ vehicle, hasEnoughSeats, conflict }: VehicleOption): string | null {
+    if (!vehicle.active) {
+      return t('vehicles.fleet.retired');
+    }
+    if (!hasEnoughSeats) {
+      return t('errors.insufficient_seats', { passengers: request.passengers });
+    }
+    return conflict && t('vehicles.assignment.vehicles.conflict', { period: formatTimeRange(conflict, request.startAt) });
   }
 
-  function buildDriverChoice({ driver, conflict }: DriverOption): AssignmentChoice {
-    return {
-      id: driver.id,
-      name: driver.person.name,
-      detail: driver.note,
-      disabledReason:
-        conflict && t('vehicles.assignment.drivers.conflict', { period: formatTimeRange(conflict, request.startAt) }),
-    };
+  function getDriverDisabledReason({ driver, conflict }: DriverOption): string | null {
+    if (!driver.active) {
+      return t('vehicles.fleet.retired');
+    }
+    return conflict && t('vehicles.assignment.drivers.conflict', { period: formatTimeRange(conflict, request.startAt) });
   }
 
-  return {
-    vehicles: sortAvailableFirst(options.vehicles.map(buildVehicleChoice)),
-    drivers: sortAvailableFirst(options.drivers.map(buildDriverChoice)),
-  };
+  const vehicles = options.vehicles.map((option) => ({
+    id: option.vehicle.id,
+    name: option.vehicle.plate,
+    detail: t('vehicles.seatCount', { count: option.vehicle.seats }),
+    disabledReason: getVehicleDisabledReason(option),
+  }));
+  const drivers = options.drivers.map((option) => ({
+    id: option.driver.id,
+    name: option.driver.person.name,
+    detail: option.driver.note,
+    disabledReason: getDriverDisabledReason(option),
+  }));
+  return { vehicles: sortAvailableFirst(vehicles), drivers: sortAvailableFirst(drivers) };
 }
 
 function sortAvailableFirst(choices: AssignmentChoice[]): AssignmentChoice[] {

@@ -20,6 +20,7 @@ export const dining: Translation<typeof source.dining> = {
   noMenuOnDay: 'No menu on this day',
   weekBookingCount: '<highlight>{{count}}</highlight> meals booked this week',
   weekBookingCount_one: '<highlight>1</highlight> meal booked this week',
+  nextWeekBookingCount: ', {{count}} next',
   cancelHint: 'Tap “Booked” before the cutoff to cancel',
   emptyTitle: 'No menu yet',
   emptyMessage: 'You can book here once the general-affairs manager publishes a menu',
@@ -80,7 +81,6 @@ export const dining: Translation<typeof source.dining> = {
 
 export const diningErrors: Translation<typeof source.diningErrors> = {
   cutoff_passed: 'The cutoff has passed. This meal can no longer be booked or cancelled',
-  cutoff_too_late: 'The cutoff cannot be after the day of the meal',
   duplicate_menu: 'This meal already has a menu. Edit that one instead',
   menu_has_bookings: 'This menu has bookings ({{bookingCount}}) and cannot be removed. You can change its dishes',
 };

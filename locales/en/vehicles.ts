@@ -43,7 +43,7 @@ export const vehicles: Translation<typeof source.vehicles> = {
     requester: 'Tap + to request a car for official travel',
     driver: 'You will be notified when a trip is assigned to you',
     manager: 'You will be notified when a colleague requests a car',
-    closed: 'Completed, rejected and cancelled trips are kept here',
+    closed: 'Completed, rejected, cancelled and expired trips are kept here',
   },
   form: {
     title: 'Request a car',
@@ -127,10 +127,11 @@ export const vehicles: Translation<typeof source.vehicles> = {
     startReading: 'Start reading (km)',
     endReading: 'End reading (km)',
     readingHint: 'Whole kilometres, as on the odometer',
-    distanceHint: 'Distance: {{distanceKm}} km. It cannot be changed later.',
+    distanceHint: 'Distance: {{distanceKm}} km',
     endBelowStart: 'Cannot be below the start reading',
     submit: 'Complete trip',
   },
+  correction: { action: 'Correct mileage', done: 'Mileage corrected' },
   calendar: {
     title: 'Car calendar',
     hour: '{{hour}}h',

@@ -18,6 +18,7 @@ export const dining = {
   notPublished: '未发布',
   noMenuOnDay: '当天没有菜单',
   weekBookingCount: '本周已订 <highlight>{{count}}</highlight> 餐',
+  nextWeekBookingCount: '，下周 {{count}} 餐',
   cancelHint: '截止前再点“已订”可取消',
   emptyTitle: '菜单尚未发布',
   emptyMessage: '后勤管理员发布菜单后，即可在这里订餐',
@@ -75,7 +76,6 @@ export const dining = {
 
 export const diningErrors = {
   cutoff_passed: '已过截止时间，不能再订餐或取消',
-  cutoff_too_late: '截止时间不能晚于就餐当天',
   duplicate_menu: '这一餐已有菜单，请在原菜单上修改',
   menu_has_bookings: '已有 {{bookingCount}} 人订餐，不能撤下，可修改菜品',
 } satisfies Record<DiningErrorCode, string>;

@@ -33,7 +33,7 @@ export const vehicles = {
     requester: '需要公务出行时，点右下角的“+”申请用车',
     driver: '有新的出车任务时，您会收到通知',
     manager: '同事提交用车申请后，您会收到通知',
-    closed: '已完成、驳回或取消的行程会保留在这里',
+    closed: '已完成、驳回、取消或过期的行程会保留在这里',
   },
   form: {
     title: '申请用车',
@@ -100,10 +100,11 @@ export const vehicles = {
     startReading: '出车里程（公里）',
     endReading: '收车里程（公里）',
     readingHint: '请填写里程表的整数读数',
-    distanceHint: '本次行驶 {{distanceKm}} 公里，提交后不能修改',
+    distanceHint: '本次行驶 {{distanceKm}} 公里',
     endBelowStart: '不能小于出车里程',
     submit: '确认收车',
   },
+  correction: { action: '更正里程', done: '里程已更正' },
   calendar: {
     title: '车辆日历',
     hour: '{{hour}}时',

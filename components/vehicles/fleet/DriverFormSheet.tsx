@@ -16,8 +16,8 @@ export function DriverFormSheet({ driver, onClose }: { driver: DriverResponse; o
     resolver: createFormResolver(validateDriverUpdate),
     defaultValues: { note: driver.note },
   });
-  const submitForm = handleSubmit((body) =>
-    updateDriver.mutate({ path: { driver_id: driver.id }, body }, { onSuccess: onClose }),
+  const submitForm = handleSubmit(({ note }) =>
+    updateDriver.mutate({ driverId: driver.id, note }, { onSuccess: onClose }),
   );
 
   return (

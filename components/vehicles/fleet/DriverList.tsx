@@ -27,7 +27,7 @@ export function DriverList({ fleet, onRefresh }: { fleet: FleetResponse; onRefre
     isActive: driver.active,
     reservations: fleet.reservations.filter((reservation) => reservation.driverId === driver.id),
     onEdit: () => setEditedDriver(driver),
-    onSetActive: (active) => updateDriver.mutate({ path: { driver_id: driver.id }, body: { active } }),
+    onSetActive: (active) => updateDriver.mutate({ driverId: driver.id, active }),
   }));
 
   return (
@@ -38,7 +38,7 @@ export function DriverList({ fleet, onRefresh }: { fleet: FleetResponse; onRefre
           title={t('vehicles.fleet.drivers.add')}
           mode="single"
           getDisabledReason={(person) => (driverPersonIds.has(person.id) ? t('errors.duplicate_driver') : undefined)}
-          onConfirm={([person]) => person && createDriver.mutate({ body: { personId: person.id } })}
+          onConfirm={([person]) => person && createDriver.mutate(person.id)}
           onClose={() => setIsAdding(false)}
         />
       )}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormField, FormSheet } from '@/components/ui';
 import { IntegerFormField } from '@/components/vehicles/IntegerFormField';
-import { useCreateVehicle, useUpdateVehicle } from '@/hooks/vehicles/useFleet';
+import { useSaveVehicle } from '@/hooks/vehicles/useFleet';
 import { createFormResolver } from '@/services/api/formResolver';
 import type { VehicleCreate, VehicleResponse } from '@/services/api/generated';
 import { validateVehicleCreate } from '@/services/api/generated/validators.gen';
@@ -18,28 +18,19 @@ export function VehicleFormSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const createVehicle = useCreateVehicle();
-  const updateVehicle = useUpdateVehicle();
+  const saveVehicle = useSaveVehicle(vehicle?.id);
   const { control, handleSubmit, formState } = useForm<VehicleCreate>({
     resolver: createFormResolver(validateVehicleCreate),
     defaultValues: { plate: vehicle?.plate ?? '', seats: vehicle?.seats },
   });
 
-  const submitForm = handleSubmit((body) =>
-    vehicle
-      ? updateVehicle.mutate({ path: { vehicle_id: vehicle.id }, body }, { onSuccess: onClose })
-      : createVehicle.mutate({ body }, { onSuccess: onClose }),
-  );
+  const submitForm = handleSubmit((fields) => saveVehicle.mutate(fields, { onSuccess: onClose }));
 
   return (
     <FormSheet
       title={t(vehicle ? 'vehicles.fleet.vehicles.edit' : 'vehicles.fleet.vehicles.add')}
       isDirty={formState.isDirty}
-      submitButton={{
-        label: t('common.save'),
-        isLoading: createVehicle.isPending || updateVehicle.isPending,
-        onPress: submitForm,
-      }}
+      submitButton={{ label: t('common.save'), isLoading: saveVehicle.isPending, onPress: submitForm }}
       onClose={onClose}
     >
       <FormField

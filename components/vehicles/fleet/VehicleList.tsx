@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconContainer } from '@/components/ui';
 import type { Refetch } from '@/components/ui/useRefreshControl';
-import { useUpdateVehicle } from '@/hooks/vehicles/useFleet';
+import { useSetVehicleActive } from '@/hooks/vehicles/useFleet';
 import type { FleetResponse, VehicleResponse } from '@/services/api/generated';
 import { joinDetails } from '@/utils/text';
 
@@ -12,7 +12,7 @@ import { VehicleFormSheet } from './VehicleFormSheet';
 
 export function VehicleList({ fleet, onRefresh }: { fleet: FleetResponse; onRefresh: Refetch }): ReactElement {
   const { t } = useTranslation();
-  const updateVehicle = useUpdateVehicle();
+  const setVehicleActive = useSetVehicleActive();
   const [isAdding, setIsAdding] = useState(false);
   const [editedVehicle, setEditedVehicle] = useState<VehicleResponse | null>(null);
 
@@ -27,7 +27,7 @@ export function VehicleList({ fleet, onRefresh }: { fleet: FleetResponse; onRefr
     isActive: vehicle.active,
     reservations: fleet.reservations.filter((reservation) => reservation.vehicleId === vehicle.id),
     onEdit: () => setEditedVehicle(vehicle),
-    onSetActive: (active) => updateVehicle.mutate({ path: { vehicle_id: vehicle.id }, body: { active } }),
+    onSetActive: (active) => setVehicleActive.mutate({ vehicleId: vehicle.id, active }),
   }));
 
   return (

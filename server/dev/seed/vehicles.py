@@ -2,9 +2,10 @@ from datetime import datetime, timedelta
 from typing import NamedTuple
 
 from dev.seed.context import SeedContext
+from heshu.vehicles.completion import complete_request
 from heshu.vehicles.fleet import create_driver, create_vehicle
 from heshu.vehicles.models import VehicleRequest
-from heshu.vehicles.requests import complete_request, create_request
+from heshu.vehicles.requests import create_request
 from heshu.vehicles.review import assign_request, reject_request
 from heshu.vehicles.schemas import (
     DriverCreate,

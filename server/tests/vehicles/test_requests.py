@@ -5,7 +5,7 @@ import pytest
 
 from heshu.core.pagination import PAGE_SIZE
 from tests.helpers import get_body, get_error
-from tests.vehicles.helpers import build_request_body, get_request, list_request_ids, post_action
+from tests.vehicles.helpers import build_request_body, get_instant, get_request, list_request_ids, post_action
 
 
 async def test_new_request_is_pending(staff_client):
@@ -102,6 +102,19 @@ async def test_cancelled_request_moves_to_the_closed_tab(pending_request, staff_
 
     assert await list_request_ids(staff_client, tab="open") == []
     assert await list_request_ids(staff_client, tab="closed") == [pending_request["id"]]
+
+
+async def test_pending_request_moves_to_the_closed_tab_at_its_end(pending_request, manager_client, clock):
+    clock.set_time(get_instant(11))
+
+    assert await list_request_ids(manager_client, scope="manager", tab="pending") == []
+    assert await list_request_ids(manager_client, scope="manager", tab="closed") == [pending_request["id"]]
+
+
+async def test_approved_request_stays_open_until_it_is_completed(approved_request, driver_client, clock):
+    clock.set_time(get_instant(12))
+
+    assert await list_request_ids(driver_client, scope="driver", tab="open") == [approved_request["id"]]
 
 
 async def test_cancellation_frees_the_vehicle_and_the_driver(approved_request, staff_client, create_approved_request):

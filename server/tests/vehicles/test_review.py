@@ -156,3 +156,11 @@ async def test_options_mark_a_vehicle_with_too_few_seats(assignment, create_requ
     options = await get_options(manager_client, await create_request(passengers=6))
 
     assert [option["hasEnoughSeats"] for option in options["vehicles"]] == [False]
+
+
+async def test_options_list_a_retired_vehicle_last(pending_request, assignment, other_assignment, manager_client):
+    await manager_client.patch(f"/vehicles/{assignment['vehicleId']}", json={"active": False})
+
+    options = await get_options(manager_client, pending_request)
+
+    assert [option["vehicle"]["active"] for option in options["vehicles"]] == [True, False]

@@ -41,6 +41,12 @@ async def test_started_request_survives_deactivation(
     assert (await get_request(manager_client, started_request))["state"] == "approved"
 
 
+async def test_deactivated_driver_is_not_listed(assignment, driver_client, manager_client, deactivate_person):
+    await deactivate_person(driver_client)
+
+    assert get_body(await manager_client.get("/fleet"))["drivers"] == []
+
+
 async def test_deactivated_driver_cannot_be_reinstated(assignment, driver_client, manager_client, deactivate_person):
     await deactivate_person(driver_client)
 

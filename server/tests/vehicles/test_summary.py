@@ -31,3 +31,9 @@ async def test_today_starts_at_midnight_in_beijing(approved_request, manager_cli
     clock.set_time(get_instant(hour))
 
     assert (await get_summary(manager_client))["fleet"]["todayRequestCount"] == expected_count
+
+
+async def test_pending_request_that_has_ended_is_not_counted(pending_request, manager_client, clock):
+    clock.set_time(get_instant(11))
+
+    assert (await get_summary(manager_client))["fleet"]["pendingReviewCount"] == 0

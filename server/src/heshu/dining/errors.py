@@ -3,6 +3,5 @@ from enum import StrEnum, auto
 
 class DiningErrorCode(StrEnum):
     CUTOFF_PASSED = auto()
-    CUTOFF_TOO_LATE = auto()
     DUPLICATE_MENU = auto()
     MENU_HAS_BOOKINGS = auto()

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.core.clock import AGENCY_TIME_ZONE, get_local_date, get_week_start
 from heshu.core.database import lock_entity
-from heshu.core.errors import ConflictError, InvalidInputError
+from heshu.core.errors import ConflictError
 from heshu.dining.errors import DiningErrorCode
 from heshu.dining.models import BookingState, Meal, MealBooking, Menu
 from heshu.dining.schemas import MenuCreate, MenuUpdate, PersonalMenu
@@ -52,7 +52,6 @@ async def update_menu(db_session: AsyncSession, *, menu_id: UUID, changes: MenuU
     if changes.items is not None:
         menu.items = changes.items
     if changes.cutoff_at is not None:
-        _check_cutoff(changes.cutoff_at, menu.date)
         menu.cutoff_at = changes.cutoff_at
     return menu
 
@@ -95,17 +94,9 @@ async def copy_previous_week(db_session: AsyncSession, *, target_date: date, now
 async def _insert_menu(db_session: AsyncSession, fields: MenuCreate) -> Menu | None:
     """Return the new menu, or None if that meal of that day already has one."""
     cutoff_at = fields.cutoff_at or get_default_cutoff(fields.date)
-    _check_cutoff(cutoff_at, fields.date)
     return await db_session.scalar(
         insert(Menu)
         .values(date=fields.date, meal=fields.meal, items=fields.items, cutoff_at=cutoff_at)
         .on_conflict_do_nothing()
         .returning(Menu)
     )
-
-
-def _check_cutoff(cutoff_at: datetime, menu_date: date) -> None:
-    if get_local_date(cutoff_at) > menu_date:
-        raise InvalidInputError(
-            DiningErrorCode.CUTOFF_TOO_LATE, f"cutoff_at={cutoff_at.isoformat()} is after date={menu_date}"
-        )

@@ -20,11 +20,11 @@ async def get_assignment_options(db_session: AsyncSession, *, request: VehicleRe
                 has_enough_seats=vehicle.seats >= request.passengers,
                 conflict=conflicts_by_vehicle_id.get(vehicle.id),
             )
-            for vehicle in await db_session.scalars(select_vehicles().where(Vehicle.active))
+            for vehicle in await db_session.scalars(select_vehicles())
         ],
         drivers=[
             DriverOption(driver=driver, conflict=conflicts_by_driver_id.get(driver.id))
-            for driver in await db_session.scalars(select_drivers().where(Driver.active))
+            for driver in await db_session.scalars(select_drivers())
         ],
     )
 

@@ -32,7 +32,7 @@ class Vehicle(Entity):
     normalized_plate: Mapped[str] = mapped_column(unique=True)
     # Passenger seats, which exclude the driver's.
     seats: Mapped[int]
-    # The end reading of the most recently completed request.
+    # The end reading of the completed request that started last.
     odometer_km: Mapped[int | None]
     active: Mapped[bool] = mapped_column(default=True)
 

@@ -15,6 +15,7 @@ _REQUIRED_STATES = {
     Action.REASSIGN: (VehicleRequestState.APPROVED,),
     Action.CANCEL: OPEN_STATES,
     Action.COMPLETE: (VehicleRequestState.APPROVED,),
+    Action.CORRECT_READINGS: (VehicleRequestState.COMPLETED,),
 }
 
 

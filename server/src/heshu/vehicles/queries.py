@@ -16,7 +16,6 @@ from heshu.directory.queries import RANK_ORDER
 from heshu.vehicles.models import (
     ASSIGNED_STATES,
     MAX_REQUEST_DURATION,
-    OPEN_STATES,
     Driver,
     Vehicle,
     VehicleRequest,
@@ -31,12 +30,6 @@ _REQUEST_LOAD_OPTIONS = (
     joinedload(VehicleRequest.vehicle),
     joinedload(VehicleRequest.driver).joinedload(Driver.person),
 )
-_TAB_CONDITIONS = {
-    VehicleRequestTab.PENDING: VehicleRequest.state == VehicleRequestState.PENDING,
-    VehicleRequestTab.APPROVED: VehicleRequest.state == VehicleRequestState.APPROVED,
-    VehicleRequestTab.OPEN: VehicleRequest.state.in_(OPEN_STATES),
-    VehicleRequestTab.CLOSED: VehicleRequest.state.not_in(OPEN_STATES),
-}
 
 
 def select_vehicles() -> Select[Vehicle]:
@@ -45,12 +38,13 @@ def select_vehicles() -> Select[Vehicle]:
 
 
 def select_drivers() -> Select[Driver]:
-    """Select drivers in rank order, retired ones last, with their people loaded."""
+    """Select the drivers whose people are active, in rank order and retired ones last, with their people loaded."""
     return (
         select(Driver)
         .join(Driver.person)
         .outerjoin(Person.department)
         .options(contains_eager(Driver.person))
+        .where(Person.active)
         .order_by(Driver.active.desc(), *RANK_ORDER)
     )
 
@@ -72,8 +66,13 @@ def build_overlap_condition(
     )
 
 
+def build_awaiting_review_condition(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
+    """Match the pending requests that can still be approved."""
+    return and_(VehicleRequest.state == VehicleRequestState.PENDING, VehicleRequest.end_at > now)
+
+
 async def get_driver(db_session: AsyncSession, driver_id: UUID) -> Driver:
-    driver = await db_session.scalar(select_drivers().where(Driver.id == driver_id))
+    driver = await db_session.scalar(select(Driver).options(joinedload(Driver.person)).where(Driver.id == driver_id))
     if driver is None:
         raise NotFoundError(f"driver_id={driver_id} does not exist")
     return driver
@@ -95,12 +94,12 @@ async def lock_request(db_session: AsyncSession, *, request_id: UUID, actor: Per
 
 
 async def list_requests(
-    db_session: AsyncSession, *, scope: VehicleRequestScope, tab: VehicleRequestTab, cursor: str | None, actor: Person
+    db_session: AsyncSession, *, scope: VehicleRequestScope, tab: VehicleRequestTab, cursor: str | None, actor: Person, now: datetime
 ) -> tuple[list[VehicleRequest], str | None]:
     """Return a page and the next cursor. Open requests are listed earliest first, closed ones latest first."""
     return await fetch_page(
         db_session,
-        select_requests().where(_get_scope_condition(scope, actor), _TAB_CONDITIONS[tab]),
+        select_requests().where(_build_scope_condition(scope, actor), _build_tab_condition(tab, now)),
         sort_columns=(VehicleRequest.start_at, VehicleRequest.id),
         descending=tab is VehicleRequestTab.CLOSED,
         cursor=cursor,
@@ -131,7 +130,7 @@ async def group_requests_by_vehicle(
     return {vehicle: requests_by_vehicle_id[vehicle.id] for vehicle in vehicles}
 
 
-def _get_scope_condition(scope: VehicleRequestScope, actor: Person) -> ColumnElement[bool]:
+def _build_scope_condition(scope: VehicleRequestScope, actor: Person) -> ColumnElement[bool]:
     if scope is VehicleRequestScope.REQUESTER:
         return VehicleRequest.requester_id == actor.id
     if scope is VehicleRequestScope.DRIVER:
@@ -139,3 +138,16 @@ def _get_scope_condition(scope: VehicleRequestScope, actor: Person) -> ColumnEle
     if not is_manager(actor):
         raise ForbiddenError(f"scope={scope} requires role={Role.AFFAIRS_MANAGER}")
     return true()
+
+
+def _build_tab_condition(tab: VehicleRequestTab, now: datetime) -> ColumnElement[bool]:
+    is_awaiting_review = build_awaiting_review_condition(now)
+    is_approved = VehicleRequest.state == VehicleRequestState.APPROVED
+    is_open = is_awaiting_review | is_approved
+    conditions = {
+        VehicleRequestTab.PENDING: is_awaiting_review,
+        VehicleRequestTab.APPROVED: is_approved,
+        VehicleRequestTab.OPEN: is_open,
+        VehicleRequestTab.CLOSED: ~is_open,
+    }
+    return conditions[tab]

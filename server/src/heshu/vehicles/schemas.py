@@ -123,7 +123,7 @@ class VehicleRequestScope(StrEnum):
 
 
 class VehicleRequestTab(StrEnum):
-    """`open` is pending or approved, and `closed` is every other state."""
+    """`open` is `pending` and `approved`. `closed` is the rest, including pending requests that have ended."""
 
     PENDING = auto()
     APPROVED = auto()
@@ -137,6 +137,7 @@ class VehicleRequestAction(StrEnum):
     REASSIGN = auto()
     CANCEL = auto()
     COMPLETE = auto()
+    CORRECT_READINGS = auto()
 
 
 class VehicleRequestResponse(ApiModel):
@@ -181,7 +182,7 @@ class DriverOption(ApiModel):
 
 
 class AssignmentOptions(ApiModel):
-    """Every vehicle and driver in service, with what prevents its assignment to one request."""
+    """Every vehicle and driver, with what prevents its assignment to one request."""
 
     vehicles: list[VehicleOption]
     drivers: list[DriverOption]

@@ -10,7 +10,7 @@ from heshu.core.schemas import ApiModel
 from heshu.directory.models import Person
 from heshu.vehicles.models import ASSIGNED_STATES, OPEN_STATES, Driver, Vehicle, VehicleRequest, VehicleRequestState
 from heshu.vehicles.permissions import is_manager
-from heshu.vehicles.queries import build_overlap_condition
+from heshu.vehicles.queries import build_awaiting_review_condition, build_overlap_condition
 
 
 class FleetSummary(ApiModel):
@@ -31,7 +31,7 @@ class VehiclesSummary(ApiModel):
 
 
 _IS_OWN = VehicleRequest.requester_id == bindparam("person_id")
-_IS_PENDING = VehicleRequest.state == VehicleRequestState.PENDING
+_IS_AWAITING_REVIEW = build_awaiting_review_condition(bindparam("now"))
 _IS_RESERVED = (VehicleRequest.state == VehicleRequestState.APPROVED) & (VehicleRequest.end_at > bindparam("now"))
 _IS_ASSIGNED_TODAY = VehicleRequest.state.in_(ASSIGNED_STATES) & build_overlap_condition(
     bindparam("day_start", type_=DateTime(timezone=True)), bindparam("day_end")
@@ -40,11 +40,11 @@ _OWN_DRIVER_ID = select(Driver.id).where(Driver.person_id == bindparam("person_i
 
 # Built once, because constructing this statement costs more than half as much as executing it.
 _SUMMARY_STATEMENT = select(
-    func.count().filter(_IS_OWN, _IS_PENDING).label("pending_count"),
+    func.count().filter(_IS_OWN, _IS_AWAITING_REVIEW).label("pending_count"),
     func.min(VehicleRequest.start_at).filter(_IS_OWN, _IS_RESERVED).label("next_start_at"),
     _OWN_DRIVER_ID.where(Driver.active).exists().label("is_driver"),
     func.count().filter(VehicleRequest.driver_id.in_(_OWN_DRIVER_ID)).label("assigned_count"),
-    func.count().filter(_IS_PENDING).label("pending_review_count"),
+    func.count().filter(_IS_AWAITING_REVIEW).label("pending_review_count"),
     select(func.count(VehicleRequest.id)).where(_IS_ASSIGNED_TODAY).correlate(None).label("today_request_count"),
     select(func.count()).where(Vehicle.active).label("vehicle_count"),
 ).where(VehicleRequest.state.in_(OPEN_STATES))

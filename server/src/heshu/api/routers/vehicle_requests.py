@@ -5,7 +5,7 @@ from fastapi import APIRouter
 
 from heshu.api.dependencies import AffairsManager, CurrentPerson, DbSession, Now
 from heshu.core.pagination import Cursor
-from heshu.vehicles import availability, queries, requests, review
+from heshu.vehicles import availability, completion, queries, requests, review
 from heshu.vehicles.permissions import build_request_response
 from heshu.vehicles.schemas import (
     AssignmentOptions,
@@ -40,7 +40,7 @@ async def list_vehicle_requests(
     tab: VehicleRequestTab = VehicleRequestTab.OPEN,
     cursor: Cursor | None = None,
 ) -> VehicleRequestPage:
-    items, next_cursor = await queries.list_requests(db_session, scope=scope, tab=tab, cursor=cursor, actor=actor)
+    items, next_cursor = await queries.list_requests(db_session, scope=scope, tab=tab, cursor=cursor, actor=actor, now=now)
     return VehicleRequestPage(
         items=[build_request_response(request, actor=actor, now=now) for request in items], next_cursor=next_cursor
     )
@@ -100,5 +100,13 @@ async def cancel_vehicle_request(
 async def complete_vehicle_request(
     request_id: UUID, body: OdometerReadings, db_session: DbSession, actor: CurrentPerson, now: Now
 ) -> VehicleRequestResponse:
-    request = await requests.complete_request(db_session, request_id=request_id, readings=body, actor=actor, now=now)
+    request = await completion.complete_request(db_session, request_id=request_id, readings=body, actor=actor, now=now)
+    return build_request_response(request, actor=actor, now=now)
+
+
+@router.post("/vehicle-requests/{request_id}/correct-readings")
+async def correct_odometer_readings(
+    request_id: UUID, body: OdometerReadings, db_session: DbSession, actor: AffairsManager, now: Now
+) -> VehicleRequestResponse:
+    request = await completion.correct_readings(db_session, request_id=request_id, readings=body, actor=actor, now=now)
     return build_request_response(request, actor=actor, now=now)
