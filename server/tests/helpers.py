@@ -30,6 +30,10 @@ def get_error(response):
     return response.status_code, response.json().get("code")
 
 
+async def deactivate_person(admin_client, person):
+    return get_body(await admin_client.post(f"/people/{person.id}/deactivate"))
+
+
 def read_workbook_rows(response, sheet_name=None):
     """Return the value tuples of an exported sheet, header included. The default is the first sheet."""
     assert response.is_success, f"status={response.status_code} body={response.text}"

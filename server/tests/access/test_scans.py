@@ -1,3 +1,4 @@
+import asyncio
 from datetime import timedelta
 
 import pytest
@@ -98,6 +99,12 @@ async def test_code_held_in_front_of_the_reader_is_logged_once(manager_client, s
     for elapsed_seconds in range(12):
         clock.set_time(first_scan_at + timedelta(seconds=elapsed_seconds))
         assert get_decision(await scan_token(token)) == ALLOWED
+
+    assert len(await list_events(manager_client)) == 1
+
+
+async def test_simultaneous_repeats_are_logged_once(manager_client, scan_token, token):
+    await asyncio.gather(*(scan_token(token) for _ in range(4)))
 
     assert len(await list_events(manager_client)) == 1
 

@@ -85,6 +85,7 @@ AFFAIRS_MANAGER_ROUTES = parse_routes("""
     POST /vehicle-requests/{request_id}/approve
     GET /vehicle-requests/{request_id}/assignment-options
     POST /vehicle-requests/{request_id}/reassign
+    POST /vehicle-requests/{request_id}/correct-readings
     POST /vehicle-requests/{request_id}/reject
     GET /vehicle-schedules
     GET /vehicle-usage

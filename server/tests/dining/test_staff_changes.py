@@ -3,20 +3,16 @@ from uuid import UUID
 
 from heshu.dining.models import BookingState, MealBooking
 from tests.dining.helpers import book_meal, get_cutoff
-from tests.helpers import get_body
+from tests.helpers import deactivate_person
 
 IS_BOOKED = MealBooking.state == BookingState.BOOKED
-
-
-async def deactivate_person(admin_client, client):
-    get_body(await admin_client.post(f"/people/{client.person_id}/deactivate"))
 
 
 async def test_deactivation_cancels_tomorrows_locked_booking(admin_client, staff_client, menu, clock, fetch_rows):
     await book_meal(staff_client, menu)
     clock.set_time(get_cutoff(menu))
 
-    await deactivate_person(admin_client, staff_client)
+    await deactivate_person(admin_client, staff_client.person)
 
     assert await fetch_rows(MealBooking, IS_BOOKED) == []
 
@@ -30,7 +26,7 @@ async def test_deactivation_keeps_only_the_locked_bookings_of_today(
     await book_meal(staff_client, dinner)
     clock.set_time(get_cutoff(lunch))
 
-    await deactivate_person(admin_client, staff_client)
+    await deactivate_person(admin_client, staff_client.person)
 
     assert [booking.menu_id for booking in await fetch_rows(MealBooking, IS_BOOKED)] == [UUID(lunch["id"])]
 
@@ -38,12 +34,12 @@ async def test_deactivation_keeps_only_the_locked_bookings_of_today(
 async def test_deactivation_keeps_the_bookings_of_others(admin_client, staff_client, menu, fetch_rows):
     await book_meal(admin_client, menu)
 
-    await deactivate_person(admin_client, staff_client)
+    await deactivate_person(admin_client, staff_client.person)
 
     assert len(await fetch_rows(MealBooking, IS_BOOKED)) == 1
 
 
 async def test_booking_during_a_deactivation_does_not_remain(admin_client, staff_client, menu, fetch_rows):
-    await asyncio.gather(deactivate_person(admin_client, staff_client), book_meal(staff_client, menu))
+    await asyncio.gather(deactivate_person(admin_client, staff_client.person), book_meal(staff_client, menu))
 
     assert await fetch_rows(MealBooking, IS_BOOKED) == []

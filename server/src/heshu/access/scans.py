@@ -5,19 +5,33 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from pydantic import SecretStr
-from sqlalchemy import and_, exists, select, update
+from sqlalchemy import and_, bindparam, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.access.models import AccessEvent, AccessGrant, AccessResult, DenialReason, Door
 from heshu.access.tokens import has_valid_mac, has_valid_window, parse_token
 from heshu.auth.models import AuthSession
 from heshu.auth.sessions import build_unexpired_condition
+from heshu.core.database import acquire_transaction_lock
 from heshu.core.errors import AuthenticationError, CommonErrorCode
 from heshu.core.hashing import hash_token
 from heshu.directory.models import Person
 
 # A reader posts a code about once a second while it is in view. After a longer gap, a scan is a new attempt.
 MAX_REPEAT_INTERVAL = timedelta(seconds=5)
+
+# Every scan runs this statement, so it is built once.
+_IS_RECENT_EVENT = and_(
+    AccessEvent.door_id == Door.id,
+    AccessEvent.token_hash == bindparam("token_hash"),
+    AccessEvent.last_scanned_at >= bindparam("scanned_since"),
+)
+_DOOR_AND_RECENT_EVENT = (
+    select(Door.id, AccessEvent)
+    .outerjoin(AccessEvent, _IS_RECENT_EVENT)
+    .where(Door.reader_key_hash == bindparam("reader_key_hash"))
+    .order_by(AccessEvent.last_scanned_at.desc())
+)
 
 
 @dataclass(frozen=True)
@@ -31,6 +45,8 @@ async def validate_scan(
 ) -> AccessEvent:
     """Decide whether the door opens, and log the attempt. A repeat is decided again but shares its event."""
     token_hash = hash_token(token_text)
+    # A repeat can arrive before the first scan has committed its event.
+    await acquire_transaction_lock(db_session, f"scan:{token_hash}")
     door_id, recent_event = await _get_door_and_recent_event(
         db_session, reader_key=reader_key, token_hash=token_hash, now=now
     )
@@ -62,18 +78,12 @@ async def _get_door_and_recent_event(
     db_session: AsyncSession, *, reader_key: str, token_hash: str, now: datetime
 ) -> tuple[UUID, AccessEvent | None]:
     """Return the id of the reader's door, and the event of this token if it was scanned there a moment ago."""
-    is_recent_event = and_(
-        AccessEvent.door_id == Door.id,
-        AccessEvent.token_hash == token_hash,
-        AccessEvent.last_scanned_at >= now - MAX_REPEAT_INTERVAL,
-    )
-    result = await db_session.execute(
-        select(Door.id, AccessEvent)
-        .outerjoin(AccessEvent, is_recent_event)
-        .where(Door.reader_key_hash == hash_token(reader_key))
-        .order_by(AccessEvent.last_scanned_at.desc())
-    )
-    row = result.first()
+    parameters = {
+        "reader_key_hash": hash_token(reader_key),
+        "token_hash": token_hash,
+        "scanned_since": now - MAX_REPEAT_INTERVAL,
+    }
+    row = (await db_session.execute(_DOOR_AND_RECENT_EVENT, parameters)).first()
     if row is None:
         raise AuthenticationError(CommonErrorCode.UNAUTHENTICATED, "reader_key belongs to no door")
     door_id, recent_event = row

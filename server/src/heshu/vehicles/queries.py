@@ -94,7 +94,13 @@ async def lock_request(db_session: AsyncSession, *, request_id: UUID, actor: Per
 
 
 async def list_requests(
-    db_session: AsyncSession, *, scope: VehicleRequestScope, tab: VehicleRequestTab, cursor: str | None, actor: Person, now: datetime
+    db_session: AsyncSession,
+    *,
+    scope: VehicleRequestScope,
+    tab: VehicleRequestTab,
+    cursor: str | None,
+    actor: Person,
+    now: datetime,
 ) -> tuple[list[VehicleRequest], str | None]:
     """Return a page and the next cursor. Open requests are listed earliest first, closed ones latest first."""
     return await fetch_page(

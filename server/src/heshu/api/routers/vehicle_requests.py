@@ -40,7 +40,9 @@ async def list_vehicle_requests(
     tab: VehicleRequestTab = VehicleRequestTab.OPEN,
     cursor: Cursor | None = None,
 ) -> VehicleRequestPage:
-    items, next_cursor = await queries.list_requests(db_session, scope=scope, tab=tab, cursor=cursor, actor=actor, now=now)
+    items, next_cursor = await queries.list_requests(
+        db_session, scope=scope, tab=tab, cursor=cursor, actor=actor, now=now
+    )
     return VehicleRequestPage(
         items=[build_request_response(request, actor=actor, now=now) for request in items], next_cursor=next_cursor
     )
