@@ -49,6 +49,20 @@ test('someone with no grant sees that instead of a code', async ({ page, openApp
   await expect(page.getByRole('img', { name: '通行码' })).toBeHidden();
 });
 
+test('an entry of a deactivated person filters the log by that person', async ({ page, server, openApp }) => {
+  await openApp(holder);
+  await pressButton(page, /^门禁通行/);
+  await scanAtReader(getReaderUrl(server, door), await decodePassCode(page));
+  await scanAtReader(getReaderUrl(server, door), 'unreadable');
+  await server.admin.api.post(`/people/${holder.id}/deactivate`);
+  await openApp(manager);
+  await pressButton(page, /^通行记录/);
+
+  await pressButton(page, new RegExp(holder.name));
+
+  await expect(getVisibleText(page, '放行 1 次 · 拒绝 0 次')).toBeVisible();
+});
+
 test.describe('as time passes', () => {
   test.use({ hasOwnServer: true });
 

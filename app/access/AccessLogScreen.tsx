@@ -11,6 +11,7 @@ import {
   useDayEventCounts,
   type AccessEventFilter,
 } from '@/hooks/access/useAccessEvents';
+import type { AccessEventResponse } from '@/services/api/generated';
 
 export function AccessLogScreen(): ReactElement {
   const { t } = useTranslation();
@@ -18,6 +19,11 @@ export function AccessLogScreen(): ReactElement {
   const query = useAccessEvents(filter);
   const { exportFile, isExporting } = useAccessEventsExport(filter);
   const isFiltered = Object.values(filter).some(Boolean);
+
+  /** A row filters the log by its person. This also reaches deactivated people, whom the picker omits. */
+  function getEventPressHandler({ personId }: AccessEventResponse): (() => void) | undefined {
+    return personId && !filter.personId ? () => setFilter({ ...filter, personId }) : undefined;
+  }
 
   const emptyState = isFiltered ? (
     <EmptyState
@@ -55,7 +61,7 @@ export function AccessLogScreen(): ReactElement {
               <>
                 {startsDay && <EventDayHeader date={date} filter={filter} />}
                 <ListCardSegment isFirst={startsDay} isLast={endsDay} dividerInset={PERSON_ROW_INSET}>
-                  <AccessEventRow event={event} />
+                  <AccessEventRow event={event} onPress={getEventPressHandler(event)} />
                 </ListCardSegment>
               </>
             )}

@@ -37,10 +37,12 @@ export function DoorListScreen({ navigation }: StackScreenProps<'DoorList'>): Re
             query={query}
             keyExtractor={(door) => door.id}
             header={
-              <SectionHeader
-                title={t('access.log.allDoors')}
-                trailing={t('access.doorCount', { count: doors.length })}
-              />
+              doors.length > 0 ? (
+                <SectionHeader
+                  title={t('access.log.allDoors')}
+                  trailing={t('access.doorCount', { count: doors.length })}
+                />
+              ) : undefined
             }
             renderItem={({ item: door, index }) => (
               <ListCardSegment isFirst={index === 0} isLast={index === doors.length - 1} dividerInset={68}>

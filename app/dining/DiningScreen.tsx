@@ -4,14 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BookingControl } from '@/components/dining/BookingControl';
 import { BookingSummaryBar } from '@/components/dining/BookingSummaryBar';
 import { MenuDayList, type MealEntry } from '@/components/dining/MenuDayList';
-import {
-  EmptyState,
-  QueryView,
-  Screen,
-  ScrollContent,
-  WaitingBadge,
-  WeekStrip,
-} from '@/components/ui';
+import { EmptyState, QueryView, Screen, ScrollContent, WaitingBadge, WeekStrip } from '@/components/ui';
 import { useBookableMenus } from '@/hooks/dining/useMealBookings';
 import { useMenus } from '@/hooks/dining/useMenus';
 import { useSelectedDate } from '@/hooks/dining/useSelectedDate';
@@ -45,9 +38,7 @@ export function DiningScreen(): ReactElement {
   return (
     <Screen
       title={t('dining.title')}
-      toolbar={
-        <WeekStrip value={selectedDate} markedDates={bookedDates} onChange={selectDate} />
-      }
+      toolbar={<WeekStrip value={selectedDate} markedDates={bookedDates} onChange={selectDate} />}
     >
       <QueryView query={query}>
         {() => (

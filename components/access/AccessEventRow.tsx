@@ -12,7 +12,7 @@ const RESULT_BADGES = {
   denied: { tone: 'error', icon: 'close' },
 } as const;
 
-export function AccessEventRow({ event }: { event: AccessEventResponse }): ReactElement {
+export function AccessEventRow({ event, onPress }: { event: AccessEventResponse; onPress?: () => void }): ReactElement {
   const { t } = useTranslation();
   const { formatTimeWithSeconds } = useDateFormatter();
   return (
@@ -41,6 +41,8 @@ export function AccessEventRow({ event }: { event: AccessEventResponse }): React
           </Typography>
         </View>
       }
+      hasChevron={false}
+      onPress={onPress}
     />
   );
 }

@@ -1,19 +1,17 @@
-import { endOfMonth } from 'date-fns/endOfMonth';
-import { startOfMonth } from 'date-fns/startOfMonth';
-import { subMonths } from 'date-fns/subMonths';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PersonPicker } from '@/components/people/PersonPicker';
-import { ActionSheet, ChipTabs, DateTimeSheet, FilterButton, OptionSheet, Row } from '@/components/ui';
+import { ChipTabs, FilterButton, OptionSheet, Row } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useDayEventCounts, type AccessEventFilter } from '@/hooks/access/useAccessEvents';
 import { useDoors } from '@/hooks/access/useDoors';
 import { useDirectory } from '@/hooks/directory/useDirectory';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
-import { toAgencyTime, toIsoDate, type DateInput } from '@/utils/dates';
+import { toIsoDate } from '@/utils/dates';
+
+import { AccessLogDateFilter } from './AccessLogDateFilter';
 
 interface FilterProps {
   filter: AccessEventFilter;
@@ -26,7 +24,9 @@ export function AccessLogFilters({ filter, onChange }: FilterProps): ReactElemen
     <>
       <ResultFilter filter={filter} onChange={onChange} />
       <Row isJustified style={styles.buttons}>
-        <DateFilter filter={filter} onChange={onChange} />
+        <View style={styles.dateFilter}>
+          <AccessLogDateFilter startDate={filter.startDate} endDate={filter.endDate} onChange={onChange} />
+        </View>
         <PersonFilter filter={filter} onChange={onChange} />
         <DoorFilter filter={filter} onChange={onChange} />
       </Row>
@@ -49,51 +49,6 @@ function ResultFilter({ filter, onChange }: FilterProps): ReactElement {
       value={filter.result ?? 'all'}
       onChange={(tab) => onChange({ result: tab === 'all' ? undefined : tab })}
     />
-  );
-}
-
-function DateFilter({ filter: { startDate, endDate }, onChange }: FilterProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatDay, formatMonth } = useDateFormatter();
-  const [openSheet, setOpenSheet] = useState<'periods' | 'day' | null>(null);
-  const formatPeriod = startDate === endDate ? formatDay : formatMonth;
-  const selectAllDates = (): void => onChange({ startDate: undefined, endDate: undefined });
-  const selectDay = (day: DateInput): void => onChange({ startDate: toIsoDate(day), endDate: toIsoDate(day) });
-
-  function selectMonth(monthsAgo: number): void {
-    const day = subMonths(toAgencyTime(Date.now()), monthsAgo);
-    onChange({ startDate: toIsoDate(startOfMonth(day)), endDate: toIsoDate(endOfMonth(day)) });
-  }
-
-  return (
-    <>
-      <FilterButton
-        label={startDate ? formatPeriod(startDate) : t('access.log.allDates')}
-        onPress={() => setOpenSheet('periods')}
-      />
-      {openSheet === 'periods' && (
-        <ActionSheet
-          title={t('access.log.date')}
-          onClose={() => setOpenSheet(null)}
-          actions={[
-            { icon: 'infinite-outline', label: t('access.log.allDates'), onPress: selectAllDates },
-            { icon: 'today-outline', label: t('dates.today'), onPress: () => selectDay(Date.now()) },
-            { icon: 'calendar-outline', label: t('access.log.thisMonth'), onPress: () => selectMonth(0) },
-            { icon: 'calendar-clear-outline', label: t('access.log.lastMonth'), onPress: () => selectMonth(1) },
-            { icon: 'calendar-number-outline', label: t('access.log.chooseDay'), onPress: () => setOpenSheet('day') },
-          ]}
-        />
-      )}
-      {openSheet === 'day' && (
-        <DateTimeSheet
-          title={t('access.log.chooseDay')}
-          mode="date"
-          initialValue={startDate ? new Date(startDate) : new Date()}
-          onConfirm={selectDay}
-          onClose={() => setOpenSheet(null)}
-        />
-      )}
-    </>
   );
 }
 
@@ -150,4 +105,5 @@ function DoorFilter({ filter: { doorId }, onChange }: FilterProps): ReactElement
 
 const styles = StyleSheet.create({
   buttons: { marginVertical: -spacing.md },
+  dateFilter: { flexShrink: 0 },
 });

@@ -10,6 +10,7 @@ import { joinDetails } from '@/utils/text';
 
 import { PassCode } from './PassCode';
 
+/** The name and title are truncated, so that the code fits on the screen without scrolling. */
 export function PassCard({ pass }: { pass: AccessPass }): ReactElement {
   const { t } = useTranslation();
   const person = useCurrentPerson();
@@ -18,8 +19,10 @@ export function PassCard({ pass }: { pass: AccessPass }): ReactElement {
       <Row gap={spacing.lg} style={styles.holder}>
         <Avatar name={person.name} size={48} tone="primaryFilled" />
         <View style={styles.identity}>
-          <Typography variant="titleLarge">{person.name}</Typography>
-          <Typography variant="bodySmall" color="textSecondary">
+          <Typography variant="titleLarge" numberOfLines={1}>
+            {person.name}
+          </Typography>
+          <Typography variant="bodySmall" color="textSecondary" numberOfLines={2}>
             {joinDetails(person.departmentName, person.title)}
           </Typography>
         </View>

@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
   list: { marginTop: -spacing.lg },
   row: { minHeight: 70, paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
   text: { flex: 1 },
-  control: { minWidth: 88 },
+  control: { minWidth: 88, alignSelf: 'flex-start' },
 });

@@ -28,7 +28,7 @@ export function OdometerFormSheet({
   onClose,
 }: OdometerFormSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, setError, formState } = useForm<OdometerReadings>({
     resolver: createFormResolver(validateOdometerReadings),
     defaultValues: {
       startOdometerKm: request.startOdometerKm ?? request.vehicle?.odometerKm ?? undefined,

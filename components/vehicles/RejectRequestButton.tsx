@@ -39,9 +39,7 @@ function RejectionSheet({ requestId, onClose }: { requestId: string; onClose: ()
     navigation.goBack();
   }
 
-  const submitForm = handleSubmit((rejection) =>
-    rejectRequest.mutate(rejection, { onSuccess: handleRejected }),
-  );
+  const submitForm = handleSubmit((rejection) => rejectRequest.mutate(rejection, { onSuccess: handleRejected }));
 
   return (
     <FormSheet

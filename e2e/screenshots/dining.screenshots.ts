@@ -5,8 +5,9 @@ import { getVisibleText, pressButton } from '../support/preview';
 test('weekly menu', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
   await openDemo('leader');
   await pressButton(page, /^食堂订餐/);
-  await captureScreen('dining-menu');
   await captureQueryStates('dining-menu');
+  await getVisibleText(page, '本周已订').waitFor();
+  await captureScreen('dining-menu');
   await disconnect(page);
   await page
     .getByRole('button', { name: /^订餐：.*午餐/ })

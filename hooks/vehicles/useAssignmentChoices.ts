@@ -27,14 +27,18 @@ export function useAssignmentChoices(
     if (!hasEnoughSeats) {
       return t('errors.insufficient_seats', { passengers: request.passengers });
     }
-    return conflict && t('vehicles.assignment.vehicles.conflict', { period: formatTimeRange(conflict, request.startAt) });
+    return (
+      conflict && t('vehicles.assignment.vehicles.conflict', { period: formatTimeRange(conflict, request.startAt) })
+    );
   }
 
   function getDriverDisabledReason({ driver, conflict }: DriverOption): string | null {
     if (!driver.active) {
       return t('vehicles.fleet.retired');
     }
-    return conflict && t('vehicles.assignment.drivers.conflict', { period: formatTimeRange(conflict, request.startAt) });
+    return (
+      conflict && t('vehicles.assignment.drivers.conflict', { period: formatTimeRange(conflict, request.startAt) })
+    );
   }
 
   const vehicles = options.vehicles.map((option) => ({

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon, ListCard, SectionHeader, TextButton, Touchable, Typography } from '@/components/ui';
 import { ContactRow } from '@/components/vehicles/ContactRow';
@@ -29,7 +29,7 @@ export function SelectedRequestPanel({
   const { formatTimeRange } = usePeriodFormatter();
   const nextRequest = dayRequests[(dayRequests.indexOf(request) + 1) % dayRequests.length] ?? request;
   return (
-    <View style={styles.panel}>
+    <ScrollView style={styles.panel} contentContainerStyle={styles.content} alwaysBounceVertical={false}>
       <SectionHeader
         title={t('vehicles.calendar.selectedRequest')}
         subtitle={request.vehicle?.plate}
@@ -60,12 +60,14 @@ export function SelectedRequestPanel({
         </Touchable>
         {request.driver && <ContactRow contact={request.driver.person} relation="driver" />}
       </ListCard>
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
+  // With large system text, an unbounded panel would leave no space for the timelines.
+  panel: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
+  content: { paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,0 +1,104 @@
+import { maxLengths } from '@/services/api/generated/limits.gen';
+import { shiftIsoDate, toIsoDate } from '@/utils/dates';
+
+import { test } from './fixtures';
+import { createDoor, decodePassCode, getReaderUrl, scanAtReader } from '../support/access';
+import { publishLunch } from '../support/dining';
+import { pickPerson } from '../support/directory';
+import { openPreview, pressButton } from '../support/preview';
+import { startTestServer, type Account, type TestServer } from '../support/testServer';
+import { getStartedPeriod } from '../support/vehicles';
+
+let server: TestServer;
+let manager: Account;
+
+function repeatText(text: string, length: number) {
+  return text.padEnd(length, text);
+}
+
+test.beforeAll(async () => {
+  server = await startTestServer();
+  const department = await server.createDepartment(repeatText('机关事务服务中心', maxLengths.DepartmentCreate.name));
+  manager = await server.createAccount({
+    name: repeatText('阿依古丽·买买提', maxLengths.PersonCreate.name),
+    title: repeatText('党组成员、副主任', maxLengths.PersonCreate.title),
+    departmentId: department.id,
+    roles: ['affairsManager'],
+  });
+});
+
+test.afterAll(() => server.stopServer());
+
+test('vehicles with the longest texts', async ({ page, captureScreen }) => {
+  const plate = repeatText('溪A·0012应急保障车', maxLengths.VehicleCreate.plate);
+  const note = repeatText('车队队长，准驾大型客车', maxLengths.DriverCreate.note);
+  const requestFields = {
+    ...getStartedPeriod(),
+    pickupLocation: repeatText('机关大院东门', maxLengths.VehicleRequestCreate.pickupLocation),
+    destination: repeatText('柳湾乡高标准农田项目', maxLengths.VehicleRequestCreate.destination),
+    purpose: repeatText('重点项目现场调研', maxLengths.VehicleRequestCreate.purpose),
+    passengers: 60,
+  };
+  const { data: vehicle } = await manager.api.post('/vehicles', { plate, seats: 60 });
+  const { data: driver } = await manager.api.post('/drivers', { personId: manager.id, note });
+  const { data: request } = await manager.api.post('/vehicle-requests', requestFields);
+  await manager.api.post(`/vehicle-requests/${request.id}/approve`, { vehicleId: vehicle.id, driverId: driver.id });
+  await manager.api.post('/vehicle-requests', requestFields);
+  await openPreview(page, server, manager);
+
+  await pressButton(page, /^车辆日历/);
+  await captureScreen('vehicles-calendar-long');
+  await pressButton(page, '返回');
+  await pressButton(page, /^车队管理/);
+  await page.getByRole('tab', { name: '驾驶员' }).click();
+  await captureScreen('vehicles-fleet-long');
+  await pressButton(page, '返回');
+  await pressButton(page, /^用车审批/);
+  await pressButton(page, /^柳湾乡/);
+  await captureScreen('vehicles-approval-long');
+  await page.getByRole('radio').last().scrollIntoViewIfNeeded();
+  await captureScreen('vehicles-approval-choices-long');
+  await pressButton(page, '返回');
+  await page.getByRole('tab', { name: '已派车' }).click();
+  await captureScreen('vehicles-queue-long');
+});
+
+test('dining with the longest texts', async ({ page, captureScreen }) => {
+  const lunch = await publishLunch(manager, {
+    date: toIsoDate(Date.now()),
+    items: Array(20).fill(repeatText('农家小炒黄牛肉', 30)),
+    cutoffAt: `${shiftIsoDate(Date.now(), 2)}T09:00:00+08:00`,
+  });
+  await manager.api.put(`/menus/${lunch.id}/booking`, { state: 'booked' });
+  await openPreview(page, server, manager);
+
+  await pressButton(page, /^食堂订餐/);
+  await captureScreen('dining-menu-long');
+  await pressButton(page, '返回');
+  await pressButton(page, /^就餐统计/);
+  await captureScreen('dining-counts-long');
+  await pressButton(page, '查看订餐名单');
+  await captureScreen('dining-diners-long');
+});
+
+test('door access with the longest texts', async ({ page, captureScreen }) => {
+  const door = await createDoor(manager, repeatText('机关大院一号办公楼', maxLengths.DoorFields.name), [manager]);
+  await openPreview(page, server, manager);
+  await pressButton(page, /^门禁通行/);
+  await scanAtReader(getReaderUrl(server, door), await decodePassCode(page));
+  await pressButton(page, '返回');
+
+  await pressButton(page, /^门禁通行/);
+  await captureScreen('access-pass-long');
+  await pressButton(page, '返回');
+  await pressButton(page, /^通行记录/);
+  await pressButton(page, '全部门禁');
+  await page.getByRole('radio', { name: door.name }).click();
+  await pressButton(page, '全部人员');
+  await pickPerson(page, manager.name);
+  await captureScreen('access-log-long');
+  await pressButton(page, '返回');
+  await pressButton(page, /^门禁授权/);
+  await pressButton(page, /^机关大院/);
+  await captureScreen('access-door-long');
+});
