@@ -38,7 +38,11 @@ export function showSuccess(text: string): void {
 }
 
 export function showError(error: unknown): void {
-  feedbackStore.setState({ toast: { text: getErrorMessage(error), kind: 'error' } });
+  showErrorMessage(getErrorMessage(error));
+}
+
+export function showErrorMessage(text: string): void {
+  feedbackStore.setState({ toast: { text, kind: 'error' } });
   void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
 }
 

@@ -1,7 +1,6 @@
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { DateInput } from '@/utils/dates';
@@ -38,11 +37,6 @@ export function DateTimeRow({
   const { formatDayWithWeekdayAndTime } = useDateFormatter();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
-
   return (
     <>
       <ListRow
@@ -54,7 +48,7 @@ export function DateTimeRow({
           value &&
           onClear && <IconButton icon="close-circle" iconSize={20} label={t('common.clear')} onPress={onClear} />
         }
-        onPress={openPicker}
+        onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
         <DateTimeSheet

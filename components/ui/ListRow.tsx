@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { sizes, spacing, type ColorToken } from '@/constants/theme';
 
@@ -46,6 +46,12 @@ export function ListRow({
   hasChevron = Boolean(onPress && !actions && !selection),
   isDisabled,
 }: ListRowProps): ReactElement {
+  // A row of a form opens a picker or a sheet, which an open keyboard would cover.
+  function handlePress(): void {
+    Keyboard.dismiss();
+    onPress?.();
+  }
+
   const content = (
     <>
       {icon && <Icon name={icon} color="primaryText" />}
@@ -84,7 +90,7 @@ export function ListRow({
           role={selection?.role ?? 'button'}
           aria-checked={selection?.isSelected}
           disabled={isDisabled}
-          onPress={() => onPress()}
+          onPress={handlePress}
           style={contentStyle}
         >
           {content}

@@ -13,6 +13,8 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
 
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
+  // `activeThumbColor` is react-native-web's name for the colour in the on state.
+  const thumbColors = { thumbColor: colors.onPrimary, activeThumbColor: colors.onPrimary };
   return (
     <ListRow
       {...rowProps}
@@ -23,7 +25,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
           onValueChange={onChange}
           disabled={rowProps.isDisabled}
           trackColor={{ false: colors.controlBorder, true: colors.primary }}
-          thumbColor={colors.onPrimary}
+          {...thumbColors}
         />
       }
     />

@@ -3,6 +3,8 @@ import type { FieldError, FieldErrors, FieldValues, Resolver } from 'react-hook-
 
 import { i18n } from '@/config/i18n';
 
+const MOBILE_PHONE_FIELDS = ['phone', 'successorPhone'];
+
 /** Adapt a generated validator to react-hook-form. Strings are trimmed first, as the server does. */
 export function createFormResolver<Values extends FieldValues>(validate: ValidateFunction<Values>): Resolver<Values> {
   return (formValues) => {
@@ -25,7 +27,7 @@ function getValidationMessage({ keyword, params }: ErrorObject, fieldName: strin
   if (value === undefined || value === null || value === '') {
     return i18n.t('validation.required');
   }
-  if (fieldName === 'phone') {
+  if (MOBILE_PHONE_FIELDS.includes(fieldName)) {
     return i18n.t('validation.phone');
   }
   switch (keyword) {
