@@ -54,7 +54,7 @@ async def test_unlisted_phone_is_not_registered(request_code):
     assert get_error(await request_code("19900000099")) == (404, "not_registered")
 
 
-@pytest.mark.parametrize("phone", ["+86 199-0000-0010", "１９９００００００１０", "\u202d199 0000 0010\u202c"])
+@pytest.mark.parametrize("phone", ["+86 199-0000−0010", "１９９００００００１０", "\u202d199 0000 0010\u202c"])
 async def test_phone_is_normalized(request_code, phone):
     assert (await request_code(phone)).status_code == 200
 

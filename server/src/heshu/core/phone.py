@@ -18,7 +18,7 @@ def normalize_phone(text: str) -> str:
     characters = [
         character
         for character in unicodedata.normalize("NFKC", text)
-        if character not in ".·'" and unicodedata.category(character) not in _SEPARATOR_CATEGORIES
+        if character not in ".·'−" and unicodedata.category(character) not in _SEPARATOR_CATEGORIES
     ]
     return _COUNTRY_CODE.sub("", "".join(characters))
 
