@@ -57,6 +57,9 @@ EQUIVALENT_FILES = {
         "县水利局,县水利局,方圆,19900003002,科员,否",
         "救助股,县民政局,司马玥,19900003003,股长,否",
     ),
+    "a two-tier header": build_csv(
+        "姓名,联系电话,,部门,职务,是否领导", ",办公,手机,,,", *(line.replace(",", ",5550100,", 1) for line in LINES)
+    ),
     "xlsx with merged departments": build_xlsx({"名单": CELLS}, merged_ranges=["C2:C3"]),
     "xlsx with a two-tier header": build_xlsx(
         {"名单": [["姓名", "联系方式", "任职情况"], *CELLS]}, merged_ranges=["A1:A2", "C1:E1"]

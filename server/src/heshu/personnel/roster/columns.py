@@ -43,7 +43,7 @@ _SYNONYMS = {
     Column.SECTION: "科室名称 所在科室 所属科室 股室 科股室 处室 内设机构 三级部门 section division",
     Column.TITLE: "现任职务 现职务 行政职务 职务名称 职务职级 职务职称 职位 岗位 jobtitle position post title",
     Column.IS_LEADER: "是否为领导 是否领导干部 领导标识 领导干部 领导 isleader leaderflag leader",
-    Column.OFFICE_PHONE: "办公室电话 办公座机 座机 座机号 座机号码 固定电话 固话 officephone officetel landline",
+    Column.OFFICE_PHONE: "办公室电话 办公座机 座机 座机号 座机号码 固定电话 固话 办公 officephone officetel landline",
     Column.DUTIES: "工作职责 职责 岗位职责 工作分工 职责分工 分工 分管工作 负责事项 duties responsibilities",
 }
 _HEADERS_BY_COLUMN = {column: [column.value, *synonyms.split()] for column, synonyms in _SYNONYMS.items()}
@@ -51,8 +51,11 @@ _PARENTHESIZED_HINT = re.compile(r"\([^()]*\)")
 
 
 def is_header_row(cells: list[str]) -> bool:
-    headers = {_normalize_header(cell) for cell in set(cells)}
-    return all(headers.intersection(_HEADERS_BY_COLUMN[column]) for column in (Column.NAME, Column.PHONE))
+    return has_column_header(cells, Column.NAME) and has_column_header(cells, Column.PHONE)
+
+
+def has_column_header(cells: list[str], column: Column) -> bool:
+    return any(_normalize_header(cell) in _HEADERS_BY_COLUMN[column] for cell in set(cells))
 
 
 def find_column_indexes(header_cells: list[str]) -> dict[Column, int]:

@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass, field
+from itertools import zip_longest
 
 from heshu.core.errors import InvalidInputError
 from heshu.directory.text import normalize_text
@@ -18,6 +19,7 @@ from heshu.personnel.roster.columns import (
     MAX_HEADER_ROW_NUMBER,
     Column,
     find_column_indexes,
+    has_column_header,
     is_header_row,
 )
 from heshu.personnel.roster.fill_down import RowValues, fill_grouped_departments, replace_ditto_marks
@@ -89,6 +91,9 @@ def _find_blocks(tables: list[Table]) -> list[_Block]:
             if is_header_row(cells):
                 block = _Block(table.name, cells)
                 blocks.append(block)
+            elif block and _is_lower_header_tier(block, cells):
+                block = _Block(table.name, _merge_header_tiers(block.header_cells, cells))
+                blocks.append(block)
             elif block:
                 # A line that is typed entirely with the other kind of comma is read as one cell.
                 block.cells_by_row_number[row_number] = _ANY_COMMA.split(cells[0]) if len(cells) == 1 else cells
@@ -102,6 +107,19 @@ def _find_blocks(tables: list[Table]) -> list[_Block]:
             "file has no header row with both a name column (姓名, Name) and a phone column (手机号, Mobile)",
         )
     return [block for block in blocks if block.cells_by_row_number]
+
+
+def _is_lower_header_tier(block: _Block, cells: list[str]) -> bool:
+    """Recognize `办公` and `手机` under `联系电话` in a CSV file, where the cells under the other headers are empty."""
+    return (
+        not block.cells_by_row_number
+        and has_column_header(cells, Column.PHONE)
+        and is_header_row(_merge_header_tiers(block.header_cells, cells))
+    )
+
+
+def _merge_header_tiers(upper_cells: list[str], lower_cells: list[str]) -> list[str]:
+    return [lower or upper for upper, lower in zip_longest(upper_cells, lower_cells, fillvalue="")]
 
 
 def _read_person_values(block: _Block, column_indexes: dict[Column, int]) -> dict[int, RowValues]:
