@@ -1,4 +1,4 @@
-import { openPersonEditor, pickPerson } from './support/directory';
+import { openHandover, openPersonEditor } from './support/directory';
 import { approveDocument, createRouting, getTrailRow, openDocument, selectTab } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { getVisibleText, pressButton } from './support/preview';
@@ -37,11 +37,7 @@ test('an existing colleague takes over the position and the selected roles', asy
   const predecessor = await server.createPerson({ title: '后勤科长', roles: ['affairsManager'] });
   const successor = await server.createAccount();
   await openApp(server.admin);
-  await openPersonEditor(page, predecessor.name);
-  await pressButton(page, '更多操作');
-  await pressButton(page, /^岗位交接/);
-  await pressButton(page, '选择接任人');
-  await pickPerson(page, successor.name);
+  await openHandover(page, predecessor.name, successor.name);
   await page.getByRole('switch', { name: '管理角色' }).click();
 
   await pressButton(page, '办理交接');
@@ -52,4 +48,19 @@ test('an existing colleague takes over the position and the selected roles', asy
     title: '后勤科长',
     roles: ['staff', 'affairsManager'],
   });
+});
+
+test('the confirmation says that a colleague who takes the number must sign in again', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const [predecessor, successor] = [await server.createPerson(), await server.createPerson()];
+  await openApp(server.admin);
+  await openHandover(page, predecessor.name, successor.name);
+  await page.getByRole('switch', { name: '工作号码' }).click();
+
+  await pressButton(page, '办理交接');
+
+  await expect(page.getByRole('alertdialog')).toContainText(`${successor.name}须改用该号码重新登录`);
 });

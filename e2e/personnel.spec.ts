@@ -41,6 +41,16 @@ test.describe('roster import', () => {
     await expect(getVisibleText(page, '职务：科员 → 股长')).toBeVisible();
   });
 
+  test('the preview reports departments that were filled from the row above', async ({ page, server }) => {
+    const lines = ['县气象局', '', ''].map(
+      (department, index) => `职员${index},${server.generatePhone()},${department},,`,
+    );
+
+    await uploadRoster(page, lines);
+
+    await expect(getVisibleText(page, '有 2 行未填部门，已沿用上一行的部门')).toBeVisible();
+  });
+
   test('an invalid correction is rejected beside its field', async ({ page }) => {
     await uploadRoster(page, ['方圆,1.99E+10,县民政局,科员,否']);
     await pressButton(page, /科学记数法/);

@@ -19,7 +19,7 @@ export function PhoneEntryScreen({ navigation }: StackScreenProps<'PhoneEntry'>)
   const { t, i18n } = useTranslation();
   const { updatePreferences } = useServices().preferences;
   const requestCode = useRequestCode();
-  const { control, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, setError, clearErrors } = useForm({
     resolver: createFormResolver(validateCodeRequest),
     defaultValues: { phone: '' },
   });
@@ -37,15 +37,15 @@ export function PhoneEntryScreen({ navigation }: StackScreenProps<'PhoneEntry'>)
     navigation.navigate('CodeEntry', { phone, resendAt });
   });
 
+  function switchLanguage(): void {
+    // The form stores its error as text in the previous language.
+    clearErrors();
+    void updatePreferences({ language: i18n.language === 'en' ? 'zh-CN' : 'en' });
+  }
+
   return (
     <SignInLayout
-      headerEnd={
-        <TextButton
-          icon="language-outline"
-          label={t('auth.otherLanguage')}
-          onPress={() => updatePreferences({ language: i18n.language === 'en' ? 'zh-CN' : 'en' })}
-        />
-      }
+      headerEnd={<TextButton icon="language-outline" label={t('auth.otherLanguage')} onPress={switchLanguage} />}
     >
       <BrandHeader />
       <FormField

@@ -31,7 +31,11 @@ export function CodeInput({ value, hasError, onChange }: CodeInputProps): ReactE
               index === value.length && { borderWidth: 2, borderColor: colors.primary },
             ]}
           >
-            <Typography variant="display">{value[index]}</Typography>
+            {index === value.length ? (
+              <View style={[styles.caret, { backgroundColor: colors.primary }]} />
+            ) : (
+              <Typography variant="display">{value[index]}</Typography>
+            )}
           </View>
         ))}
       </Row>
@@ -58,6 +62,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.control,
   },
+  caret: { width: 2, height: 24 },
   // iOS does not deliver touches to a view whose opacity is 0.01 or less.
   input: { opacity: 0.02, color: 'transparent' },
 });

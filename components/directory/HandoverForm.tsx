@@ -48,12 +48,15 @@ export function HandoverForm({ preview, initialName = '', initialPhone = '' }: H
 
   const submitForm = handleSubmit(async (request) => {
     const names = { predecessor: predecessor.name, successor: request.successorName ?? existingSuccessor?.name };
+    const consequences = [
+      t(request.transferPhone ? 'directory.handover.consequenceWithPhone' : 'directory.handover.consequence', names),
+      request.transferPhone && request.successorId && t('directory.handover.successorPhoneChange', names),
+      request.transferRoles && t('directory.handover.rolesChange'),
+      request.transferGrants && t('directory.handover.grantsChange'),
+    ];
     const isConfirmed = await requestConfirmation({
       title: t('directory.handover.question', names),
-      message: t(
-        request.transferPhone ? 'directory.handover.consequenceWithPhone' : 'directory.handover.consequence',
-        names,
-      ),
+      message: consequences.filter(Boolean).join('\n'),
       confirmLabel: t('directory.handover.confirm'),
     });
     if (isConfirmed) {

@@ -8,6 +8,7 @@ import { Avatar, Badge, Card, Divider, Row, StatRow, Typography } from '@/compon
 import { spacing } from '@/constants/theme';
 import { useCurrentPerson, useHasRole } from '@/hooks/auth/useCurrentPerson';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useNow } from '@/hooks/useNow';
 import type { HomeResponse } from '@/services/api/generated';
 import { joinDetails } from '@/utils/text';
@@ -19,6 +20,7 @@ export function OverviewCard({ summary }: { summary: HomeResponse }): ReactEleme
   const isOfficeAdmin = useHasRole('officeAdmin');
   const { formatDay, formatPattern } = useDateFormatter();
   const now = useNow();
+  const isNarrowScreen = useIsNarrowScreen();
 
   const counts = [
     {
@@ -47,14 +49,16 @@ export function OverviewCard({ summary }: { summary: HomeResponse }): ReactEleme
             {joinDetails(person.departmentName, person.title) || t('home.welcome')}
           </Typography>
         </View>
-        <View style={styles.date}>
-          <Typography variant="bodySmall" isStrong>
-            {formatDay(now)}
-          </Typography>
-          <Typography variant="bodySmall" color="textSecondary">
-            {formatPattern(now, 'EEEE')}
-          </Typography>
-        </View>
+        {!isNarrowScreen && (
+          <View style={styles.date}>
+            <Typography variant="bodySmall" isStrong>
+              {formatDay(now)}
+            </Typography>
+            <Typography variant="bodySmall" color="textSecondary">
+              {formatPattern(now, 'EEEE')}
+            </Typography>
+          </View>
+        )}
       </Row>
       <Divider />
       <StatRow

@@ -50,7 +50,8 @@ export function GroupedPeopleList({
   function renderRow(row: DirectoryRow): ReactElement {
     if (row.kind === 'person') {
       const { person } = row;
-      const subtitle = joinDetails(person.title, formatPhone(person.phone));
+      // No-break spaces keep the number on one line when the subtitle wraps.
+      const subtitle = joinDetails(person.title, formatPhone(person.phone).replaceAll(' ', '\u00a0'));
       return <PersonRow person={person} subtitle={subtitle} {...getRowProps(person)} />;
     }
     return (

@@ -70,16 +70,16 @@ export function RosterCorrectionSheet({
       onClose={onClose}
     >
       <Banner tone="error" icon="alert-circle-outline" text={errorMessage} />
-      <FormField control={control} name="name" label={t('audit.fields.name')} />
-      <FormField control={control} name="phone" component={PhoneField} label={t('audit.fields.phone')} />
+      <FormField control={control} name="name" label={t('directory.fields.name')} />
+      <FormField control={control} name="phone" component={PhoneField} label={t('directory.fields.phone')} />
       <TextField
-        label={t('audit.fields.departmentName')}
+        label={t('directory.fields.department')}
         placeholder={t('personnel.correction.departmentPlaceholder')}
         value={department}
         onChangeText={setDepartment}
       />
       {OPTIONAL_TEXT_FIELDS.filter((name) => defaultValues[name] !== null).map((name) => (
-        <FormField key={name} control={control} name={name} label={t(`audit.fields.${name}`)} />
+        <FormField key={name} control={control} name={name} label={t(`directory.fields.${name}`)} />
       ))}
       {defaultValues.isLeader !== null && (
         <Controller

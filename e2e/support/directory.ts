@@ -50,3 +50,12 @@ export async function openDepartmentMenu(page: Page, name: string) {
   await page.getByRole('searchbox', { name: '搜索部门' }).fill(name);
   await pressButton(page, new RegExp(`^${name}`));
 }
+
+/** Start on an administrator's Home, and select an existing colleague as the successor. */
+export async function openHandover(page: Page, predecessorName: string, successorName: string) {
+  await openPersonEditor(page, predecessorName);
+  await pressButton(page, '更多操作');
+  await pressButton(page, /^岗位交接/);
+  await pressButton(page, '选择接任人');
+  await pickPerson(page, successorName);
+}

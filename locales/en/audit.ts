@@ -70,7 +70,7 @@ export const audit: Translation<typeof source.audit> = {
     departmentName: 'Department',
     parentName: 'Parent',
     title: 'Title',
-    officePhone: 'Office phone',
+    officePhone: 'Landline',
     duties: 'Duties',
     isLeader: 'Leader',
     roles: 'Roles',

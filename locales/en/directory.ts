@@ -172,9 +172,12 @@ export const directory: Translation<typeof source.directory> = {
     submit: 'Hand over',
     question: 'Hand over to {{successor}}?',
     consequence:
-      'The open work of {{predecessor}} and the selected items move to {{successor}}, who gets the meeting notices by SMS. This cannot be undone.',
+      'The open work of {{predecessor}} moves to {{successor}}, who gets the meeting notices by SMS. This cannot be undone.',
     consequenceWithPhone:
-      '{{predecessor}} is deactivated and signed out. The number, the open work and the selected items move to {{successor}}, who gets the meeting notices by SMS. This cannot be undone.',
+      '{{predecessor}} is deactivated and signed out. The number and the open work move to {{successor}}, who gets the meeting notices by SMS. This cannot be undone.',
+    successorPhoneChange: '{{successor}} must sign in again with that number.',
+    rolesChange: 'The admin roles move too.',
+    grantsChange: 'The door access moves too.',
     confirm: 'Confirm',
     done: 'Handed over to {{successor}}',
   },

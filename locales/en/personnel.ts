@@ -23,7 +23,7 @@ export const personnel: Translation<typeof source.personnel> = {
     requirements: 'About the file',
     columns: {
       title: 'Name and Mobile are required',
-      description: 'Department, Title, Leader, Office phone and Duties are read too, in any order',
+      description: 'Department, Title, Leader, Landline and Duties are read too, in any order',
     },
     departments: {
       title: 'Departments are created for you',

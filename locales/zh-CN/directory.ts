@@ -20,7 +20,7 @@ export const directory = {
     placeholder: '搜索姓名、拼音、职务或号码',
     resultCount: '找到 {{count}} 人',
     emptyTitle: '没有找到相关人员',
-    emptyMessage: '试试拼音首字母、部门、负责的工作或号码后四位',
+    emptyMessage: '试试拼音首字母、负责的工作或号码后四位',
   },
   filters: {
     all: { tab: '全部', emptyTitle: '还没有人员', emptyMessage: '请联系办公室管理员录入' },
@@ -156,9 +156,12 @@ export const directory = {
     historyHint: '以往的签批记录仍属于{{name}}',
     submit: '办理交接',
     question: '交接给{{successor}}？',
-    consequence: '{{predecessor}}的未办工作和所选项目将移交给{{successor}}，会议通知会重新发送短信。此操作无法撤销。',
+    consequence: '{{predecessor}}的未办工作将移交给{{successor}}，会议通知会重新发送短信。此操作无法撤销。',
     consequenceWithPhone:
-      '{{predecessor}}将被停用并退出登录。号码、未办工作和所选项目将移交给{{successor}}，会议通知会重新发送短信。此操作无法撤销。',
+      '{{predecessor}}将被停用并退出登录。号码和未办工作将移交给{{successor}}，会议通知会重新发送短信。此操作无法撤销。',
+    successorPhoneChange: '{{successor}}须改用该号码重新登录。',
+    rolesChange: '管理角色一并移交。',
+    grantsChange: '门禁授权一并移交。',
     confirm: '确认交接',
     done: '已交接给{{successor}}',
   },
