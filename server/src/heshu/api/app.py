@@ -5,10 +5,12 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 
 from heshu.api.body_limit import BodyLimitMiddleware
 from heshu.api.errors import ErrorResponse, add_error_handlers
 from heshu.api.response_headers import ResponseHeadersMiddleware
+from heshu.api.responses import PdfResponse, WorkbookResponse
 from heshu.api.routers import (
     access,
     agency,
@@ -30,6 +32,11 @@ from heshu.api.routers import (
     vehicles,
 )
 from heshu.core.context import AppContext
+
+# A smaller response fits in one packet.
+_MIN_COMPRESSED_BYTES = 1200
+_FASTEST_COMPRESSION_LEVEL = 1
+_PRECOMPRESSED_MEDIA_TYPES = ("image/*", PdfResponse.media_type, WorkbookResponse.media_type)
 
 _ROUTER_MODULES = (
     access,
@@ -71,6 +78,12 @@ def create_app(context: AppContext) -> FastAPI:
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
     )
     app.state.context = context
+    app.add_middleware(
+        GZipMiddleware,
+        minimum_size=_MIN_COMPRESSED_BYTES,
+        compresslevel=_FASTEST_COMPRESSION_LEVEL,
+        exclude_content_types=_PRECOMPRESSED_MEDIA_TYPES,
+    )
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(ResponseHeadersMiddleware)
     add_error_handlers(app)

@@ -4,13 +4,14 @@ import secrets
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from heshu.audit.models import AuditAction
 from heshu.audit.recording import record_audit_event
 from heshu.auth.models import AuthSession
+from heshu.core.database import NOW_PARAMETER
 from heshu.core.errors import AuthenticationError, CommonErrorCode
 from heshu.core.hashing import hash_token
 from heshu.directory.models import Person
@@ -33,17 +34,20 @@ def create_auth_session(db_session: AsyncSession, *, person: Person, device_name
     return token
 
 
-def build_unexpired_condition(now: datetime) -> ColumnElement[bool]:
+def build_unexpired_condition(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
     return AuthSession.last_used_at > now - IDLE_TIMEOUT
+
+
+_SESSION_BY_TOKEN_HASH = (
+    select(AuthSession)
+    .options(joinedload(AuthSession.person, innerjoin=True).joinedload(Person.department))
+    .where(AuthSession.token_hash == bindparam("token_hash"), build_unexpired_condition(NOW_PARAMETER))
+)
 
 
 async def authenticate_token(db_session: AsyncSession, *, token: str, now: datetime) -> AuthSession:
     """Return the token's session, with its person and their department loaded."""
-    auth_session = await db_session.scalar(
-        select(AuthSession)
-        .options(joinedload(AuthSession.person, innerjoin=True).joinedload(Person.department))
-        .where(AuthSession.token_hash == hash_token(token), build_unexpired_condition(now))
-    )
+    auth_session = await db_session.scalar(_SESSION_BY_TOKEN_HASH, {"token_hash": hash_token(token), "now": now})
     if auth_session is None or not auth_session.person.active:
         raise AuthenticationError(CommonErrorCode.UNAUTHENTICATED, "bearer token is unknown, expired or revoked")
     if now - auth_session.last_used_at >= LAST_USED_UPDATE_INTERVAL:

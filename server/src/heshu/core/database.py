@@ -5,7 +5,7 @@ from enum import StrEnum
 from typing import Any, ClassVar, TypeVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, func, make_url, select
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, bindparam, func, make_url, select
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
@@ -13,6 +13,9 @@ from heshu.core.errors import NotFoundError
 from heshu.core.settings import Settings
 
 DbSessionFactory = async_sessionmaker[AsyncSession]
+
+# Building a statement costs about as much as running it, so frequent ones are built once, with bind parameters.
+NOW_PARAMETER = bindparam("now", type_=DateTime(timezone=True))
 
 
 def create_enum_type(enum_class: type[StrEnum]) -> Enum:

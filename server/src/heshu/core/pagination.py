@@ -6,13 +6,15 @@ from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import Select, SQLColumnExpression, Tuple, tuple_
+from sqlalchemy import Integer, Select, SQLColumnExpression, Tuple, literal_column, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.core.errors import CommonErrorCode, InvalidInputError
 from heshu.core.schemas import ApiModel
 
 PAGE_SIZE = 30
+# With a bind parameter as the limit, PostgreSQL would plan a prepared statement again on every execution.
+_ROW_LIMIT = literal_column(str(PAGE_SIZE + 1), Integer)
 
 Cursor = Annotated[str, Field(max_length=400)]
 ItemT = TypeVar("ItemT")
@@ -39,7 +41,7 @@ async def fetch_page(
         cursor_values = _decode_cursor(cursor, sort_key)
         statement = statement.where(sort_key < cursor_values if descending else sort_key > cursor_values)
     ordering = [column.desc() if descending else column.asc() for column in sort_columns]
-    result = await db_session.execute(statement.add_columns(*sort_columns).order_by(*ordering).limit(PAGE_SIZE + 1))
+    result = await db_session.execute(statement.add_columns(*sort_columns).order_by(*ordering).limit(_ROW_LIMIT))
     rows = result.all()
     next_cursor = _encode_cursor(rows[PAGE_SIZE - 1][1:]) if len(rows) > PAGE_SIZE else None
     return [row[0] for row in rows[:PAGE_SIZE]], next_cursor
