@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Account, TestServer } from './testServer';
 
-export async function openPreview(page: Page, server: TestServer, account?: Account) {
+export async function openPreview(page: Page, server: Pick<TestServer, 'url'>, account?: Account) {
   const storedValues = {
     serverUrl: server.url,
     ...(account && {
