@@ -3,7 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { configureHttpClient } from '@/services/api/httpClient';
 import { createQueryClient } from '@/services/api/queryClient';
 import type { DeviceServices } from '@/services/device/types';
-import { updateReminders } from '@/services/notifications/reminders';
+import { createReminderUpdater } from '@/services/notifications/reminders';
 import { createActionQueue, type ActionQueue } from '@/services/offline/actionQueue';
 import { fetchUpdates } from '@/services/offline/fetchUpdates';
 import { createSessionData } from '@/services/offline/sessionData';
@@ -46,7 +46,7 @@ export function createAppServices(device: DeviceServices): AppServices {
     session,
     preferences,
     actionQueue,
-    updateReminders: coalesceCalls(() => updateReminders(services)),
+    updateReminders: createReminderUpdater({ ...device, actionQueue, queryClient, session }),
     async restoreState() {
       restoration ??= Promise.all([preferences.restorePreferences(), session.restoreSession()]);
       await restoration;

@@ -1,12 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery, useMutation, useQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
-import type { NotificationResponse } from '@/services/api/generated';
+import { markAllNotificationsRead, markNotificationRead, type NotificationResponse } from '@/services/api/generated';
 import {
   listNotificationsInfiniteOptions,
   listUnreadNotificationsOptions,
-  markAllNotificationsReadMutation,
-  markNotificationReadMutation,
 } from '@/services/api/generated/@tanstack/react-query.gen';
 import { flattenPages, pagingOptions } from '@/services/api/paging';
 import type { NotificationTarget } from '@/services/device/types';
@@ -23,14 +21,18 @@ export function useUnreadCount(): number {
 }
 
 export function useMarkAllRead(): () => void {
-  const { mutate } = useMutation(markAllNotificationsReadMutation());
-  return () => mutate({});
+  const { mutate } = useMutation({ mutationFn: () => markAllNotificationsRead() });
+  return () => mutate();
 }
 
 /** Return the function that opens a notification's subject. Without a connection the notification stays unread. */
 export function useOpenNotification(): (target: NotificationTarget) => void {
   const navigation = useNavigation();
-  const markRead = useMutation({ ...markNotificationReadMutation(), meta: { showsErrorInline: true } });
+  const markRead = useMutation({
+    // The unread mark that remains is the only sign of a failure.
+    meta: { showsErrorInline: true },
+    mutationFn: (notificationId: string) => markNotificationRead({ path: { notification_id: notificationId } }),
+  });
 
   // `navigate` would reuse an open screen of the same name, together with the input typed there.
   function pushScreen<Name extends keyof StackRoutes>(name: Name, params: StackRoutes[Name]): void {
@@ -39,7 +41,7 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
 
   return ({ kind, subjectId, notificationId }) => {
     if (notificationId) {
-      markRead.mutate({ path: { notification_id: notificationId } });
+      markRead.mutate(notificationId);
     }
     switch (getSubjectType(kind)) {
       case 'document':

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/hooks/useServices';
 import { showError } from '@/services/feedback';
-import { filterWaitingActions, type ActionQueue, type QueuedAction } from '@/services/offline/actionQueue';
+import { selectWaitingActions, type ActionQueue, type QueuedAction } from '@/services/offline/actionQueue';
 import type { ActionType } from '@/services/offline/actions';
 
 /** The returned function shows an error and rejects if the action cannot be stored, so that a form stays open. */
@@ -21,10 +21,11 @@ export function useQueuedActions(): QueuedAction[] {
   return useStore(useServices().actionQueue.store, ({ actions }) => actions);
 }
 
-/** Return the unsent actions of one type, oldest first, which a screen overlays on the server's data. */
+/** Return the actions of one type, oldest first, that a screen overlays on the server's data. */
 export function useWaitingActions<Type extends ActionType>(type: Type): QueuedAction<Type>[] {
   const actions = useQueuedActions();
-  return useMemo(() => filterWaitingActions(actions, type), [actions, type]);
+  const deliveredActions = useStore(useServices().actionQueue.store, (state) => state.deliveredActions);
+  return useMemo(() => selectWaitingActions({ actions, deliveredActions }, type), [actions, deliveredActions, type]);
 }
 
 /** Return the uploaded share of the action's attachment from 0 to 1, or null while it is not being sent. */

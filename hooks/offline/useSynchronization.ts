@@ -15,7 +15,9 @@ export function useSynchronization(): void {
       onlineManager.subscribe((isOnline) => isOnline && synchronize()),
       focusManager.subscribe((isFocused) => isFocused && synchronize()),
       // Only open screens refetch after an action is sent, and the stored data must show its effect too.
-      actionQueue.store.subscribe(({ actions }, previous) => actions.length < previous.actions.length && synchronize()),
+      actionQueue.store.subscribe(
+        ({ deliveredActions }, previous) => deliveredActions.length < previous.deliveredActions.length && synchronize(),
+      ),
     ];
     void synchronize();
     return () => {

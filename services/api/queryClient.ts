@@ -1,7 +1,7 @@
 import { focusManager, MutationCache, onlineManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
-import { isTransientError } from '@/services/api/errors';
+import { isTransientError, parseFailure } from '@/services/api/errors';
 import type { NetworkMonitor } from '@/services/device/types';
 import { showError } from '@/services/feedback';
 
@@ -44,4 +44,13 @@ export function createQueryClient(network: NetworkMonitor): QueryClient {
     }),
   });
   return queryClient;
+}
+
+/** Invalidate every query and refetch those of mounted screens. Resolves to whether each request got a response. */
+export async function refetchActiveQueries(queryClient: QueryClient): Promise<boolean> {
+  await queryClient.invalidateQueries();
+  return queryClient
+    .getQueryCache()
+    .findAll({ type: 'active' })
+    .every(({ state }) => state.fetchStatus !== 'paused' && parseFailure(state.error).code !== 'connection_needed');
 }

@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { parseFailure, type Failure } from '@/services/api/errors';
 import type { SignInResponse } from '@/services/api/generated';
+import { refetchActiveQueries } from '@/services/api/queryClient';
 import type { DeviceServices, LocalFile } from '@/services/device/types';
 import { showError } from '@/services/feedback';
 import { coalesceCalls, createSerialExecutor } from '@/utils/concurrency';
@@ -11,7 +12,7 @@ import { coalesceCalls, createSerialExecutor } from '@/utils/concurrency';
 import { loadAttachment, readActions, storeAttachment, writeActions, type QueuedAction } from './actionStorage';
 import type { ActionContext } from './actionTypes';
 import { actionSenders, type ActionType } from './actions';
-import { classifyError, getRetryDelayMs, MAX_SERVER_ERROR_COUNT } from './retryPolicy';
+import { classifyError, getRetryDelayMs, MAX_SERVER_ERROR_COUNT, UPLOAD_STALL_TIMEOUT_MS } from './retryPolicy';
 
 export type { QueuedAction };
 
@@ -25,6 +26,8 @@ export interface NewAction<Type extends ActionType = ActionType> extends Pick<
 interface ActionQueueState {
   /** Oldest first, rejected actions included. */
   actions: QueuedAction[];
+  /** Accepted by the server and no longer stored. Screens overlay them until their data has been refetched. */
+  deliveredActions: QueuedAction[];
   uploadProgress: { actionId: string; fraction: number } | null;
 }
 
@@ -41,17 +44,27 @@ export interface ActionQueue {
   removeActions(actionIds: string[]): Promise<void>;
 }
 
-export function filterWaitingActions<Type extends ActionType>(
-  actions: QueuedAction[],
+function excludeActions(actions: QueuedAction[], excludedActions: QueuedAction[]): QueuedAction[] {
+  return actions.filter((action) => !excludedActions.some(({ id }) => id === action.id));
+}
+
+/** Return the actions of one type whose effect the cached server data does not show yet, oldest first. */
+export function selectWaitingActions<Type extends ActionType>(
+  { actions, deliveredActions }: Pick<ActionQueueState, 'actions' | 'deliveredActions'>,
   type: Type,
 ): QueuedAction<Type>[] {
-  return actions.filter((action): action is QueuedAction<Type> => action.type === type && !action.failure);
+  // An action is in both lists while its removal is being stored.
+  const undeliveredActions = excludeActions(actions, deliveredActions);
+  return [...deliveredActions, ...undeliveredActions].filter(
+    (action): action is QueuedAction<Type> => action.type === type && !action.failure,
+  );
 }
 
 export function createActionQueue(device: DeviceServices, queryClient: QueryClient): ActionQueue {
-  const store = createStore<ActionQueueState>(() => ({ actions: [], uploadProgress: null }));
+  const store = createStore<ActionQueueState>(() => ({ actions: [], deliveredActions: [], uploadProgress: null }));
   const runSerially = createSerialExecutor();
   const replayQueuedActions = coalesceCalls(sendWaitingActions);
+  const requestRefetch = coalesceCalls(refetchAfterDelivery);
   let currentSession: SignInResponse | null = null;
   let activeRequest: { actionId: string; controller: AbortController } | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -93,17 +106,28 @@ export function createActionQueue(device: DeviceServices, queryClient: QueryClie
   async function sendRequest(session: SignInResponse, action: QueuedAction): Promise<void> {
     const sender = actionSenders[action.type] as (payload: unknown, context: ActionContext) => Promise<unknown>;
     const controller = new AbortController();
+    let stallTimer: ReturnType<typeof setTimeout> | undefined;
+
+    function restartStallTimer(): void {
+      clearTimeout(stallTimer);
+      stallTimer = setTimeout(() => controller.abort(), UPLOAD_STALL_TIMEOUT_MS);
+    }
+
     activeRequest = { actionId: action.id, controller };
+    restartStallTimer();
     try {
       await sender(action.payload, {
         actionId: action.id,
-        createdAt: action.createdAt,
         device,
         requestOptions: { auth: session.token, signal: controller.signal },
         attachment: await loadAttachment(device, session.person.id, action),
-        reportProgress: (fraction) => store.setState({ uploadProgress: { actionId: action.id, fraction } }),
+        reportProgress(fraction) {
+          restartStallTimer();
+          store.setState({ uploadProgress: { actionId: action.id, fraction } });
+        },
       });
     } finally {
+      clearTimeout(stallTimer);
       activeRequest = null;
       store.setState({ uploadProgress: null });
     }
@@ -123,14 +147,26 @@ export function createActionQueue(device: DeviceServices, queryClient: QueryClie
       void queryClient.invalidateQueries();
       return 'settled';
     }
-    // Screens overlay the action until it is removed, so their data is refetched first.
-    await queryClient.invalidateQueries();
-    await updateActions(session, (actions) => actions.filter(({ id }) => id !== action.id));
+    if (session === currentSession) {
+      store.setState(({ deliveredActions }) => ({ deliveredActions: [...deliveredActions, action] }));
+      // Not awaited, because a slow or paused query must not hold up the next action.
+      void requestRefetch();
+    }
+    await updateActions(session, (actions) => excludeActions(actions, [action]));
     return 'settled';
+  }
+
+  async function refetchAfterDelivery(): Promise<void> {
+    const { deliveredActions } = store.getState();
+    if (deliveredActions.length > 0 && (await refetchActiveQueries(queryClient))) {
+      store.setState((state) => ({ deliveredActions: excludeActions(state.deliveredActions, deliveredActions) }));
+    }
   }
 
   async function sendWaitingActions(): Promise<void> {
     clearTimeout(retryTimer);
+    // Repeats a refetch that did not reach the server.
+    void requestRefetch();
     while (currentSession && onlineManager.isOnline()) {
       const session = currentSession;
       const action = store.getState().actions.find(({ failure }) => !failure);
@@ -153,7 +189,7 @@ export function createActionQueue(device: DeviceServices, queryClient: QueryClie
       currentSession = session;
       activeRequest?.controller.abort();
       resetRetries();
-      store.setState({ actions: [] });
+      store.setState({ actions: [], deliveredActions: [] });
       if (session) {
         await updateActions(session, (actions) => actions);
       }

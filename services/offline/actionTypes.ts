@@ -3,8 +3,6 @@ import type { DeviceServices, LocalFile } from '@/services/device/types';
 export interface ActionContext {
   /** Stable across attempts. A create sends it as the record's id. */
   actionId: string;
-  /** When the user acted, as an ISO 8601 instant on the phone's clock. */
-  createdAt: string;
   device: DeviceServices;
   /** Spread into the request. It holds the token of the person who acted, whoever is signed in by then. */
   requestOptions: { auth: string; signal: AbortSignal };

@@ -13,6 +13,7 @@ import {
   getHomeOptions,
   getMeetingOptions,
   listMeetingsInfiniteOptions,
+  listNotificationsInfiniteOptions,
   listPendingStepsOptions,
   listVehicleRequestsInfiniteOptions,
 } from '@/services/api/generated/@tanstack/react-query.gen';
@@ -66,6 +67,7 @@ export async function prefetchOfflineData({ queryClient }: AppServices): Promise
     queryClient.query({ ...listPendingStepsOptions(), ...PREFETCH_OPTIONS }),
     queryClient.query({ ...buildMenusOptions(), ...PREFETCH_OPTIONS }),
     queryClient.query({ ...accessPassOptions, ...PREFETCH_OPTIONS }),
+    queryClient.infiniteQuery({ ...listNotificationsInfiniteOptions(), ...PAGED_PREFETCH_OPTIONS }),
     prefetchInbox(queryClient),
     prefetchMeetings(queryClient),
     prefetchVehicleRequests(queryClient, 'requester'),

@@ -6,6 +6,9 @@ const INITIAL_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 60_000;
 const UNAVAILABLE_STATUS_CODES = [502, 503, 504];
 
+/** An upload has a long overall timeout, which would hold up the queue on a connection that has stopped responding. */
+export const UPLOAD_STALL_TIMEOUT_MS = 90_000;
+
 /** Bounds how long one request that always fails on the server can hold up the actions behind it. */
 export const MAX_SERVER_ERROR_COUNT = 5;
 

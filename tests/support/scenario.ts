@@ -29,7 +29,7 @@ function buildAction<Type extends ActionType>(type: Type, payload: ActionPayload
   return { type, payload, subject: '测试' };
 }
 
-function buildTripFields(destination: string) {
+function buildVehicleRequestFields(destination: string) {
   return {
     startAt: getInstantAfterHours(0),
     endAt: getInstantAfterHours(2),
@@ -59,16 +59,16 @@ export async function createScenario(server: TestServer) {
     return postAsManager(`/meetings/${draft.id}/send`);
   }
 
-  async function assignTrip(): Promise<{ id: string }> {
+  async function assignVehicleRequest(): Promise<{ id: string }> {
     const vehicle = await postAsManager('/vehicles', { plate: `溪A${1000 + scenarioNumber}`, seats: 4 });
     const driver = await postAsManager('/drivers', { personId: account.id });
-    const request = (await colleague.api.post('/vehicle-requests', buildTripFields('柳湾乡'))).data;
+    const request = (await colleague.api.post('/vehicle-requests', buildVehicleRequestFields('柳湾乡'))).data;
     return postAsManager(`/vehicle-requests/${request.id}/approve`, { vehicleId: vehicle.id, driverId: driver.id });
   }
 
   const document = await routeDocument();
   const meeting = await sendMeeting();
-  const trip = await assignTrip();
+  const assignedRequest = await assignVehicleRequest();
   const menuDate = shiftIsoDate(Date.now(), 2 + scenarioNumber);
   const menu: MenuResponse = await postAsManager('/menus', { date: menuDate, meal: 'lunch', items: ['红烧排骨'] });
 
@@ -84,13 +84,17 @@ export async function createScenario(server: TestServer) {
       const precondition = { startAt: meeting.startAt, place: meeting.place, responseId };
       return buildAction('respondToMeeting', { meetingId: meeting.id, status, precondition });
     },
-    createVehicleRequest: (destination = '石桥镇') => buildAction('createVehicleRequest', buildTripFields(destination)),
+    createVehicleRequest: (destination = '石桥镇') =>
+      buildAction('createVehicleRequest', buildVehicleRequestFields(destination)),
     cancelVehicleRequest: (requestId: string) => buildAction('cancelVehicleRequest', { requestId }),
     completeVehicleRequest: () =>
-      buildAction('completeVehicleRequest', { requestId: trip.id, readings: { startOdometerKm: 1, endOdometerKm: 9 } }),
+      buildAction('completeVehicleRequest', {
+        requestId: assignedRequest.id,
+        readings: { startOdometerKm: 1, endOdometerKm: 9 },
+      }),
   } satisfies Record<ActionType, unknown>;
 
-  async function fetchTrips(scope: string, tab: string) {
+  async function fetchVehicleRequests(scope: string, tab: string) {
     const { data } = await account.api.get<VehicleRequestPage>('/vehicle-requests', { params: { scope, tab } });
     return data.items.map(({ destination, state }) => `${destination} ${state}`).sort();
   }
@@ -106,11 +110,25 @@ export async function createScenario(server: TestServer) {
       stepStates: routedDocument.data.steps.map(({ state }) => state),
       sentTitles: sentDocuments.data.items.map(({ title }) => title),
       invitationStatus: (await account.api.get<MeetingDetail>(`/meetings/${meeting.id}`)).data.invitation?.status,
-      requestedTrips: [...(await fetchTrips('requester', 'open')), ...(await fetchTrips('requester', 'closed'))],
-      drivenTrips: await fetchTrips('driver', 'closed'),
+      ownRequests: [
+        ...(await fetchVehicleRequests('requester', 'open')),
+        ...(await fetchVehicleRequests('requester', 'closed')),
+      ],
+      drivenRequests: await fetchVehicleRequests('driver', 'closed'),
       colleagueNotifications: notifications.data.items.map(({ kind }) => kind),
     };
   }
 
-  return { account, manager, colleague, document, meeting, menu, actions, routeDocument, fetchServerState };
+  return {
+    account,
+    manager,
+    colleague,
+    document,
+    meeting,
+    menu,
+    assignedRequest,
+    actions,
+    routeDocument,
+    fetchServerState,
+  };
 }

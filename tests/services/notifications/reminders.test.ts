@@ -39,6 +39,18 @@ test('a reminder that has fired is not repeated after a restart', async () => {
   expect(calls.filter(([{ id }]) => id === steps[0].id)).toHaveLength(1);
 });
 
+test('a launch restores a reminder that the system has deleted', async () => {
+  const { phone } = fixture;
+  const { steps } = await receiveDocumentDueIn(2);
+  await phone.device.notificationCenter.removeAllNotifications();
+  phone.disconnect();
+
+  await phone.restartApp();
+  await phone.services.synchronize();
+
+  expect(getReminders()).toMatchObject([{ id: steps[0].id }]);
+});
+
 test('a step that was done on another phone loses its reminder', async () => {
   const { steps } = await receiveDocumentDueIn(2);
   await fixture.scenario.account.api.post(`/route-steps/${steps[0].id}/read`, {});

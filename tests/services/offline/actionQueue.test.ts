@@ -1,7 +1,6 @@
-import { PDF_FILE } from '@/e2e/support/documents';
 import { REQUEST_TIMEOUT_MS } from '@/services/api/httpClient';
-import type { QueuedAction } from '@/services/offline/actionQueue';
-import { getRetryDelayMs, MAX_SERVER_ERROR_COUNT } from '@/services/offline/retryPolicy';
+import type { NewAction } from '@/services/offline/actionQueue';
+import { getRetryDelayMs, MAX_SERVER_ERROR_COUNT, UPLOAD_STALL_TIMEOUT_MS } from '@/services/offline/retryPolicy';
 import { getInstantAfterHours, type Scenario } from '@/tests/support/scenario';
 import { setUpPhoneFixture } from '@/tests/support/testPhone';
 
@@ -11,9 +10,24 @@ function getFailureCodes() {
   return fixture.phone.getQueuedActions().map(({ failure }) => failure?.code);
 }
 
-async function expectOneRequestedTrip() {
-  expect((await fixture.scenario.fetchServerState()).requestedTrips).toEqual(['石桥镇 pending']);
+async function expectOneVehicleRequest() {
+  expect((await fixture.scenario.fetchServerState()).ownRequests).toEqual(['石桥镇 pending']);
   expect(fixture.phone.getQueuedActions()).toEqual([]);
+}
+
+/** Leave the first attempt without a response for `timeoutMs`, then wait until the automatic retry has succeeded. */
+async function sendAfterTimeout(action: NewAction, timeoutMs: number) {
+  const { phone } = fixture;
+  jest.useFakeTimers({ doNotFake: ['Date', 'nextTick', 'setImmediate', 'queueMicrotask'] });
+  phone.proxy.setFault('holdRequest');
+  await phone.enqueueAction(action);
+  await phone.proxy.waitUntilHeld();
+  const queueEmptied = new Promise<void>((resolve) => {
+    phone.services.actionQueue.store.subscribe(({ actions }) => actions.length === 0 && resolve());
+  });
+  phone.proxy.setFault(null);
+  await jest.advanceTimersByTimeAsync(timeoutMs + getRetryDelayMs(1));
+  await queueEmptied;
 }
 
 describe('an action takes effect once', () => {
@@ -25,7 +39,7 @@ describe('an action takes effect once', () => {
     await phone.restartApp();
     await phone.reconnect();
 
-    await expectOneRequestedTrip();
+    await expectOneVehicleRequest();
   });
 
   test.each(['holdRequest', 'holdResponse'] as const)('after a kill in mid-request (%s)', async (fault) => {
@@ -37,7 +51,7 @@ describe('an action takes effect once', () => {
     await phone.restartApp();
     await phone.reconnect();
 
-    await expectOneRequestedTrip();
+    await expectOneVehicleRequest();
   });
 
   test('after a lost response', async () => {
@@ -49,24 +63,19 @@ describe('an action takes effect once', () => {
     await phone.reconnect();
 
     expect(phone.proxy.forwardedRequests.length).toBeGreaterThan(1);
-    await expectOneRequestedTrip();
+    await expectOneVehicleRequest();
   });
 
   test('after a timeout on a connected but dead network, without a reconnect event', async () => {
-    const { phone, scenario } = fixture;
-    jest.useFakeTimers({ doNotFake: ['Date', 'nextTick', 'setImmediate', 'queueMicrotask'] });
-    phone.proxy.setFault('holdRequest');
-    await phone.enqueueAction(scenario.actions.createVehicleRequest());
-    await phone.proxy.waitUntilHeld();
-    const queueEmptied = new Promise<void>((resolve) => {
-      phone.services.actionQueue.store.subscribe(({ actions }) => actions.length === 0 && resolve());
-    });
+    await sendAfterTimeout(fixture.scenario.actions.createVehicleRequest(), REQUEST_TIMEOUT_MS);
 
-    phone.proxy.setFault(null);
-    await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS + getRetryDelayMs(0));
-    await queueEmptied;
+    await expectOneVehicleRequest();
+  });
 
-    await expectOneRequestedTrip();
+  test('after its upload has stalled', async () => {
+    await sendAfterTimeout(fixture.scenario.actions.sendDocument('请示'), UPLOAD_STALL_TIMEOUT_MS);
+
+    expect((await fixture.scenario.fetchServerState()).sentTitles).toEqual(['请示']);
   });
 });
 
@@ -78,7 +87,7 @@ test('actions are sent in the order in which they were queued', async () => {
 
   await phone.reconnect();
 
-  expect((await scenario.fetchServerState()).requestedTrips).toEqual(['石桥镇 cancelled']);
+  expect((await scenario.fetchServerState()).ownRequests).toEqual(['石桥镇 cancelled']);
 });
 
 test('an action that cannot be stored is not sent', async () => {
@@ -89,29 +98,6 @@ test('an action that cannot be stored is not sent', async () => {
   await phone.replayQueue();
 
   expect(phone.proxy.forwardedRequests).toEqual([]);
-});
-
-test('a queue stored in format version 1 is sent with its attachment', async () => {
-  const { phone, scenario } = fixture;
-  const { account, colleague } = scenario;
-  const id = crypto.randomUUID();
-  const action: QueuedAction = {
-    id,
-    type: 'sendDocument',
-    payload: { id, title: '请示', mode: 'sign', recipientIds: [colleague.id] },
-    subject: '请示',
-    createdAt: '2027-01-11T01:00:00.000Z',
-    attachment: { name: '请示.pdf', mimeType: 'application/pdf', sizeBytes: PDF_FILE.buffer.length },
-  };
-  const storedQueue = JSON.stringify({ version: 1, actions: [action] });
-  await phone.device.recordStorage.setItem(`actionQueue.${account.id}`, storedQueue);
-  await phone.device.queuedFiles.importFile(`${account.id}_${id}`, scenario.actions.sendDocument().attachment.uri);
-
-  await phone.restartApp();
-  await phone.replayQueue();
-
-  const { data } = await colleague.api.get(`/documents/${id}/file`, { responseType: 'arraybuffer' });
-  expect(PDF_FILE.buffer.equals(data)).toBe(true);
 });
 
 test('an attachment is deleted once it is uploaded', async () => {
@@ -161,7 +147,7 @@ describe('a rejected action', () => {
     await phone.restartApp();
 
     expect(getFailureCodes()).toEqual([rejection.code]);
-    expect((await scenario.fetchServerState()).requestedTrips).toHaveLength(1);
+    expect((await scenario.fetchServerState()).ownRequests).toHaveLength(1);
   });
 
   test('is sent again only when the user retries it', async () => {

@@ -31,6 +31,7 @@ test('a sync stores what a cold start needs', async () => {
     'listDocuments',
     'listMeetings',
     'listMenus',
+    'listNotifications',
     'listPendingSteps',
     'listUnreadNotifications',
     'listVehicleRequests',

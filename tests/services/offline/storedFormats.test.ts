@@ -1,0 +1,89 @@
+/** Phones hold records in these formats. If a test fails, add a conversion and leave the stored records as they are. */
+import { PDF_FILE } from '@/e2e/support/documents';
+import { directoryOptions } from '@/services/directory/queries';
+import { getInstantAfterHours, type Scenario } from '@/tests/support/scenario';
+import { setUpPhoneFixture } from '@/tests/support/testPhone';
+
+import storedQueue from './storedQueue.v1.json';
+
+const ATTACHMENT_ACTION_ID = '00000000-0000-4000-8000-000000000005';
+
+const fixture = setUpPhoneFixture();
+
+/** Return the values of the stored queue's placeholders, which depend on the server's records or on the date. */
+function getPlaceholderValues(scenario: Scenario): Record<string, string> {
+  return {
+    assignedRequestId: scenario.assignedRequest.id,
+    colleagueId: scenario.colleague.id,
+    documentId: scenario.document.id,
+    dueAt: getInstantAfterHours(24),
+    meetingId: scenario.meeting.id,
+    meetingStartAt: scenario.meeting.startAt,
+    menuId: scenario.menu.id,
+    newDocumentId: crypto.randomUUID(),
+    newRequestId: crypto.randomUUID(),
+    stepId: scenario.document.steps[0].id,
+    requestEndAt: getInstantAfterHours(2),
+    requestStartAt: getInstantAfterHours(1),
+  };
+}
+
+describe('a queue stored in format version 1', () => {
+  let placeholderValues: Record<string, string>;
+  let queueJson: string;
+
+  beforeEach(async () => {
+    const { phone, scenario } = fixture;
+    const { uri } = scenario.actions.sendDocument().attachment;
+    placeholderValues = getPlaceholderValues(scenario);
+    queueJson = JSON.stringify(storedQueue).replace(/\{\{(\w+)\}\}/g, (_match, name) => placeholderValues[name]);
+    await phone.device.recordStorage.setItem(`actionQueue.${scenario.account.id}`, queueJson);
+    await phone.device.queuedFiles.importFile(`${scenario.account.id}_${ATTACHMENT_ACTION_ID}`, uri);
+    await phone.restartApp();
+  });
+
+  test('opens with every action and field', () => {
+    expect(fixture.phone.getQueuedActions()).toEqual(JSON.parse(queueJson).actions);
+  });
+
+  test('has each waiting action applied by the server', async () => {
+    await fixture.phone.replayQueue();
+
+    expect(await fixture.scenario.fetchServerState()).toMatchObject({
+      isMealBooked: true,
+      stepStates: ['read', 'pending'],
+      sentTitles: ['请示'],
+      invitationStatus: 'declined',
+      ownRequests: ['石桥镇 cancelled'],
+      drivenRequests: ['柳湾乡 completed'],
+    });
+  });
+
+  test('does not send its rejected action again', async () => {
+    await fixture.phone.replayQueue();
+
+    expect(fixture.phone.getQueuedActions()).toMatchObject([{ failure: { code: 'cutoff_passed' } }]);
+  });
+
+  test('uploads its attachment', async () => {
+    await fixture.phone.replayQueue();
+
+    const filePath = `/documents/${placeholderValues.newDocumentId}/file`;
+    const { data } = await fixture.scenario.colleague.api.get(filePath, { responseType: 'arraybuffer' });
+    expect(PDF_FILE.buffer.equals(data)).toBe(true);
+  });
+});
+
+test('a stored query opens with its data and its fetch time', async () => {
+  const { phone } = fixture;
+  const queryHash = `[{"_id":"getDirectory","baseURL":"${phone.device.serverUrl}"}]`;
+  await phone.device.recordStorage.setItem(`queryData.${queryHash}`, '{"departments":[],"people":[],"etag":"1"}');
+  await phone.device.recordStorage.setItem(`queryTime.${queryHash}`, '1799629200000');
+
+  await phone.restartApp();
+
+  expect(phone.services.queryClient.getQueryState(directoryOptions.queryKey)).toMatchObject({
+    data: { departments: [], people: [], etag: '1' },
+    dataUpdatedAt: 1799629200000,
+  });
+});
