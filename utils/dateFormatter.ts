@@ -1,9 +1,8 @@
-import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { zhCN } from 'date-fns/locale/zh-CN';
 import type { TFunction } from 'i18next';
 
-import { getDayOffset, toAgencyTime, type DateInput } from '@/utils/dates';
+import { formatAgencyTime, getDayOffset, type DateInput } from '@/utils/dates';
 
 /** Formats in Beijing time, whatever the phone's time zone. */
 export interface DateFormatter {
@@ -35,14 +34,14 @@ export interface DateFormatter {
 
 export function createDateFormatter(t: TFunction, language: string): DateFormatter {
   const locale = language === 'en' ? enUS : zhCN;
-  const formatPattern = (input: DateInput, pattern: string): string => format(toAgencyTime(input), pattern, { locale });
+  const formatPattern = (input: DateInput, pattern: string): string => formatAgencyTime(input, pattern, locale);
 
   const formatter: DateFormatter = {
     formatPattern,
     formatClockTime: (input) => formatPattern(input, 'HH:mm'),
     formatTimeWithSeconds: (input) => formatPattern(input, 'HH:mm:ss'),
     formatDay(input) {
-      const isCurrentYear = toAgencyTime(input).getFullYear() === toAgencyTime(Date.now()).getFullYear();
+      const isCurrentYear = formatPattern(input, 'yyyy') === formatPattern(Date.now(), 'yyyy');
       return formatPattern(input, t(isCurrentYear ? 'dates.dayPattern' : 'dates.fullDayPattern'));
     },
     formatFullDay: (input) => formatPattern(input, t('dates.fullDayPattern')),

@@ -1,6 +1,5 @@
 import type { DateTimePicker, DateTimePickerProps } from '@/services/device/types';
-import { toAgencyTime } from '@/utils/dates';
-import { format } from 'date-fns/format';
+import { formatAgencyTime } from '@/utils/dates';
 import type { ReactElement } from 'react';
 
 function BrowserPicker({ mode, value, isDark, onChange }: DateTimePickerProps): ReactElement {
@@ -9,7 +8,7 @@ function BrowserPicker({ mode, value, isDark, onChange }: DateTimePickerProps): 
     <input
       aria-label="Date and time"
       type={hasTime ? 'datetime-local' : 'date'}
-      defaultValue={format(toAgencyTime(value), hasTime ? "yyyy-MM-dd'T'HH:mm" : 'yyyy-MM-dd')}
+      defaultValue={formatAgencyTime(value, hasTime ? "yyyy-MM-dd'T'HH:mm" : 'yyyy-MM-dd')}
       onChange={({ target }) => target.value && onChange(new Date(`${target.value}${hasTime ? '' : 'T00:00'}+08:00`))}
       style={{ font: '20px system-ui', padding: 16, margin: 24, colorScheme: isDark ? 'dark' : 'light' }}
     />
