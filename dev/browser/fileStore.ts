@@ -1,14 +1,23 @@
 import type { FileStore } from '@/services/device/types';
+import { createSerialExecutor } from '@/utils/concurrency';
 
 /** A directory of the origin private file system. */
 export function createFileStore(directoryName: string): FileStore {
-  async function openDirectory(): Promise<FileSystemDirectoryHandle> {
-    return (await navigator.storage.getDirectory()).getDirectoryHandle(directoryName, { create: true });
+  const runSerially = createSerialExecutor();
+
+  /** Tasks do not overlap, because a listing during a write would include the empty file and its swap file. */
+  function runInDirectory<Result>(task: (directory: FileSystemDirectoryHandle) => Promise<Result>): Promise<Result> {
+    return runSerially(async () => {
+      const rootDirectory = await navigator.storage.getDirectory();
+      return task(await rootDirectory.getDirectoryHandle(directoryName, { create: true }));
+    });
   }
 
-  async function readFiles(): Promise<File[]> {
-    const handles = await Array.fromAsync((await openDirectory()).values());
-    return Promise.all(handles.filter((handle) => handle.kind === 'file').map((handle) => handle.getFile()));
+  function readFiles(): Promise<File[]> {
+    return runInDirectory(async (directory) => {
+      const handles = await Array.fromAsync(directory.values());
+      return Promise.all(handles.filter((handle) => handle.kind === 'file').map((handle) => handle.getFile()));
+    });
   }
 
   async function readFile(name: string): Promise<File | undefined> {
@@ -21,8 +30,10 @@ export function createFileStore(directoryName: string): FileStore {
       throw new Error(`download of name=${name} failed with status=${response.status}`);
     }
     const content = await response.blob();
-    const handle = await (await openDirectory()).getFileHandle(name, { create: true });
-    await content.stream().pipeTo(await handle.createWritable());
+    await runInDirectory(async (directory) => {
+      const handle = await directory.getFileHandle(name, { create: true });
+      await content.stream().pipeTo(await handle.createWritable());
+    });
     return URL.createObjectURL(content);
   }
 
@@ -42,7 +53,7 @@ export function createFileStore(directoryName: string): FileStore {
     },
     async deleteFile(name) {
       if (await readFile(name)) {
-        await (await openDirectory()).removeEntry(name);
+        await runInDirectory((directory) => directory.removeEntry(name));
       }
     },
   };
