@@ -9,7 +9,8 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 /** Point the generated client at the server, and end the session when the server rejects its token. */
 export function configureHttpClient(serverUrl: string, session: SessionManager): void {
   const getToken = (): string | undefined => session.store.getState()?.token;
-  const instance = axios.create({ timeout: REQUEST_TIMEOUT_MS });
+  // The generated client would copy its own `baseURL` into each query key, and stored keys must not depend on it.
+  const instance = axios.create({ baseURL: serverUrl, timeout: REQUEST_TIMEOUT_MS });
 
   instance.interceptors.response.use(undefined, async (error: AxiosError) => {
     decodeBinaryErrorBody(error);
@@ -21,7 +22,7 @@ export function configureHttpClient(serverUrl: string, session: SessionManager):
     throw error;
   });
 
-  client.setConfig({ axios: instance, baseURL: serverUrl, auth: getToken });
+  client.setConfig({ axios: instance, auth: getToken });
 }
 
 /** A request for a file receives its JSON error as bytes. */
