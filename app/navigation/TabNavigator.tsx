@@ -12,6 +12,7 @@ import { ProfileScreen } from '@/app/profile/ProfileScreen';
 import { Icon, Typography } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useHomeSummary } from '@/hooks/home/useHomeSummary';
+import { useRejectedActionCount } from '@/hooks/offline/useActionQueue';
 import type { TabRoutes } from '@/types/navigation';
 import { formatBadgeCount } from '@/utils/badgeCount';
 
@@ -47,6 +48,7 @@ export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const summary = useHomeSummary().data;
+  const rejectedActionCount = useRejectedActionCount();
   return (
     <Tab.Navigator
       screenOptions={{
@@ -68,7 +70,11 @@ export function TabNavigator(): ReactElement {
         options={getTabOptions(t('tabs.meetings'), 'calendar', summary?.unconfirmedMeetingCount)}
       />
       <Tab.Screen name="Directory" component={DirectoryScreen} options={getTabOptions(t('tabs.directory'), 'people')} />
-      <Tab.Screen name="Profile" component={ProfileScreen} options={getTabOptions(t('tabs.profile'), 'person')} />
+      <Tab.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={getTabOptions(t('tabs.profile'), 'person', rejectedActionCount)}
+      />
     </Tab.Navigator>
   );
 }

@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, ListRow } from '@/components/ui';
-import { useQueuedActions } from '@/hooks/offline/useActionQueue';
+import { useQueuedActions, useRejectedActionCount } from '@/hooks/offline/useActionQueue';
 
 export function ActionQueueRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const actions = useQueuedActions();
+  const rejectedCount = useRejectedActionCount();
   const rowProps = {
     icon: 'cloud-upload-outline',
     title: t('offline.queue.title'),
@@ -18,7 +19,6 @@ export function ActionQueueRow(): ReactElement {
   if (actions.length === 0) {
     return <ListRow {...rowProps} value={t('offline.queue.synced')} />;
   }
-  const rejectedCount = actions.filter(({ failure }) => failure).length;
   const hasRejections = rejectedCount > 0;
   return (
     <ListRow

@@ -21,6 +21,10 @@ export function useQueuedActions(): QueuedAction[] {
   return useStore(useServices().actionQueue.store, ({ actions }) => actions);
 }
 
+export function useRejectedActionCount(): number {
+  return useStore(useServices().actionQueue.store, ({ actions }) => actions.filter(({ failure }) => failure).length);
+}
+
 /** Return the actions of one type, oldest first, that a screen overlays on the server's data. */
 export function useWaitingActions<Type extends ActionType>(type: Type): QueuedAction<Type>[] {
   const actions = useQueuedActions();

@@ -9,6 +9,7 @@ export const offline = {
     emptyTitle: '没有待同步的操作',
     emptyMessage: '离线时的已阅、会议答复、订餐和用车申请会保存在这里，联网后自动提交',
     rejected: '未能提交',
+    rejection: '{{actionName}}未成功：{{reason}}',
     uploading: '上传中 {{percent}}%',
     discardTitle: '删除这项操作？',
     discardMessage: '删除后不会再提交。已送达服务器的操作不受影响。',

@@ -2,11 +2,12 @@ import { onlineManager, type QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
 
-import { parseFailure, type Failure } from '@/services/api/errors';
+import { i18n } from '@/config/i18n';
+import { getFailureMessage, parseFailure, type Failure } from '@/services/api/errors';
 import type { SignInResponse } from '@/services/api/generated';
 import { refetchActiveQueries } from '@/services/api/queryClient';
 import type { DeviceServices, LocalFile } from '@/services/device/types';
-import { showError } from '@/services/feedback';
+import { showErrorMessage } from '@/services/feedback';
 import { coalesceCalls, createSerialExecutor } from '@/utils/concurrency';
 
 import { loadAttachment, readActions, storeAttachment, writeActions, type QueuedAction } from './actionStorage';
@@ -58,6 +59,12 @@ export function selectWaitingActions<Type extends ActionType>(
   return [...deliveredActions, ...undeliveredActions].filter(
     (action): action is QueuedAction<Type> => action.type === type && !action.failure,
   );
+}
+
+/** The message names the action, because a rejection can arrive long after it and on any screen. */
+function showRejection({ type }: QueuedAction, failure: Failure): void {
+  const actionName = i18n.t(`actionNames.${type}`);
+  showErrorMessage(i18n.t('offline.queue.rejection', { actionName, reason: getFailureMessage(failure) }));
 }
 
 export function createActionQueue(device: DeviceServices, queryClient: QueryClient): ActionQueue {
@@ -142,8 +149,9 @@ export function createActionQueue(device: DeviceServices, queryClient: QueryClie
       if (errorKind !== 'rejection' && serverErrorCount < MAX_SERVER_ERROR_COUNT) {
         return 'needsRetry';
       }
-      showError(error);
-      await setFailure(session, action.id, parseFailure(error));
+      const failure = parseFailure(error);
+      showRejection(action, failure);
+      await setFailure(session, action.id, failure);
       void queryClient.invalidateQueries();
       return 'settled';
     }
