@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { setPhoneTime, setServerTime } from './support/clock';
 import { pickPerson } from './support/directory';
 import { expect, test as base } from './support/fixtures';
 import { disconnect, reconnect, restartOffline, waitForStoredQuery } from './support/offline';
@@ -260,6 +261,29 @@ test.describe('requester', () => {
     await pressButton(page, `呼叫${request.driver.name}`);
 
     expect(await getDeviceCalls(page, 'openUrl')).toEqual([`tel:${request.driver.phone}`]);
+  });
+});
+
+test.describe('as time passes', () => {
+  test.use({ hasOwnServer: true });
+
+  test('a request that ended without review is closed, and can be repeated', async ({
+    page,
+    server,
+    openApp,
+    scenario,
+  }) => {
+    const period = getFuturePeriod('09:00', '11:00');
+    await scenario.createRequest(period);
+    await setServerTime(server, period.endAt);
+    await setPhoneTime(page, period.endAt);
+    await openApp(scenario.requester);
+
+    await pressButton(page, /^公务用车/);
+    await page.getByRole('tab', { name: '已结束' }).click();
+    await pressButton(page, /已过期/);
+
+    await expect(page.getByRole('button', { name: '再次申请' })).toBeVisible();
   });
 });
 

@@ -30,6 +30,7 @@ export function MenuFormSheet({ date, meal, menu, onClose }: MenuSlot & { onClos
     resolver: createFormResolver(validateMenuCreate),
   });
   const items = useController({ control, name: 'items' });
+  const itemsError = items.fieldState.error;
   const cutoff = useController({ control, name: 'cutoffAt' });
   const [dishText, setDishText] = useState(items.field.value.join('\n'));
 
@@ -56,7 +57,7 @@ export function MenuFormSheet({ date, meal, menu, onClose }: MenuSlot & { onClos
         hint={t('dining.editor.dishesHint')}
         value={dishText}
         onChangeText={changeDishText}
-        errorMessage={items.fieldState.error?.message}
+        errorMessage={itemsError?.type === 'maxLength' ? t('dining.editor.dishTooLong') : itemsError?.message}
       />
       <View style={styles.rows}>
         <DateTimeRow

@@ -35,6 +35,7 @@ export const dining = {
     published: '菜单已发布',
     dishes: '菜品',
     dishesHint: '每行一道菜，也可用顿号或逗号分隔',
+    dishTooLong: '有一道菜的名称过长，请每行只填一道菜',
     cutoff: '截止时间',
     defaultCutoff: '前一天 16:00',
     delete: '撤下菜单',
