@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PersonPicker } from '@/components/people/PersonPicker';
 import { ChipTabs, DateTimeSheet, FilterButton, Row } from '@/components/ui';
@@ -30,12 +30,14 @@ export function AuditFilterBar({ filter, onChange }: AuditFilterBarProps): React
         onChange={(value) => onChange({ ...filter, category: value === 'all' ? undefined : value })}
       />
       <Row gap={spacing.xxl} style={styles.buttons}>
-        <ClearableFilter
-          value={date && formatDay(date)}
-          placeholder={t('audit.anyDate')}
-          onPick={() => setOpenPicker('date')}
-          onClear={() => onChange({ ...filter, date: undefined })}
-        />
+        <View style={styles.dateFilter}>
+          <ClearableFilter
+            value={date && formatDay(date)}
+            placeholder={t('audit.anyDate')}
+            onPick={() => setOpenPicker('date')}
+            onClear={() => onChange({ ...filter, date: undefined })}
+          />
+        </View>
         <ClearableFilter
           value={entity?.name}
           placeholder={t('audit.anyPerson')}
@@ -87,4 +89,5 @@ function ClearableFilter({ value, placeholder, onPick, onClear }: ClearableFilte
 
 const styles = StyleSheet.create({
   buttons: { marginVertical: -spacing.md },
+  dateFilter: { flexShrink: 0 },
 });

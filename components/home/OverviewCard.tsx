@@ -42,10 +42,12 @@ export function OverviewCard({ summary }: { summary: HomeResponse }): ReactEleme
         <Avatar name={person.name} size={48} tone="primaryFilled" />
         <View style={styles.identity}>
           <Row wraps style={styles.nameRow}>
-            <Typography variant="titleLarge">{person.name}</Typography>
+            <Typography variant="titleLarge" numberOfLines={2}>
+              {person.name}
+            </Typography>
             {person.isLeader ? <LeaderBadge /> : isOfficeAdmin && <Badge label={t('home.adminBadge')} tone="primary" />}
           </Row>
-          <Typography variant="bodySmall" color="textSecondary">
+          <Typography variant="bodySmall" color="textSecondary" numberOfLines={2}>
             {joinDetails(person.departmentName, person.title) || t('home.welcome')}
           </Typography>
         </View>

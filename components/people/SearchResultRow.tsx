@@ -12,6 +12,9 @@ import { HighlightedText } from './HighlightedText';
 import { LeaderBadge } from './LeaderBadge';
 import { PersonRow } from './PersonRow';
 
+// A longer name leaves no room for its pinyin.
+const MAX_DISPLAYED_SYLLABLE_COUNT = 4;
+
 interface SearchResultRowProps extends Partial<ListRowProps> {
   entry: SearchEntry;
   terms: SearchTerm[];
@@ -24,6 +27,7 @@ export function SearchResultRow({
   ...rowProps
 }: SearchResultRowProps): ReactElement {
   const pinyinMatch = highlightPinyin(person, terms);
+  const showsPinyin = pinyinMatch !== null && person.namePinyin.length <= MAX_DISPLAYED_SYLLABLE_COUNT;
   const matchedDetails = [person.duties, formatPhone(person.phone), person.officePhone].filter((detail) =>
     hasMatch(highlightText(detail, terms)),
   );
@@ -33,8 +37,8 @@ export function SearchResultRow({
       person={person}
       title={<HighlightedText hasFill segments={pinyinMatch?.name ?? highlightText(person.name, terms)} />}
       badge={
-        <Row gap={spacing.sm} style={pinyinMatch && styles.remainingWidth}>
-          {pinyinMatch && (
+        <Row gap={spacing.sm} style={showsPinyin && styles.remainingWidth}>
+          {showsPinyin && (
             <Typography variant="bodySmall" color="textSecondary" numberOfLines={1}>
               <HighlightedText segments={pinyinMatch.pinyin} />
             </Typography>

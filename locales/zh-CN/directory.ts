@@ -126,7 +126,7 @@ export const directory = {
     deleteConsequence: '删除后无法撤销，以往的签批记录不受影响。',
     deleted: '部门已删除',
     emptyTitle: '还没有部门',
-    emptyMessage: '先添加部门再录入人员；导入名单时也会自动创建',
+    emptyMessage: '请先添加部门，或在导入名单时自动创建',
     noMatchTitle: '没有找到相关部门',
     noMatchMessage: '试试名称中的其他字',
   },

@@ -14,9 +14,5 @@ async def list_member_names(client, department):
     return [person["name"] for person in people if person["departmentId"] == str(department.id)]
 
 
-async def deactivate_person(admin_client, person):
-    return get_body(await admin_client.post(f"/people/{person.id}/deactivate"))
-
-
 async def post_handover(admin_client, predecessor, **fields):
     return await admin_client.post(f"/people/{predecessor.id}/handover", json={"transferPhone": False} | fields)

@@ -2,8 +2,8 @@ import asyncio
 
 from heshu.audit.models import AuditAction, AuditEvent
 from heshu.directory.models import Role
-from tests.directory.helpers import deactivate_person, list_person_names
-from tests.helpers import get_body, get_error
+from tests.directory.helpers import list_person_names
+from tests.helpers import deactivate_person, get_body, get_error
 
 
 async def test_deactivation_signs_out_every_device(admin_client, staff_client, create_client):

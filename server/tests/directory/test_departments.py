@@ -4,8 +4,8 @@ from uuid import uuid4
 import pytest
 
 from heshu.directory.departments import MAX_DEPARTMENT_DEPTH
-from tests.directory.helpers import deactivate_person, list_department_names
-from tests.helpers import get_body, get_error
+from tests.directory.helpers import list_department_names
+from tests.helpers import deactivate_person, get_body, get_error
 
 
 @pytest.fixture

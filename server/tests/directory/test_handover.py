@@ -6,8 +6,8 @@ import pytest
 
 from heshu.audit.models import AuditAction, AuditEvent
 from heshu.auth.codes import issue_code
-from tests.directory.helpers import deactivate_person, list_person_names, post_handover
-from tests.helpers import get_body, get_error
+from tests.directory.helpers import list_person_names, post_handover
+from tests.helpers import deactivate_person, get_body, get_error
 
 WORK_PHONE = "19900000010"
 OWN_PHONE = "19900000011"

@@ -5,9 +5,9 @@ from datetime import timedelta
 
 import pytest
 
-from tests.directory.helpers import deactivate_person, post_handover
+from tests.directory.helpers import post_handover
 from tests.documents.helpers import create_routing, list_tab_ids, post_step_action
-from tests.helpers import START_TIME, get_body, get_error
+from tests.helpers import START_TIME, deactivate_person, get_body, get_error
 
 
 @pytest.fixture

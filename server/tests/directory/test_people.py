@@ -4,8 +4,8 @@ import pytest
 
 from heshu.audit.models import AuditAction, AuditEvent
 from heshu.directory.models import Role
-from tests.directory.helpers import deactivate_person, list_member_names
-from tests.helpers import get_body, get_error
+from tests.directory.helpers import list_member_names
+from tests.helpers import deactivate_person, get_body, get_error
 
 PHONE = "19900000032"
 

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.directory.helpers import deactivate_person, list_person_names
+from tests.directory.helpers import list_person_names
+from tests.helpers import deactivate_person
 
 
 async def get_etag(client):
