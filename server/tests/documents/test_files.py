@@ -1,9 +1,12 @@
 import errno
 import os
+import re
+from io import BytesIO
 from urllib.parse import unquote
+from zipfile import ZipFile
 
 import pytest
-from PIL import Image
+from PIL import ExifTags, Image
 
 from heshu.documents.file_validation import MAX_FILE_BYTES
 from tests.documents.helpers import (
@@ -22,11 +25,28 @@ def create_padded_jpeg(size_bytes):
     return create_image("JPEG").ljust(size_bytes, b"\0")
 
 
+def create_rotated_jpeg():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    return create_image("JPEG", exif=exif)
+
+
+def create_zipped_pdf():
+    stream = BytesIO()
+    with ZipFile(stream, "w") as archive:
+        archive.writestr("通知.pdf", PDF_CONTENT)
+    return stream.getvalue()
+
+
+def create_linearized_pdf(*, stated_size_bytes):
+    header, body = PDF_CONTENT.split(b"\n", 1)
+    return b"\n".join([header, b"99 0 obj <</Linearized 1/L %d/N 1>> endobj" % stated_size_bytes, body])
+
+
 @pytest.mark.parametrize(
     ("content", "expected_file_type", "expected_media_type"),
     [
         pytest.param(PDF_CONTENT, "pdf", "application/pdf", id="pdf"),
-        pytest.param(create_pdf(user_password=""), "pdf", "application/pdf", id="pdf with only an owner password"),
         pytest.param(create_image("JPEG"), "image", "image/jpeg", id="jpeg"),
         pytest.param(create_image("PNG"), "image", "image/png", id="png"),
     ],
@@ -41,16 +61,48 @@ async def test_type_is_judged_by_content(sender_client, staff_client, content, e
 
 
 @pytest.mark.parametrize(
+    "content",
+    [
+        pytest.param(create_pdf(user_password=""), id="pdf with only an AES owner password"),
+        pytest.param(create_pdf(user_password="", algorithm="RC4-128"), id="pdf with only an RC4 owner password"),
+        pytest.param(b" " * 1024 + PDF_CONTENT, id="pdf with leading bytes"),
+        pytest.param(PDF_CONTENT + b"<html>" * 1000, id="pdf with trailing bytes"),
+        pytest.param(re.sub(rb"startxref\s+\d+", b"startxref 7", PDF_CONTENT), id="pdf with a wrong xref offset"),
+        pytest.param(PDF_CONTENT.partition(b"startxref")[0], id="pdf without an xref offset"),
+        pytest.param(PDF_CONTENT.replace(b"%%EOF", b""), id="pdf without an end marker"),
+        pytest.param(create_linearized_pdf(stated_size_bytes=5000), id="linearized pdf that an editor shrank"),
+        pytest.param(create_rotated_jpeg(), id="rotated jpeg"),
+        pytest.param(create_image("JPEG", mode="CMYK", progressive=True), id="progressive cmyk jpeg"),
+        pytest.param(create_image("MPO", save_all=True, append_images=[Image.new("L", (8, 8))]), id="mpo photo"),
+        pytest.param(create_image("JPEG") + b"\0\0\0\x18ftypmp42", id="photo with an appended video"),
+    ],
+)
+async def test_file_that_a_viewer_opens_is_stored_unchanged(sender_client, staff_client, content):
+    document = await create_routing(sender_client, [staff_client], file=("扫描件", content))
+
+    assert (await staff_client.get(document["fileUrl"])).content == content
+
+
+@pytest.mark.parametrize(
     ("content", "expected_error"),
     [
         pytest.param(b"", (415, "unsupported_file_type"), id="empty"),
         pytest.param(b"PK\x03\x04word/document.xml", (415, "unsupported_file_type"), id="docx"),
+        pytest.param(create_zipped_pdf(), (415, "unsupported_file_type"), id="zipped pdf"),
         pytest.param(create_image("GIF"), (415, "unsupported_file_type"), id="gif"),
         pytest.param(PDF_CONTENT[:200], (422, "file_damaged"), id="truncated pdf"),
+        pytest.param(
+            create_linearized_pdf(stated_size_bytes=5000)[:-10], (422, "file_damaged"), id="truncated linearized"
+        ),
         pytest.param(create_pdf(page_count=0), (422, "file_damaged"), id="pdf without pages"),
         pytest.param(create_image("JPEG")[:1500], (422, "file_damaged"), id="truncated jpeg"),
         pytest.param(create_image("PNG")[:1500], (422, "file_damaged"), id="truncated png"),
         pytest.param(create_pdf(user_password="secret"), (422, "file_password_protected"), id="password"),
+        pytest.param(
+            create_pdf(user_password="").replace(b"/Standard", b"/Adobe.PubSec"),
+            (422, "file_password_protected"),
+            id="certificate",
+        ),
     ],
 )
 async def test_unusable_file_is_rejected_with_the_cause(sender_client, staff_client, content, expected_error):

@@ -2,6 +2,8 @@ from hashlib import sha256
 from io import BytesIO
 
 import pytest
+from fontTools.fontBuilder import FontBuilder
+from fontTools.pens.ttGlyphPen import TTGlyphPen
 from pypdf import PdfReader
 from pypdfium2 import PdfDocument
 
@@ -15,6 +17,25 @@ async def get_slip(client, document):
 def extract_text(slip):
     """Return the text as PDFium, Android's PDF engine, reads it. Whitespace depends on wrapping and is removed."""
     return "".join("".join(page.get_textpage().get_text_bounded().split()) for page in PdfDocument(slip))
+
+
+def write_single_glyph_font(font_path, character):
+    pen = TTGlyphPen(None)
+    pen.moveTo((0, 0))
+    pen.lineTo((500, 800))
+    pen.lineTo((1000, 0))
+    pen.closePath()
+    glyph_names = [".notdef", "triangle"]
+    builder = FontBuilder(unitsPerEm=1000)
+    builder.setupGlyphOrder(glyph_names)
+    builder.setupCharacterMap({ord(character): "triangle"})
+    builder.setupGlyf(dict.fromkeys(glyph_names, pen.glyph()))
+    builder.setupHorizontalMetrics(dict.fromkeys(glyph_names, (1000, 0)))
+    builder.setupHorizontalHeader(ascent=800, descent=-200)
+    builder.setupNameTable({"familyName": "Extra", "styleName": "Regular"})
+    builder.setupOS2(fsType=0)
+    builder.setupPost()
+    builder.save(font_path)
 
 
 async def test_slip_shows_the_document_and_each_opinion(sender_client, recipient_clients):
@@ -48,6 +69,8 @@ async def test_slip_names_the_delegate(sign_routing, sender_client, recipient_cl
     ("comment", "expected_text"),
     [
         pytest.param("刘䶮、王𠅤、李𬀩", "刘䶮、王𠅤、李𬀩", id="rare name characters"),
+        pytest.param("𠮷田、陈𡛟、李𤋮", "𠮷田、陈𡛟、李𤋮", id="characters of the fallback fonts"),
+        pytest.param("同\u200b意\ufe0f@林晓雯\u2005办理", "同意@林晓雯办理", id="invisible characters"),
         pytest.param("<b>同意</b>**{nb}**&amp;", "<b>同意</b>**{nb}**&amp;", id="markup"),
         pytest.param("同意👍", "同意[U+1F44D]", id="character without a glyph"),
     ],
@@ -56,6 +79,16 @@ async def test_no_character_of_a_comment_is_lost(sign_routing, recipient_clients
     await post_step_action(recipient_clients[0], sign_routing["steps"][0], "approve", comment=comment)
 
     assert expected_text in extract_text(await get_slip(recipient_clients[0], sign_routing))
+
+
+async def test_extra_font_prints_a_character_that_the_bundled_fonts_lack(
+    sender_client, create_client, settings, monkeypatch, tmp_path
+):
+    write_single_glyph_font(tmp_path / "ExtraB.ttf", "𪚥")
+    monkeypatch.setattr(settings, "slip_extra_font", tmp_path / "ExtraB.ttf")
+    document = await create_routing(sender_client, [await create_client(name="张𪚥")])
+
+    assert "张𪚥" in extract_text(await get_slip(sender_client, document))
 
 
 @pytest.mark.parametrize("comment", ["阅" * 500, "阅\n" * 100], ids=["long", "many lines"])

@@ -64,6 +64,11 @@ class SlipContent:
     entries: list[SlipEntry]
     footer: str
 
+    @property
+    def full_text(self) -> str:
+        entry_texts = [entry.heading + entry.comment + entry.signature for entry in self.entries]
+        return "".join([self.heading, *self.values_by_label.values(), *entry_texts, self.footer])
+
 
 def build_slip_content(document: Document, *, agency_name: str, now: datetime) -> SlipContent:
     file = document.file

@@ -1,16 +1,13 @@
 """The A4 layout of the routing slip. Rendering blocks, so it runs in a thread."""
 
-from typing import cast
+from pathlib import Path
 
 from fpdf import FPDF, Align, FontFace, XPos, YPos
-from fpdf.enums import WrapMode
-from fpdf.fonts import TTFFont
-from pylopdf_fonts_zh_cn import serif_path
 
 from heshu.documents.line_breaking import wrap_paragraph
 from heshu.documents.slip_content import SlipContent, SlipEntry
+from heshu.documents.slip_fonts import replace_missing_characters, select_font_paths
 
-_FONT_FAMILY = "noto-serif-sc"
 _RED = (194, 43, 43)
 _BLACK = (0, 0, 0)
 
@@ -18,11 +15,14 @@ _BLACK = (0, 0, 0)
 _MARGIN = 20
 _LINE_HEIGHT = 7
 _GAP = 2.5
+_LABEL_WIDTH = 24
+_CELL_PADDING = 1.5
 _MIN_ENTRY_HEIGHT = 3 * _LINE_HEIGHT + 2 * _GAP
 
 
-def render_slip(content: SlipContent) -> bytes:
-    pdf = _SlipPdf(content.footer)
+def render_slip(content: SlipContent, *, extra_font_path: Path | None) -> bytes:
+    font_paths = select_font_paths(content.full_text, extra_font_path=extra_font_path)
+    pdf = _SlipPdf(footer_text=content.footer, font_paths=font_paths)
     pdf.add_page()
     pdf.write_paragraph(content.heading, font_size=22, line_height=11, align=Align.C, color=_RED)
     pdf.ln(2 * _GAP)
@@ -36,13 +36,17 @@ def render_slip(content: SlipContent) -> bytes:
 
 
 class _SlipPdf(FPDF):
-    def __init__(self, footer_text: str) -> None:
+    def __init__(self, *, footer_text: str, font_paths: list[Path]) -> None:
         super().__init__(format="A4")
         self._footer_text = footer_text
+        self._font_paths = font_paths
         # The default alias would replace "{nb}" in a user's text with the page count.
         self.alias_nb_pages("")
-        self.add_font(_FONT_FAMILY, fname=serif_path())
-        self.set_font(_FONT_FAMILY)
+        for font_path in font_paths:
+            self.add_font(font_path.stem, fname=font_path)
+        main_family, *fallback_families = [font_path.stem for font_path in font_paths]
+        self.set_font(main_family)
+        self.set_fallback_fonts(fallback_families)
         self.set_margin(_MARGIN)
         self.set_draw_color(*_RED)
 
@@ -64,7 +68,7 @@ class _SlipPdf(FPDF):
         self.multi_cell(
             w=0,
             h=line_height,
-            text="\n".join(map(self._wrap_paragraph, text.splitlines())),
+            text="\n".join(self._wrap_paragraph(line, self.epw - 2 * self.c_margin) for line in text.splitlines()),
             align=align,
             new_x=XPos.LMARGIN,
             new_y=YPos.NEXT,
@@ -73,14 +77,16 @@ class _SlipPdf(FPDF):
     def write_fields(self, values_by_label: dict[str, str]) -> None:
         self.set_font_size(10.5)
         self.set_text_color(*_BLACK)
+        value_width = self.epw - _LABEL_WIDTH
         with self.table(
-            col_widths=(1, 6), first_row_as_headings=False, line_height=6, padding=1.5, wrapmode=WrapMode.CHAR
+            col_widths=(_LABEL_WIDTH, value_width), first_row_as_headings=False, line_height=6, padding=_CELL_PADDING
         ) as table:
             for label, value in values_by_label.items():
                 row = table.row()
                 row.cell(label, align=Align.C, style=FontFace(color=_RED))
                 # A table row cannot span pages, so line breaks in a value become spaces.
-                row.cell(self._escape_missing_glyphs(" ".join(value.splitlines())), align=Align.L)
+                paragraph = " ".join(value.splitlines())
+                row.cell(self._wrap_paragraph(paragraph, value_width - 2 * _CELL_PADDING), align=Align.L)
 
     def write_entry(self, entry: SlipEntry) -> None:
         if self.will_page_break(_MIN_ENTRY_HEIGHT):
@@ -97,16 +103,6 @@ class _SlipPdf(FPDF):
         self.ln(_GAP)
         self.line(self.l_margin, self.y, self.w - self.r_margin, self.y)
 
-    def _wrap_paragraph(self, paragraph: str) -> str:
-        text_width = self.epw - 2 * self.c_margin
-        return wrap_paragraph(
-            self._escape_missing_glyphs(paragraph), max_width=text_width, measure_width=self.get_string_width
-        )
-
-    def _escape_missing_glyphs(self, line: str) -> str:
-        """Print a character that the font lacks as its code point, because fpdf2 would omit it."""
-        code_points = cast(TTFFont, self.current_font).cmap
-        return "".join(
-            character if ord(character) in code_points else f"[U+{ord(character):04X}]"
-            for character in line.expandtabs(4)
-        )
+    def _wrap_paragraph(self, paragraph: str, max_width: float) -> str:
+        printable_text = replace_missing_characters(paragraph, self._font_paths)
+        return wrap_paragraph(printable_text, max_width=max_width, measure_width=self.get_string_width)

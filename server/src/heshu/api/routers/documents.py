@@ -98,10 +98,13 @@ async def get_document_file(
 
 
 @router.get("/documents/{document_id}/slip", response_class=PdfResponse, dependencies=[_FILE_PROCESSING_LIMIT])
-async def export_routing_slip(document_id: UUID, db_session: DbSession, actor: CurrentPerson, now: Now) -> PdfResponse:
+async def export_routing_slip(
+    document_id: UUID, db_session: DbSession, settings: ProcessSettings, actor: CurrentPerson, now: Now
+) -> PdfResponse:
     document = await open_document(db_session, document_id=document_id, actor=actor, now=now)
     content = build_slip_content(document, agency_name=(await get_agency_settings(db_session)).name, now=now)
-    return PdfResponse(await asyncio.to_thread(render_slip, content), file_stem=f"处理单-{document.title}")
+    slip = await asyncio.to_thread(render_slip, content, extra_font_path=settings.slip_extra_font)
+    return PdfResponse(slip, file_stem=f"处理单-{document.title}")
 
 
 @router.put("/documents/{document_id}/draft", dependencies=[_FILE_PROCESSING_LIMIT])
