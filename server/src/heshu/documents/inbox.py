@@ -1,5 +1,6 @@
 """The four tabs of a person's inbox."""
 
+import re
 from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
@@ -14,6 +15,9 @@ from heshu.documents.models import Document, DoneEntry, StepAction
 from heshu.documents.permissions import ACTIONABLE_STEPS, CAN_OPEN, CAN_REASSIGN, get_viewer_parameters
 from heshu.documents.responses import build_document_response
 from heshu.documents.schemas import DocumentPage, InboxTab
+
+# Brackets separate terms, because the 〔〕 of a reference number are often typed as [], 【】 or （）.
+_SEARCH_TERM = re.compile(r"[^\s〔〕﹝﹞\[\]［］【】()（）]+")
 
 # Later than any `InputInstant`, so a document without a due date sorts last.
 _MAX_DUE_AT = datetime(2100, 1, 1, tzinfo=UTC)
@@ -37,7 +41,7 @@ async def list_documents(
     db_session: AsyncSession, *, tab: InboxTab, search_text: str, cursor: str | None, actor: Person, now: datetime
 ) -> DocumentPage:
     statement = _select_tab(tab, actor).options(joinedload(Document.file))
-    for term in search_text.split():
+    for term in _SEARCH_TERM.findall(search_text):
         columns = (Document.title, Document.reference_number, Document.author_name)
         statement = statement.where(or_(*(column.icontains(term, autoescape=True) for column in columns)))
     documents, next_cursor = await fetch_page(
