@@ -4,6 +4,7 @@ from tests.documents.helpers import (
     get_access_statuses,
     get_document,
     get_step_states,
+    list_notification_kinds,
     list_tab_ids,
     post_document_action,
     post_step_action,
@@ -17,6 +18,14 @@ async def test_withdrawal_ends_the_recipients_access(sign_routing, sender_client
     assert document["state"] == "withdrawn"
     assert await get_access_statuses(recipient_clients[0], sign_routing) == {404}
     assert await list_tab_ids(recipient_clients[0], "toSign") == []
+
+
+async def test_withdrawal_deletes_the_recipients_notifications(sign_routing, sender_client, recipient_clients):
+    assert await list_notification_kinds(recipient_clients[0]) == ["document_to_sign"]
+
+    await post_document_action(sender_client, sign_routing, "withdraw")
+
+    assert await list_notification_kinds(recipient_clients[0]) == []
 
 
 async def test_repeated_withdrawal_changes_nothing(sign_routing, sender_client):

@@ -17,7 +17,7 @@ from heshu.documents.loading import lock_document, lock_documents, lock_own_docu
 from heshu.documents.models import Document, DocumentFile, DocumentState
 from heshu.documents.routing import advance_routing, check_is_routing
 from heshu.documents.steps import cancel_unresolved_steps
-from heshu.notifications.recording import resolve_notifications
+from heshu.notifications.recording import delete_notifications
 
 
 def has_recorded_action(document: Document) -> bool:
@@ -66,5 +66,5 @@ async def _end_routing(db_session: AsyncSession, *, document: Document, now: dat
     if document.state is DocumentState.ROUTING:
         document.state = DocumentState.WITHDRAWN
     cancel_unresolved_steps(document.steps)
-    await resolve_notifications(db_session, subject_id=document.id, now=now)
+    await delete_notifications(db_session, subject_id=document.id)
     await advance_routing(db_session, document=document, now=now)
