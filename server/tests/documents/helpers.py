@@ -6,20 +6,20 @@ from pypdf import PdfWriter
 from tests.helpers import get_body
 
 
-def create_pdf(*, page_count=1, user_password=None):
+def create_pdf(*, page_count=1, user_password=None, algorithm="AES-256"):
     writer = PdfWriter()
     for _ in range(page_count):
         writer.add_blank_page(595, 842)
     if user_password is not None:
-        writer.encrypt(user_password, "owner-password", algorithm="AES-256")
+        writer.encrypt(user_password, "owner-password", algorithm=algorithm)
     stream = BytesIO()
     writer.write(stream)
     return stream.getvalue()
 
 
-def create_image(image_format):
+def create_image(image_format, *, mode="L", **save_options):
     stream = BytesIO()
-    Image.radial_gradient("L").save(stream, image_format)
+    Image.radial_gradient("L").convert(mode).save(stream, image_format, **save_options)
     return stream.getvalue()
 
 
@@ -57,10 +57,6 @@ async def post_document_action(client, document, action, **body):
 async def put_delegation(client, delegate_client, *, start_date="2027-01-11", end_date="2027-01-13"):
     body = {"delegateId": delegate_client.person_id, "startDate": start_date, "endDate": end_date}
     return await client.put("/delegation", json=body)
-
-
-async def deactivate_person(admin_client, client):
-    get_body(await admin_client.post(f"/people/{client.person_id}/deactivate"))
 
 
 async def hand_over_post(admin_client, predecessor_client, successor_client):

@@ -4,7 +4,6 @@ from dataclasses import dataclass
 from uuid import uuid4
 
 from tests.documents.helpers import (
-    deactivate_person,
     hand_over_post,
     post_document,
     post_document_action,
@@ -12,7 +11,7 @@ from tests.documents.helpers import (
     put_delegation,
     put_draft,
 )
-from tests.helpers import PersonClient, get_body
+from tests.helpers import PersonClient, deactivate_person, get_body
 
 STEP_ACTION_PATHS = {
     "markRead": "read",
@@ -21,6 +20,7 @@ STEP_ACTION_PATHS = {
     "transfer": "transfer",
     "addSigner": "add-signer",
     "reassign": "reassign",
+    "dismiss": "dismiss",
 }
 SUBMISSION_ID_FIELDS = {"editDraft": "id", "resubmit": "previousDocumentId"}
 
@@ -48,14 +48,15 @@ class RoutingDriver:
         return [*self.staff_clients, self.admin_client]
 
     async def list_allowed_actions(self, document_id):
-        allowed_actions = []
-        for client in self.get_active_clients():
-            response = await client.get(f"/documents/{document_id}")
-            if response.status_code != 404:
-                document = get_body(response)
-                names = [name for name in document["allowedActions"] if name != "exportSlip"]
-                allowed_actions += [AllowedAction(name, client, document) for name in names]
-        return allowed_actions
+        clients = self.get_active_clients()
+        return [action for client in clients for action in await list_client_actions(client, document_id)]
+
+    async def can_anyone_act(self, step, action_name):
+        # The assignee is asked first, which usually saves the other requests.
+        for client in sorted(self.get_active_clients(), key=lambda client: client.person.id != step.person_id):
+            if any(action.name == action_name for action in await list_client_actions(client, step.document_id)):
+                return True
+        return False
 
     async def send_document(self, sender_client, recipient_clients, **fields):
         document = get_body(await post_document(sender_client, recipient_clients, **fields))
@@ -82,7 +83,7 @@ class RoutingDriver:
         get_body(await put_delegation(client, delegate_client))
 
     async def deactivate_person(self, client, successor_client=None):
-        await deactivate_person(self.admin_client, client)
+        await deactivate_person(self.admin_client, client.person)
         self.staff_clients[self.staff_clients.index(client)] = await self.create_client()
         if successor_client:
             await self.hand_over_post(client, successor_client)
@@ -92,7 +93,7 @@ class RoutingDriver:
 
     async def _take_step_action(self, action, target_client):
         document = action.document
-        if action.name == "reassign":
+        if action.name in ("reassign", "dismiss"):
             step = next(step for step in document["steps"] if step["needsReassignment"])
         else:
             step = next(step for step in document["steps"] if step["id"] == document["actionableStepId"])
@@ -101,6 +102,17 @@ class RoutingDriver:
         check_response(response)
         if action.name == "addSigner" and response.is_success and response.json()["steps"] != document["steps"]:
             self.signature_counts_by_document_id[document["id"]] += 1
+
+
+async def list_client_actions(client, document_id):
+    response = await client.get(f"/documents/{document_id}")
+    if response.status_code == 404:
+        return []
+    document = get_body(response)
+    names = [name for name in document["allowedActions"] if name != "exportSlip"]
+    if "reassign" in names and document["mode"] == "read":
+        names.append("dismiss")
+    return [AllowedAction(name, client, document) for name in names]
 
 
 def check_response(response):

@@ -4,7 +4,6 @@ import pytest
 
 from tests.documents.helpers import (
     create_routing,
-    deactivate_person,
     get_access_statuses,
     get_document,
     get_step_states,
@@ -16,21 +15,21 @@ from tests.documents.helpers import (
     post_step_action,
     put_delegation,
 )
-from tests.helpers import get_body, get_error
+from tests.helpers import deactivate_person, get_body, get_error
 
 
 @pytest.fixture
 async def routing_without_sender(sign_routing, sender_client, recipient_clients, admin_client):
     """A routing whose second step awaits reassignment and whose sender is deactivated."""
     await post_step_action(recipient_clients[0], sign_routing["steps"][0], "approve", comment="内部意见")
-    await deactivate_person(admin_client, recipient_clients[1])
-    await deactivate_person(admin_client, sender_client)
+    await deactivate_person(admin_client, recipient_clients[1].person)
+    await deactivate_person(admin_client, sender_client.person)
     return sign_routing
 
 
 @pytest.mark.parametrize("index", [0, 1], ids=["pending", "waiting"])
 async def test_open_step_goes_to_the_sender(sign_routing, sender_client, recipient_clients, admin_client, index):
-    await deactivate_person(admin_client, recipient_clients[index])
+    await deactivate_person(admin_client, recipient_clients[index].person)
 
     step = (await get_document(sender_client, sign_routing))["steps"][index]
     assert (step["state"], step["needsReassignment"]) == ("skipped", True)
@@ -39,7 +38,7 @@ async def test_open_step_goes_to_the_sender(sign_routing, sender_client, recipie
 
 
 async def test_routing_stops_at_a_step_that_awaits_reassignment(sign_routing, recipient_clients, admin_client):
-    await deactivate_person(admin_client, recipient_clients[1])
+    await deactivate_person(admin_client, recipient_clients[1].person)
 
     document = get_body(await post_step_action(recipient_clients[0], sign_routing["steps"][0], "approve"))
 
@@ -47,7 +46,7 @@ async def test_routing_stops_at_a_step_that_awaits_reassignment(sign_routing, re
 
 
 async def test_reassigned_step_keeps_its_position(sign_routing, sender_client, recipient_clients, admin_client):
-    await deactivate_person(admin_client, recipient_clients[0])
+    await deactivate_person(admin_client, recipient_clients[0].person)
 
     step = sign_routing["steps"][0]
     document = get_body(await post_step_action(sender_client, step, "reassign", personId=admin_client.person_id))
@@ -57,7 +56,7 @@ async def test_reassigned_step_keeps_its_position(sign_routing, sender_client, r
 
 
 async def test_signature_cannot_be_dismissed(sign_routing, sender_client, recipient_clients, admin_client):
-    await deactivate_person(admin_client, recipient_clients[0])
+    await deactivate_person(admin_client, recipient_clients[0].person)
 
     response = await post_step_action(sender_client, sign_routing["steps"][0], "dismiss")
 
@@ -66,7 +65,7 @@ async def test_signature_cannot_be_dismissed(sign_routing, sender_client, recipi
 
 async def test_dismissing_the_last_reader_completes_the_document(sender_client, staff_client, admin_client):
     document = await create_routing(sender_client, [staff_client], mode="read")
-    await deactivate_person(admin_client, staff_client)
+    await deactivate_person(admin_client, staff_client.person)
 
     assert get_body(await post_step_action(sender_client, document["steps"][0], "dismiss"))["state"] == "completed"
 
@@ -74,7 +73,7 @@ async def test_dismissing_the_last_reader_completes_the_document(sender_client, 
 async def test_forwarded_reader_needs_no_reassignment(sign_routing, sender_client, staff_client, admin_client):
     await post_document_action(sender_client, sign_routing, "forward", personIds=[staff_client.person_id])
 
-    await deactivate_person(admin_client, staff_client)
+    await deactivate_person(admin_client, staff_client.person)
 
     step = (await get_document(sender_client, sign_routing))["steps"][-1]
     assert (step["state"], step["needsReassignment"]) == ("skipped", False)
@@ -116,13 +115,13 @@ async def test_repeated_reassignment_changes_nothing(routing_without_sender, adm
 
 
 async def test_admin_sees_nothing_while_the_sender_is_active(sign_routing, recipient_clients, admin_client):
-    await deactivate_person(admin_client, recipient_clients[0])
+    await deactivate_person(admin_client, recipient_clients[0].person)
 
     assert await get_access_statuses(admin_client, sign_routing) == {404}
 
 
 async def test_deactivated_person_cannot_be_a_recipient(sender_client, staff_client, admin_client):
-    await deactivate_person(admin_client, staff_client)
+    await deactivate_person(admin_client, staff_client.person)
 
     assert get_error(await post_document(sender_client, [staff_client])) == (409, "person_inactive")
 
@@ -130,7 +129,7 @@ async def test_deactivated_person_cannot_be_a_recipient(sender_client, staff_cli
 async def test_deactivating_the_delegate_ends_the_delegation(sender_client, staff_client, admin_client):
     await put_delegation(sender_client, staff_client)
 
-    await deactivate_person(admin_client, staff_client)
+    await deactivate_person(admin_client, staff_client.person)
 
     assert get_body(await sender_client.get("/delegation")) == {"delegation": None}
 
@@ -139,7 +138,7 @@ async def test_approval_during_deactivation_leaves_no_step_with_that_person(
     sign_routing, recipient_clients, admin_client
 ):
     await asyncio.gather(
-        deactivate_person(admin_client, recipient_clients[1]),
+        deactivate_person(admin_client, recipient_clients[1].person),
         post_step_action(recipient_clients[0], sign_routing["steps"][0], "approve"),
     )
 

@@ -1,6 +1,5 @@
 from tests.documents.helpers import (
     create_routing,
-    deactivate_person,
     get_access_statuses,
     get_document,
     get_step_states,
@@ -8,6 +7,7 @@ from tests.documents.helpers import (
     list_tab_ids,
     post_step_action,
 )
+from tests.helpers import deactivate_person
 
 
 async def test_pending_step_moves_to_the_successor(sign_routing, recipient_clients, admin_client, staff_client):
@@ -20,7 +20,7 @@ async def test_pending_step_moves_to_the_successor(sign_routing, recipient_clien
 
 
 async def test_step_of_an_already_deactivated_person_moves(sign_routing, recipient_clients, admin_client, staff_client):
-    await deactivate_person(admin_client, recipient_clients[0])
+    await deactivate_person(admin_client, recipient_clients[0].person)
 
     await hand_over_post(admin_client, recipient_clients[0], staff_client)
 
