@@ -1,5 +1,6 @@
-import { pickPeople, pickPerson } from './support/directory';
+import { pickPerson } from './support/directory';
 import {
+  addRecipients,
   attachFile,
   createRouting,
   getTrailRow,
@@ -12,6 +13,8 @@ import {
 import { expect, test } from './support/fixtures';
 import { getVisibleText, openTab, pressButton } from './support/preview';
 import type { Account } from './support/testServer';
+
+const DAMAGED_FILE = { ...PDF_FILE, buffer: PDF_FILE.buffer.subarray(0, 200) };
 
 let sender: Account;
 let signer: Account;
@@ -27,8 +30,7 @@ test('a new routing reaches its signer with the entered fields', async ({ page, 
   await page.getByRole('textbox', { name: '文号' }).fill('溪政办〔2027〕3号');
   await attachFile(page, { ...PDF_FILE, name: '通知 (100%)"终稿".pdf' });
   await selectTab(page, '紧急');
-  await pressButton(page, '从通讯录添加');
-  await pickPeople(page, [signer.name]);
+  await addRecipients(page, [signer.name]);
 
   await pressButton(page, `发送给${signer.name}`);
 
@@ -61,9 +63,8 @@ test('a file over 20 MB is rejected when it is picked', async ({ page, openApp }
 test('a damaged file is rejected with the cause, and the form keeps its input', async ({ page, openApp }) => {
   await openApp(sender);
   await openRoutingForm(page);
-  await attachFile(page, { ...PDF_FILE, buffer: PDF_FILE.buffer.subarray(0, 200) });
-  await pressButton(page, '从通讯录添加');
-  await pickPeople(page, [signer.name]);
+  await attachFile(page, DAMAGED_FILE);
+  await addRecipients(page, [signer.name]);
 
   await pressButton(page, `发送给${signer.name}`);
 
@@ -71,12 +72,24 @@ test('a damaged file is rejected with the cause, and the form keeps its input', 
   await expect(page.getByRole('textbox', { name: '标题' })).toHaveValue('值班通知');
 });
 
+test('removing a rejected file removes its error message', async ({ page, openApp }) => {
+  await openApp(sender);
+  await openRoutingForm(page);
+  await attachFile(page, DAMAGED_FILE);
+  await addRecipients(page, [signer.name]);
+  await pressButton(page, `发送给${signer.name}`);
+  await getVisibleText(page, '文件已损坏').first().waitFor();
+
+  await pressButton(page, '移除文件');
+
+  await expect(getVisibleText(page, '文件已损坏')).toHaveCount(0);
+});
+
 test('a routing sent offline waits in Sent and is uploaded on reconnect', async ({ page, context, openApp }) => {
   await openApp(sender);
   await openRoutingForm(page);
   await attachFile(page);
-  await pressButton(page, '从通讯录添加');
-  await pickPeople(page, [signer.name]);
+  await addRecipients(page, [signer.name]);
   await context.setOffline(true);
 
   await pressButton(page, `发送给${signer.name}`);
@@ -93,8 +106,7 @@ test('a draft keeps its file and is finished later', async ({ page, openApp }) =
   await pressButton(page, '存草稿');
 
   await pressButton(page, /^值班通知.*草稿$/);
-  await pressButton(page, '从通讯录添加');
-  await pickPeople(page, [signer.name]);
+  await addRecipients(page, [signer.name]);
   await pressButton(page, `发送给${signer.name}`);
 
   await expect(page.getByRole('button', { name: '值班通知' })).toContainText('第 1/1 步');

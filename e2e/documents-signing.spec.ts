@@ -60,6 +60,19 @@ test('acceptance 4: a return at step 2 returns the document, and the sender sees
   await expect(getTrailRow(page, secondSigner.name)).toContainText('请补充经费来源');
 });
 
+test('approving the first pending document is four taps from Home', async ({ page, openApp }) => {
+  const { id, title } = await createRouting(sender, [firstSigner]);
+  await openApp(firstSigner);
+
+  await pressButton(page, /待我签批/);
+  await pressButton(page, new RegExp(`^${title}`));
+  await pressButton(page, '同意');
+  await pressButton(page, '确认同意');
+
+  await expect(getVisibleText(page, '签批已提交')).toBeVisible();
+  expect((await sender.api.get(`/documents/${id}`)).data.state).toBe('completed');
+});
+
 test('a return requires a comment', async ({ page, openApp }) => {
   const { title } = await createRouting(sender, [firstSigner]);
   await openApp(firstSigner);

@@ -19,7 +19,7 @@ interface AssignmentPickerProps {
 export function AssignmentPicker({ document, step, assignment, onClose }: AssignmentPickerProps): ReactElement {
   const { t } = useTranslation();
   const currentPerson = useCurrentPerson();
-  const assignStep = useAssignStep(assignment);
+  const assignStep = useAssignStep(step.id, assignment);
 
   function getDisabledReason({ id }: PersonResponse): string | undefined {
     if (hasTask(document, id, step.action)) {
@@ -38,7 +38,7 @@ export function AssignmentPicker({ document, step, assignment, onClose }: Assign
       confirmLabel: t(`documents.${assignment}.label`),
     });
     if (isConfirmed) {
-      assignStep.mutate({ path: { step_id: step.id }, body: { personId } });
+      assignStep.mutate({ personId });
     }
   }
 

@@ -2,7 +2,7 @@
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 
 import type { PdfRendererProps } from '@/services/device/types';
-import { getDocument, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { getDocument, VerbosityLevel, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { useEffect, useEffectEvent, useRef, type ReactElement, type UIEvent } from 'react';
 
 async function renderPage(page: PDFPageProxy): Promise<HTMLCanvasElement> {
@@ -14,7 +14,9 @@ async function renderPage(page: PDFPageProxy): Promise<HTMLCanvasElement> {
 }
 
 async function renderPages(uri: string): Promise<HTMLCanvasElement[]> {
-  const pdf = await getDocument({ data: await (await fetch(uri)).arrayBuffer() }).promise;
+  const data = await (await fetch(uri)).arrayBuffer();
+  // The default verbosity warns about parsing on the main thread.
+  const pdf = await getDocument({ data, verbosity: VerbosityLevel.ERRORS }).promise;
   return Promise.all(Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1).then(renderPage)));
 }
 

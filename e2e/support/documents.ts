@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import type { DocumentDetail } from '@/services/api/generated';
 
+import { pickPeople } from './directory';
 import { getVisibleText, openTab, pressButton } from './preview';
 import type { Account } from './testServer';
 
@@ -62,6 +63,11 @@ export async function attachFile(page: Page, file = PDF_FILE) {
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, '选择文件');
   await (await fileChooser).setFiles(file);
+}
+
+export async function addRecipients(page: Page, names: string[]) {
+  await pressButton(page, /^从通讯录添加/);
+  await pickPeople(page, names);
 }
 
 export async function selectMenuAction(page: Page, label: string) {

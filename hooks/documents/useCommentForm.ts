@@ -1,19 +1,16 @@
 import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
-import type { Decision } from '@/hooks/documents/useDocumentMutations';
+import { getCommentStorageKey, type Decision } from '@/hooks/documents/useDocumentMutations';
 import { useServices } from '@/hooks/useServices';
 import { createFormResolver } from '@/services/api/formResolver';
 import type { StepDecision } from '@/services/api/generated';
 import { validateStepDecision, validateStepReturn } from '@/services/api/generated/validators.gen';
 
 /** The comment is stored as it is typed, so it survives a failed request, a closed sheet and a restart. */
-export function useCommentForm(
-  stepId: string,
-  decision: Decision,
-): { form: UseFormReturn<StepDecision>; deleteStoredComment: () => void } {
+export function useCommentForm(stepId: string, decision: Decision): UseFormReturn<StepDecision> {
   const { recordStorage } = useServices();
-  const storageKey = `documentComment.${stepId}.${decision}`;
+  const storageKey = getCommentStorageKey(stepId, decision);
   const form = useForm<StepDecision>({
     resolver: createFormResolver(decision === 'return' ? validateStepReturn : validateStepDecision),
     defaultValues: async () => ({ comment: (await recordStorage.getItem(storageKey)) ?? '' }),
@@ -29,5 +26,5 @@ export function useCommentForm(
     [subscribe, recordStorage, storageKey],
   );
 
-  return { form, deleteStoredComment: () => void recordStorage.removeItem(storageKey) };
+  return form;
 }

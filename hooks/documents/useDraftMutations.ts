@@ -1,17 +1,12 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDocumentMutation } from '@/hooks/documents/useDocumentMutations';
 import { useServices } from '@/hooks/useServices';
-import {
-  saveDocumentDraft,
-  type DeleteDocumentDraftData,
-  type DocumentDetail,
-  type Options,
-} from '@/services/api/generated';
-import { deleteDocumentDraftMutation } from '@/services/api/generated/@tanstack/react-query.gen';
+import { deleteDocumentDraft, saveDocumentDraft } from '@/services/api/generated';
+import { getDocumentDetailOptions } from '@/services/documents/queries';
 import { buildUploadRequest, type DocumentUpload } from '@/services/documents/upload';
+import { showSuccess } from '@/services/feedback';
 
 interface DraftSaver {
   saveDraft(upload: DocumentUpload, onSaved: () => void): void;
@@ -22,20 +17,27 @@ interface DraftSaver {
 export function useSaveDraft(): DraftSaver {
   const { t } = useTranslation();
   const device = useServices();
+  const queryClient = useQueryClient();
   const [uploadProgress, reportProgress] = useState(0);
 
-  async function uploadDraft({ fields: { id, ...fields }, file }: DocumentUpload): Promise<DocumentDetail> {
-    const request = await buildUploadRequest(fields, { device, attachment: file ?? null, reportProgress });
-    return (await saveDocumentDraft({ ...request, path: { document_id: id } })).data;
-  }
+  const { mutate, isPending } = useMutation({
+    async mutationFn({ fields: { id, ...fields }, file }: DocumentUpload) {
+      const request = await buildUploadRequest(fields, { device, attachment: file ?? null, reportProgress });
+      return saveDocumentDraft({ ...request, path: { document_id: id } });
+    },
+    onSuccess({ data: draft }) {
+      // The form takes its initial values from this query, before any refetch.
+      queryClient.setQueryData(getDocumentDetailOptions(draft.id).queryKey, draft);
+      showSuccess(t('documents.form.draftSaved'));
+    },
+  });
 
-  const { mutate, isPending } = useDocumentMutation({ mutationFn: uploadDraft }, t('documents.form.draftSaved'));
   return {
     saveDraft: (upload, onSaved) => mutate(upload, { onSuccess: onSaved }),
     uploadProgress: isPending ? uploadProgress : null,
   };
 }
 
-export function useDeleteDraft(): UseMutationResult<void, Error, Options<DeleteDocumentDraftData>> {
-  return useMutation(deleteDocumentDraftMutation());
+export function useDeleteDraft(documentId: string): UseMutationResult<unknown, Error, void> {
+  return useMutation({ mutationFn: () => deleteDocumentDraft({ path: { document_id: documentId } }) });
 }

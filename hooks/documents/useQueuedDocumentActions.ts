@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useEnqueueAction, useWaitingActions } from '@/hooks/offline/useActionQueue';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { DocumentDetail } from '@/services/api/generated';
-import { showError, showInfo, showSuccess } from '@/services/feedback';
+import { showInfo, showSuccess } from '@/services/feedback';
 import { hasTask } from '@/utils/documents/steps';
 
 interface QueuedDocumentActions {
-  markRead(stepId: string): void;
-  forwardDocument(personIds: string[]): void;
+  markRead(stepId: string): Promise<void>;
+  forwardDocument(personIds: string[]): Promise<void>;
 }
 
 export function useQueuedDocumentActions({ id: documentId, title: subject }: DocumentDetail): QueuedDocumentActions {
@@ -16,21 +16,23 @@ export function useQueuedDocumentActions({ id: documentId, title: subject }: Doc
   const enqueueAction = useEnqueueAction();
   const isOnline = useIsOnline();
 
-  function showResult(enqueuing: Promise<string>, successMessage: string): void {
-    enqueuing.then(() => (isOnline ? showSuccess(successMessage) : showInfo(t('documents.queued'))), showError);
+  function showResult(successMessage: string): void {
+    if (isOnline) {
+      showSuccess(successMessage);
+    } else {
+      showInfo(t('documents.queued'));
+    }
   }
 
   return {
-    markRead: (stepId) =>
-      showResult(
-        enqueueAction({ type: 'markStepRead', payload: { stepId, documentId }, subject }),
-        t('documents.markRead.done'),
-      ),
-    forwardDocument: (personIds) =>
-      showResult(
-        enqueueAction({ type: 'forwardDocument', payload: { documentId, personIds }, subject }),
-        t('documents.forward.done', { count: personIds.length }),
-      ),
+    async markRead(stepId) {
+      await enqueueAction({ type: 'markStepRead', payload: { stepId, documentId }, subject });
+      showResult(t('documents.markRead.done'));
+    },
+    async forwardDocument(personIds) {
+      await enqueueAction({ type: 'forwardDocument', payload: { documentId, personIds }, subject });
+      showResult(t('documents.forward.done', { count: personIds.length }));
+    },
   };
 }
 

@@ -35,7 +35,7 @@ export function useRoutingForm(source: DocumentDetail | undefined): RoutingFormS
   const attachmentField = useAttachment(source);
   const sender = useSendDocument();
   const draftSaver = useSaveDraft();
-  const deleteDraft = useDeleteDraft();
+  const deleteDraft = useDeleteDraft(documentId);
   // While the routing is being sent it is in the action queue, so leaving the form loses nothing.
   const { disableGuard } = useDiscardGuard(
     (form.formState.isDirty || attachmentField.isDirty) && sender.uploadProgress === null,
@@ -74,7 +74,7 @@ export function useRoutingForm(source: DocumentDetail | undefined): RoutingFormS
       isDestructive: true,
     });
     if (isConfirmed) {
-      deleteDraft.mutate({ path: { document_id: documentId } }, { onSuccess: openSentTab });
+      deleteDraft.mutate(undefined, { onSuccess: openSentTab });
     }
   }
 
@@ -82,7 +82,7 @@ export function useRoutingForm(source: DocumentDetail | undefined): RoutingFormS
     form,
     attachmentField,
     uploadProgress: sender.uploadProgress ?? draftSaver.uploadProgress,
-    rejectionMessage: sender.rejectionMessage,
+    rejectionMessage: sender.submittedFile === attachment?.localFile ? sender.rejectionMessage : undefined,
     submitRouting,
     submitDraft,
     confirmDraftDeletion,

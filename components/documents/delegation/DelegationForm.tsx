@@ -48,7 +48,7 @@ export function DelegationForm({ delegation }: { delegation: DelegationResponse 
   }
 
   const submitForm = handleSubmit((body) =>
-    setDelegation.mutate({ body }, { onSuccess: () => closeForm(t('documents.delegation.saved')) }),
+    setDelegation.mutate(body, { onSuccess: () => closeForm(t('documents.delegation.saved')) }),
   );
 
   return (
@@ -81,7 +81,9 @@ export function DelegationForm({ delegation }: { delegation: DelegationResponse 
             grow={1}
             label={t('documents.delegation.end')}
             isLoading={deleteDelegation.isPending}
-            onPress={() => deleteDelegation.mutate({}, { onSuccess: () => closeForm(t('documents.delegation.ended')) })}
+            onPress={() =>
+              deleteDelegation.mutate(undefined, { onSuccess: () => closeForm(t('documents.delegation.ended')) })
+            }
           />
         )}
         <Button grow={3} label={t('common.save')} isLoading={setDelegation.isPending} onPress={submitForm} />

@@ -8,7 +8,6 @@ import { useDecideStep, type Decision } from '@/hooks/documents/useDocumentMutat
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { DocumentDetail, RouteStepResponse } from '@/services/api/generated';
 import { maxLengths } from '@/services/api/generated/limits.gen';
-import { showSuccess } from '@/services/feedback';
 import { findNextSignStep } from '@/utils/documents/steps';
 
 import { PhraseChips } from './PhraseChips';
@@ -23,19 +22,10 @@ interface DecisionSheetProps {
 export function DecisionSheet({ document, step, decision, onClose }: DecisionSheetProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const decideStep = useDecideStep(decision);
-  const { form, deleteStoredComment } = useCommentForm(step.id, decision);
+  const decideStep = useDecideStep(step.id, decision);
+  const form = useCommentForm(step.id, decision);
   const comment = useWatch({ control: form.control, name: 'comment' }) ?? '';
-
-  function finishDecision(): void {
-    deleteStoredComment();
-    onClose();
-    showSuccess(t(`documents.${decision}.done`));
-  }
-
-  const submitForm = form.handleSubmit(() =>
-    decideStep.mutate({ path: { step_id: step.id }, body: { comment } }, { onSuccess: finishDecision }),
-  );
+  const submitForm = form.handleSubmit(() => decideStep.mutate({ comment }, { onSuccess: onClose }));
 
   function getConsequence(): string {
     if (decision === 'return') {

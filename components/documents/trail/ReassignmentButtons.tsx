@@ -16,7 +16,7 @@ interface ReassignmentButtonsProps {
 
 export function ReassignmentButtons({ document, step }: ReassignmentButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const dismissStep = useDismissStep();
+  const dismissStep = useDismissStep(step.id);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   async function confirmDismissal(): Promise<void> {
@@ -26,7 +26,7 @@ export function ReassignmentButtons({ document, step }: ReassignmentButtonsProps
       confirmLabel: t('common.confirm'),
     });
     if (isConfirmed) {
-      dismissStep.mutate({ path: { step_id: step.id } });
+      dismissStep.mutate();
     }
   }
 

@@ -43,7 +43,7 @@ export function TrailRow({
       </View>
       <View style={styles.content}>
         <Row isJustified wraps gap={spacing.xs} style={styles.summary}>
-          <Row style={styles.person}>
+          <Row wraps style={styles.person}>
             <Typography variant="bodyStrong">{name}</Typography>
             {badge}
           </Row>
@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   line: { flex: 1, width: 2, marginVertical: spacing.xxs },
   content: { flex: 1, paddingBottom: spacing.xl },
   summary: { minHeight: 26 },
-  person: { flexShrink: 1 },
+  person: { flexShrink: 1, rowGap: spacing.xs },
 });

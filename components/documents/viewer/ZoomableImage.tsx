@@ -49,12 +49,10 @@ export function ZoomableImage({ uri, label, onError }: ZoomableImageProps): Reac
             source={{ uri }}
             accessibilityLabel={label}
             contentFit="contain"
-            // Keeps a scanned page legible when zoomed.
-            allowDownscaling={false}
             // A copy in the image cache would outlive sign-out.
             cachePolicy="none"
             onError={onError}
-            style={styles.fill}
+            style={styles.image}
           />
         </Animated.View>
       </View>
@@ -64,4 +62,7 @@ export function ZoomableImage({ uri, label, onError }: ZoomableImageProps): Reac
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // The image is decoded at its layout size, so twice the frame keeps a zoomed scan legible.
+  // Decoding at full size would crash Android, which cannot draw a bitmap of more than 100 MB.
+  image: { position: 'absolute', inset: '-50%', transform: [{ scale: 0.5 }] },
 });
