@@ -1,5 +1,3 @@
-import { addDays } from 'date-fns/addDays';
-import { set } from 'date-fns/set';
 import type { ReactElement, ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,11 +7,11 @@ import { DateTimeRow, ListCard, Row, SegmentedControl, Typography } from '@/comp
 import { spacing } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
 import type { DocumentCreate, StepAction, Urgency } from '@/services/api/generated';
-import { toAgencyTime } from '@/utils/dates';
+import { getInstantAtHour, shiftIsoDate } from '@/utils/dates';
 
 const MODES: StepAction[] = ['sign', 'read'];
 const URGENCIES: Urgency[] = ['normal', 'urgent'];
-const SUGGESTED_DUE_TIME = { hours: 17, minutes: 0 };
+const SUGGESTED_DUE_HOUR = 17;
 
 export function RoutingOptions({ control }: { control: Control<DocumentCreate> }): ReactElement {
   const { t } = useTranslation();
@@ -42,7 +40,7 @@ export function RoutingOptions({ control }: { control: Control<DocumentCreate> }
         label={t('documents.form.dueAt')}
         placeholder={t('documents.form.noDueDate')}
         value={dueAt.value}
-        suggestedValue={set(addDays(toAgencyTime(now), 1), SUGGESTED_DUE_TIME)}
+        suggestedValue={getInstantAtHour(shiftIsoDate(now, 1), SUGGESTED_DUE_HOUR)}
         minimumDate={new Date(now)}
         onChange={dueAt.onChange}
         onClear={() => dueAt.onChange(null)}
