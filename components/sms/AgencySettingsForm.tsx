@@ -31,17 +31,14 @@ export function AgencySettingsForm({ settings, onSaved }: AgencySettingsFormProp
   });
   const { disableGuard } = useDiscardGuard(Object.keys(formState.dirtyFields).length > 0);
 
-  const submitForm = handleSubmit((body) =>
-    updateSettings.mutate(
-      { body },
-      {
-        onSuccess() {
-          disableGuard();
-          showSuccess(t('common.saved'));
-          onSaved();
-        },
+  const submitForm = handleSubmit((changes) =>
+    updateSettings.mutate(changes, {
+      onSuccess() {
+        disableGuard();
+        showSuccess(t('common.saved'));
+        onSaved();
       },
-    ),
+    }),
   );
 
   return (
