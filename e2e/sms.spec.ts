@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { getVisibleText, pressButton } from './support/preview';
+import { getSmsSummary } from './support/sms';
 import type { TestServer } from './support/testServer';
 
 // Usage, settings and the gateway's state belong to the whole agency.
@@ -20,10 +21,6 @@ async function sendNotice(server: TestServer) {
   });
   await server.admin.api.post(`/meetings/${meeting.id}/send`);
   return invitee.phone;
-}
-
-async function getSmsSummary(server: TestServer) {
-  return (await server.admin.api.get('/home')).data.sms;
 }
 
 test('usage divides the month between meetings and sign-in codes', async ({ page, server, openApp }) => {

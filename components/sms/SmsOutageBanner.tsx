@@ -6,5 +6,9 @@ import type { SmsSummary } from '@/services/api/generated';
 
 export function SmsOutageBanner({ summary }: { summary: SmsSummary }): ReactElement | null {
   const { t } = useTranslation();
-  return summary.isStalled ? <Banner tone="error" icon="alert-circle-outline" text={t('sms.outage')} /> : null;
+  if (!summary.isStalled && !summary.isGatewayFailing) {
+    return null;
+  }
+  const text = summary.isStalled ? t('sms.outage.stalled') : t('sms.outage.gatewayFailing');
+  return <Banner tone="error" icon="alert-circle-outline" text={text} />;
 }

@@ -3,8 +3,12 @@ import type { Translation } from '@/types/translation';
 
 export const sms: Translation<typeof source.sms> = {
   amount: '¥{{amount}}',
-  outage:
-    'SMS has stopped. Notices and sign-in codes are waiting. Contact whoever runs the server, and phone anything urgent.',
+  outage: {
+    stalled:
+      'SMS has stopped. Notices and sign-in codes are waiting. Contact whoever runs the server, and phone anything urgent.',
+    gatewayFailing:
+      'SMS keeps failing, and the account may be out of credit. Contact whoever runs the server, then retry from the tally.',
+  },
   kinds: {
     sign_in_code: 'Sign-in codes',
     meeting_notice: 'Meeting notices',

@@ -35,6 +35,15 @@ def enqueue_sms(context):
 
 
 @pytest.fixture
+def send_sms(enqueue_sms, send_queued_sms):
+    async def send_sms(*arguments):
+        await enqueue_sms(*arguments)
+        await send_queued_sms()
+
+    return send_sms
+
+
+@pytest.fixture
 def get_sms_log(fetch_rows):
     async def get_sms_log(phone=PHONE):
         [sms_log] = await fetch_rows(SmsLog, SmsLog.phone == phone)

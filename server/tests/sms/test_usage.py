@@ -14,23 +14,6 @@ def get_usage(admin_client):
     return get_usage
 
 
-@pytest.fixture
-def send_sms(enqueue_sms, send_queued_sms):
-    async def send_sms(*arguments):
-        await enqueue_sms(*arguments)
-        await send_queued_sms()
-
-    return send_sms
-
-
-@pytest.fixture
-def get_summary(admin_client):
-    async def get_summary():
-        return get_body(await admin_client.get("/home"))["sms"]
-
-    return get_summary
-
-
 def get_totals(usage):
     return usage["messageCount"], usage["segmentCount"], usage["cost"]
 
@@ -88,29 +71,3 @@ async def test_invalid_month_is_rejected(admin_client):
 
 async def test_staff_cannot_read_usage(staff_client):
     assert get_error(await staff_client.get("/sms/usage")) == (403, "forbidden")
-
-
-async def test_home_shows_the_cost_of_the_month(send_sms, get_summary):
-    await send_sms(generate_phones(3))
-
-    assert (await get_summary())["monthCost"] == "0.18"
-
-
-@pytest.mark.parametrize(("age", "expected_is_stalled"), [(timedelta(), False), (timedelta(minutes=2), True)])
-async def test_sms_is_stalled_when_no_worker_sends_it(enqueue_sms, get_summary, clock, age, expected_is_stalled):
-    await enqueue_sms()
-    clock.advance_time(age)
-
-    assert (await get_summary())["isStalled"] is expected_is_stalled
-
-
-async def test_sms_is_stalled_only_while_the_gateway_is_unreachable(
-    send_sms, send_queued_sms, sms_gateway, get_summary
-):
-    sms_gateway.is_unreachable = True
-    await send_sms()
-    assert (await get_summary())["isStalled"]
-
-    sms_gateway.is_unreachable = False
-    await send_queued_sms()
-    assert not (await get_summary())["isStalled"]

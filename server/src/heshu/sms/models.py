@@ -42,6 +42,7 @@ class SmsLog(Entity):
     __tablename__ = "sms_logs"
     __table_args__ = (
         Index("ix_sms_logs_queued", "created_at", postgresql_where="status = 'queued'"),
+        Index("ix_sms_logs_unaccepted", "claimed_at", postgresql_where="sent_at IS NULL"),
         Index(None, "phone", "sent_at"),
         # Monthly totals are read from this index alone.
         Index(None, "sent_at", postgresql_include=["segments", "unit_price"]),

@@ -109,6 +109,9 @@ def upgrade() -> None:
         unique=False,
         postgresql_include=["segments", "unit_price"],
     )
+    op.create_index(
+        "ix_sms_logs_unaccepted", "sms_logs", ["claimed_at"], unique=False, postgresql_where="sent_at IS NULL"
+    )
     op.create_table(
         "worker_heartbeats",
         sa.Column("lock_name", sa.Text(), nullable=False),
