@@ -9,10 +9,14 @@ import httpx
 
 from tests.sms.helpers import WAIT_TIMEOUT_SECONDS, wait_until
 
+# Four pytest workers, each with its own pool and two processes, must fit PostgreSQL's default 100 connections.
+DATABASE_POOL_SIZE = 4
+
 
 def get_environment(settings):
     return {
         "DATABASE_URL": settings.database_url,
+        "DATABASE_POOL_SIZE": str(DATABASE_POOL_SIZE),
         "FILES_DIRECTORY": str(settings.files_directory),
         "SECRET_KEY": settings.secret_key.get_secret_value(),
         "SMS_WEBHOOK_SECRET": settings.sms_webhook_secret.get_secret_value(),

@@ -9,7 +9,7 @@ import httpx
 import pytest
 
 from tests.helpers import get_body, get_error
-from tests.operations.deployment import get_environment
+from tests.operations.deployment import DATABASE_POOL_SIZE, get_environment
 from tests.operations.helpers import check_sent_scans, upload_scan
 from tests.sms.helpers import terminate_connections, wait_until
 
@@ -36,7 +36,8 @@ class UploadLoad:
         await asyncio.gather(*self._tasks)
 
     async def wait_for_progress(self):
-        expected_count = len(self.acknowledged_ids) + CLIENT_COUNT + 1
+        """Wait until enough uploads that started after this call have succeeded to use every pooled connection."""
+        expected_count = len(self.acknowledged_ids) + CLIENT_COUNT + DATABASE_POOL_SIZE
         await wait_until(lambda: len(self.acknowledged_ids) >= expected_count)
 
     async def retry_unacknowledged_uploads(self):

@@ -34,10 +34,10 @@ async def wait_until(get_value):
 
 
 def terminate_connections(database_url):
-    """End every other client connection to the test database that `database_url` names."""
+    """End every other client connection to the test database that `database_url` names, and wait for that."""
     with psycopg.connect(database_url, autocommit=True) as connection:
         connection.execute(
-            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            "SELECT pg_terminate_backend(pid, timeout => 5000) FROM pg_stat_activity"
             " WHERE datname = current_database() AND backend_type = 'client backend' AND pid <> pg_backend_pid()"
         )
 
