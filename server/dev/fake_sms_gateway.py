@@ -5,6 +5,7 @@ from uuid import uuid4
 from heshu.core.schemas import ApiModel
 from heshu.core.settings import DEFAULT_SMS_WINDOW_SIZE
 from heshu.sms.gateway import SmsCallbacks, SmsGatewayUnavailableError, SmsRejectedError
+from heshu.sms.window import SendWindow
 
 
 class RecordedSms(ApiModel):
@@ -17,17 +18,18 @@ class FakeSmsGateway:
     """Records and prints each message instead of sending it."""
 
     def __init__(self, *, delay_seconds: float = 0) -> None:
+        self.has_trailing_signature = False
         self.messages: list[RecordedSms] = []
         self.failing_phones: set[str] = set()
         self.delay_seconds = delay_seconds
         self.is_unreachable = False
-        self._window = asyncio.Semaphore(DEFAULT_SMS_WINDOW_SIZE)
+        self._window = SendWindow(DEFAULT_SMS_WINDOW_SIZE)
 
     def open_connection(self, callbacks: SmsCallbacks) -> AbstractAsyncContextManager[None]:
         return nullcontext()
 
     async def send(self, phone: str, text: str) -> str:
-        async with self._window:
+        async with self._window.acquire_slot():
             await asyncio.sleep(self.delay_seconds)
         if self.is_unreachable:
             raise SmsGatewayUnavailableError("is_unreachable is set")

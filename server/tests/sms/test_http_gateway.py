@@ -43,10 +43,23 @@ async def test_request_has_the_configured_fields(fake_gateway, send_message, bod
     assert request.fields == {"account": "heshu", "mobile": PHONE, "content": TEXT}
 
 
+async def test_form_takes_a_numeric_extra_field(fake_gateway, send_message):
+    await send_message(200, {"id": "1"}, SMS_HTTP_BODY_FORMAT="form", SMS_HTTP_EXTRA_FIELDS='{"channel": 7}')
+
+    assert fake_gateway.requests[0].fields["channel"] == "7"
+
+
 async def test_request_has_the_configured_headers(fake_gateway, send_message):
     await send_message(200, {"id": "1"}, SMS_HTTP_HEADERS='{"X-Api-Key": "key"}')
 
     assert fake_gateway.requests[0].headers["X-Api-Key"] == "key"
+
+
+async def test_request_goes_to_the_configured_proxy(fake_gateway, send_message, webhook_client):
+    async with FakeHttpGateway(webhook_client) as proxy:
+        await send_message(200, {"id": "1"}, SMS_HTTP_PROXY_URL=f"http://127.0.0.1:{proxy.port}")
+
+    assert (len(proxy.requests), len(fake_gateway.requests)) == (1, 0)
 
 
 async def test_provider_id_is_read_from_a_nested_number(send_message):

@@ -7,11 +7,20 @@ from sqlalchemy import update
 
 from dev.fake_sms_gateway import FakeSmsGateway
 from heshu.auth.models import AuthSession
+from heshu.sms.gateway import SmsWindowFullError
 from heshu.sms.models import SmsLog, WorkerHeartbeat
 from heshu.worker.lock import open_lock_connection, try_acquire_lock
 from heshu.worker.sms_sender import send_queued_sms
 from tests.helpers import START_TIME, get_body
-from tests.sms.helpers import OTHER_PHONE, PHONE, generate_phones, start_worker, terminate_connections, wait_until
+from tests.sms.helpers import (
+    OTHER_PHONE,
+    PHONE,
+    generate_phones,
+    send_notice,
+    start_worker,
+    terminate_connections,
+    wait_until,
+)
 
 WINDOW_SIZE = 16
 
@@ -43,6 +52,18 @@ class DefectiveSmsGateway(FakeSmsGateway):
     async def send(self, phone, text):
         if phone == PHONE:
             raise RuntimeError("unexpected adapter error")
+        return await super().send(phone, text)
+
+
+class CongestedSmsGateway(FakeSmsGateway):
+    """Has a full window during the first call."""
+
+    is_window_full = True
+
+    async def send(self, phone, text):
+        if self.is_window_full:
+            self.is_window_full = False
+            raise SmsWindowFullError("no free slot")
         return await super().send(phone, text)
 
 
@@ -79,6 +100,30 @@ async def test_sign_in_code_overtakes_a_large_notice(
     await drain_task
 
     assert person.phone in blocking_gateway.called_phones[WINDOW_SIZE : 3 * WINDOW_SIZE]
+
+
+async def test_message_that_finds_the_window_full_is_claimed_again(context, enqueue_sms, get_sms_log):
+    await enqueue_sms()
+
+    await send_queued_sms(context, CongestedSmsGateway())
+
+    sms_log = await get_sms_log()
+    assert (sms_log.status, sms_log.deferred_at) == ("sent", None)
+
+
+async def test_cancellation_drops_a_notice_that_is_claimed_but_not_submitted(context, blocking_gateway, admin_client):
+    meeting = await send_notice(admin_client, personIds=[admin_client.person_id])
+    blocking_gateway.is_unreachable = True
+    drain_task = asyncio.create_task(send_queued_sms(context, blocking_gateway))
+    await wait_until(lambda: blocking_gateway.called_phones)
+
+    await admin_client.post(f"/meetings/{meeting['id']}/cancel")
+    blocking_gateway.release_event.set()
+    await drain_task
+    blocking_gateway.is_unreachable = False
+    await send_queued_sms(context, blocking_gateway)
+
+    assert meeting["smsText"] not in blocking_gateway.get_texts(admin_client.person.phone)
 
 
 async def test_concurrent_drains_send_each_message_once(context, sms_gateway, enqueue_sms):

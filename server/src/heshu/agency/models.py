@@ -29,3 +29,5 @@ class AgencySettings(Base):
     sms_signature: Mapped[str]
     sms_unit_price: Mapped[Decimal] = mapped_column(Numeric(6, 4))
     sms_fallback_scope: Mapped[SmsFallbackScope]
+    # The active worker copies this from its gateway, so that web processes count segments as it sends them.
+    has_trailing_signature: Mapped[bool] = mapped_column(server_default="false")

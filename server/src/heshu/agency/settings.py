@@ -29,5 +29,10 @@ async def update_agency_settings(
     return agency_settings
 
 
+async def set_signature_position(db_session: AsyncSession, *, is_trailing: bool) -> None:
+    agency_settings = await get_agency_settings(db_session)
+    agency_settings.has_trailing_signature = is_trailing
+
+
 def _get_audit_values(agency_settings: AgencySettings) -> dict[str, object]:
     return AgencySettingsResponse.model_validate(agency_settings).model_dump(mode="json")

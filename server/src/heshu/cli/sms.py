@@ -1,4 +1,4 @@
-"""The command that proves an SMS account."""
+"""Console commands for the SMS outbox."""
 
 import asyncio
 from datetime import timedelta
@@ -9,10 +9,10 @@ import typer
 from heshu.audit.models import AuditAction
 from heshu.audit.recording import record_audit_event
 from heshu.cli.options import PhoneOption
-from heshu.cli.transaction import run_with_context
+from heshu.cli.transaction import run_in_transaction, run_with_context
 from heshu.core.context import AppContext
+from heshu.sms import outbox
 from heshu.sms.models import SmsKind, SmsLog, SmsStatus
-from heshu.sms.outbox import SmsRecipient, enqueue_sms
 
 # Two segments, like most meeting notices, so that the phone also shows whether it joins them.
 TEST_SMS_BODY = (
@@ -20,6 +20,12 @@ TEST_SMS_BODY = (
     "本条短信分两段发送，如果您的手机把它显示为完整的一条，并且单位签名只出现一次，说明通道设置正确。"
 )
 POLL_INTERVAL_SECONDS = 0.2
+
+
+def fail_queued_sms() -> None:
+    """Fail every queued SMS. Run it after a restore: the messages in a backup's outbox may have been sent since."""
+    failed_count = run_in_transaction(lambda db_session, _context: outbox.fail_queued_sms(db_session))
+    typer.echo(f"Marked {failed_count} queued SMS as failed. Meeting notices can be retried from their tally.")
 
 
 def send_test_sms(
@@ -44,11 +50,11 @@ def send_test_sms(
 async def _enqueue_test_sms(context: AppContext, *, phone: str, lifetime: timedelta) -> SmsLog:
     now = context.clock.get_time()
     async with context.db_session_factory.begin() as db_session:
-        [sms_log] = await enqueue_sms(
+        [sms_log] = await outbox.enqueue_sms(
             db_session,
             kind=SmsKind.TEST,
             body=TEST_SMS_BODY,
-            recipients=[SmsRecipient(phone)],
+            recipients=[outbox.SmsRecipient(phone)],
             expires_at=now + lifetime,
             now=now,
         )

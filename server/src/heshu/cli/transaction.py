@@ -1,9 +1,9 @@
 """Running a console command's coroutine against the configured database."""
 
-import asyncio
 from collections.abc import Awaitable, Callable
 from typing import TypeVar
 
+import uvloop
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.cli.startup import check_database, load_settings
@@ -28,7 +28,7 @@ def run_with_context(operation: Callable[[AppContext], Awaitable[ResultT]]) -> R
             await context.engine.dispose()
 
     try:
-        return asyncio.run(run_operation())
+        return uvloop.run(run_operation())
     except ApiError as error:
         raise SystemExit(f"{error.error_code}: {error.message}") from None
 

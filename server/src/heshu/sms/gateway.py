@@ -23,6 +23,10 @@ class SmsGatewayUnavailableError(SmsGatewayError):
     """The gateway accepted no part of the message, so a later attempt cannot duplicate it."""
 
 
+class SmsWindowFullError(SmsGatewayError):
+    """The message was not submitted, because earlier messages still fill the window."""
+
+
 class SmsOutcomeUnknownError(SmsGatewayError):
     """The gateway may have accepted the message."""
 
@@ -36,6 +40,9 @@ class SmsCallbacks:
 
 
 class SmsGateway(Protocol):
+    # Whether the phone receives the signature after the body. `send` always takes it in front.
+    has_trailing_signature: bool
+
     def open_connection(self, callbacks: SmsCallbacks) -> AbstractAsyncContextManager[None]:
         """Hold the connection that `send` uses. Entering succeeds even while the gateway is unreachable."""
         ...
@@ -43,6 +50,6 @@ class SmsGateway(Protocol):
     async def send(self, phone: str, text: str) -> str:
         """Submit one message and return the gateway's id for it, or raise a subclass of `SmsGatewayError`.
 
-        Calls are concurrent. Those beyond the gateway's window wait in order.
+        Calls are concurrent, and share one `SendWindow`.
         """
         ...

@@ -1,19 +1,22 @@
 """A gateway that takes one HTTP POST a message. Replies and reports arrive through the webhooks."""
 
-import asyncio
+import json
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from http import HTTPStatus
 from typing import Any, Literal
 
-import httpx
+import aiohttp
 from pydantic import Field, HttpUrl
 from pydantic_settings import SettingsConfigDict
 
 from heshu.core.settings import EnvironmentSettings
 from heshu.sms.gateway import SmsCallbacks, SmsGatewayUnavailableError, SmsOutcomeUnknownError, SmsRejectedError
+from heshu.sms.window import SendWindow
 
 MAX_FIELD_LENGTH = 100
+# Below the shortest usual server timeout, because a request on a connection that is closing has an unknown outcome.
+KEEP_ALIVE_TIMEOUT_SECONDS = 4
 
 # These concern the account or the service, not the message.
 _UNAVAILABLE_STATUSES = {
@@ -23,12 +26,15 @@ _UNAVAILABLE_STATUSES = {
     HTTPStatus.TOO_MANY_REQUESTS,
     HTTPStatus.SERVICE_UNAVAILABLE,
 }
+# These are raised before any byte of the request is written.
+_CONNECTION_ERRORS = (aiohttp.ClientConnectorError, aiohttp.ClientHttpProxyError, aiohttp.ConnectionTimeoutError)
 
 
 class HttpGatewaySettings(EnvironmentSettings):
     model_config = SettingsConfigDict(env_prefix="SMS_HTTP_")
 
     url: HttpUrl
+    proxy_url: HttpUrl | None = None
     headers: dict[str, str] = Field(default_factory=dict, repr=False)
     body_format: Literal["json", "form"] = "json"
     phone_field: str = "phone"
@@ -42,48 +48,45 @@ class HttpGatewaySettings(EnvironmentSettings):
 
 
 class HttpSmsGateway:
+    _http_session: aiohttp.ClientSession
+
     def __init__(self, settings: HttpGatewaySettings, *, window_size: int) -> None:
+        self.has_trailing_signature = False
         self._settings = settings
-        self._window = asyncio.Semaphore(window_size)
-        self._ssl_context = httpx.create_ssl_context()
-        # Each request in flight has its own client, because the CPU time of httpx's pool is quadratic in its size.
-        self._idle_clients: list[httpx.AsyncClient] = []
+        self._window = SendWindow(window_size)
 
     @asynccontextmanager
     async def open_connection(self, callbacks: SmsCallbacks) -> AsyncIterator[None]:
-        try:
+        settings = self._settings
+        self._http_session = aiohttp.ClientSession(
+            connector=aiohttp.TCPConnector(keepalive_timeout=KEEP_ALIVE_TIMEOUT_SECONDS),
+            headers=settings.headers,
+            proxy=str(settings.proxy_url) if settings.proxy_url else None,
+            timeout=aiohttp.ClientTimeout(connect=settings.timeout_seconds, sock_read=settings.timeout_seconds),
+        )
+        async with self._http_session:
             yield
-        finally:
-            while self._idle_clients:
-                await self._idle_clients.pop().aclose()
 
     async def send(self, phone: str, text: str) -> str:
-        async with self._window:
-            response = await self._post_message(phone, text)
-        _check_status(response)
+        async with self._window.acquire_slot():
+            response_content = await self._post_message(phone, text)
         try:
-            return self._get_provider_id(response.json())
+            return self._get_provider_id(json.loads(response_content))
         except (ValueError, LookupError, TypeError) as error:
             raise SmsOutcomeUnknownError("malformed response") from error
 
-    async def _post_message(self, phone: str, text: str) -> httpx.Response:
+    async def _post_message(self, phone: str, text: str) -> str:
         settings = self._settings
         fields = {**settings.extra_fields, settings.phone_field: phone, settings.text_field: text}
-        client = self._idle_clients.pop() if self._idle_clients else self._create_client()
+        body = aiohttp.FormData(fields) if settings.body_format == "form" else aiohttp.JsonPayload(fields)
         try:
-            if settings.body_format == "form":
-                return await client.post(str(settings.url), data=fields)
-            return await client.post(str(settings.url), json=fields)
-        except (httpx.ConnectError, httpx.ConnectTimeout, httpx.PoolTimeout, httpx.ProxyError) as error:
+            async with self._http_session.post(str(settings.url), data=body, allow_redirects=False) as response:
+                _check_status(response.status)
+                return await response.text(errors="replace")
+        except _CONNECTION_ERRORS as error:
             raise SmsGatewayUnavailableError(type(error).__name__) from error
-        except httpx.HTTPError as error:
+        except aiohttp.ClientError as error:
             raise SmsOutcomeUnknownError(type(error).__name__) from error
-        finally:
-            self._idle_clients.append(client)
-
-    def _create_client(self) -> httpx.AsyncClient:
-        settings = self._settings
-        return httpx.AsyncClient(headers=settings.headers, timeout=settings.timeout_seconds, verify=self._ssl_context)
 
     def _get_provider_id(self, response_body: object) -> str:
         if self._settings.result_field:
@@ -93,13 +96,13 @@ class HttpSmsGateway:
         return _get_field(response_body, self._settings.id_field)
 
 
-def _check_status(response: httpx.Response) -> None:
-    failure_code = f"HTTP {response.status_code}"
-    if response.status_code in _UNAVAILABLE_STATUSES:
+def _check_status(status_code: int) -> None:
+    failure_code = f"HTTP {status_code}"
+    if status_code in _UNAVAILABLE_STATUSES:
         raise SmsGatewayUnavailableError(failure_code)
-    if response.is_server_error:
+    if status_code >= HTTPStatus.INTERNAL_SERVER_ERROR:
         raise SmsOutcomeUnknownError(failure_code)
-    if not response.is_success:
+    if status_code >= HTTPStatus.MULTIPLE_CHOICES:
         raise SmsRejectedError(failure_code)
 
 

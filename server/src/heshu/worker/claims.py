@@ -34,7 +34,9 @@ async def claim_queued_sms(context: AppContext, *, limit: int) -> list[ClaimedSm
     )
     statement = update(SmsLog).where(SmsLog.id == next_sms.c.id).values(claimed_at=now).returning(SmsLog)
     async with context.db_session_factory.begin() as db_session:
-        sms_logs = await db_session.scalars(statement.execution_options(synchronize_session=False))
+        sms_logs = list(await db_session.scalars(statement.execution_options(synchronize_session=False)))
+        # RETURNING does not keep the order of the CTE.
+        sms_logs.sort(key=lambda sms_log: (sms_log.kind is not SmsKind.SIGN_IN_CODE, sms_log.created_at))
         return [
             ClaimedSms(sms_log.id, sms_log.phone, sms_log.text or await _create_code_text(db_session, context, sms_log))
             for sms_log in sms_logs

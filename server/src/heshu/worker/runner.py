@@ -2,13 +2,15 @@
 
 import asyncio
 from collections.abc import Callable
+from functools import partial
 
 import structlog
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from heshu.agency.settings import set_signature_position
 from heshu.core.context import AppContext
 from heshu.sms.gateway import SmsGateway
-from heshu.sms.transactions import suppress_database_errors
+from heshu.sms.transactions import commit_with_retry, suppress_database_errors
 from heshu.worker.callbacks import create_sms_callbacks
 from heshu.worker.claims import fail_unsendable_sms
 from heshu.worker.lock import open_lock_connection, record_heartbeats, try_acquire_lock
@@ -44,6 +46,7 @@ async def _run_active_worker(
     context: AppContext, sms_gateway: SmsGateway, lock_connection: AsyncConnection, stop_event: asyncio.Event
 ) -> None:
     """Own the gateway connection, the outbox and the periodic jobs until the lock is lost or `stop_event` is set."""
+    await commit_with_retry(context, partial(set_signature_position, is_trailing=sms_gateway.has_trailing_signature))
     async with sms_gateway.open_connection(create_sms_callbacks(context)), asyncio.TaskGroup() as task_group:
         heartbeat_task = task_group.create_task(record_heartbeats(lock_connection, context.clock))
 

@@ -12,7 +12,13 @@ from sqlalchemy import update
 from heshu.core.clock import Clock
 from heshu.core.context import AppContext
 from heshu.core.logging import log_exception
-from heshu.sms.gateway import SmsGateway, SmsGatewayUnavailableError, SmsOutcomeUnknownError, SmsRejectedError
+from heshu.sms.gateway import (
+    SmsGateway,
+    SmsGatewayUnavailableError,
+    SmsOutcomeUnknownError,
+    SmsRejectedError,
+    SmsWindowFullError,
+)
 from heshu.sms.models import SmsFailureReason, SmsLog, SmsStatus
 from heshu.sms.transactions import commit_with_retry, suppress_database_errors
 from heshu.worker.claims import ClaimedSms, claim_queued_sms
@@ -46,35 +52,41 @@ async def send_queued_sms(
     async with asyncio.TaskGroup() as task_group:
         while True:
             # The window is refilled before `results` are recorded, so that the gateway does not wait for that write.
-            claim_limit = _get_task_limit(context.settings.sms_window_size, completed_count=len(results)) - len(tasks)
+            claim_limit = _get_task_limit(context.settings.sms_window_size, results) - len(tasks)
             if claim_limit > 0 and is_gateway_available and not should_stop():
                 with suppress_database_errors():
                     for message in await claim_queued_sms(context, limit=claim_limit):
                         tasks.add(task_group.create_task(_send_message(sms_gateway, message, context.clock)))
+            if not tasks and not results:
+                return is_gateway_available
             if results:
                 await _record_results(context, results)
-            if not tasks:
-                return is_gateway_available
 
-            done_tasks, tasks = await asyncio.wait(
-                tasks, timeout=POLL_INTERVAL_SECONDS, return_when=asyncio.FIRST_COMPLETED
-            )
-            results = [task.result() for task in done_tasks]
+            results = await _pop_results(tasks)
             if any("deferred_at" in result for result in results):
                 is_gateway_available = False
 
 
-def _get_task_limit(window_size: int, *, completed_count: int) -> int:
-    """Exceed the window by the calls that have just completed, so that the next ones do not wait for a claim.
+def _get_task_limit(window_size: int, latest_results: list[SendResult]) -> int:
+    """Claim a second window while the gateway is responding, so that a free slot does not wait for the database."""
+    is_gateway_responding = any("status" in result for result in latest_results)
+    return 2 * window_size if is_gateway_responding else window_size
 
-    A claimed message can no longer be dropped, so an account with a low rate should have few claimed ahead.
-    """
-    return window_size + min(completed_count, window_size)
+
+async def _pop_results(tasks: set[asyncio.Task[SendResult]]) -> list[SendResult]:
+    """Wait up to one poll interval for a task to complete, and remove the completed ones from `tasks`."""
+    if not tasks:
+        return []
+    done_tasks, _ = await asyncio.wait(tasks, timeout=POLL_INTERVAL_SECONDS, return_when=asyncio.FIRST_COMPLETED)
+    tasks.difference_update(done_tasks)
+    return [task.result() for task in done_tasks]
 
 
 async def _send_message(sms_gateway: SmsGateway, message: ClaimedSms, clock: Clock) -> SendResult:
     try:
         provider_id = await sms_gateway.send(message.phone, message.text)
+    except SmsWindowFullError:
+        return SendResult(id=message.id, claimed_at=None)
     except SmsGatewayUnavailableError as error:
         return SendResult(id=message.id, claimed_at=None, deferred_at=clock.get_time(), failure_code=error.failure_code)
     except SmsRejectedError as error:
@@ -101,4 +113,6 @@ async def _send_message(sms_gateway: SmsGateway, message: ClaimedSms, clock: Clo
 async def _record_results(context: AppContext, results: list[SendResult]) -> None:
     # The condition keeps a repeated write from undoing a delivery report.
     statement = update(SmsLog).where(SmsLog.sent_at.is_(None)).execution_options(synchronize_session=False)
-    await commit_with_retry(context, lambda db_session: db_session.execute(statement, results))
+    # `delete_queued_sms` also locks in `id` order, which prevents a deadlock.
+    sorted_results = sorted(results, key=lambda result: result["id"])
+    await commit_with_retry(context, lambda db_session: db_session.execute(statement, sorted_results))

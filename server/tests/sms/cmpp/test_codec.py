@@ -62,11 +62,28 @@ def test_80_characters_become_two_submits_of_the_standard_sizes(version, expecte
     assert [get_packet_size(submit) for submit in submits] == expected_sizes
 
 
-@pytest.mark.parametrize(("version", "expected_offsets"), [("2.0", [12, 47, 95, 117]), ("3.0", [12, 59, 107, 129])])
-def test_submit_has_the_account_fields_at_the_standard_offsets(version, expected_offsets):
+@pytest.mark.parametrize(("version", "terminal_width", "reserved_width"), [("2.0", 21, 8), ("3.0", 32 + 1, 20)])
+def test_submit_has_every_field_of_the_standard(version, terminal_width, reserved_width):
+    expected_fields = {
+        "Msg_Id": bytes(8),
+        "Pk_total, Pk_number, Registered_Delivery, Msg_level": bytes([1, 1, 1, 0]),
+        "Service_Id": b"OA".ljust(10, b"\0"),
+        "Fee_UserType": bytes([2]),
+        "Fee_terminal_Id, Fee_terminal_type": bytes(terminal_width),
+        "TP_pId, TP_udhi, Msg_Fmt": bytes([0, 0, 8]),
+        "Msg_src": b"900001",
+        "FeeType, FeeCode": b"01000000",
+        "ValId_Time, At_Time": bytes(34),
+        "Src_Id": b"1069".ljust(21, b"\0"),
+        "DestUsr_tl": bytes([1]),
+        "Dest_terminal_Id, Dest_terminal_type": PHONE.encode().ljust(terminal_width, b"\0"),
+        "Msg_Length, Msg_Content": bytes.fromhex("0a 3010 5408 7f72 3011 4f1a"),
+        "Reserve or LinkID": bytes(reserved_width),
+    }
+
     submit = codec.encode_submit(create_settings(version), PHONE, split_parts("会")[0])
 
-    assert [submit.index(field) for field in (b"OA", b"90000101000000", b"1069", PHONE.encode())] == expected_offsets
+    assert submit == b"".join(expected_fields.values())
 
 
 @pytest.mark.parametrize(("version", "expected_size"), [("2.0", 21), ("3.0", 24)])

@@ -21,6 +21,7 @@ def upgrade() -> None:
             sa.Enum("off", "urgent", "all", name="smsfallbackscope", native_enum=False, length=40),
             nullable=False,
         ),
+        sa.Column("has_trailing_signature", sa.Boolean(), server_default="false", nullable=False),
         sa.CheckConstraint("id = 1", name=op.f("ck_agency_settings_single_row")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_agency_settings")),
     )

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from enum import IntEnum
 
 from heshu.sms.cmpp.settings import SignatureMode
-from heshu.sms.text import split_segments
+from heshu.sms.text import separate_signature, split_segments
 
 # Header length, the element id for concatenation with a one-byte reference, and that element's length.
 _CONCATENATION_PREFIX = bytes([5, 0, 3])
@@ -53,15 +53,14 @@ def _split_signed_text(text: str, signature_mode: SignatureMode) -> list[str]:
     if signature_mode == "sender":
         return split_segments(text)
 
-    signature_length = text.index("】") + 1
-    signature, body = text[:signature_length], text[signature_length:]
+    signature, body = separate_signature(text)
     if signature_mode == "gateway_prefix":
         first_segment, *other_segments = split_segments(text)
         return [first_segment.removeprefix(signature), *other_segments]
 
     # A trailing signature can span two segments.
     segments, offset = [], 0
-    for signed_segment in split_segments(body + signature):
+    for signed_segment in split_segments(text, has_trailing_signature=True):
         segments.append(body[offset : offset + len(signed_segment)])
         offset += len(signed_segment)
     return segments

@@ -17,13 +17,14 @@ from heshu.sms.cmpp import codec
 from heshu.sms.cmpp.codec import Command, Delivery, MalformedPacketError, Reply, Result
 from heshu.sms.cmpp.connection import CmppConnection
 from heshu.sms.cmpp.content import MessagePart, encode_parts
-from heshu.sms.cmpp.parts import combine_part_reports, record_part_report, record_parts
+from heshu.sms.cmpp.parts import PartRecorder, combine_part_reports, record_part_report
 from heshu.sms.cmpp.rate_limiter import RateLimiter
 from heshu.sms.cmpp.settings import CmppSettings
 from heshu.sms.gateway import SmsCallbacks, SmsGatewayUnavailableError, SmsOutcomeUnknownError, SmsRejectedError
 from heshu.sms.models import CmppPart
 from heshu.sms.schemas import InboundSms
 from heshu.sms.transactions import commit_with_retry
+from heshu.sms.window import SendWindow
 
 CONNECT_TIMEOUT_SECONDS = 10
 MIN_RECONNECT_DELAY_SECONDS = 0.25
@@ -39,11 +40,13 @@ class CmppSmsGateway:
     _connection: CmppConnection
 
     def __init__(self, settings: CmppSettings, context: AppContext) -> None:
+        self.has_trailing_signature = settings.signature_mode == "gateway_suffix"
         self._settings = settings
         self._context = context
         self._is_connected = asyncio.Event()
         self._disconnection_cause = "login is in progress"
-        self._window = asyncio.Semaphore(context.settings.sms_window_size)
+        self._window = SendWindow(context.settings.sms_window_size)
+        self._part_recorder = PartRecorder(context)
         self._rate_limiter = RateLimiter(requests_per_second=settings.submits_per_second)
         self._references_by_phone: defaultdict[str, int] = defaultdict(lambda: secrets.randbelow(256))
 
@@ -59,10 +62,9 @@ class CmppSmsGateway:
 
     async def send(self, phone: str, text: str) -> str:
         """Return the first part's id."""
-        async with self._window:
+        async with self._window.acquire_slot():
             message_ids = await self._submit_message(phone, text)
-        now = self._context.clock.get_time()
-        parts = await commit_with_retry(self._context, partial(record_parts, message_ids=message_ids, now=now))
+        parts = await self._part_recorder.record_parts(message_ids)
         await self._report_message_status(parts)
         return message_ids[0]
 

@@ -1,31 +1,63 @@
 """Stored parts, from which the reports of a long message are combined into one, across restarts too."""
 
+import asyncio
+from dataclasses import dataclass, field
 from datetime import datetime
+from functools import partial
 
 from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from heshu.core.context import AppContext
 from heshu.sms.cmpp.codec import PartReport
 from heshu.sms.models import CmppPart
 from heshu.sms.reports import REPORT_TIMEOUT
 from heshu.sms.schemas import SmsReport
+from heshu.sms.transactions import commit_with_retry
 
 DELIVERED_STATE = "DELIVRD"
 INTERMEDIATE_STATE = "ACCEPTD"
 
 
-async def record_parts(db_session: AsyncSession, *, message_ids: list[str], now: datetime) -> list[CmppPart]:
-    """Store and return the parts of one message, with any reports that arrived first."""
-    provider_id = message_ids[0]
-    result = await db_session.scalars(
-        insert(CmppPart)
-        .on_conflict_do_update(index_elements=["message_id"], set_={"provider_id": provider_id})
-        .returning(CmppPart),
-        # A gateway that reports whole messages may give every part the same id.
-        [{"message_id": message_id, "provider_id": provider_id, "created_at": now} for message_id in set(message_ids)],
+@dataclass
+class _Batch:
+    provider_ids_by_message_id: dict[str, str] = field(default_factory=dict)
+    # None until the batch is committed.
+    parts: list[CmppPart] | None = None
+
+
+class PartRecorder:
+    """Group commit: the messages that are accepted during one transaction share the next one."""
+
+    def __init__(self, context: AppContext) -> None:
+        self._context = context
+        self._commit_lock = asyncio.Lock()
+        self._next_batch = _Batch()
+
+    async def record_parts(self, message_ids: list[str]) -> list[CmppPart]:
+        """Store and return the parts of one message, with any reports that arrived first."""
+        provider_id = message_ids[0]
+        batch = self._next_batch
+        batch.provider_ids_by_message_id |= dict.fromkeys(message_ids, provider_id)
+        async with self._commit_lock:
+            if batch.parts is None:
+                self._next_batch = _Batch()
+                now = self._context.clock.get_time()
+                batch.parts = await commit_with_retry(self._context, partial(_insert_parts, batch=batch, now=now))
+        return [part for part in batch.parts if part.provider_id == provider_id]
+
+
+async def _insert_parts(db_session: AsyncSession, *, batch: _Batch, now: datetime) -> list[CmppPart]:
+    rows = [
+        {"message_id": message_id, "provider_id": provider_id, "created_at": now}
+        for message_id, provider_id in batch.provider_ids_by_message_id.items()
+    ]
+    statement = insert(CmppPart)
+    statement = statement.on_conflict_do_update(
+        index_elements=["message_id"], set_={"provider_id": statement.excluded.provider_id}
     )
-    return list(result)
+    return list(await db_session.scalars(statement.returning(CmppPart), rows))
 
 
 async def record_part_report(db_session: AsyncSession, *, report: PartReport, now: datetime) -> list[CmppPart]:
