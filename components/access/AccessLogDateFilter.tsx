@@ -1,11 +1,10 @@
-import { endOfMonth } from 'date-fns/endOfMonth';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, DateTimeSheet, FilterButton } from '@/components/ui';
 import type { AccessEventFilter } from '@/hooks/access/useAccessEvents';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { shiftIsoMonth, toAgencyTime, toIsoDate, type DateInput } from '@/utils/dates';
+import { getMonthEnd, shiftIsoMonth, toIsoDate, type DateInput } from '@/utils/dates';
 
 type DateRange = Pick<AccessEventFilter, 'startDate' | 'endDate'>;
 
@@ -24,7 +23,7 @@ export function AccessLogDateFilter({ startDate, endDate, onChange }: AccessLogD
 
   function selectMonth(monthOffset: number): void {
     const firstDay = `${shiftIsoMonth(Date.now(), monthOffset)}-01`;
-    onChange({ startDate: firstDay, endDate: toIsoDate(endOfMonth(toAgencyTime(firstDay))) });
+    onChange({ startDate: firstDay, endDate: getMonthEnd(firstDay) });
   }
 
   return (

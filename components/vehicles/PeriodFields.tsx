@@ -1,5 +1,3 @@
-import { addHours } from 'date-fns/addHours';
-import { startOfHour } from 'date-fns/startOfHour';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { DateTimeRow, ListCard } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import type { VehicleRequestCreate } from '@/services/api/generated';
-import { toAgencyTime } from '@/utils/dates';
+import { getNextFullHour } from '@/utils/dates';
 import { getShiftedEnd } from '@/utils/vehicles/period';
 
 export function PeriodFields({ control }: { control: Control<VehicleRequestCreate> }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const nextHour = addHours(startOfHour(toAgencyTime(now)), 1);
+  const nextHour = getNextFullHour(now);
   const start = useController({ control, name: 'startAt' });
   const end = useController({ control, name: 'endAt' });
 

@@ -8,7 +8,7 @@ export const vehicles: Translation<typeof source.vehicles> = {
   vehicleCount_one: '{{count}} car',
   requestCount: '{{count}} trips',
   requestCount_one: '{{count}} trip',
-  distance: '{{distanceKm}} km',
+  distance: '{{distanceKm}}\u00a0km',
   available: 'Free',
   relations: { requester: 'Requester', driver: 'Driver', reviewer: 'Manager' },
   statuses: {

@@ -1,7 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { startOfDay } from 'date-fns/startOfDay';
 
-import { toAgencyTime, type DateInput } from '@/utils/dates';
+import { getInstantAtHour, type DateInput } from '@/utils/dates';
 
 import type { Period } from './period';
 
@@ -18,7 +17,7 @@ const OFFICE_HOURS: HourRange = { startHour: 8, endHour: 18 };
 const MAX_AXIS_INTERVAL_COUNT = 6;
 
 export function getHourOfDay(instant: DateInput, date: string): number {
-  return (new Date(instant).getTime() - startOfDay(toAgencyTime(date)).getTime()) / millisecondsInHour;
+  return (new Date(instant).getTime() - getInstantAtHour(date, 0).getTime()) / millisecondsInHour;
 }
 
 /** Return the part of each request that falls on `date`. An early completion shortens its block. */
