@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import {
+  buildSmsBody,
   createDraft,
   fillMeetingForm,
   getInvitations,
@@ -24,9 +25,7 @@ test('acceptance 5: 80 characters to 10 invitees are 2 segments and cost 1.20', 
   await pressButton(page, '下一步：预览短信');
 
   await pressButton(page, '修改');
-  await page
-    .getByRole('textbox', { name: '短信正文' })
-    .fill('会'.repeat(80 - '【合署】参加请回复1，请假回复2。'.length));
+  await page.getByRole('textbox', { name: '短信正文' }).fill(buildSmsBody(80));
   await pressButton(page, '保存');
 
   await expect(page.getByRole('group', { name: '短信字数 80' })).toBeVisible();

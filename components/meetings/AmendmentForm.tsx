@@ -4,7 +4,7 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner, BottomBar, Button, Card, FormField, IconText, ScrollContent, Section } from '@/components/ui';
+import { Banner, BottomBar, Button, Card, FormField, IconText, ScrollContent, Typography } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useAmendMeeting } from '@/hooks/meetings/useMeetingChanges';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -51,18 +51,19 @@ export function AmendmentForm({ meeting, onAmended }: { meeting: MeetingDetail; 
   return (
     <>
       <ScrollContent>
-        <Section title={meeting.title}>
-          <StartTimeField value={startAt.value} onChange={startAt.onChange} />
-        </Section>
-        <Card>
+        <Card style={styles.card}>
+          <Typography variant="titleMedium" numberOfLines={2}>
+            {meeting.title}
+          </Typography>
           <FormField control={control} name="place" label={t('meetings.form.place')} />
         </Card>
+        <StartTimeField value={startAt.value} onChange={startAt.onChange} />
         <Banner
           tone={hasNewTime ? 'warning' : 'primary'}
           text={t(hasNewTime ? 'meetings.amendment.resetsResponses' : 'meetings.amendment.keepsResponses')}
         />
         {meeting.hasCustomSmsBody && (
-          <Card style={styles.smsBody}>
+          <Card style={styles.card}>
             <FormField control={control} name="smsBody" label={t('meetings.amendment.smsBody')} multiline />
             {!hasNewSmsBody && (
               <IconText icon="alert-circle-outline" color="warning">
@@ -86,5 +87,5 @@ export function AmendmentForm({ meeting, onAmended }: { meeting: MeetingDetail; 
 }
 
 const styles = StyleSheet.create({
-  smsBody: { gap: spacing.md },
+  card: { gap: spacing.lg },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CallButton } from '@/components/people/CallButton';
+import { LeaderBadge } from '@/components/people/LeaderBadge';
 import { PersonRow } from '@/components/people/PersonRow';
 import { Button, Typography } from '@/components/ui';
 import { useRetrySms } from '@/hooks/meetings/useTallyActions';
@@ -30,6 +31,8 @@ export function InvitationRow({ invitation, tally, onRecordCall }: InvitationRow
   return (
     <PersonRow
       person={person}
+      // On a narrow screen, the badge and the retry button together leave no width for the name.
+      badge={person.isLeader && !canRetry && <LeaderBadge />}
       subtitle={notes.map(({ text, color }, index) => (
         <Typography key={index} variant="bodySmall" color={color}>
           {index > 0 ? `\n${text}` : text}

@@ -25,7 +25,9 @@ export function TallySummaryCard({ tally }: { tally: MeetingTally }): ReactEleme
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <Typography variant="titleMedium">{meeting.title}</Typography>
+        <Typography variant="titleMedium" numberOfLines={2}>
+          {meeting.title}
+        </Typography>
         <Typography variant="bodySmall" color="textSecondary">
           {joinDetails(formatInstant(meeting.startAt), meeting.place)}
         </Typography>

@@ -1,28 +1,32 @@
 import { maxLengths } from '@/services/api/generated/limits.gen';
 
 import { test } from './fixtures';
-import { createDraft, openDraft, openTally, selectTallyAction, sendMeeting, sendSmsReply } from '../support/meetings';
+import {
+  buildSmsBody,
+  createDraft,
+  openDraft,
+  openTally,
+  selectTallyAction,
+  sendMeeting,
+  sendSmsReply,
+} from '../support/meetings';
 import { getVisibleText, openPreview, openTab, pressButton } from '../support/preview';
 import { startTestServer, type TestServer } from '../support/testServer';
 
 const { DepartmentCreate, InvitationResponse, MeetingCreate, PersonCreate } = maxLengths;
 const LONGEST_FIELDS = {
-  title: repeatText('全县安全生产工作部署会', MeetingCreate.title),
-  place: repeatText('县政府三楼第一会议室', MeetingCreate.place),
-  smsBody: repeatText('请携带汇报材料准时参会。', MeetingCreate.smsBody - '【合署】参加请回复1，请假回复2。'.length),
+  title: ''.padEnd(MeetingCreate.title, '全县安全生产工作部署会'),
+  place: ''.padEnd(MeetingCreate.place, '县政府三楼第一会议室'),
+  smsBody: buildSmsBody(MeetingCreate.smsBody),
 };
 
 let server: TestServer;
 
-function repeatText(text: string, length: number): string {
-  return text.padEnd(length, text);
-}
-
 async function createLongestMeeting() {
-  const department = await server.createDepartment(repeatText('住房和城乡建设局', DepartmentCreate.name));
+  const department = await server.createDepartment(''.padEnd(DepartmentCreate.name, '住房和城乡建设局'));
   const fields = {
-    name: repeatText('阿不都热合曼', PersonCreate.name),
-    title: repeatText('党组书记兼局长', PersonCreate.title),
+    name: ''.padEnd(PersonCreate.name, '阿不都热合曼'),
+    title: ''.padEnd(PersonCreate.title, '党组书记兼局长'),
     departmentId: department.id,
     isLeader: true,
   };
@@ -33,8 +37,8 @@ async function createLongestMeeting() {
   await sendSmsReply(server, decliner, '在外地，请回电');
   await decliner.api.put(`/meetings/${meeting.id}/response`, {
     status: 'declined',
-    declineReason: repeatText('赴市政府参加专题会议', InvitationResponse.declineReason),
-    substitute: repeatText('副局长张伟', InvitationResponse.substitute),
+    declineReason: ''.padEnd(InvitationResponse.declineReason, '赴市政府参加专题会议'),
+    substitute: ''.padEnd(InvitationResponse.substitute, '副局长张伟'),
   });
   return { meeting, decliner };
 }

@@ -7,11 +7,17 @@ import { getVisibleText, openTab, pressButton } from './preview';
 import type { TestServer } from './testServer';
 
 const HOUR_MS = 3_600_000;
+const SIGNATURE_AND_REPLY_HINT = '【合署】参加请回复1，请假回复2。';
 
 let meetingCount = 0;
 
 export function getFutureInstant(hourCount: number): string {
   return new Date(Date.now() + hourCount * HOUR_MS).toISOString();
+}
+
+/** Return a body that makes the whole SMS `characterCount` characters long. */
+export function buildSmsBody(characterCount: number): string {
+  return ''.padEnd(characterCount - SIGNATURE_AND_REPLY_HINT.length, '请携带汇报材料准时参会。');
 }
 
 /** Each meeting starts before the previous one, so that it is among the mounted rows of a shared server's list. */

@@ -58,7 +58,7 @@ function useCostedChange<Body>({ name, fetchPreview, applyChange }: CostedChange
       const { data: preview } = await fetchPreview(body);
       const isConfirmed = await requestConfirmation({
         title: t(`meetings.changes.${name}.title`),
-        message: `${preview.smsText}\n\n${t('meetings.preview.costSummary', preview)}`,
+        message: `${t('meetings.preview.costSummary', preview)}\n\n${preview.smsText}`,
         confirmLabel: t(`meetings.changes.${name}.confirm`),
         cancelLabel: t('common.back'),
         isDestructive: name === 'cancel',
