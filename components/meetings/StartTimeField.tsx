@@ -1,10 +1,9 @@
-import { setHours } from 'date-fns/setHours';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateTimeRow, ListCard } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
-import { shiftIsoDate, toAgencyTime } from '@/utils/dates';
+import { getInstantAtHour, shiftIsoDate } from '@/utils/dates';
 
 const SUGGESTED_HOUR = 9;
 
@@ -22,7 +21,7 @@ export function StartTimeField(fieldProps: StartTimeFieldProps): ReactElement {
       <DateTimeRow
         {...fieldProps}
         label={t('meetings.form.startAt')}
-        suggestedValue={setHours(toAgencyTime(shiftIsoDate(now, 1)), SUGGESTED_HOUR).getTime()}
+        suggestedValue={getInstantAtHour(shiftIsoDate(now, 1), SUGGESTED_HOUR)}
         minimumDate={new Date(now)}
       />
     </ListCard>

@@ -1,6 +1,6 @@
 from uuid import uuid4
 
-from tests.helpers import get_body, get_error
+from tests.helpers import deactivate_person, get_body, get_error
 
 GROUP_URL = f"/invitee-groups/{uuid4()}"
 
@@ -49,7 +49,7 @@ async def test_deleted_group_is_not_listed(admin_client, invitee):
 async def test_deactivated_member_is_not_listed(admin_client, invitee):
     await put_group(admin_client, [invitee, admin_client.person])
 
-    await admin_client.post(f"/people/{invitee.id}/deactivate")
+    await deactivate_person(admin_client, invitee)
 
     assert await list_groups(admin_client) == [("安委会", [admin_client.person_id])]
 

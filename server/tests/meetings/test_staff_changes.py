@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.helpers import get_body
+from tests.helpers import deactivate_person, get_body
 from tests.meetings.helpers import (
     TIME_UNTIL_START,
     create_draft,
@@ -15,10 +15,7 @@ from tests.meetings.helpers import (
 
 @pytest.fixture
 def deactivate_invitee(admin_client, invitee):
-    async def deactivate_invitee():
-        get_body(await admin_client.post(f"/people/{invitee.id}/deactivate"))
-
-    return deactivate_invitee
+    return lambda: deactivate_person(admin_client, invitee)
 
 
 @pytest.fixture

@@ -46,7 +46,7 @@ async def build_sms_preview(
 ) -> SmsPreview:
     agency_settings = await get_agency_settings(db_session)
     text = add_signature(agency_settings.sms_signature, compose_message(meeting, kind))
-    segments = split_segments(text)
+    segments = split_segments(text, has_trailing_signature=agency_settings.has_trailing_signature)
     return SmsPreview(
         sms_text=text,
         character_count=count_utf16_units(text),

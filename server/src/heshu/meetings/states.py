@@ -28,7 +28,7 @@ def is_meeting_open(meeting: Meeting, now: datetime) -> bool:
     return meeting.state is MeetingState.SENT and meeting.start_at > now
 
 
-def build_open_condition(now: datetime) -> ColumnElement[bool]:
+def build_open_condition(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
     return and_(Meeting.state == MeetingState.SENT, Meeting.start_at > now)
 
 
