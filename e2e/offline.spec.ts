@@ -95,6 +95,17 @@ test.describe('after a restart without a connection', () => {
     await expect(getVisibleText(page, trip.plate)).toBeVisible();
   });
 
+  test('the notification list, which was never opened, is shown', async ({ page, server, openApp }) => {
+    await createRouting(server.admin, [account]);
+    await openApp(account);
+    await waitForStoredQuery(page, 'listNotifications');
+
+    await restartOffline(page);
+    await pressButton(page, '消息，1 条未读');
+
+    await expect(getVisibleText(page, '您有一件公文待签批')).toBeVisible();
+  });
+
   test('the pass opens the door', async ({ page, server, openApp }) => {
     const door = await createDoor(await server.createAccount({ roles: ['affairsManager'] }), '地下车库', [account]);
     await openApp(account);
@@ -173,6 +184,31 @@ test('a rejected action shows its reason until it is deleted', async ({ page, se
   await getVisibleText(page, '删除这项操作？').waitFor();
   await pressButton(page, '删除');
   await expect(getVisibleText(page, '没有待同步的操作')).toBeVisible();
+});
+
+test('a rejection is announced on any screen and counted on the Me tab', async ({ page, server, openApp }) => {
+  const meeting = await sendMeeting(server, [account]);
+  await openApp(account);
+  await attendOffline(page);
+  await server.admin.api.post(`/meetings/${meeting.id}/amend`, { startAt: getFutureInstant(2) });
+
+  await reconnect(page);
+
+  await expect(getVisibleText(page, '答复会议未成功：会议时间已变更')).toBeVisible();
+  await expect(page.getByRole('tab', { name: '1 我的' })).toBeVisible();
+});
+
+test('a forced sign-out replaces an open dialog with its reason', async ({ page, openApp }) => {
+  await openApp(account);
+  await waitForStoredQuery(page, 'getDirectory');
+  await disconnect(page);
+  await requestSignOut(page);
+  await account.api.post('/auth/sign-out');
+
+  await reconnect(page);
+
+  await expect(getVisibleText(page, /请重新登录/)).toBeVisible();
+  await expect(page.getByRole('alertdialog')).toBeHidden();
 });
 
 test('signing out with a waiting action asks first', async ({ page, server, openApp }) => {

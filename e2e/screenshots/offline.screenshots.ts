@@ -1,14 +1,20 @@
+import { maxLengths } from '@/services/api/generated/limits.gen';
+
 import { test } from './fixtures';
+import { pickPeople } from '../support/directory';
+import { attachFile, createRouting, openRoutingForm, PDF_FILE } from '../support/documents';
 import { getFutureInstant, sendMeeting } from '../support/meetings';
 import { disconnect, openActionQueue, reconnect, waitForStoredQuery } from '../support/offline';
 import { getVisibleText, openPreview, openTab, pressButton } from '../support/preview';
+import { startTestServer, type TestServer } from '../support/testServer';
 
-test('notifications', async ({ page, server, openDemo, captureScreen }) => {
+test('notifications', async ({ page, server, openDemo, captureScreen, captureQueryStates }) => {
   await openDemo('leader');
   await getVisibleText(page, '常用功能').waitFor();
   await captureScreen('notifications-bell');
   await pressButton(page, /^消息，/);
   await captureScreen('notifications-list');
+  await captureQueryStates('notifications-list');
   await openPreview(page, server, await server.createAccount());
   await pressButton(page, /^消息，/);
   await captureScreen('notifications-empty');
@@ -50,10 +56,52 @@ test('queued actions', async ({ page, server, openDemo, captureScreen }) => {
   await server.admin.api.post(`/meetings/${meeting.id}/amend`, { startAt: getFutureInstant(2) });
   await reconnect(page);
   await getVisibleText(page, '未能提交').waitFor();
+  await page.getByRole('status').waitFor({ state: 'hidden' });
   await captureScreen('offline-queue-rejected');
+  await pressButton(page, '返回');
+  await captureScreen('offline-profile-rejected');
+});
+
+test.describe('with the longest texts', () => {
+  let server: TestServer;
+
+  test.beforeEach(async () => {
+    server = await startTestServer();
+  });
+
+  test.afterEach(() => server.stopServer());
+
+  test('a notification and a queued routing', async ({ page, captureScreen }) => {
+    const limits = maxLengths.DocumentCreate;
+    const title = ''.padEnd(limits.title, '关于进一步做好岁末年初安全生产工作的通知');
+    const fileName = '.pdf'.padStart(limits.fileName, title);
+    const account = await server.createAccount();
+    await createRouting(server.admin, [account], { title, urgency: 'urgent' });
+    await openPreview(page, server, account);
+    await pressButton(page, /^消息，/);
+    await captureScreen('notifications-longest');
+    await pressButton(page, '返回');
+
+    await waitForStoredQuery(page, 'getDirectory');
+    await disconnect(page);
+    await openRoutingForm(page);
+    await attachFile(page, { ...PDF_FILE, name: fileName });
+    await pressButton(page, '从通讯录添加');
+    await pickPeople(page, [server.admin.name]);
+    await pressButton(page, `发送给${server.admin.name}`);
+    await getVisibleText(page, '待同步').waitFor();
+    await openActionQueue(page);
+    await page.getByRole('status').waitFor({ state: 'hidden' });
+    await captureScreen('offline-queue-longest');
+  });
 });
 
 test('error boundary', async ({ page, server, openDemo, captureScreen }) => {
+  // React and the error boundary both report the error that this test causes.
+  await page.addInitScript(() => {
+    console.error = () => undefined;
+    window.reportError = () => undefined;
+  });
   await page.route(`${server.url}/home`, (route) => route.fulfill({ json: { vehicles: {} } }));
   await openDemo('staff');
   await getVisibleText(page, '页面出错了').waitFor();

@@ -2,6 +2,7 @@ import axios, { type AxiosError } from 'axios';
 
 import { parseFailure } from '@/services/api/errors';
 import { client } from '@/services/api/generated/client.gen';
+import { showError } from '@/services/feedback';
 import type { SessionManager } from '@/services/session';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -17,6 +18,7 @@ export function configureHttpClient(serverUrl: string, session: SessionManager):
     // A late response to an earlier session's request must not end the current session.
     const usedCurrentToken = error.config?.headers.Authorization === `Bearer ${getToken()}`;
     if (usedCurrentToken && parseFailure(error).code === 'unauthenticated') {
+      showError(error);
       await session.endSession();
     }
     throw error;

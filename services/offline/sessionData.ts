@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { DeviceServices } from '@/services/device/types';
+import { feedbackStore } from '@/services/feedback';
 import type { SessionData } from '@/services/session';
 
 import type { ActionQueue } from './actionQueue';
@@ -21,6 +22,8 @@ export function createSessionData(
       await actionQueue.loadQueue(session);
     },
     async eraseData() {
+      // An open dialog can name a document or a person, and would stay above the sign-in screen.
+      feedbackStore.getState().confirmation?.respond(false);
       const pendingWrites = stopQueryPersistence?.();
       // Cleared before the first await, because the sign-in screen starts its own query as soon as it renders.
       queryClient.getQueryCache().clear();
