@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+
 import { pickPerson } from './support/directory';
 import {
   addRecipients,
@@ -51,11 +53,13 @@ test('an empty form names each missing field', async ({ page, openApp }) => {
   }
 });
 
-test('a file over 20 MB is rejected when it is picked', async ({ page, openApp }) => {
+test('a file over 20 MB is rejected when it is picked', async ({ page, openApp }, testInfo) => {
+  const filePath = testInfo.outputPath('scan.pdf');
+  await writeFile(filePath, Buffer.alloc(20 * 1024 * 1024 + 1));
   await openApp(sender);
   await openRoutingForm(page);
 
-  await attachFile(page, { ...PDF_FILE, buffer: Buffer.alloc(20 * 1024 * 1024 + 1) });
+  await attachFile(page, filePath);
 
   await expect(getVisibleText(page, '文件不能超过 20 MB')).toBeVisible();
 });

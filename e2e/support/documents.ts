@@ -58,7 +58,8 @@ export async function openRoutingForm(page: Page) {
   await pressButton(page, '发起流转');
 }
 
-export async function attachFile(page: Page, file = PDF_FILE) {
+/** `file` is a path, or a name with its content. */
+export async function attachFile(page: Page, file: string | typeof PDF_FILE = PDF_FILE) {
   await pressButton(page, /^添加文件/);
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, '选择文件');
