@@ -4,13 +4,26 @@ from datetime import datetime, timedelta
 
 from sqlalchemy import ColumnElement, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
 from heshu.access.models import AccessEvent, AccessResult, Door
-from heshu.access.schemas import AccessEventCounts, AccessEventFilter, AccessEventPage, AccessEventPageQuery
+from heshu.access.schemas import (
+    AccessEventCounts,
+    AccessEventFilter,
+    AccessEventPage,
+    AccessEventPageQuery,
+    AccessEventResponse,
+)
 from heshu.core.clock import get_day_start
-from heshu.core.pagination import fetch_page
+from heshu.core.database import fetch_one, get_schema_columns
+from heshu.core.pagination import PagedQuery
 from heshu.directory.models import Person
+
+_EVENT_RESPONSES = (
+    select(*get_schema_columns(AccessEvent, AccessEventResponse))
+    .add_columns(Person.name.label("person_name"), Door.name.label("door_name"))
+    .join_from(AccessEvent, Door)
+    .outerjoin(Person)
+)
 
 
 def build_filter_conditions(event_filter: AccessEventFilter) -> list[ColumnElement[bool]]:
@@ -29,26 +42,21 @@ def build_filter_conditions(event_filter: AccessEventFilter) -> list[ColumnEleme
 
 
 async def list_access_events(db_session: AsyncSession, query: AccessEventPageQuery) -> AccessEventPage:
-    statement = (
-        select(AccessEvent)
-        .options(joinedload(AccessEvent.person).load_only(Person.name))
-        .options(joinedload(AccessEvent.door).load_only(Door.name))
-        .where(*build_filter_conditions(query))
-    )
-    events, next_cursor = await fetch_page(
-        db_session, statement, sort_columns=[AccessEvent.at, AccessEvent.id], descending=True, cursor=query.cursor
-    )
+    statement = _EVENT_RESPONSES.where(*build_filter_conditions(query))
+    paged_query = PagedQuery(statement, sort_columns=[AccessEvent.at, AccessEvent.id], descending=True)
+    events, next_cursor = await paged_query.fetch_page(db_session, cursor=query.cursor)
     return AccessEventPage(items=events, next_cursor=next_cursor)
 
 
 async def count_access_events(db_session: AsyncSession, event_filter: AccessEventFilter) -> AccessEventCounts:
-    result = await db_session.execute(
+    return await fetch_one(
+        db_session,
+        AccessEventCounts,
         select(
             func.count().filter(AccessEvent.result == AccessResult.ALLOWED).label("allowed_count"),
             func.count().filter(AccessEvent.result == AccessResult.DENIED).label("denied_count"),
-        ).where(*build_filter_conditions(event_filter))
+        ).where(*build_filter_conditions(event_filter)),
     )
-    return AccessEventCounts.model_validate(result.one())
 
 
 async def delete_access_events(db_session: AsyncSession, *, before: datetime) -> None:

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.access.models import AccessEvent, AccessGrant, AccessResult, Door
 from heshu.core.clock import get_day_start, get_local_date
+from heshu.core.database import fetch_one
 from heshu.core.schemas import ApiModel
 from heshu.directory.models import Person, Role
 
@@ -18,7 +19,6 @@ class AccessSummary(ApiModel):
     today_denied_count: int | None = None
 
 
-# Home is requested often, so the statements are built once.
 _STAFF_SUMMARY = select(func.count().label("granted_door_count")).where(
     AccessGrant.person_id == bindparam("person_id"), AccessGrant.active
 )
@@ -31,8 +31,9 @@ _MANAGER_SUMMARY = _STAFF_SUMMARY.add_columns(
 
 
 async def get_access_summary(db_session: AsyncSession, *, person: Person, now: datetime) -> AccessSummary:
-    result = await db_session.execute(
+    return await fetch_one(
+        db_session,
+        AccessSummary,
         _MANAGER_SUMMARY if Role.AFFAIRS_MANAGER in person.roles else _STAFF_SUMMARY,
         {"person_id": person.id, "day_start": get_day_start(get_local_date(now))},
     )
-    return AccessSummary.model_validate(result.one())

@@ -7,11 +7,11 @@ from heshu.audit.categories import ACTIONS_BY_CATEGORY
 from heshu.audit.models import AuditEvent
 from heshu.audit.schemas import AuditEventFilter, AuditEventPage
 from heshu.core.clock import get_day_range
-from heshu.core.pagination import fetch_page
+from heshu.core.pagination import PagedQuery
 
 
 async def list_audit_events(db_session: AsyncSession, event_filter: AuditEventFilter) -> AuditEventPage:
-    statement = select(AuditEvent)
+    statement = select(AuditEvent.__table__)
     if event_filter.category:
         statement = statement.where(AuditEvent.action.in_(ACTIONS_BY_CATEGORY[event_filter.category]))
     if entity_id := event_filter.entity_id:
@@ -19,7 +19,6 @@ async def list_audit_events(db_session: AsyncSession, event_filter: AuditEventFi
     if event_filter.date:
         start_at, end_at = get_day_range(event_filter.date)
         statement = statement.where(AuditEvent.at >= start_at, AuditEvent.at < end_at)
-    events, next_cursor = await fetch_page(
-        db_session, statement, sort_columns=[AuditEvent.at, AuditEvent.id], descending=True, cursor=event_filter.cursor
-    )
+    query = PagedQuery(statement, sort_columns=[AuditEvent.at, AuditEvent.id], descending=True)
+    events, next_cursor = await query.fetch_page(db_session, cursor=event_filter.cursor)
     return AuditEventPage(items=events, next_cursor=next_cursor)

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import contains_eager
 
 from heshu.audit.models import AuditAction
 from heshu.audit.recording import record_audit_event
@@ -40,7 +40,9 @@ def build_unexpired_condition(now: datetime | ColumnElement[datetime]) -> Column
 
 _SESSION_BY_TOKEN_HASH = (
     select(AuthSession)
-    .options(joinedload(AuthSession.person, innerjoin=True).joinedload(Person.department))
+    .join(AuthSession.person)
+    .outerjoin(Person.department)
+    .options(contains_eager(AuthSession.person).contains_eager(Person.department))
     .where(AuthSession.token_hash == bindparam("token_hash"), build_unexpired_condition(NOW_PARAMETER))
 )
 

@@ -1,11 +1,13 @@
-"""The declarative base, the engine, and row and advisory lock helpers."""
+"""The declarative base, the engine, and helpers that fetch and lock rows."""
 
+from collections.abc import Mapping
 from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar, TypeVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, bindparam, func, make_url, select
+from pydantic import BaseModel
+from sqlalchemy import URL, ColumnElement, DateTime, Enum, Executable, MetaData, Text, bindparam, func, make_url, select
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
@@ -13,9 +15,11 @@ from heshu.core.errors import NotFoundError
 from heshu.core.settings import Settings
 
 DbSessionFactory = async_sessionmaker[AsyncSession]
+BindParameters = Mapping[str, object]
 
 # Building a statement costs about as much as running it, so frequent ones are built once, with bind parameters.
 NOW_PARAMETER = bindparam("now", type_=DateTime(timezone=True))
+_TRANSACTION_LOCK = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("lock_name"), 0)))
 
 
 def create_enum_type(enum_class: type[StrEnum]) -> Enum:
@@ -49,6 +53,7 @@ class Entity(Base):
 
 
 EntityT = TypeVar("EntityT", bound=Entity)
+SchemaT = TypeVar("SchemaT", bound=BaseModel)
 
 
 def get_driver_url(database_url: str) -> URL:
@@ -70,6 +75,34 @@ def create_db_session_factory(engine: AsyncEngine) -> DbSessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
 
 
+def get_schema_columns(model: type[Base], schema: type[BaseModel]) -> list[ColumnElement[Any]]:
+    """Return the columns of `model` that are fields of `schema`. A list reads them faster than whole entities."""
+    return [column for column in model.__table__.columns if column.key in schema.model_fields]
+
+
+async def fetch_dicts(
+    db_session: AsyncSession, statement: Executable, parameters: BindParameters | None = None
+) -> list[dict[str, Any]]:
+    """Return each row by column name. Pydantic validates a dict over 20 times faster than a `Row`."""
+    result = await db_session.execute(statement, parameters)
+    column_names = list(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
+
+
+async def fetch_all(
+    db_session: AsyncSession, schema: type[SchemaT], statement: Executable, parameters: BindParameters | None = None
+) -> list[SchemaT]:
+    """Return the rows of a statement whose columns are named after the fields of `schema`."""
+    return [schema.model_validate(values) for values in await fetch_dicts(db_session, statement, parameters)]
+
+
+async def fetch_one(
+    db_session: AsyncSession, schema: type[SchemaT], statement: Executable, parameters: BindParameters | None = None
+) -> SchemaT:
+    [item] = await fetch_all(db_session, schema, statement, parameters)
+    return item
+
+
 async def get_entity(db_session: AsyncSession, model: type[EntityT], entity_id: UUID) -> EntityT:
     """Return the row with `entity_id`, or raise `NotFoundError`."""
     entity = await db_session.get(model, entity_id)
@@ -89,4 +122,4 @@ async def lock_entity(db_session: AsyncSession, model: type[EntityT], entity_id:
 
 async def acquire_transaction_lock(db_session: AsyncSession, lock_name: str) -> None:
     """Serialize transactions on `lock_name`, for an invariant that has no single row to lock."""
-    await db_session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0))))
+    await db_session.execute(_TRANSACTION_LOCK, {"lock_name": lock_name})

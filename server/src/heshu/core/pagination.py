@@ -2,13 +2,15 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
+from functools import cached_property
 from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import Integer, Select, SQLColumnExpression, Tuple, literal_column, tuple_
+from sqlalchemy import Integer, Label, Select, SQLColumnExpression, bindparam, literal_column, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from heshu.core.database import BindParameters, fetch_dicts
 from heshu.core.errors import CommonErrorCode, InvalidInputError
 from heshu.core.schemas import ApiModel
 
@@ -27,36 +29,55 @@ class Page(ApiModel, Generic[ItemT]):
     next_cursor: str | None
 
 
-async def fetch_page(
-    db_session: AsyncSession,
-    statement: Select[ItemT],
-    *,
-    sort_columns: Sequence[SQLColumnExpression[Any]],
-    descending: bool,
-    cursor: str | None,
-) -> tuple[list[ItemT], str | None]:
-    """Return the items after `cursor` and the next cursor. `sort_columns` must be non-null and unique together."""
-    if cursor:
-        sort_key = tuple_(*sort_columns)
-        cursor_values = _decode_cursor(cursor, sort_key)
-        statement = statement.where(sort_key < cursor_values if descending else sort_key > cursor_values)
-    ordering = [column.desc() if descending else column.asc() for column in sort_columns]
-    result = await db_session.execute(statement.add_columns(*sort_columns).order_by(*ordering).limit(_ROW_LIMIT))
-    rows = result.all()
-    next_cursor = _encode_cursor(rows[PAGE_SIZE - 1][1:]) if len(rows) > PAGE_SIZE else None
-    return [row[0] for row in rows[:PAGE_SIZE]], next_cursor
+class PagedQuery:
+    """Reads the rows of `statement` by page. `sort_columns` must be non-null and unique together.
 
+    An instance that is kept between requests builds its statements only once.
+    """
 
-def _encode_cursor(values: Sequence[object]) -> str:
-    return urlsafe_b64encode(to_json(values)).decode()
+    def __init__(
+        self,
+        statement: Select[*tuple[Any, ...]],
+        *,
+        sort_columns: Sequence[SQLColumnExpression[Any]],
+        descending: bool,
+    ) -> None:
+        self._sort_labels: list[Label[Any]] = [
+            column.label(f"sort_key_{index}") for index, column in enumerate(sort_columns)
+        ]
+        self._descending = descending
+        ordering = [column.desc() if descending else column.asc() for column in sort_columns]
+        self._first_page_statement = statement.add_columns(*self._sort_labels).order_by(*ordering).limit(_ROW_LIMIT)
 
+    async def fetch_page(
+        self, db_session: AsyncSession, *, cursor: str | None, parameters: BindParameters | None = None
+    ) -> tuple[list[dict[str, Any]], str | None]:
+        """Return the rows after `cursor` and the next cursor. A selected entity's key is the name of its class."""
+        statement = self._first_page_statement
+        if cursor:
+            statement = self._next_page_statement
+            parameters = {**(parameters or {}), **self._decode_cursor(cursor)}
+        rows = await fetch_dicts(db_session, statement, parameters)
+        next_cursor = self._encode_cursor(rows[PAGE_SIZE - 1]) if len(rows) > PAGE_SIZE else None
+        return rows[:PAGE_SIZE], next_cursor
 
-def _decode_cursor(cursor: str, sort_key: Tuple) -> tuple[object, ...]:
-    try:
-        values = from_json(urlsafe_b64decode(cursor))
-        return tuple(
-            TypeAdapter(column.type.python_type).validate_python(value)
-            for column, value in zip(sort_key.clauses, values, strict=True)
-        )
-    except (ValueError, TypeError) as error:
-        raise InvalidInputError(CommonErrorCode.VALIDATION_FAILED, "cursor is not a nextCursor of this list") from error
+    @cached_property
+    def _next_page_statement(self) -> Select[*tuple[Any, ...]]:
+        sort_key = tuple_(*self._sort_labels)
+        cursor_key = tuple_(*(bindparam(label.name, type_=label.type) for label in self._sort_labels))
+        return self._first_page_statement.where(sort_key < cursor_key if self._descending else sort_key > cursor_key)
+
+    def _encode_cursor(self, row: dict[str, Any]) -> str:
+        return urlsafe_b64encode(to_json([row[label.name] for label in self._sort_labels])).decode()
+
+    def _decode_cursor(self, cursor: str) -> BindParameters:
+        try:
+            values = from_json(urlsafe_b64decode(cursor))
+            return {
+                label.name: TypeAdapter(label.type.python_type).validate_python(value)
+                for label, value in zip(self._sort_labels, values, strict=True)
+            }
+        except (ValueError, TypeError) as error:
+            raise InvalidInputError(
+                CommonErrorCode.VALIDATION_FAILED, "cursor is not a nextCursor of this list"
+            ) from error

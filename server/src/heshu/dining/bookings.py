@@ -1,27 +1,48 @@
 """Booking and cancelling of meals."""
 
+from heshu.core.database import fetch_all
+from heshu.dining.schemas import MealBookingResponse
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import literal, select, true
+from sqlalchemy import bindparam, select, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from heshu.core.database import get_entity
+from heshu.core.database import NOW_PARAMETER, get_entity
 from heshu.core.errors import ConflictError
 from heshu.dining.errors import DiningErrorCode
 from heshu.dining.models import BookingState, MealBooking, Menu
 from heshu.directory.models import Person
 from heshu.directory.queries import lock_active_people
 
+_NEW_STATE = bindparam("new_state", type_=MealBooking.state.type)
+# Empty unless the menu is open and the person is active. The shared locks serialize a booking with a deactivation
+# of the person and with a change to the menu.
+_PERMITTED_BOOKING = (
+    select(Person.id, Menu.id, _NEW_STATE)
+    .join_from(Person, Menu, true())
+    .where(Person.id == bindparam("actor_id"), Person.active)
+    .where(Menu.id == bindparam("open_menu_id"), Menu.cutoff_at > NOW_PARAMETER)
+    .with_for_update(read=True)
+)
+_UPSERT_BOOKING = (
+    insert(MealBooking)
+    .from_select(["person_id", "menu_id", "state"], _PERMITTED_BOOKING)
+    .on_conflict_do_update(index_elements=["menu_id", "person_id"], set_={"state": _NEW_STATE})
+    .returning(MealBooking.__table__)
+    # Otherwise the session takes the bind parameters for the rows of a bulk insert.
+    .execution_options(dml_strategy="core_only")
+)
+
 
 async def set_booking(
     db_session: AsyncSession, *, menu_id: UUID, state: BookingState, actor: Person, now: datetime
-) -> MealBooking:
+) -> MealBookingResponse:
     """Book or cancel. After the cutoff, only a request that changes nothing succeeds."""
-    booking = await _upsert_booking(db_session, menu_id=menu_id, person_id=actor.id, state=state, now=now)
-    if booking is not None:
-        return booking
+    parameters = {"actor_id": actor.id, "open_menu_id": menu_id, "new_state": state, "now": now}
+    if bookings := await fetch_all(db_session, MealBookingResponse, _UPSERT_BOOKING, parameters):
+        return bookings[0]
 
     # Nothing was written. Each of these lookups raises for one of the possible causes.
     await lock_active_people(db_session, [actor.id])
@@ -31,23 +52,4 @@ async def set_booking(
         raise ConflictError(
             DiningErrorCode.CUTOFF_PASSED, f"cutoff_at={menu.cutoff_at.isoformat()} of menu_id={menu_id} has passed"
         )
-    return booking
-
-
-async def _upsert_booking(
-    db_session: AsyncSession, *, menu_id: UUID, person_id: UUID, state: BookingState, now: datetime
-) -> MealBooking | None:
-    """Write the booking in one statement, or return None unless the menu is open and the person is active."""
-    # The shared locks serialize this with a deactivation of the person and with a change to the menu.
-    new_row = (
-        select(Person.id, Menu.id, literal(state.value))
-        .join_from(Person, Menu, true())
-        .where(Person.id == person_id, Person.active, Menu.id == menu_id, Menu.cutoff_at > now)
-        .with_for_update(read=True)
-    )
-    return await db_session.scalar(
-        insert(MealBooking)
-        .from_select(["person_id", "menu_id", "state"], new_row)
-        .on_conflict_do_update(index_elements=["menu_id", "person_id"], set_={"state": state})
-        .returning(MealBooking)
-    )
+    return MealBookingResponse.model_validate(booking)

@@ -6,6 +6,7 @@ from sqlalchemy import bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.core.clock import get_local_date, get_week_start
+from heshu.core.database import NOW_PARAMETER, fetch_one
 from heshu.core.schemas import ApiModel
 from heshu.dining.models import BookingState, Meal, MealBooking, Menu
 from heshu.directory.models import Person, Role
@@ -19,7 +20,6 @@ class DiningSummary(ApiModel):
     is_next_week_published: bool | None = None
 
 
-# Home is requested often, so the statements are built once.
 _TODAY_BOOKING_COUNT = (
     select(func.count())
     .join_from(MealBooking, Menu)
@@ -28,7 +28,7 @@ _TODAY_BOOKING_COUNT = (
 _STAFF_SUMMARY = select(
     _TODAY_BOOKING_COUNT.where(MealBooking.person_id == bindparam("person_id")).label("today_meal_count"),
     select(func.min(Menu.cutoff_at))
-    .where(Menu.date >= bindparam("today"), Menu.cutoff_at > bindparam("now"))
+    .where(Menu.date >= bindparam("today"), Menu.cutoff_at > NOW_PARAMETER)
     .label("next_cutoff_at"),
 )
 _MANAGER_SUMMARY = _STAFF_SUMMARY.add_columns(
@@ -42,7 +42,9 @@ _MANAGER_SUMMARY = _STAFF_SUMMARY.add_columns(
 async def get_dining_summary(db_session: AsyncSession, *, person: Person, now: datetime) -> DiningSummary:
     today = get_local_date(now)
     next_monday = get_week_start(today) + timedelta(weeks=1)
-    result = await db_session.execute(
+    return await fetch_one(
+        db_session,
+        DiningSummary,
         _MANAGER_SUMMARY if Role.AFFAIRS_MANAGER in person.roles else _STAFF_SUMMARY,
         {
             "person_id": person.id,
@@ -52,4 +54,3 @@ async def get_dining_summary(db_session: AsyncSession, *, person: Person, now: d
             "next_sunday": next_monday + timedelta(days=6),
         },
     )
-    return DiningSummary.model_validate(result.one())

@@ -27,7 +27,9 @@ async def list_pending_steps(db_session: AsyncSession, *, actor: Person, now: da
     )
     return [
         PendingStepResponse(
-            step_id=step_id, document_id=document.id, **dict(build_document_response(document, can_open=True))
+            step_id=step_id,
+            document_id=document.id,
+            **dict(build_document_response(document, file=document.file, can_open=True)),
         )
         for document, step_id in result
     ]

@@ -2,19 +2,21 @@
 
 import re
 from datetime import UTC, datetime
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, func, literal, or_, select, union
+from sqlalchemy import Select, SQLColumnExpression, bindparam, func, literal, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import Bundle
 
-from heshu.core.pagination import fetch_page
+from heshu.core.database import get_schema_columns
+from heshu.core.pagination import PagedQuery
 from heshu.directory.models import Person
-from heshu.documents.models import Document, DoneEntry, StepAction
+from heshu.documents.models import Document, DocumentFile, DoneEntry, StepAction
 from heshu.documents.permissions import ACTIONABLE_STEPS, CAN_OPEN, CAN_REASSIGN, get_viewer_parameters
 from heshu.documents.responses import build_document_response
-from heshu.documents.schemas import DocumentPage, InboxTab
+from heshu.documents.schemas import DocumentPage, DocumentResponse, InboxTab
 
 # Brackets separate terms, because the 〔〕 of a reference number are often typed as [], 【】 or （）.
 _SEARCH_TERM = re.compile(r"[^\s〔〕﹝﹞\[\]［］【】()（）]+")
@@ -29,47 +31,58 @@ _SORT_COLUMNS: dict[InboxTab, tuple[SQLColumnExpression[Any], ...]] = {
     InboxTab.SENT: (Document.created_at, Document.id),
     InboxTab.DONE: (DoneEntry.acted_at, DoneEntry.document_id),
 }
+_SEARCHED_TEXT = func.lower(Document.title + " " + Document.reference_number + " " + Document.author_name)
 
 # The rows of the viewer's To read and To sign tabs. A reassignment is listed in To sign.
 TASKS = union(
     select(ACTIONABLE_STEPS.c.document_id, ACTIONABLE_STEPS.c.action),
     select(Document.id, literal(StepAction.SIGN.value)).where(CAN_REASSIGN),
 ).subquery()
+_FILE_COLUMNS: Bundle[Any] = Bundle(
+    "file", DocumentFile.name, DocumentFile.media_type, DocumentFile.size_bytes, DocumentFile.purged_at
+)
 
 
 async def list_documents(
     db_session: AsyncSession, *, tab: InboxTab, search_text: str, cursor: str | None, actor: Person, now: datetime
 ) -> DocumentPage:
-    statement = _select_tab(tab, actor).options(joinedload(Document.file))
-    for term in _SEARCH_TERM.findall(search_text):
-        columns = (Document.title, Document.reference_number, Document.author_name)
-        statement = statement.where(or_(*(column.icontains(term, autoescape=True) for column in columns)))
-    documents, next_cursor = await fetch_page(
-        db_session,
-        statement.params(get_viewer_parameters(actor, now)),
-        sort_columns=_SORT_COLUMNS[tab],
-        descending=tab in (InboxTab.SENT, InboxTab.DONE),
-        cursor=cursor,
+    search_terms = {f"term_{index}": term for index, term in enumerate(search_text.split())}
+    rows, next_cursor = await _build_query(tab, term_count=len(search_terms)).fetch_page(
+        db_session, cursor=cursor, parameters=get_viewer_parameters(actor, now) | search_terms
     )
-    restricted_ids = await _get_restricted_ids(db_session, documents=documents, actor=actor, now=now)
-    items = [build_document_response(document, can_open=document.id not in restricted_ids) for document in documents]
+    restricted_ids = await _get_restricted_ids(db_session, rows=rows, actor=actor, now=now)
+    items = [build_document_response(row, file=row["file"], can_open=row["id"] not in restricted_ids) for row in rows]
     return DocumentPage(items=items, next_cursor=next_cursor)
 
 
-def _select_tab(tab: InboxTab, person: Person) -> Select[Document]:
+@cache
+def _build_query(tab: InboxTab, *, term_count: int) -> PagedQuery:
+    search_conditions = [
+        func.strpos(_SEARCHED_TEXT, func.lower(bindparam(f"term_{index}"))) > 0 for index in range(term_count)
+    ]
+    return PagedQuery(
+        _select_tab(tab).where(*search_conditions),
+        sort_columns=_SORT_COLUMNS[tab],
+        descending=tab in (InboxTab.SENT, InboxTab.DONE),
+    )
+
+
+def _select_tab(tab: InboxTab) -> Select[*tuple[Any, ...]]:
+    columns = get_schema_columns(Document, DocumentResponse)
+    statement = select(*columns, _FILE_COLUMNS).outerjoin_from(Document, DocumentFile)
     if tab is InboxTab.SENT:
-        return select(Document).where(Document.sender_id == person.id)
+        return statement.where(Document.sender_id == bindparam("viewer_id"))
     if tab is InboxTab.DONE:
-        return select(Document).join(DoneEntry).where(DoneEntry.person_id == person.id)
+        return statement.join(DoneEntry).where(DoneEntry.person_id == bindparam("viewer_id"))
     action = StepAction.SIGN if tab is InboxTab.TO_SIGN else StepAction.READ
-    return select(Document).join(TASKS, TASKS.c.document_id == Document.id).where(TASKS.c.action == action)
+    return statement.join(TASKS, TASKS.c.document_id == Document.id).where(TASKS.c.action == action)
 
 
 async def _get_restricted_ids(
-    db_session: AsyncSession, *, documents: list[Document], actor: Person, now: datetime
+    db_session: AsyncSession, *, rows: list[dict[str, Any]], actor: Person, now: datetime
 ) -> set[UUID]:
     """Return the ids of the listed documents that the actor, as an officeAdmin, may reassign but not open."""
-    candidate_ids = [document.id for document in documents if document.needs_reassignment]
+    candidate_ids = [row["id"] for row in rows if row["needs_reassignment"]]
     if not candidate_ids:
         return set()
     statement = select(Document.id).where(Document.id.in_(candidate_ids), ~CAN_OPEN)

@@ -1,16 +1,17 @@
 """A document as one person may see it."""
 
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Row, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.directory.models import Person
 from heshu.documents.file_validation import PDF_MEDIA_TYPE
 from heshu.documents.forwarding import is_forwardable
 from heshu.documents.loading import DocumentNotFoundError, load_document
-from heshu.documents.models import Document, DocumentState, FileType, RouteStep, StepAction
+from heshu.documents.models import Document, DocumentFile, DocumentState, FileType, RouteStep, StepAction
 from heshu.documents.permissions import CAN_OPEN, DocumentPermissions, get_permissions, get_viewer_parameters
 from heshu.documents.reminders import get_blocking_steps
 from heshu.documents.schemas import DocumentAction, DocumentDetail, DocumentResponse, RouteStepResponse
@@ -18,15 +19,17 @@ from heshu.documents.submission import RESUBMITTABLE_STATES
 from heshu.documents.withdrawal import has_recorded_action
 
 
-def build_document_response(document: Document, *, can_open: bool) -> DocumentResponse:
+def build_document_response(
+    document: Document | dict[str, Any], *, file: DocumentFile | Row[Any] | None, can_open: bool
+) -> DocumentResponse:
+    """A list passes columns instead of entities. Those of an absent file are all null."""
     response = DocumentResponse.model_validate(document)
-    file = document.file
     if not can_open:
         response.reference_number = ""
     elif file and file.purged_at:
         response.purged_at = file.purged_at
-    elif file:
-        response.file_url = f"/documents/{document.id}/file"
+    elif file and file.media_type:
+        response.file_url = f"/documents/{response.id}/file"
         response.file_type = FileType.PDF if file.media_type == PDF_MEDIA_TYPE else FileType.IMAGE
         response.file_name = file.name
         response.size_bytes = file.size_bytes
@@ -73,7 +76,7 @@ async def _build_detail(
         allowed_actions += _get_sender_actions(document, has_resubmission=next_id is not None)
 
     return DocumentDetail(
-        **dict(build_document_response(document, can_open=permissions.can_open)),
+        **dict(build_document_response(document, file=document.file, can_open=permissions.can_open)),
         sender_name=document.sender.name,
         steps=[_build_step_response(step, can_open=permissions.can_open) for step in document.steps],
         allowed_actions=allowed_actions,

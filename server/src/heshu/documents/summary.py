@@ -2,9 +2,10 @@
 
 from datetime import datetime
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from heshu.core.database import NOW_PARAMETER, fetch_one
 from heshu.core.schemas import ApiModel
 from heshu.directory.models import Person
 from heshu.documents.inbox import TASKS
@@ -14,7 +15,7 @@ from heshu.documents.permissions import get_viewer_parameters
 _SUMMARY_STATEMENT = select(
     func.count().filter(TASKS.c.action == StepAction.SIGN).label("pending_sign_count"),
     func.count().filter(TASKS.c.action == StepAction.READ).label("pending_read_count"),
-    func.count().filter(Document.due_at < bindparam("now")).label("overdue_count"),
+    func.count().filter(Document.due_at < NOW_PARAMETER).label("overdue_count"),
 ).join_from(TASKS, Document, Document.id == TASKS.c.document_id)
 
 
@@ -25,5 +26,6 @@ class DocumentsSummary(ApiModel):
 
 
 async def get_documents_summary(db_session: AsyncSession, *, person: Person, now: datetime) -> DocumentsSummary:
-    result = await db_session.execute(_SUMMARY_STATEMENT, get_viewer_parameters(person, now) | {"now": now})
-    return DocumentsSummary.model_validate(result.one())
+    return await fetch_one(
+        db_session, DocumentsSummary, _SUMMARY_STATEMENT, get_viewer_parameters(person, now) | {"now": now}
+    )

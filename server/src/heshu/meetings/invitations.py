@@ -6,6 +6,7 @@ from sqlalchemy import bindparam, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
+from heshu.core.database import fetch_dicts
 from heshu.core.errors import NotFoundError
 from heshu.directory.models import Department, Person
 from heshu.directory.queries import RANK_ORDER
@@ -62,15 +63,13 @@ _INVITATION_DETAILS = (
     .where(~Invitation.is_released)
     .order_by(*RANK_ORDER)
 )
-# Built once, because an open tally polls and the cache key of so large a statement is costly to compute.
 _DETAILS_BY_MEETING_ID = _INVITATION_DETAILS.where(Invitation.meeting_id == bindparam("meeting_id"))
 
 
 async def list_invitation_details(db_session: AsyncSession, meeting_id: UUID) -> list[InvitationDetail]:
     """Return a meeting's invitations in rank order."""
-    result = await db_session.execute(_DETAILS_BY_MEETING_ID, {"meeting_id": meeting_id})
-    # Otherwise each field is first looked up by its absent camelCase alias, which dominates the validation time.
-    return [InvitationDetail.model_validate(row._asdict(), by_alias=False, by_name=True) for row in result]
+    rows = await fetch_dicts(db_session, _DETAILS_BY_MEETING_ID, {"meeting_id": meeting_id})
+    return [InvitationDetail.from_record(row) for row in rows]
 
 
 async def get_invitation_detail(db_session: AsyncSession, invitation_id: UUID) -> InvitationDetail:

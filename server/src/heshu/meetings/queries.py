@@ -2,15 +2,16 @@
 
 from collections.abc import Collection
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, case, select
+from sqlalchemy import ColumnElement, and_, bindparam, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, with_expression
 
-from heshu.core.database import get_entity
+from heshu.core.database import NOW_PARAMETER, get_entity
 from heshu.core.errors import NotFoundError
-from heshu.core.pagination import fetch_page
+from heshu.core.pagination import PagedQuery
 from heshu.directory.models import Person, Role
 from heshu.directory.queries import get_person
 from heshu.meetings.invitations import find_invitation
@@ -20,7 +21,13 @@ from heshu.meetings.schemas import MeetingDetail, MeetingHeader, MeetingListItem
 from heshu.meetings.sms_text import build_sms_preview, get_editable_body
 from heshu.meetings.states import build_open_condition, list_allowed_actions
 
-_UNCONFIRMED_COUNT = (
+# Meetings with `own_invitation` loaded from an outer join to the Invitation of the bind parameter `viewer_id`.
+VIEWER_MEETINGS = (
+    select(Meeting)
+    .outerjoin(Meeting.own_invitation.and_(Invitation.person_id == bindparam("viewer_id"), ~Invitation.is_released))
+    .options(contains_eager(Meeting.own_invitation))
+)
+UNCONFIRMED_COUNT = (
     select_invitee_count()
     .where(Invitation.meeting_id == Meeting.id, Invitation.status == InvitationStatus.UNCONFIRMED)
     .correlate(Meeting)
@@ -60,12 +67,6 @@ def build_meeting_header(
     )
 
 
-def select_meetings_for(viewer: Person) -> Select[Meeting]:
-    """Select meetings with `own_invitation` loaded from an outer join to the viewer's Invitation."""
-    own_invitation = Meeting.own_invitation.and_(Invitation.person_id == viewer.id, ~Invitation.is_released)
-    return select(Meeting).outerjoin(own_invitation).options(contains_eager(Meeting.own_invitation))
-
-
 def build_list_item(meeting: Meeting, *, viewer: Person, now: datetime) -> MeetingListItem:
     header = build_meeting_header(meeting, viewer=viewer, invitation=meeting.own_invitation, now=now)
     return MeetingListItem(
@@ -96,30 +97,33 @@ async def build_meeting_detail(
 async def list_meetings(
     db_session: AsyncSession, *, viewer: Person, tab: MeetingTab, cursor: str | None, now: datetime
 ) -> MeetingPage:
-    statement = select_meetings_for(viewer).where(_build_tab_condition(tab, viewer=viewer, now=now))
-    if Role.OFFICE_ADMIN in viewer.roles:
-        unconfirmed_count = case((build_open_condition(now), _UNCONFIRMED_COUNT))
-        statement = statement.options(with_expression(Meeting.unconfirmed_count, unconfirmed_count))
-    else:
-        statement = statement.where(Invitation.id.is_not(None), Meeting.state != MeetingState.DRAFT)
-    meetings, next_cursor = await fetch_page(
-        db_session,
-        statement,
-        sort_columns=[Meeting.start_at, Meeting.id],
-        descending=tab in {MeetingTab.CREATED, MeetingTab.PAST},
-        cursor=cursor,
-    )
-    items = [build_list_item(meeting, viewer=viewer, now=now) for meeting in meetings]
+    query = _build_list_query(tab, is_admin=Role.OFFICE_ADMIN in viewer.roles)
+    parameters = {"viewer_id": viewer.id, "now": now}
+    rows, next_cursor = await query.fetch_page(db_session, cursor=cursor, parameters=parameters)
+    items = [build_list_item(row["Meeting"], viewer=viewer, now=now) for row in rows]
     return MeetingPage(items=items, next_cursor=next_cursor)
 
 
-def _build_tab_condition(tab: MeetingTab, *, viewer: Person, now: datetime) -> ColumnElement[bool]:
+@cache
+def _build_list_query(tab: MeetingTab, *, is_admin: bool) -> PagedQuery:
+    statement = VIEWER_MEETINGS.where(_build_tab_condition(tab))
+    if is_admin:
+        unconfirmed_count = case((build_open_condition(NOW_PARAMETER), UNCONFIRMED_COUNT))
+        statement = statement.options(with_expression(Meeting.unconfirmed_count, unconfirmed_count))
+    else:
+        statement = statement.where(Invitation.id.is_not(None), Meeting.state != MeetingState.DRAFT)
+    return PagedQuery(
+        statement, sort_columns=[Meeting.start_at, Meeting.id], descending=tab in {MeetingTab.CREATED, MeetingTab.PAST}
+    )
+
+
+def _build_tab_condition(tab: MeetingTab) -> ColumnElement[bool]:
     match tab:
         case MeetingTab.UPCOMING:
-            return and_(Meeting.state != MeetingState.DRAFT, Meeting.start_at > now - ESTIMATED_DURATION)
+            return and_(Meeting.state != MeetingState.DRAFT, Meeting.start_at > NOW_PARAMETER - ESTIMATED_DURATION)
         case MeetingTab.UNCONFIRMED:
-            return and_(build_open_condition(now), Invitation.status == InvitationStatus.UNCONFIRMED)
+            return and_(build_open_condition(NOW_PARAMETER), Invitation.status == InvitationStatus.UNCONFIRMED)
         case MeetingTab.CREATED:
-            return Meeting.created_by == viewer.id
+            return Meeting.created_by == bindparam("viewer_id")
         case MeetingTab.PAST:
-            return and_(Meeting.state != MeetingState.DRAFT, Meeting.start_at <= now - ESTIMATED_DURATION)
+            return and_(Meeting.state != MeetingState.DRAFT, Meeting.start_at <= NOW_PARAMETER - ESTIMATED_DURATION)

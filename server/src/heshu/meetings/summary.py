@@ -3,14 +3,15 @@
 from datetime import datetime, timedelta
 
 from pydantic import Field
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.core.clock import get_day_start, get_local_date, get_week_start
+from heshu.core.database import NOW_PARAMETER
 from heshu.core.schemas import ApiModel
 from heshu.directory.models import Person, Role
-from heshu.meetings.invitees import select_invitee_count
 from heshu.meetings.models import Invitation, InvitationStatus, Meeting, MeetingState
-from heshu.meetings.queries import build_list_item, select_meetings_for
+from heshu.meetings.queries import UNCONFIRMED_COUNT, VIEWER_MEETINGS, build_list_item
 from heshu.meetings.schemas import MeetingListItem
 from heshu.meetings.states import build_open_condition, is_meeting_open
 
@@ -22,12 +23,16 @@ class MeetingsSummary(ApiModel):
     unconfirmed_invitee_count: int | None = Field(description="Over all open meetings. Set for an officeAdmin.")
 
 
+_INVITED_MEETINGS = VIEWER_MEETINGS.where(
+    Invitation.id.is_not(None), Meeting.state == MeetingState.SENT, Meeting.start_at >= bindparam("week_start")
+).order_by(Meeting.start_at, Meeting.id)
+# Counted by meeting, because PostgreSQL reads all invitations for a join.
+_UNCONFIRMED_INVITEE_COUNT = select(func.sum(UNCONFIRMED_COUNT)).where(build_open_condition(NOW_PARAMETER))
+
+
 async def get_meetings_summary(db_session: AsyncSession, *, person: Person, now: datetime) -> MeetingsSummary:
     week_start = get_day_start(get_week_start(get_local_date(now)))
-    statement = select_meetings_for(person).where(
-        Invitation.id.is_not(None), Meeting.state == MeetingState.SENT, Meeting.start_at >= week_start
-    )
-    meetings = list(await db_session.scalars(statement.order_by(Meeting.start_at, Meeting.id)))
+    meetings = list(await db_session.scalars(_INVITED_MEETINGS, {"viewer_id": person.id, "week_start": week_start}))
     open_meetings = [meeting for meeting in meetings if is_meeting_open(meeting, now)]
     statuses = [meeting.own_invitation.status for meeting in open_meetings if meeting.own_invitation]
     is_admin = Role.OFFICE_ADMIN in person.roles
@@ -40,9 +45,4 @@ async def get_meetings_summary(db_session: AsyncSession, *, person: Person, now:
 
 
 async def _count_unconfirmed_invitees(db_session: AsyncSession, now: datetime) -> int:
-    result = await db_session.execute(
-        select_invitee_count()
-        .join(Meeting, Meeting.id == Invitation.meeting_id)
-        .where(build_open_condition(now), Invitation.status == InvitationStatus.UNCONFIRMED)
-    )
-    return result.scalar_one()
+    return int(await db_session.scalar(_UNCONFIRMED_INVITEE_COUNT, {"now": now}) or 0)

@@ -4,27 +4,26 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, update
+from sqlalchemy import ColumnElement, bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
-from heshu.core.database import get_entity
+from heshu.core.database import get_entity, get_schema_columns
 from heshu.core.errors import NotFoundError
-from heshu.core.pagination import fetch_page
+from heshu.core.pagination import PagedQuery
 from heshu.directory.models import Person
 from heshu.notifications.models import Notification
 from heshu.notifications.schemas import MAX_UNREAD_COUNT, NotificationPage, NotificationResponse
 
+_LIST_QUERY = PagedQuery(
+    select(*get_schema_columns(Notification, NotificationResponse)).filter_by(person_id=bindparam("person_id")),
+    sort_columns=[Notification.created_at, Notification.id],
+    descending=True,
+)
+
 
 async def list_notifications(db_session: AsyncSession, *, person: Person, cursor: str | None) -> NotificationPage:
-    notifications, next_cursor = await fetch_page(
-        db_session,
-        select(Notification).where(Notification.person_id == person.id),
-        sort_columns=[Notification.created_at, Notification.id],
-        descending=True,
-        cursor=cursor,
-    )
-    items = [NotificationResponse.model_validate(notification) for notification in notifications]
+    items, next_cursor = await _LIST_QUERY.fetch_page(db_session, cursor=cursor, parameters={"person_id": person.id})
     return NotificationPage(items=items, next_cursor=next_cursor)
 
 

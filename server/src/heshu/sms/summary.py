@@ -1,12 +1,13 @@
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, and_, exists, func, or_, select
+from sqlalchemy import and_, bindparam, exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from heshu.core.clock import get_local_date
+from heshu.core.clock import get_local_date, get_month_range
+from heshu.core.database import NOW_PARAMETER, fetch_one
 from heshu.core.schemas import ApiModel, Money
 from heshu.sms.models import SmsLog, SmsStatus
-from heshu.sms.usage import TOTAL_COST, build_month_condition
+from heshu.sms.usage import TOTAL_COST
 
 STALL_TIMEOUT = timedelta(minutes=1)
 FAILURE_PERIOD = timedelta(days=1)
@@ -20,38 +21,35 @@ class SmsSummary(ApiModel):
     is_gateway_failing: bool
 
 
+_IS_QUEUED = SmsLog.status == SmsStatus.QUEUED
+_HAS_DEFERRED_MESSAGE = exists().where(_IS_QUEUED, SmsLog.deferred_at.is_not(None))
+_HAS_OVERDUE_MESSAGE = exists().where(_IS_QUEUED, SmsLog.created_at < NOW_PARAMETER - STALL_TIMEOUT)
+# A large notice on a slow account is overdue without being stalled.
+_HAS_RECENT_PROGRESS = exists().where(SmsLog.sent_at > NOW_PARAMETER - STALL_TIMEOUT)
+_STALLED_STATEMENT = select(
+    or_(_HAS_DEFERRED_MESSAGE, and_(_HAS_OVERDUE_MESSAGE, ~_HAS_RECENT_PROGRESS)).label("is_stalled")
+)
+_LAST_SENT_AT = select(func.max(SmsLog.sent_at)).correlate(None).scalar_subquery()
+# The numbers that the gateway has failed since it last accepted a message, as when the account has no balance.
+_FAILED_PHONE_COUNT = select(func.count(SmsLog.phone.distinct())).where(
+    SmsLog.status == SmsStatus.FAILED,
+    SmsLog.sent_at.is_(None),
+    SmsLog.claimed_at > func.greatest(_LAST_SENT_AT, NOW_PARAMETER - FAILURE_PERIOD),
+)
+_SUMMARY_STATEMENT = _STALLED_STATEMENT.add_columns(
+    select(TOTAL_COST)
+    .where(SmsLog.sent_at >= bindparam("month_start"), SmsLog.sent_at < bindparam("month_end"))
+    .label("month_cost"),
+    (_FAILED_PHONE_COUNT.scalar_subquery() >= MIN_FAILED_PHONE_COUNT).label("is_gateway_failing"),
+)
+
+
 async def get_sms_summary(db_session: AsyncSession, *, now: datetime) -> SmsSummary:
-    month_cost = select(TOTAL_COST).where(build_month_condition(get_local_date(now)))
-    result = await db_session.execute(
-        select(
-            month_cost.label("month_cost"),
-            _build_stalled_condition(now).label("is_stalled"),
-            _build_failing_condition(now).label("is_gateway_failing"),
-        )
-    )
-    return SmsSummary.model_validate(result.one())
+    month_start, month_end = get_month_range(get_local_date(now))
+    parameters = {"now": now, "month_start": month_start, "month_end": month_end}
+    return await fetch_one(db_session, SmsSummary, _SUMMARY_STATEMENT, parameters)
 
 
 async def is_sms_stalled(db_session: AsyncSession, *, now: datetime) -> bool:
     """Return whether messages are waiting for an unavailable gateway or for a worker that is not running."""
-    return bool(await db_session.scalar(select(_build_stalled_condition(now))))
-
-
-def _build_stalled_condition(now: datetime) -> ColumnElement[bool]:
-    is_queued = SmsLog.status == SmsStatus.QUEUED
-    has_deferred_message = exists().where(is_queued, SmsLog.deferred_at.is_not(None))
-    has_overdue_message = exists().where(is_queued, SmsLog.created_at < now - STALL_TIMEOUT)
-    # A large notice on a slow account is overdue without being stalled.
-    has_recent_progress = exists().where(SmsLog.sent_at > now - STALL_TIMEOUT)
-    return or_(has_deferred_message, and_(has_overdue_message, ~has_recent_progress))
-
-
-def _build_failing_condition(now: datetime) -> ColumnElement[bool]:
-    """The gateway has failed several numbers since it last accepted a message, as when the account has no balance."""
-    last_sent_at = select(func.max(SmsLog.sent_at)).correlate(None).scalar_subquery()
-    failed_phone_count = select(func.count(SmsLog.phone.distinct())).where(
-        SmsLog.status == SmsStatus.FAILED,
-        SmsLog.sent_at.is_(None),
-        SmsLog.claimed_at > func.greatest(last_sent_at, now - FAILURE_PERIOD),
-    )
-    return failed_phone_count.scalar_subquery() >= MIN_FAILED_PHONE_COUNT
+    return bool(await db_session.scalar(_STALLED_STATEMENT, {"now": now}))

@@ -2,15 +2,16 @@
 
 from collections import defaultdict
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, select, true
+from sqlalchemy import ColumnElement, Select, and_, bindparam, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
 
-from heshu.core.database import lock_entity
+from heshu.core.database import NOW_PARAMETER, lock_entity
 from heshu.core.errors import ForbiddenError, NotFoundError
-from heshu.core.pagination import fetch_page
+from heshu.core.pagination import PagedQuery
 from heshu.directory.models import Person, Role
 from heshu.directory.queries import RANK_ORDER
 from heshu.vehicles.models import (
@@ -103,13 +104,12 @@ async def list_requests(
     now: datetime,
 ) -> tuple[list[VehicleRequest], str | None]:
     """Return a page and the next cursor. Open requests are listed earliest first, closed ones latest first."""
-    return await fetch_page(
-        db_session,
-        select_requests().where(_build_scope_condition(scope, actor), _build_tab_condition(tab, now)),
-        sort_columns=(VehicleRequest.start_at, VehicleRequest.id),
-        descending=tab is VehicleRequestTab.CLOSED,
-        cursor=cursor,
+    if scope is VehicleRequestScope.MANAGER and not is_manager(actor):
+        raise ForbiddenError(f"scope={scope} requires role={Role.AFFAIRS_MANAGER}")
+    rows, next_cursor = await _build_list_query(scope, tab).fetch_page(
+        db_session, cursor=cursor, parameters={"person_id": actor.id, "now": now}
     )
+    return [row["VehicleRequest"] for row in rows], next_cursor
 
 
 async def list_reservations(db_session: AsyncSession, *conditions: ColumnElement[bool]) -> list[Reservation]:
@@ -136,18 +136,27 @@ async def group_requests_by_vehicle(
     return {vehicle: requests_by_vehicle_id[vehicle.id] for vehicle in vehicles}
 
 
-def _build_scope_condition(scope: VehicleRequestScope, actor: Person) -> ColumnElement[bool]:
-    if scope is VehicleRequestScope.REQUESTER:
-        return VehicleRequest.requester_id == actor.id
-    if scope is VehicleRequestScope.DRIVER:
-        return VehicleRequest.driver_id == select(Driver.id).where(Driver.person_id == actor.id).scalar_subquery()
-    if not is_manager(actor):
-        raise ForbiddenError(f"scope={scope} requires role={Role.AFFAIRS_MANAGER}")
-    return true()
+@cache
+def _build_list_query(scope: VehicleRequestScope, tab: VehicleRequestTab) -> PagedQuery:
+    return PagedQuery(
+        select_requests().where(_build_scope_condition(scope), _build_tab_condition(tab)),
+        sort_columns=(VehicleRequest.start_at, VehicleRequest.id),
+        descending=tab is VehicleRequestTab.CLOSED,
+    )
 
 
-def _build_tab_condition(tab: VehicleRequestTab, now: datetime) -> ColumnElement[bool]:
-    is_awaiting_review = build_awaiting_review_condition(now)
+def _build_scope_condition(scope: VehicleRequestScope) -> ColumnElement[bool]:
+    own_driver_id = select(Driver.id).where(Driver.person_id == bindparam("person_id")).scalar_subquery()
+    conditions = {
+        VehicleRequestScope.REQUESTER: VehicleRequest.requester_id == bindparam("person_id"),
+        VehicleRequestScope.DRIVER: VehicleRequest.driver_id == own_driver_id,
+        VehicleRequestScope.MANAGER: true(),
+    }
+    return conditions[scope]
+
+
+def _build_tab_condition(tab: VehicleRequestTab) -> ColumnElement[bool]:
+    is_awaiting_review = build_awaiting_review_condition(NOW_PARAMETER)
     is_approved = VehicleRequest.state == VehicleRequestState.APPROVED
     is_open = is_awaiting_review | is_approved
     conditions = {

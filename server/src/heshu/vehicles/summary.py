@@ -6,6 +6,7 @@ from sqlalchemy import DateTime, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.core.clock import get_day_range, get_local_date
+from heshu.core.database import NOW_PARAMETER, fetch_dicts
 from heshu.core.schemas import ApiModel
 from heshu.directory.models import Person
 from heshu.vehicles.models import ASSIGNED_STATES, OPEN_STATES, Driver, Vehicle, VehicleRequest, VehicleRequestState
@@ -31,29 +32,30 @@ class VehiclesSummary(ApiModel):
 
 
 _IS_OWN = VehicleRequest.requester_id == bindparam("person_id")
-_IS_AWAITING_REVIEW = build_awaiting_review_condition(bindparam("now"))
-_IS_RESERVED = (VehicleRequest.state == VehicleRequestState.APPROVED) & (VehicleRequest.end_at > bindparam("now"))
+_IS_AWAITING_REVIEW = build_awaiting_review_condition(NOW_PARAMETER)
+_IS_RESERVED = (VehicleRequest.state == VehicleRequestState.APPROVED) & (VehicleRequest.end_at > NOW_PARAMETER)
 _IS_ASSIGNED_TODAY = VehicleRequest.state.in_(ASSIGNED_STATES) & build_overlap_condition(
     bindparam("day_start", type_=DateTime(timezone=True)), bindparam("day_end")
 )
 _OWN_DRIVER_ID = select(Driver.id).where(Driver.person_id == bindparam("person_id"))
 
-# Built once, because constructing this statement costs more than half as much as executing it.
-_SUMMARY_STATEMENT = select(
+_STAFF_SUMMARY = select(
     func.count().filter(_IS_OWN, _IS_AWAITING_REVIEW).label("pending_count"),
     func.min(VehicleRequest.start_at).filter(_IS_OWN, _IS_RESERVED).label("next_start_at"),
     _OWN_DRIVER_ID.where(Driver.active).exists().label("is_driver"),
     func.count().filter(VehicleRequest.driver_id.in_(_OWN_DRIVER_ID)).label("assigned_count"),
+).where(VehicleRequest.state.in_(OPEN_STATES))
+_MANAGER_SUMMARY = _STAFF_SUMMARY.add_columns(
     func.count().filter(_IS_AWAITING_REVIEW).label("pending_review_count"),
     select(func.count(VehicleRequest.id)).where(_IS_ASSIGNED_TODAY).correlate(None).label("today_request_count"),
     select(func.count()).where(Vehicle.active).label("vehicle_count"),
-).where(VehicleRequest.state.in_(OPEN_STATES))
+)
 
 
 async def get_vehicles_summary(db_session: AsyncSession, *, person: Person, now: datetime) -> VehiclesSummary:
     day_start, day_end = get_day_range(get_local_date(now))
     parameters = {"person_id": person.id, "now": now, "day_start": day_start, "day_end": day_end}
-    row = (await db_session.execute(_SUMMARY_STATEMENT, parameters)).one()
+    [row] = await fetch_dicts(db_session, _MANAGER_SUMMARY if is_manager(person) else _STAFF_SUMMARY, parameters)
     summary = VehiclesSummary.model_validate(row)
     if is_manager(person):
         summary.fleet = FleetSummary.model_validate(row)
