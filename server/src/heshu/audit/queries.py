@@ -1,6 +1,6 @@
 """Reading of the audit log."""
 
-from sqlalchemy import or_, select
+from sqlalchemy import literal, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.audit.categories import ACTIONS_BY_CATEGORY
@@ -12,9 +12,12 @@ from heshu.core.pagination import PagedQuery
 
 async def list_audit_events(db_session: AsyncSession, event_filter: AuditEventFilter) -> AuditEventPage:
     statement = select(AuditEvent.__table__)
+    # The best index depends on how common a filter's value is, so these enums and ids are rendered inline.
     if event_filter.category:
-        statement = statement.where(AuditEvent.action.in_(ACTIONS_BY_CATEGORY[event_filter.category]))
-    if entity_id := event_filter.entity_id:
+        actions = literal(ACTIONS_BY_CATEGORY[event_filter.category], literal_execute=True)
+        statement = statement.where(AuditEvent.action.in_(actions))
+    if event_filter.entity_id:
+        entity_id = literal(event_filter.entity_id, literal_execute=True)
         statement = statement.where(or_(AuditEvent.actor_id == entity_id, AuditEvent.subject_id == entity_id))
     if event_filter.date:
         start_at, end_at = get_day_range(event_filter.date)

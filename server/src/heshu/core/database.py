@@ -67,7 +67,8 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
         max_overflow=0,
         # Parameters include phone numbers and titles, which must not reach the logs.
         hide_parameters=True,
-        connect_args={"options": "-c timezone=UTC", "connect_timeout": 5},
+        # The default page cost assumes uncached disks, and makes a list sort a whole history despite its index.
+        connect_args={"options": "-c timezone=UTC -c random_page_cost=1.1", "connect_timeout": 5},
     )
 
 

@@ -1,7 +1,5 @@
 """Booking and cancelling of meals."""
 
-from heshu.core.database import fetch_all
-from heshu.dining.schemas import MealBookingResponse
 from datetime import datetime
 from uuid import UUID
 
@@ -9,10 +7,11 @@ from sqlalchemy import bindparam, select, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from heshu.core.database import NOW_PARAMETER, get_entity
+from heshu.core.database import NOW_PARAMETER, fetch_all, get_entity
 from heshu.core.errors import ConflictError
 from heshu.dining.errors import DiningErrorCode
 from heshu.dining.models import BookingState, MealBooking, Menu
+from heshu.dining.schemas import MealBookingResponse
 from heshu.directory.models import Person
 from heshu.directory.queries import lock_active_people
 
@@ -32,7 +31,7 @@ _UPSERT_BOOKING = (
     .on_conflict_do_update(index_elements=["menu_id", "person_id"], set_={"state": _NEW_STATE})
     .returning(MealBooking.__table__)
     # Otherwise the session takes the bind parameters for the rows of a bulk insert.
-    .execution_options(dml_strategy="core_only")
+    .execution_options(dml_strategy="raw")
 )
 
 

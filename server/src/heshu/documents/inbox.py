@@ -46,7 +46,7 @@ _FILE_COLUMNS: Bundle[Any] = Bundle(
 async def list_documents(
     db_session: AsyncSession, *, tab: InboxTab, search_text: str, cursor: str | None, actor: Person, now: datetime
 ) -> DocumentPage:
-    search_terms = {f"term_{index}": term for index, term in enumerate(search_text.split())}
+    search_terms = {f"term_{index}": term for index, term in enumerate(_SEARCH_TERM.findall(search_text))}
     rows, next_cursor = await _build_query(tab, term_count=len(search_terms)).fetch_page(
         db_session, cursor=cursor, parameters=get_viewer_parameters(actor, now) | search_terms
     )

@@ -31,6 +31,14 @@ _REQUEST_LOAD_OPTIONS = (
     joinedload(VehicleRequest.vehicle),
     joinedload(VehicleRequest.driver).joinedload(Driver.person),
 )
+# A list reads only these columns of its people.
+_LIST_LOAD_OPTIONS = (
+    joinedload(VehicleRequest.requester).load_only(
+        Person.name, Person.phone, Person.title, Person.is_leader, Person.active
+    ),
+    joinedload(VehicleRequest.reviewer).load_only(Person.name, Person.phone),
+    joinedload(VehicleRequest.driver).joinedload(Driver.person).load_only(Person.name, Person.phone),
+)
 
 
 def select_vehicles() -> Select[Vehicle]:
@@ -139,7 +147,7 @@ async def group_requests_by_vehicle(
 @cache
 def _build_list_query(scope: VehicleRequestScope, tab: VehicleRequestTab) -> PagedQuery:
     return PagedQuery(
-        select_requests().where(_build_scope_condition(scope), _build_tab_condition(tab)),
+        select_requests().options(*_LIST_LOAD_OPTIONS).where(_build_scope_condition(scope), _build_tab_condition(tab)),
         sort_columns=(VehicleRequest.start_at, VehicleRequest.id),
         descending=tab is VehicleRequestTab.CLOSED,
     )
