@@ -12,6 +12,8 @@ from dev.fake_sms_gateway import FakeSmsGateway, RecordedSms
 from heshu.api.dependencies import ProcessSettings
 from heshu.core.schemas import ApiModel
 
+MAX_CLOCK_ADVANCE = timedelta(days=36500)
+
 
 class SmsBehavior(ApiModel):
     failing_phones: set[str] = Field(default_factory=set)
@@ -20,7 +22,7 @@ class SmsBehavior(ApiModel):
 
 
 class ClockAdvance(ApiModel):
-    seconds: float = Field(ge=0)
+    seconds: float = Field(ge=0, le=MAX_CLOCK_ADVANCE.total_seconds())
 
 
 def create_dev_router(sms_gateway: FakeSmsGateway, clock: AdjustableClock) -> APIRouter:
