@@ -91,7 +91,7 @@ async def test_extra_font_prints_a_character_that_the_bundled_fonts_lack(
     assert "张𪚥" in extract_text(await get_slip(sender_client, document))
 
 
-@pytest.mark.parametrize("phrase", ["请抓好落实", "已阅\n", "𠮷阅\n"], ids=["long", "many lines", "mixed fonts"])
+@pytest.mark.parametrize("phrase", ["请抓好落实", "阅\n", "𠮷阅\n"], ids=["long", "many lines", "mixed fonts"])
 async def test_long_comments_continue_over_several_pages(sign_routing, sender_client, recipient_clients, phrase):
     for client, step in zip(recipient_clients, sign_routing["steps"], strict=True):
         await post_step_action(client, step, "approve", comment=phrase * 100)
