@@ -4,7 +4,7 @@ export const sms = {
   amount: '¥{{amount}}',
   outage: {
     stalled: '短信暂时发不出去，通知和验证码正在排队。请联系服务器维护人员，紧急事项请电话通知。',
-    gatewayFailing: '短信接连发送失败，短信账户可能已欠费。请联系服务器维护人员，恢复后在会议回执中重试。',
+    gatewayFailing: '短信接连发送失败，短信账户可能已欠费。请联系服务器维护人员，恢复后在参会统计中重试。',
   },
   kinds: {
     sign_in_code: '登录验证码',
