@@ -4,7 +4,10 @@ import { Keyboard } from 'react-native';
 
 import { ActionSheet, IconButton, IconContainer, ListRow, type Glyph, type ListRowProps } from '@/components/ui';
 import type { Attachment, FileOrigin } from '@/hooks/documents/useAttachment';
+import { truncateMiddle } from '@/utils/documents/truncation';
 import { formatFileSize, joinDetails } from '@/utils/text';
+
+const MAX_VISIBLE_NAME_LENGTH = 36;
 
 const FILE_ORIGINS: { origin: FileOrigin; icon: Glyph }[] = [
   { origin: 'files', icon: 'folder-open-outline' },
@@ -35,7 +38,7 @@ export function AttachmentRow({ attachment, errorMessage, onPick, onRemove }: At
       return { title: t('documents.form.addFile'), titleColor: 'primaryText', leading };
     }
     return {
-      title: attachment.name,
+      title: truncateMiddle(attachment.name, MAX_VISIBLE_NAME_LENGTH),
       leading: attachment.isImage ? (
         <IconContainer icon="image-outline" tone="teal" />
       ) : (

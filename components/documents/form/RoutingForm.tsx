@@ -12,6 +12,9 @@ import { ContentFields } from './ContentFields';
 import { RecipientsField } from './RecipientsField';
 import { RoutingOptions } from './RoutingOptions';
 
+// A longer name would wrap the Send button's label.
+const MAX_BUTTON_NAME_LENGTH = 6;
+
 /** `source` is a draft to finish or a document to resubmit. */
 export function RoutingForm(props: { source?: DocumentDetail }): ReactElement {
   const { t } = useTranslation();
@@ -33,12 +36,12 @@ export function RoutingForm(props: { source?: DocumentDetail }): ReactElement {
   }
 
   function getSendLabel(): string {
-    if (!firstRecipient) {
-      return t('documents.form.send');
+    if (mode === 'read' && recipientIds.length > 1) {
+      return t('documents.form.sendToReaders', { count: recipientIds.length });
     }
-    return mode === 'read' && recipientIds.length > 1
-      ? t('documents.form.sendToReaders', { count: recipientIds.length })
-      : t('documents.form.sendTo', { name: firstRecipient.name });
+    return firstRecipient && firstRecipient.name.length <= MAX_BUTTON_NAME_LENGTH
+      ? t('documents.form.sendTo', { name: firstRecipient.name })
+      : t('documents.form.send');
   }
 
   return (
