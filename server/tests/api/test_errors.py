@@ -28,7 +28,9 @@ async def test_malformed_json_is_rejected(anonymous_client):
 
 
 async def test_null_character_is_rejected(admin_client):
-    assert get_error(await admin_client.post("/departments", json={"name": "财政\0局"})) == (422, "validation_failed")
+    response = await admin_client.patch("/agency/settings", json={"name": "财政\0局"})
+
+    assert get_error(response) == (422, "validation_failed")
 
 
 async def test_oversized_chunked_body_returns_the_error_format(anonymous_client):
