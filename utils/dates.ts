@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz';
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
@@ -14,11 +13,6 @@ const ISO_DATE_PATTERN = 'yyyy-MM-dd';
 
 /** An ISO 8601 instant, a `yyyy-MM-dd` day, a `yyyy-MM` month, epoch milliseconds or a Date. */
 export type DateInput = string | number | Date;
-
-/** Return a date whose fields, and date-fns arithmetic, are in Beijing time. */
-export function toAgencyTime(input: DateInput): TZDate {
-  return new TZDate(new Date(input).getTime(), '+08:00');
-}
 
 /**
  * Return a date whose fields are Beijing's. It is a different instant from `input`, so it must not leave this module.

@@ -12,7 +12,7 @@ export async function setServerTime(server: TestServer, instant: DateInput) {
 
 /**
  * Set the phone's running clock, from the app's next start. `page.clock` does not fit: its `Date` cannot be
- * subclassed, so `TZDate` would use the phone's time zone.
+ * subclassed, so `UTCDateMini` would use the phone's time zone.
  */
 export async function setPhoneTime(page: Page, instant: DateInput) {
   await page.addInitScript(
