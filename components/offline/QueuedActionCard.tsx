@@ -36,7 +36,9 @@ export function QueuedActionCard({ action }: { action: QueuedAction }): ReactEle
         </Typography>
         <ActionStateBadge action={action} />
       </Row>
-      <Typography variant="bodyStrong">{action.subject}</Typography>
+      <Typography variant="bodyStrong" numberOfLines={3}>
+        {action.subject}
+      </Typography>
       {action.attachment && <IconText icon="attach-outline">{action.attachment.name}</IconText>}
       <ErrorText message={action.failure && getFailureMessage(action.failure)} />
       <Row isJustified>

@@ -72,9 +72,7 @@ test.describe('with the longest texts', () => {
   test.afterEach(() => server.stopServer());
 
   test('a notification and a queued routing', async ({ page, captureScreen }) => {
-    const limits = maxLengths.DocumentCreate;
-    const title = ''.padEnd(limits.title, '关于进一步做好岁末年初安全生产工作的通知');
-    const fileName = '.pdf'.padStart(limits.fileName, title);
+    const title = ''.padEnd(maxLengths.DocumentCreate.title, '关于进一步做好岁末年初安全生产工作的通知');
     const account = await server.createAccount();
     await createRouting(server.admin, [account], { title, urgency: 'urgent' });
     await openPreview(page, server, account);
@@ -85,7 +83,7 @@ test.describe('with the longest texts', () => {
     await waitForStoredQuery(page, 'getDirectory');
     await disconnect(page);
     await openRoutingForm(page);
-    await attachFile(page, { ...PDF_FILE, name: fileName });
+    await attachFile(page, { ...PDF_FILE, name: `${title}.pdf` });
     await pressButton(page, '从通讯录添加');
     await pickPeople(page, [server.admin.name]);
     await pressButton(page, `发送给${server.admin.name}`);
