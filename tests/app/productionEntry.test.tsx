@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { registerTaskAsync } from 'expo-background-task';
 import { scheduleNotificationAsync } from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
+import { globalAgent } from 'node:http';
 
 import { startTestServer, type Account, type TestServer } from '@/e2e/support/testServer';
 import { createRecordStorage, secureStorage } from '@/services/device/native/storage';
@@ -29,6 +30,8 @@ beforeAll(async () => {
   await secureStorage.setItem('token', token);
   await createRecordStorage().setItem('person', JSON.stringify(person));
   process.env.EXPO_PUBLIC_SERVER_URL = server.url;
+  // The import can block the event loop beyond the server's keep-alive timeout, which would leave stale sockets.
+  globalAgent.destroy();
   jest.requireActual('@/index');
 }, SETUP_TIMEOUT_MS);
 
