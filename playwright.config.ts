@@ -25,11 +25,10 @@ export default defineConfig({
     timezoneId: 'America/Los_Angeles',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    contextOptions: { reducedMotion: 'reduce' },
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
   projects: [
-    { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'e2e', testMatch: '*.spec.ts', use: { contextOptions: { reducedMotion: 'reduce' } } },
     { name: 'screenshots', testMatch: '*.screenshots.ts', timeout: 300_000, use: { deviceScaleFactor: 2 } },
   ],
   webServer: {

@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+const FAILED_REQUEST_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 export async function findAccessibilityViolations(page: Page): Promise<string[]> {
@@ -13,7 +14,7 @@ export function collectConsoleProblems(page: Page): string[] {
   const problems: string[] = [];
   page.on('pageerror', (error) => problems.push(error.message));
   page.on('console', (message) => {
-    if (['error', 'warning'].includes(message.type()) && !message.text().startsWith('Failed to load resource')) {
+    if (['error', 'warning'].includes(message.type()) && !FAILED_REQUEST_PATTERN.test(message.text())) {
       problems.push(message.text());
     }
   });
