@@ -5,7 +5,7 @@ from datetime import datetime
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, case, select
+from sqlalchemy import ColumnElement, Uuid, and_, bindparam, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, with_expression
 
@@ -21,10 +21,12 @@ from heshu.meetings.schemas import MeetingDetail, MeetingHeader, MeetingListItem
 from heshu.meetings.sms_text import build_sms_preview, get_editable_body
 from heshu.meetings.states import build_open_condition, list_allowed_actions
 
+# Rendered inline, because the best join order depends on how many invitations the viewer has.
+_VIEWER_ID = bindparam("viewer_id", type_=Uuid, literal_execute=True)
 # Meetings with `own_invitation` loaded from an outer join to the Invitation of the bind parameter `viewer_id`.
 VIEWER_MEETINGS = (
     select(Meeting)
-    .outerjoin(Meeting.own_invitation.and_(Invitation.person_id == bindparam("viewer_id"), ~Invitation.is_released))
+    .outerjoin(Meeting.own_invitation.and_(Invitation.person_id == _VIEWER_ID, ~Invitation.is_released))
     .options(contains_eager(Meeting.own_invitation))
 )
 UNCONFIRMED_COUNT = (
@@ -124,6 +126,6 @@ def _build_tab_condition(tab: MeetingTab) -> ColumnElement[bool]:
         case MeetingTab.UNCONFIRMED:
             return and_(build_open_condition(NOW_PARAMETER), Invitation.status == InvitationStatus.UNCONFIRMED)
         case MeetingTab.CREATED:
-            return Meeting.created_by == bindparam("viewer_id")
+            return Meeting.created_by == _VIEWER_ID
         case MeetingTab.PAST:
             return and_(Meeting.state != MeetingState.DRAFT, Meeting.start_at <= NOW_PARAMETER - ESTIMATED_DURATION)

@@ -24,7 +24,9 @@ class MeetingsSummary(ApiModel):
 
 
 _INVITED_MEETINGS = VIEWER_MEETINGS.where(
-    Invitation.id.is_not(None), Meeting.state == MeetingState.SENT, Meeting.start_at >= bindparam("week_start")
+    Invitation.id.is_not(None),
+    Meeting.state == MeetingState.SENT,
+    Meeting.start_at >= bindparam("week_start", literal_execute=True),
 ).order_by(Meeting.start_at, Meeting.id)
 # Counted by meeting, because PostgreSQL reads all invitations for a join.
 _UNCONFIRMED_INVITEE_COUNT = select(func.sum(UNCONFIRMED_COUNT)).where(build_open_condition(NOW_PARAMETER))
