@@ -1,11 +1,12 @@
 """The copy of the directory that phones download."""
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from heshu.core.database import fetch_all, get_schema_columns
 from heshu.directory.models import Department, DirectoryRevision, Person
-from heshu.directory.queries import select_people
-from heshu.directory.schemas import DirectoryResponse
+from heshu.directory.queries import RANK_ORDER
+from heshu.directory.schemas import DirectoryResponse, PersonResponse
 
 
 async def get_directory_etag(db_session: AsyncSession) -> str:
@@ -15,7 +16,13 @@ async def get_directory_etag(db_session: AsyncSession) -> str:
 
 
 async def load_directory(db_session: AsyncSession) -> DirectoryResponse:
+    active_people = (
+        select(*get_schema_columns(Person, PersonResponse), func.coalesce(Department.name, "").label("department_name"))
+        .outerjoin_from(Person, Department)
+        .where(Person.active)
+        .order_by(*RANK_ORDER)
+    )
     return DirectoryResponse(
         departments=list(await db_session.scalars(select(Department).order_by(Department.tree_order))),
-        people=list(await db_session.scalars(select_people().where(Person.active))),
+        people=await fetch_all(db_session, PersonResponse, active_people),
     )
