@@ -5,7 +5,7 @@ import socket
 from heshu.core.settings import Settings
 
 
-def get_environment(settings: Settings) -> dict[str, str]:
+def get_required_environment(settings: Settings) -> dict[str, str]:
     return {
         "DATABASE_URL": settings.database_url,
         "FILES_DIRECTORY": str(settings.files_directory),

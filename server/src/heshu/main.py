@@ -1,5 +1,7 @@
 """The production entry point of the web process."""
 
+import gc
+
 from fastapi import FastAPI
 
 from heshu.api.app import create_app
@@ -9,9 +11,15 @@ from heshu.core.context import create_app_context
 from heshu.core.logging import configure_logging
 from heshu.core.settings import Settings
 
+# The default of 700 new objects starts several collections during a single request.
+GARBAGE_COLLECTION_THRESHOLD = 20_000
+
 
 def create_production_app() -> FastAPI:
     configure_logging()
     app = create_app(create_app_context(Settings(), clock=SystemClock()))
     app.add_middleware(RequestLogMiddleware)
+    # Modules and routes live as long as the process, so later collections need not scan them.
+    gc.freeze()
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
     return app

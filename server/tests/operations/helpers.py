@@ -1,19 +1,9 @@
 from datetime import UTC, datetime, timedelta
-from io import BytesIO
-from random import Random
 
-from PIL import Image
-
+from dev.scans import create_scan
 from tests.documents.helpers import post_document
 from tests.helpers import get_body
 from tests.sms.helpers import send_notice
-
-
-def create_scan(document_id):
-    """Return an incompressible PNG of about 500 KB that is particular to `document_id`."""
-    stream = BytesIO()
-    Image.frombytes("L", (700, 700), Random(document_id).randbytes(700 * 700)).save(stream, "PNG", compress_level=0)
-    return stream.getvalue()
 
 
 async def upload_scan(client, recipient_client, document_id):
