@@ -11,6 +11,10 @@ RESPONSE_TIMEOUT_SECONDS = 2
 RELAY_RESPONSES = tuple(f"code={code:04d}" for code in range(9))
 
 
+def format_reader_message(content: str) -> str:
+    return f"vgdecoderesult={content}&&devicenumber=1&&otherparams=\r\n"
+
+
 @dataclass(frozen=True)
 class FakeDoorReader:
     client: AsyncClient
@@ -20,7 +24,7 @@ class FakeDoorReader:
         """Post the text of a QR code, and return whether the response fires the relay."""
         response = await self.client.post(
             self.reader_url,
-            content=f"vgdecoderesult={content}&&devicenumber=1&&otherparams=\r\n",
+            content=format_reader_message(content),
             headers={"Content-Type": "text/html; charset=UTF-8"},
             timeout=RESPONSE_TIMEOUT_SECONDS,
         )

@@ -12,7 +12,7 @@ from heshu.access.models import AccessGrant, Door
 from heshu.access.schemas import DoorOverview, DoorWithReaderKey
 from heshu.audit.models import AuditAction
 from heshu.audit.recording import record_audit_event
-from heshu.core.database import acquire_transaction_lock, lock_entity
+from heshu.core.database import acquire_transaction_lock, fetch_all, lock_entity
 from heshu.core.errors import ConflictError
 from heshu.core.hashing import hash_token
 from heshu.directory.models import Person
@@ -22,10 +22,8 @@ DOOR_ORDER = (Door.created_at, Door.name)
 
 async def list_doors(db_session: AsyncSession) -> list[DoorOverview]:
     grant_count = select(func.count()).where(AccessGrant.door_id == Door.id, AccessGrant.active)
-    rows = await db_session.execute(
-        select(Door.id, Door.name, Door.last_heartbeat_at, grant_count.label("grant_count")).order_by(*DOOR_ORDER)
-    )
-    return [DoorOverview.model_validate(row) for row in rows]
+    statement = select(Door.id, Door.name, Door.last_heartbeat_at, grant_count.label("grant_count"))
+    return await fetch_all(db_session, DoorOverview, statement.order_by(*DOOR_ORDER))
 
 
 async def create_door(db_session: AsyncSession, *, name: str, actor: Person, now: datetime) -> DoorWithReaderKey:

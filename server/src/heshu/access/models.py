@@ -65,13 +65,3 @@ class AccessEvent(Entity):
 
     person: Mapped[Person | None] = relationship(lazy="raise")
     door: Mapped[Door] = relationship(lazy="raise")
-
-    @property
-    def person_name(self) -> str | None:
-        """Requires `person` to be loaded."""
-        return self.person.name if self.person else None
-
-    @property
-    def door_name(self) -> str:
-        """Requires `door` to be loaded."""
-        return self.door.name

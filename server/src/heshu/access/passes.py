@@ -11,6 +11,7 @@ from heshu.access.models import AccessEvent, AccessGrant, AccessResult, Door
 from heshu.access.schemas import AccessPassResponse, PassDoor
 from heshu.access.tokens import derive_signing_key, format_key_id
 from heshu.auth.models import AuthSession
+from heshu.core.database import fetch_all
 
 LAST_ENTRY_PERIOD = timedelta(days=7)
 
@@ -25,7 +26,7 @@ async def get_access_pass(
         AccessEvent.result == AccessResult.ALLOWED,
         AccessEvent.at > now - LAST_ENTRY_PERIOD,
     )
-    rows = await db_session.execute(
+    statement = (
         select(Door.id, Door.name, last_entry_at.label("last_entry_at"))
         .join(AccessGrant)
         .where(AccessGrant.person_id == person_id, AccessGrant.active)
@@ -35,5 +36,5 @@ async def get_access_pass(
         key_id=format_key_id(auth_session.id),
         signing_key=derive_signing_key(secret_key, person_id=person_id, auth_session_id=auth_session.id),
         server_time=now,
-        doors=[PassDoor.model_validate(row) for row in rows],
+        doors=await fetch_all(db_session, PassDoor, statement),
     )

@@ -12,7 +12,7 @@ from heshu.auth.codes import revoke_code
 from heshu.auth.models import AuthSession
 from heshu.auth.schemas import AuthSessionResponse
 from heshu.auth.sessions import build_unexpired_condition, revoke_auth_session, revoke_auth_sessions
-from heshu.core.database import lock_entity
+from heshu.core.database import fetch_all, lock_entity
 from heshu.directory.models import Person
 
 
@@ -21,12 +21,12 @@ async def list_auth_sessions(
 ) -> list[AuthSessionResponse]:
     """Return the caller's devices: the current one, then the others by latest sign-in."""
     is_current = (AuthSession.id == current_auth_session.id).label("is_current")
-    rows = await db_session.execute(
+    statement = (
         select(AuthSession.id, AuthSession.device_name, AuthSession.created_at, AuthSession.last_used_at, is_current)
         .where(AuthSession.person_id == current_auth_session.person_id, build_unexpired_condition(now))
         .order_by(is_current.desc(), AuthSession.created_at.desc())
     )
-    return [AuthSessionResponse.model_validate(row) for row in rows]
+    return await fetch_all(db_session, AuthSessionResponse, statement)
 
 
 async def revoke_own_auth_session(

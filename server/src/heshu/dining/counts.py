@@ -5,6 +5,7 @@ from datetime import date
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from heshu.core.database import fetch_all
 from heshu.dining.models import BookingState, Meal, MealBooking, Menu
 from heshu.dining.schemas import DepartmentMealCounts, MealCounts, MealCountsResponse, PersonMealCounts
 from heshu.directory.models import Department, Person
@@ -26,8 +27,8 @@ _COUNTS_BY_DEPARTMENT = (
 
 
 async def count_meals(db_session: AsyncSession, day: date) -> MealCountsResponse:
-    rows = await db_session.execute(_COUNTS_BY_DEPARTMENT.where(Menu.date == day).order_by(Department.tree_order))
-    departments = [DepartmentMealCounts.model_validate(row) for row in rows]
+    statement = _COUNTS_BY_DEPARTMENT.where(Menu.date == day).order_by(Department.tree_order)
+    departments = await fetch_all(db_session, DepartmentMealCounts, statement)
     totals = MealCounts(
         breakfast=sum(department.breakfast for department in departments),
         lunch=sum(department.lunch for department in departments),
@@ -38,10 +39,10 @@ async def count_meals(db_session: AsyncSession, day: date) -> MealCountsResponse
 
 async def list_diners(db_session: AsyncSession, day: date) -> list[PersonMealCounts]:
     """Return everyone with a booking on `day`, in rank order."""
-    rows = await db_session.execute(
+    statement = (
         _COUNTS_BY_DEPARTMENT.add_columns(Person.id.label("person_id"), Person.name)
         .where(Menu.date == day)
         .group_by(Person.id)
         .order_by(*RANK_ORDER)
     )
-    return [PersonMealCounts.model_validate(row) for row in rows]
+    return await fetch_all(db_session, PersonMealCounts, statement)

@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.core.clock import AGENCY_TIME_ZONE, get_local_date, get_week_start
-from heshu.core.database import lock_entity
+from heshu.core.database import fetch_all, lock_entity
 from heshu.core.errors import ConflictError
 from heshu.dining.errors import DiningErrorCode
 from heshu.dining.models import BookingState, Meal, MealBooking, Menu
@@ -31,12 +31,12 @@ async def list_menus(db_session: AsyncSession, *, person: Person, start_date: da
     is_booked = exists().where(
         MealBooking.menu_id == Menu.id, MealBooking.person_id == person.id, MealBooking.state == BookingState.BOOKED
     )
-    rows = await db_session.execute(
+    statement = (
         select(Menu.id, Menu.date, Menu.meal, Menu.items, Menu.cutoff_at, is_booked.label("is_booked"))
         .where(Menu.date >= start_date, Menu.date < start_date + LISTED_PERIOD)
         .order_by(Menu.date, _MEAL_ORDER)
     )
-    return [PersonalMenu.model_validate(row) for row in rows]
+    return await fetch_all(db_session, PersonalMenu, statement)
 
 
 async def publish_menu(db_session: AsyncSession, fields: MenuCreate) -> Menu:

@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, and_, func, literal, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.core.clock import get_month_range
+from heshu.core.database import fetch_all
 from heshu.sms.models import SmsLog
 from heshu.sms.schemas import KindSmsUsage, MonthlySmsUsage, SmsUsage
 
@@ -35,8 +36,7 @@ async def list_monthly_usage(db_session: AsyncSession, last_month: date) -> list
         select(literal(f"{month:%Y-%m}").label("month"), *_USAGE_COLUMNS).where(build_month_condition(month))
         for month in months
     ]
-    rows = await db_session.execute(union_all(*statements).order_by("month"))
-    return [MonthlySmsUsage.model_validate(row) for row in rows]
+    return await fetch_all(db_session, MonthlySmsUsage, union_all(*statements).order_by("month"))
 
 
 async def get_usage_by_meeting_id(db_session: AsyncSession, month: date) -> dict[UUID, SmsUsage]:
@@ -50,10 +50,10 @@ async def get_usage_by_meeting_id(db_session: AsyncSession, month: date) -> dict
 
 async def list_other_usage(db_session: AsyncSession, month: date) -> list[KindSmsUsage]:
     """Return the usage that belongs to no meeting, by kind, with the highest cost first."""
-    rows = await db_session.execute(
+    statement = (
         select(SmsLog.kind, *_USAGE_COLUMNS)
         .where(build_month_condition(month), SmsLog.meeting_id.is_(None))
         .group_by(SmsLog.kind)
         .order_by(TOTAL_COST.desc(), SmsLog.kind)
     )
-    return [KindSmsUsage.model_validate(row) for row in rows]
+    return await fetch_all(db_session, KindSmsUsage, statement)

@@ -39,7 +39,7 @@ def check_action(request: VehicleRequest, action: Action, *, actor: Person, now:
 
 def build_request_response(request: VehicleRequest, *, actor: Person, now: datetime) -> VehicleRequestResponse:
     """Return `request` with the actions that `actor` may take."""
-    response = VehicleRequestResponse.model_validate(request)
+    response = VehicleRequestResponse.from_record(request)
     response.allowed_actions = [
         action
         for action, states in _REQUIRED_STATES.items()

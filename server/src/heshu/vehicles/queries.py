@@ -136,7 +136,7 @@ async def group_requests_by_vehicle(
     """
     statement = select_requests().where(VehicleRequest.state.in_(ASSIGNED_STATES), *conditions)
     requests_by_vehicle_id = defaultdict(list)
-    for request in await db_session.scalars(statement.order_by(VehicleRequest.start_at)):
+    for request in await db_session.scalars(statement.options(*_LIST_LOAD_OPTIONS).order_by(VehicleRequest.start_at)):
         requests_by_vehicle_id[request.vehicle_id].append(request)
     vehicles = await db_session.scalars(
         select_vehicles().where(Vehicle.active | Vehicle.id.in_(list(requests_by_vehicle_id)))

@@ -66,8 +66,7 @@ async def delete_menu(menu_id: UUID, db_session: DbSession, _actor: AffairsManag
 async def set_meal_booking(
     menu_id: UUID, body: MealBookingUpdate, db_session: DbSession, actor: CurrentPerson, now: Now
 ) -> MealBookingResponse:
-    booking = await bookings.set_booking(db_session, menu_id=menu_id, state=body.state, actor=actor, now=now)
-    return MealBookingResponse.model_validate(booking)
+    return await bookings.set_booking(db_session, menu_id=menu_id, state=body.state, actor=actor, now=now)
 
 
 @router.get("/meal-counts")
