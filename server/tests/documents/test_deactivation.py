@@ -89,6 +89,18 @@ async def test_admin_sees_only_the_title_and_steps(routing_without_sender, admin
     assert get_error(await admin_client.get(f"/documents/{document['id']}/slip")) == (404, "not_found")
 
 
+@pytest.mark.parametrize(("search", "expected_row_count"), [("值班", 1), ("溪政办", 0)])
+async def test_admin_search_ignores_a_hidden_reference_number(
+    sender_client, staff_client, admin_client, search, expected_row_count
+):
+    await create_routing(sender_client, [staff_client], title="值班通知", referenceNumber="溪政办〔2027〕3号")
+    await create_routing(sender_client, [admin_client], title="另一份公文")
+    await deactivate_person(admin_client, staff_client.person)
+    await deactivate_person(admin_client, sender_client.person)
+
+    assert len(await list_tab(admin_client, "toSign", search=search)) == expected_row_count
+
+
 async def test_admin_cannot_assign_themselves(routing_without_sender, admin_client):
     step = routing_without_sender["steps"][1]
 

@@ -6,7 +6,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, bindparam, func, literal, select, union
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, bindparam, case, func, literal, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
@@ -31,7 +31,6 @@ _SORT_COLUMNS: dict[InboxTab, tuple[SQLColumnExpression[Any], ...]] = {
     InboxTab.SENT: (Document.created_at, Document.id),
     InboxTab.DONE: (DoneEntry.acted_at, DoneEntry.document_id),
 }
-_SEARCHED_TEXT = func.lower(Document.title + " " + Document.reference_number + " " + Document.author_name)
 
 # The rows of the viewer's To read and To sign tabs. A reassignment is listed in To sign.
 TASKS = union(
@@ -47,7 +46,7 @@ async def list_documents(
     db_session: AsyncSession, *, tab: InboxTab, search_text: str, cursor: str | None, actor: Person, now: datetime
 ) -> DocumentPage:
     search_terms = {f"term_{index}": term for index, term in enumerate(_SEARCH_TERM.findall(search_text))}
-    rows, next_cursor = await _build_query(tab, term_count=len(search_terms)).fetch_page(
+    rows, next_cursor = await _build_list_query(tab, term_count=len(search_terms)).fetch_page(
         db_session, cursor=cursor, parameters=get_viewer_parameters(actor, now) | search_terms
     )
     restricted_ids = await _get_restricted_ids(db_session, rows=rows, actor=actor, now=now)
@@ -56,15 +55,25 @@ async def list_documents(
 
 
 @cache
-def _build_query(tab: InboxTab, *, term_count: int) -> PagedQuery:
+def _build_list_query(tab: InboxTab, *, term_count: int) -> PagedQuery:
+    """The route's limit on the length of `search` bounds `term_count`, and so the cache."""
+    searched_text = _build_searched_text(tab)
     search_conditions = [
-        func.strpos(_SEARCHED_TEXT, func.lower(bindparam(f"term_{index}"))) > 0 for index in range(term_count)
+        func.strpos(searched_text, func.lower(bindparam(f"term_{index}"))) > 0 for index in range(term_count)
     ]
     return PagedQuery(
         _select_tab(tab).where(*search_conditions),
         sort_columns=_SORT_COLUMNS[tab],
         descending=tab in (InboxTab.SENT, InboxTab.DONE),
     )
+
+
+def _build_searched_text(tab: InboxTab) -> ColumnElement[str]:
+    reference_number: SQLColumnExpression[str] = Document.reference_number
+    if tab is InboxTab.TO_SIGN:
+        # A match would reveal the reference number to an officeAdmin who may only reassign the document.
+        reference_number = case((CAN_OPEN, reference_number), else_="")
+    return func.lower(Document.title + " " + reference_number + " " + Document.author_name)
 
 
 def _select_tab(tab: InboxTab) -> Select[*tuple[Any, ...]]:
