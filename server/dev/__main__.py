@@ -17,6 +17,7 @@ from dev.routes import create_dev_router
 from dev.seed.agency import seed_demo_agency
 from dev.settings import ADMIN_NAME, ADMIN_PHONE, create_dev_settings
 from heshu.api.app import create_app
+from heshu.cli.processes import KEEP_ALIVE_TIMEOUT_SECONDS
 from heshu.core.context import create_app_context
 from heshu.core.settings import Settings
 from heshu.directory.models import Person
@@ -48,7 +49,7 @@ async def serve_app(settings: Settings, *, host: str, port: int) -> None:
     listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
     print(f"Server: http://{host}:{port}")
     print(f"Test login: {ADMIN_PHONE}. Sign-in codes and all other SMS are printed here.", flush=True)
-    server = uvicorn.Server(uvicorn.Config(app, log_level="warning", timeout_keep_alive=75))
+    server = uvicorn.Server(uvicorn.Config(app, log_level="warning", timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS))
     async with asyncio.TaskGroup() as task_group:
         worker_task = task_group.create_task(run_worker(context, sms_gateway, stop_event=asyncio.Event()))
         await server.serve([listener])

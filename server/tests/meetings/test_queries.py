@@ -24,6 +24,15 @@ async def test_upcoming_tab_lists_own_sent_meetings_by_start_time(admin_client, 
     assert await list_titles(staff_client, "upcoming") == ["周二", "周三"]
 
 
+async def test_consecutive_viewers_each_get_their_own_invitation(admin_client, create_client):
+    clients = [await create_client(), await create_client()]
+    await send_meeting(admin_client, [client.person for client in clients])
+
+    items = [item for client in clients for item in await list_meetings(client, "upcoming")]
+
+    assert [item["invitation"]["personId"] for item in items] == [client.person_id for client in clients]
+
+
 async def test_unconfirmed_tab_omits_meetings_with_a_response(admin_client, staff_client, invitee, meeting_url):
     await send_meeting(admin_client, [invitee], title="未答复")
     await put_response(staff_client, meeting_url, "confirmed")

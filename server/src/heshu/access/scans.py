@@ -20,7 +20,6 @@ from heshu.directory.models import Person
 # A reader posts a code about once a second while it is in view. After a longer gap, a scan is a new attempt.
 MAX_REPEAT_INTERVAL = timedelta(seconds=5)
 
-# Every scan runs this statement, so it is built once.
 _IS_RECENT_EVENT = and_(
     AccessEvent.door_id == Door.id,
     AccessEvent.token_hash == bindparam("token_hash"),

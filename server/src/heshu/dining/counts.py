@@ -9,12 +9,12 @@ from heshu.core.database import fetch_all
 from heshu.dining.models import BookingState, Meal, MealBooking, Menu
 from heshu.dining.schemas import DepartmentMealCounts, MealCounts, MealCountsResponse, PersonMealCounts
 from heshu.directory.models import Department, Person
-from heshu.directory.queries import RANK_ORDER
+from heshu.directory.queries import DEPARTMENT_NAME, RANK_ORDER
 
 _COUNTS_BY_DEPARTMENT = (
     select(
         Department.id.label("department_id"),
-        func.coalesce(Department.name, "").label("department_name"),
+        DEPARTMENT_NAME,
         *(func.count().filter(Menu.meal == meal).label(meal.value) for meal in Meal),
     )
     .select_from(MealBooking)

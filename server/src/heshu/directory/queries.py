@@ -3,7 +3,7 @@
 from collections.abc import Collection, Iterable
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
@@ -11,8 +11,9 @@ from heshu.core.errors import ConflictError, NotFoundError
 from heshu.directory.errors import DirectoryErrorCode
 from heshu.directory.models import Department, Person, Role
 
-# Requires an outer join from Person to Department.
+# Both require an outer join from Person to Department.
 RANK_ORDER = (Department.tree_order, Person.sort_order, Person.id)
+DEPARTMENT_NAME = func.coalesce(Department.name, "").label("department_name")
 
 
 def select_people() -> Select[Person]:

@@ -1,11 +1,11 @@
 """The copy of the directory that phones download."""
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.core.database import fetch_all, get_schema_columns
 from heshu.directory.models import Department, DirectoryRevision, Person
-from heshu.directory.queries import RANK_ORDER
+from heshu.directory.queries import DEPARTMENT_NAME, RANK_ORDER
 from heshu.directory.schemas import DirectoryResponse, PersonResponse
 
 
@@ -17,7 +17,7 @@ async def get_directory_etag(db_session: AsyncSession) -> str:
 
 async def load_directory(db_session: AsyncSession) -> DirectoryResponse:
     active_people = (
-        select(*get_schema_columns(Person, PersonResponse), func.coalesce(Department.name, "").label("department_name"))
+        select(*get_schema_columns(Person, PersonResponse), DEPARTMENT_NAME)
         .outerjoin_from(Person, Department)
         .where(Person.active)
         .order_by(*RANK_ORDER)

@@ -15,7 +15,7 @@ from heshu.meetings.messaging import discard_outdated_messages, enqueue_meeting_
 from heshu.meetings.models import Invitation, InvitationStatus, Meeting
 from heshu.meetings.schemas import MeetingAmendment, SmsPreview
 from heshu.meetings.sms_text import build_sms_preview, validate_notice_length
-from heshu.meetings.states import require_open, validate_start_time
+from heshu.meetings.states import check_is_open, validate_start_time
 from heshu.notifications.models import NotificationKind
 from heshu.sms.models import SmsKind
 
@@ -25,7 +25,7 @@ async def preview_amendment(
 ) -> SmsPreview:
     meeting = await get_entity(db_session, Meeting, meeting_id)
     start_at, place = _get_amended_schedule(meeting, amendment)
-    require_open(meeting, now)
+    check_is_open(meeting, now)
     validate_start_time(start_at, now)
     return await build_sms_preview(
         db_session,
@@ -43,7 +43,7 @@ async def amend_meeting(
     start_at, place = _get_amended_schedule(meeting, amendment)
     if (start_at, place) == (meeting.start_at, meeting.place):
         return meeting
-    require_open(meeting, now)
+    check_is_open(meeting, now)
     validate_start_time(start_at, now)
 
     if start_at != meeting.start_at:

@@ -14,14 +14,14 @@ from heshu.meetings.messaging import discard_outdated_messages, enqueue_meeting_
 from heshu.meetings.models import InvitationStatus, Meeting, MeetingState
 from heshu.meetings.schemas import InvitationDetail, SmsPreview
 from heshu.meetings.sms_text import build_sms_preview
-from heshu.meetings.states import require_open
+from heshu.meetings.states import check_is_open
 from heshu.notifications.models import NotificationKind
 from heshu.sms.models import SmsKind
 
 
 async def preview_cancellation(db_session: AsyncSession, *, meeting_id: UUID, now: datetime) -> SmsPreview:
     meeting = await get_entity(db_session, Meeting, meeting_id)
-    require_open(meeting, now)
+    check_is_open(meeting, now)
     invitations = await _list_undeclined_invitations(db_session, meeting_id)
     return await build_sms_preview(
         db_session, meeting=meeting, kind=SmsKind.MEETING_CANCELLATION, recipient_count=len(invitations)
@@ -32,7 +32,7 @@ async def cancel_meeting(db_session: AsyncSession, *, meeting_id: UUID, actor: P
     meeting = await lock_meeting_with_invitees(db_session, meeting_id)
     if meeting.state is MeetingState.CANCELLED:
         return meeting
-    require_open(meeting, now)
+    check_is_open(meeting, now)
     meeting.state = MeetingState.CANCELLED
 
     await discard_outdated_messages(db_session, meeting=meeting, now=now)

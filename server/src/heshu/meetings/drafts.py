@@ -12,7 +12,7 @@ from heshu.meetings.invitees import create_invitations, lock_selected_people
 from heshu.meetings.models import Invitation, Meeting, MeetingState
 from heshu.meetings.schemas import MeetingCreate, MeetingUpdate
 from heshu.meetings.sms_text import validate_notice_length
-from heshu.meetings.states import require_state, validate_start_time
+from heshu.meetings.states import check_state, validate_start_time
 
 
 async def create_draft(db_session: AsyncSession, *, fields: MeetingCreate, actor: Person, now: datetime) -> Meeting:
@@ -63,5 +63,5 @@ async def delete_draft(db_session: AsyncSession, meeting_id: UUID) -> None:
 
 async def _lock_draft(db_session: AsyncSession, meeting_id: UUID) -> Meeting:
     meeting = await lock_entity(db_session, Meeting, meeting_id)
-    require_state(meeting, MeetingState.DRAFT)
+    check_state(meeting, MeetingState.DRAFT)
     return meeting

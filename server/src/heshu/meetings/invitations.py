@@ -8,8 +8,8 @@ from sqlalchemy.orm import Bundle
 
 from heshu.core.database import fetch_dicts
 from heshu.core.errors import NotFoundError
-from heshu.directory.models import Department, Person
-from heshu.directory.queries import RANK_ORDER
+from heshu.directory.models import Person
+from heshu.directory.queries import DEPARTMENT_NAME, RANK_ORDER
 from heshu.meetings.models import Invitation, SmsReply
 from heshu.meetings.schemas import InvitationDetail
 from heshu.sms.models import SmsKind, SmsLog, SmsStatus
@@ -22,7 +22,7 @@ _PERSON_SUMMARY: Bundle[object] = Bundle(
     Person.title,
     Person.is_leader,
     Person.active,
-    func.coalesce(Department.name, "").label("department_name"),
+    DEPARTMENT_NAME,
 )
 _IS_NOT_FAILED = SmsLog.status != SmsStatus.FAILED
 # The window aggregates cover all of the invitation's messages, so that one index scan also yields the totals.

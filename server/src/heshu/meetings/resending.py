@@ -13,7 +13,7 @@ from heshu.meetings.invitees import lock_meeting_with_invitees
 from heshu.meetings.messaging import enqueue_meeting_sms
 from heshu.meetings.models import InvitationStatus, MeetingState
 from heshu.meetings.schemas import InvitationDetail, ResendExclusion, ResendExclusionReason, ResendResult
-from heshu.meetings.states import require_not_started, require_open
+from heshu.meetings.states import check_is_open, check_not_started
 from heshu.sms.models import SmsKind, SmsStatus
 
 MAX_SEND_COUNT = 3
@@ -40,7 +40,7 @@ def plan_resend(
 
 async def resend_notice(db_session: AsyncSession, *, meeting_id: UUID, actor: Person, now: datetime) -> ResendResult:
     meeting = await lock_meeting_with_invitees(db_session, meeting_id)
-    require_open(meeting, now)
+    check_is_open(meeting, now)
     recipients, exclusions = plan_resend(await list_invitation_details(db_session, meeting_id), now)
     if recipients:
         await enqueue_meeting_sms(
@@ -66,7 +66,7 @@ async def retry_sms(db_session: AsyncSession, *, invitation_id: UUID, actor: Per
     invitation = await get_invitation_detail(db_session, invitation_id)
     if invitation.sms_kind is None or invitation.sms_status is not SmsStatus.FAILED:
         return
-    require_not_started(meeting, now)
+    check_not_started(meeting, now)
     await enqueue_meeting_sms(
         db_session,
         meeting=meeting,

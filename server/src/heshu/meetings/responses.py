@@ -12,7 +12,7 @@ from heshu.meetings.errors import MeetingErrorCode
 from heshu.meetings.models import Invitation, InvitationStatus, Meeting, ResponseChannel
 from heshu.meetings.queries import get_own_invitation
 from heshu.meetings.schemas import AppInvitationResponse, InvitationResponse, ResponsePrecondition
-from heshu.meetings.states import is_meeting_open, require_open
+from heshu.meetings.states import check_is_open, is_meeting_open
 from heshu.notifications.recording import resolve_notifications
 
 
@@ -45,7 +45,7 @@ async def record_app_response(
     invitation = await get_own_invitation(db_session, meeting=meeting, person=actor)
     if _is_repetition(response, invitation=invitation, meeting=meeting, now=now):
         return invitation
-    require_open(meeting, now)
+    check_is_open(meeting, now)
     precondition = response.precondition
     if precondition:
         _check_precondition(precondition, invitation=invitation, meeting=meeting)
@@ -103,5 +103,5 @@ def _check_precondition(precondition: ResponsePrecondition, *, invitation: Invit
 
 async def _lock_open_invitation(db_session: AsyncSession, invitation_id: UUID, now: datetime) -> Invitation:
     meeting_id = (await get_entity(db_session, Invitation, invitation_id)).meeting_id
-    require_open(await lock_entity(db_session, Meeting, meeting_id), now)
+    check_is_open(await lock_entity(db_session, Meeting, meeting_id), now)
     return await lock_entity(db_session, Invitation, invitation_id)

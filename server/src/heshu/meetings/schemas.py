@@ -73,7 +73,7 @@ class MeetingAmendment(ApiModel):
 
 
 class InvitationResponse(ApiModel):
-    """An invitee's answer. `declineReason` and `substitute` apply only to a decline."""
+    """An invitee's response. `declineReason` and `substitute` apply only to a decline."""
 
     status: Literal[InvitationStatus.CONFIRMED, InvitationStatus.DECLINED]
     decline_reason: Annotated[str, Field(max_length=100)] = ""

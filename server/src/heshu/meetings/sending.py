@@ -24,7 +24,7 @@ from heshu.meetings.messaging import enqueue_meeting_sms, notify_invitees
 from heshu.meetings.models import Invitation, Meeting, MeetingState
 from heshu.meetings.schemas import InvitationDetail, InviteeSelection, SmsPreview
 from heshu.meetings.sms_text import build_sms_preview, validate_notice_length
-from heshu.meetings.states import require_not_started, require_open, require_state
+from heshu.meetings.states import check_is_open, check_not_started, check_state
 from heshu.notifications.models import NotificationKind
 
 
@@ -38,8 +38,8 @@ async def send_meeting(db_session: AsyncSession, *, meeting_id: UUID, actor: Per
     meeting = await lock_meeting_with_invitees(db_session, meeting_id)
     if meeting.state is MeetingState.SENT:
         return meeting
-    require_state(meeting, MeetingState.DRAFT)
-    require_not_started(meeting, now)
+    check_state(meeting, MeetingState.DRAFT)
+    check_not_started(meeting, now)
     # The signature may have become longer since the draft was saved.
     await validate_notice_length(db_session, meeting)
     invitations = await list_invitation_details(db_session, meeting_id)
@@ -82,7 +82,7 @@ async def _lock_new_invitees(
 ) -> tuple[Meeting, set[UUID]]:
     selected_ids = await lock_selected_people(db_session, selection)
     meeting = await lock_entity(db_session, Meeting, meeting_id)
-    require_open(meeting, now)
+    check_is_open(meeting, now)
     invited_ids = set(await db_session.scalars(select(Invitation.person_id).filter_by(meeting_id=meeting_id)))
     validate_invitee_count(len(selected_ids | invited_ids))
     return meeting, selected_ids - invited_ids

@@ -32,7 +32,7 @@ def build_open_condition(now: datetime | ColumnElement[datetime]) -> ColumnEleme
     return and_(Meeting.state == MeetingState.SENT, Meeting.start_at > now)
 
 
-def require_state(meeting: Meeting, expected_state: MeetingState) -> None:
+def check_state(meeting: Meeting, expected_state: MeetingState) -> None:
     if meeting.state is not expected_state:
         raise ConflictError(
             ERROR_CODES_BY_UNEXPECTED_STATE[meeting.state],
@@ -40,14 +40,14 @@ def require_state(meeting: Meeting, expected_state: MeetingState) -> None:
         )
 
 
-def require_not_started(meeting: Meeting, now: datetime) -> None:
+def check_not_started(meeting: Meeting, now: datetime) -> None:
     if meeting.start_at <= now:
         raise ConflictError(MeetingErrorCode.MEETING_STARTED, f"meeting_id={meeting.id} started at {meeting.start_at}")
 
 
-def require_open(meeting: Meeting, now: datetime) -> None:
-    require_state(meeting, MeetingState.SENT)
-    require_not_started(meeting, now)
+def check_is_open(meeting: Meeting, now: datetime) -> None:
+    check_state(meeting, MeetingState.SENT)
+    check_not_started(meeting, now)
 
 
 def validate_start_time(start_at: datetime, now: datetime) -> None:

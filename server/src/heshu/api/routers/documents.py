@@ -90,10 +90,7 @@ async def get_document_file(
 ) -> FileResponse:
     file = get_available_file(await open_document(db_session, document_id=document_id, actor=actor, now=now))
     return FileResponse(
-        get_file_path(settings.files_directory, file.id),
-        media_type=file.media_type,
-        filename=file.name,
-        headers={"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"},
+        get_file_path(settings.files_directory, file.id), media_type=file.media_type, filename=file.name
     )
 
 
