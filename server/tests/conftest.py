@@ -147,6 +147,12 @@ def anonymous_client(app):
 
 
 @pytest.fixture
+def webhook_client(app, settings):
+    headers = {"Authorization": f"Bearer {settings.sms_webhook_secret.get_secret_value()}"}
+    return AsyncClient(transport=ASGITransport(app), base_url="http://localhost", headers=headers)
+
+
+@pytest.fixture
 async def staff_client(create_client):
     return await create_client()
 

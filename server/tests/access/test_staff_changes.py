@@ -1,12 +1,13 @@
 import asyncio
 
 from tests.access.helpers import list_granted_person_ids, set_grant
+from tests.directory.helpers import post_handover
 from tests.helpers import deactivate_person, get_body, get_error
 
 
 async def transfer_grants(admin_client, predecessor_client, successor_client):
-    body = {"successorId": successor_client.person_id, "transferPhone": False, "transferGrants": True}
-    get_body(await admin_client.post(f"/people/{predecessor_client.person_id}/handover", json=body))
+    fields = {"successorId": successor_client.person_id, "transferGrants": True}
+    get_body(await post_handover(admin_client, predecessor_client.person, **fields))
 
 
 async def test_pass_of_a_deactivated_person_is_denied(admin_client, granted_client, scan_token, token):

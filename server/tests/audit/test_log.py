@@ -8,7 +8,7 @@ from heshu.audit.categories import ACTIONS_BY_CATEGORY
 from heshu.audit.models import AuditAction, AuditEvent
 from heshu.audit.recording import record_audit_event
 from heshu.core.pagination import PAGE_SIZE
-from tests.helpers import START_TIME, get_body, get_error
+from tests.helpers import START_TIME, deactivate_person, get_body, get_error
 
 
 async def list_events(client, **params):
@@ -80,7 +80,7 @@ def test_every_action_has_exactly_one_category():
 
 
 async def test_deactivation_records_the_active_flag(admin_client, staff_client):
-    await admin_client.post(f"/people/{staff_client.person_id}/deactivate")
+    await deactivate_person(admin_client, staff_client.person)
 
     events = await list_events(admin_client, entityId=staff_client.person_id, category="directory")
 

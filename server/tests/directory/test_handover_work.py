@@ -1,13 +1,14 @@
 """The work that a handover moves."""
 
 import asyncio
-from datetime import timedelta
 
 import pytest
 
+from tests.access.helpers import create_door, set_grant
 from tests.directory.helpers import post_handover
 from tests.documents.helpers import create_routing, list_tab_ids, post_step_action
-from tests.helpers import START_TIME, deactivate_person, get_body, get_error
+from tests.helpers import deactivate_person, get_body, get_error
+from tests.meetings.helpers import send_meeting
 
 
 @pytest.fixture
@@ -27,23 +28,14 @@ async def document(staff_client, predecessor_client):
 
 @pytest.fixture
 async def meeting(admin_client, predecessor_client):
-    fields = {
-        "title": "安全生产部署会",
-        "startAt": (START_TIME + timedelta(days=1)).isoformat(),
-        "place": "第二会议室",
-        "content": "请准时参加",
-        "personIds": [predecessor_client.person_id],
-    }
-    draft = get_body(await admin_client.post("/meetings", json=fields))
-    return get_body(await admin_client.post(f"/meetings/{draft['id']}/send"))
+    meeting_url = await send_meeting(admin_client, [predecessor_client.person])
+    return get_body(await admin_client.get(meeting_url))
 
 
 @pytest.fixture
 async def door(manager_client, predecessor_client):
-    door = get_body(await manager_client.post("/doors", json={"name": "档案室"}))
-    get_body(
-        await manager_client.put(f"/doors/{door['id']}/grants/{predecessor_client.person_id}", json={"active": True})
-    )
+    door = await create_door(manager_client, "档案室")
+    get_body(await set_grant(manager_client, door, predecessor_client.person_id))
     return door
 
 

@@ -3,6 +3,7 @@ from io import BytesIO
 from PIL import Image
 from pypdf import PdfWriter
 
+from tests.directory.helpers import post_handover
 from tests.helpers import get_body
 
 
@@ -60,8 +61,7 @@ async def put_delegation(client, delegate_client, *, start_date="2027-01-11", en
 
 
 async def hand_over_post(admin_client, predecessor_client, successor_client):
-    body = {"successorId": successor_client.person_id, "transferPhone": False}
-    get_body(await admin_client.post(f"/people/{predecessor_client.person_id}/handover", json=body))
+    get_body(await post_handover(admin_client, predecessor_client.person, successorId=successor_client.person_id))
 
 
 async def get_document(client, document):

@@ -27,12 +27,11 @@ async def invitation_url(get_invitation):
 
 
 @pytest.fixture
-def send_reply(anonymous_client, settings, invitee):
+def send_reply(webhook_client, invitee):
     """Return a function that posts an SMS from `invitee` to the inbound webhook."""
-    headers = {"Authorization": f"Bearer {settings.sms_webhook_secret.get_secret_value()}"}
 
     async def send_reply(body, *, sender=invitee.phone, message_id=None):
         reply = {"from": sender, "body": body, "id": message_id}
-        (await anonymous_client.post("/sms/inbound", json=reply, headers=headers)).raise_for_status()
+        (await webhook_client.post("/sms/inbound", json=reply)).raise_for_status()
 
     return send_reply

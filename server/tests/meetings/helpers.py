@@ -25,7 +25,7 @@ async def create_draft(admin_client, people=(), **overrides):
     return f"/meetings/{get_body(await post_draft(admin_client, people, **overrides))['id']}"
 
 
-async def send_meeting(admin_client, people, **overrides):
+async def send_meeting(admin_client, people=(), **overrides):
     """Return the sent meeting's URL. Its notices are still queued."""
     meeting_url = await create_draft(admin_client, people, **overrides)
     get_body(await admin_client.post(f"{meeting_url}/send"))

@@ -1,5 +1,6 @@
 from uuid import uuid4
 
+from tests.directory.helpers import post_handover
 from tests.helpers import deactivate_person, get_body, get_error
 
 GROUP_URL = f"/invitee-groups/{uuid4()}"
@@ -58,8 +59,6 @@ async def test_handover_moves_the_membership(admin_client, invitee, create_perso
     await put_group(admin_client, [invitee])
     successor_id = str((await create_person()).id)
 
-    await admin_client.post(
-        f"/people/{invitee.id}/handover", json={"successorId": successor_id, "transferPhone": False}
-    )
+    await post_handover(admin_client, invitee, successorId=successor_id)
 
     assert await list_groups(admin_client) == [("安委会", [successor_id])]

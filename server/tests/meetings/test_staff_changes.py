@@ -2,6 +2,7 @@ import asyncio
 
 import pytest
 
+from tests.directory.helpers import post_handover
 from tests.helpers import deactivate_person, get_body
 from tests.meetings.helpers import (
     TIME_UNTIL_START,
@@ -23,8 +24,7 @@ def complete_handover(admin_client, invitee):
     """Return a function that passes the post and number of `invitee` to a new person named 继任者."""
 
     async def complete_handover():
-        handover = {"successorName": "继任者", "transferPhone": True}
-        get_body(await admin_client.post(f"/people/{invitee.id}/handover", json=handover))
+        get_body(await post_handover(admin_client, invitee, successorName="继任者", transferPhone=True))
 
     return complete_handover
 
@@ -157,8 +157,7 @@ async def test_successor_who_is_already_invited_keeps_their_response(admin_clien
     meeting_url = await send_meeting(admin_client, [invitee, successor_client.person])
     await put_response(successor_client, meeting_url, "confirmed")
 
-    handover = {"successorId": successor_client.person_id, "transferPhone": False}
-    await admin_client.post(f"/people/{invitee.id}/handover", json=handover)
+    await post_handover(admin_client, invitee, successorId=successor_client.person_id)
 
     [invitation] = await list_invitations(admin_client, meeting_url)
     assert (invitation["personId"], invitation["status"]) == (successor_client.person_id, "confirmed")

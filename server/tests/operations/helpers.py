@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 from dev.scans import create_scan
 from tests.documents.helpers import post_document
 from tests.helpers import get_body
-from tests.sms.helpers import send_notice
+from tests.meetings.helpers import send_meeting
 
 
 async def upload_scan(client, recipient_client, document_id):
@@ -24,5 +24,5 @@ async def check_sent_scans(client):
         parameters["cursor"] = page["nextCursor"]
 
 
-async def send_upcoming_notice(admin_client, **fields):
-    return await send_notice(admin_client, startAt=(datetime.now(UTC) + timedelta(days=2)).isoformat(), **fields)
+async def send_upcoming_meeting(admin_client, **fields):
+    return await send_meeting(admin_client, startAt=(datetime.now(UTC) + timedelta(days=2)).isoformat(), **fields)

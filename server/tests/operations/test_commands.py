@@ -10,8 +10,9 @@ from heshu.audit.models import AuditAction, AuditEvent
 from heshu.cli.app import app as cli_app
 from heshu.cli.gateways import create_sms_gateway, load_gateway_settings
 from tests.documents.helpers import create_routing
-from tests.operations.helpers import send_upcoming_notice
-from tests.sms.helpers import PHONE, get_tally, start_worker
+from tests.meetings.helpers import get_tally
+from tests.operations.helpers import send_upcoming_meeting
+from tests.sms.helpers import PHONE, start_worker
 
 
 @pytest.fixture(autouse=True)
@@ -133,12 +134,12 @@ async def test_purge_document_removes_the_file(admin_client, staff_client):
 
 
 async def test_fail_queued_sms_leaves_a_notice_failed_and_unsent(admin_client, sms_gateway, send_queued_sms):
-    meeting = await send_upcoming_notice(admin_client, personIds=[admin_client.person_id])
+    meeting_url = await send_upcoming_meeting(admin_client, personIds=[admin_client.person_id])
 
     await run_command("fail-queued-sms")
     await send_queued_sms()
 
-    [invitation] = (await get_tally(admin_client, meeting))["unconfirmedStaff"]
+    [invitation] = (await get_tally(admin_client, meeting_url))["unconfirmedStaff"]
     assert (invitation["smsStatus"], sms_gateway.messages) == ("failed", [])
 
 

@@ -5,9 +5,10 @@ from zipfile import ZipFile
 from dev.settings import ADMIN_PHONE
 from tests.documents.helpers import PDF_FILE
 from tests.helpers import get_body
+from tests.meetings.helpers import get_tally
 from tests.operations.deployment import get_environment
-from tests.operations.helpers import send_upcoming_notice
-from tests.sms.helpers import OTHER_PHONE, PHONE, get_tally, wait_until
+from tests.operations.helpers import send_upcoming_meeting
+from tests.sms.helpers import OTHER_PHONE, PHONE, wait_until
 
 DEVELOPMENT_CODE = re.compile(rf"{ADMIN_PHONE}|development-only|Fake[A-Z]|AdjustableClock|(from|import) dev\b".encode())
 
@@ -58,7 +59,8 @@ async def test_new_installation_runs_the_main_job(empty_settings, deployment, fa
     assert get_body(approval)["state"] == "completed"
     assert (await admin_client.get(f"/documents/{document['id']}/slip")).content.startswith(b"%PDF")
 
-    meeting = await send_upcoming_notice(admin_client, personIds=[leader["id"]])
+    meeting_url = await send_upcoming_meeting(admin_client, personIds=[leader["id"]])
+    meeting = get_body(await admin_client.get(meeting_url))
     await wait_until(lambda: fake_gateway.messages[-1].text == meeting["smsText"])
     await fake_gateway.send_reply(OTHER_PHONE, "1", message_id=1)
-    assert len((await get_tally(admin_client, meeting))["confirmed"]) == 1
+    assert len((await get_tally(admin_client, meeting_url))["confirmed"]) == 1

@@ -6,7 +6,7 @@ from dev.bulk_people import create_large_department
 from dev.fake_socket_gateway import Fault
 from heshu.sms.models import SmsLog
 from tests.helpers import get_body
-from tests.operations.helpers import send_upcoming_notice
+from tests.operations.helpers import send_upcoming_meeting
 from tests.sms.helpers import terminate_connections, wait_until
 
 
@@ -16,7 +16,7 @@ def send_large_notice(context, admin_client):
         async with context.db_session_factory.begin() as db_session:
             now = context.clock.get_time()
             department_id = await create_large_department(db_session, person_count=person_count, now=now)
-        await send_upcoming_notice(admin_client, departmentIds=[str(department_id)], smsBody="请参加防汛调度会。")
+        await send_upcoming_meeting(admin_client, departmentIds=[str(department_id)], smsBody="请参加防汛调度会。")
 
     return send_large_notice
 

@@ -1,18 +1,11 @@
 from datetime import timedelta
 
 import pytest
-from httpx import ASGITransport, AsyncClient
 
 from heshu.cli.gateways import create_sms_gateway, load_gateway_settings
 from heshu.sms import outbox
 from heshu.sms.models import SmsKind, SmsLog
 from tests.sms.helpers import PHONE, wait_until
-
-
-@pytest.fixture
-def webhook_client(app, settings):
-    headers = {"Authorization": f"Bearer {settings.sms_webhook_secret.get_secret_value()}"}
-    return AsyncClient(transport=ASGITransport(app), base_url="http://localhost", headers=headers)
 
 
 @pytest.fixture

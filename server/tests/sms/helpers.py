@@ -1,12 +1,10 @@
 import asyncio
 import inspect
 from contextlib import asynccontextmanager
-from datetime import timedelta
 
 import psycopg
 
 from heshu.worker.runner import run_worker
-from tests.helpers import START_TIME, get_body
 
 PHONE = "19900030000"
 OTHER_PHONE = "19900030001"
@@ -52,19 +50,3 @@ async def start_worker(context, sms_gateway):
     finally:
         stop_event.set()
         await asyncio.wait_for(worker_task, WAIT_TIMEOUT_SECONDS)
-
-
-async def send_notice(admin_client, **overrides):
-    """Create and send a meeting, and return it."""
-    fields = {
-        "title": "防汛调度会",
-        "startAt": (START_TIME + timedelta(days=2)).isoformat(),
-        "place": "第一会议室",
-        "content": "部署防汛工作",
-    }
-    meeting = get_body(await admin_client.post("/meetings", json=fields | overrides))
-    return get_body(await admin_client.post(f"/meetings/{meeting['id']}/send"))
-
-
-async def get_tally(admin_client, meeting):
-    return get_body(await admin_client.get(f"/meetings/{meeting['id']}/tally"))

@@ -8,13 +8,12 @@ from dev.fake_cmpp_gateway import FakeCmppGateway
 from dev.fake_http_gateway import FakeHttpGateway
 from dev.fake_socket_gateway import Fault
 from heshu.sms.models import SmsLog
+from tests.meetings.helpers import get_tally, send_meeting
 from tests.sms.helpers import (
     LONG_BODY,
     OTHER_PHONE,
     PHONE,
     generate_phones,
-    get_tally,
-    send_notice,
     start_worker,
     wait_until,
 )
@@ -45,11 +44,11 @@ async def sent_sms(enqueue_sms, wait_for_status):
 
 
 @pytest.fixture
-async def meeting(admin_client, create_person, wait_for_status):
+async def meeting_url(admin_client, create_person, wait_for_status):
     invitee = await create_person(phone=PHONE)
-    meeting = await send_notice(admin_client, personIds=[str(invitee.id)])
+    meeting_url = await send_meeting(admin_client, [invitee])
     await wait_for_status("sent")
-    return meeting
+    return meeting_url
 
 
 @pytest.fixture
@@ -103,18 +102,18 @@ async def test_report_that_precedes_the_response_is_applied(fake_gateway, enqueu
     assert (await wait_for_status("delivered")).provider_id == fake_gateway.messages[0].provider_id
 
 
-async def test_reply_answers_the_invitation(fake_gateway, meeting, admin_client):
+async def test_reply_answers_the_invitation(fake_gateway, meeting_url, admin_client):
     await fake_gateway.send_reply(f"86{PHONE}", " ２。", message_id=1)
 
-    [invitation] = (await get_tally(admin_client, meeting))["declined"]
+    [invitation] = (await get_tally(admin_client, meeting_url))["declined"]
     assert invitation["channel"] == "sms"
 
 
-async def test_redelivered_reply_does_not_replace_a_later_answer(fake_gateway, meeting, admin_client):
+async def test_redelivered_reply_does_not_replace_a_later_response(fake_gateway, meeting_url, admin_client):
     for text, message_id in [("2", 1), ("1", 2), ("2", 1)]:
         await fake_gateway.send_reply(PHONE, text, message_id=message_id)
 
-    assert len((await get_tally(admin_client, meeting))["confirmed"]) == 1
+    assert len((await get_tally(admin_client, meeting_url))["confirmed"]) == 1
 
 
 async def test_rejected_message_fails_unbilled(fake_gateway, enqueue_sms, wait_for_status):

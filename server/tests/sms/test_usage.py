@@ -3,7 +3,8 @@ from datetime import datetime, timedelta
 import pytest
 
 from tests.helpers import get_body, get_error
-from tests.sms.helpers import LONG_BODY, OTHER_PHONE, PHONE, generate_phones, send_notice
+from tests.meetings.helpers import send_meeting
+from tests.sms.helpers import LONG_BODY, OTHER_PHONE, PHONE, generate_phones
 
 
 @pytest.fixture
@@ -55,7 +56,7 @@ async def test_history_has_six_months_that_end_at_midnight_in_beijing(send_sms, 
 async def test_usage_is_divided_between_meetings_and_other_kinds(
     admin_client, anonymous_client, send_queued_sms, get_usage
 ):
-    await send_notice(admin_client, personIds=[admin_client.person_id], smsBody=LONG_BODY)
+    await send_meeting(admin_client, [admin_client.person], title="防汛调度会", smsBody=LONG_BODY)
     await anonymous_client.post("/auth/request-code", json={"phone": admin_client.person.phone})
     await send_queued_sms()
 

@@ -3,19 +3,20 @@ from datetime import timedelta
 import pytest
 
 from tests.helpers import get_error
-from tests.sms.helpers import PHONE, get_tally, send_notice
+from tests.meetings.helpers import get_tally, send_meeting
+from tests.sms.helpers import PHONE
 
 
 @pytest.fixture
-async def meeting(admin_client, create_person, send_queued_sms):
+async def meeting_url(admin_client, create_person, send_queued_sms):
     invitee = await create_person(phone=PHONE)
-    meeting = await send_notice(admin_client, personIds=[str(invitee.id)])
+    meeting_url = await send_meeting(admin_client, [invitee])
     await send_queued_sms()
-    return meeting
+    return meeting_url
 
 
 @pytest.fixture
-def post_report(meeting, webhook_client, sms_gateway):
+def post_report(meeting_url, webhook_client, sms_gateway):
     provider_id = sms_gateway.messages[0].provider_id
     return lambda status, **fields: webhook_client.post(
         "/sms/status", json={"providerId": provider_id, "status": status, **fields}
@@ -34,18 +35,18 @@ async def test_administrator_token_is_not_a_webhook_secret(admin_client):
     assert get_error(response) == (401, "unauthenticated")
 
 
-async def test_reply_written_with_json_numbers_is_applied(meeting, webhook_client, admin_client):
+async def test_reply_written_with_json_numbers_is_applied(meeting_url, webhook_client, admin_client):
     await webhook_client.post("/sms/inbound", json={"from": int(f"86{PHONE}"), "body": 2, "id": 7})
 
-    [invitation] = (await get_tally(admin_client, meeting))["declined"]
+    [invitation] = (await get_tally(admin_client, meeting_url))["declined"]
     assert invitation["channel"] == "sms"
 
 
 @pytest.mark.parametrize("status", ["delivered", "failed"])
-async def test_report_appears_in_the_tally(meeting, post_report, admin_client, status):
+async def test_report_appears_in_the_tally(meeting_url, post_report, admin_client, status):
     await post_report(status)
 
-    [invitation] = (await get_tally(admin_client, meeting))["unconfirmedStaff"]
+    [invitation] = (await get_tally(admin_client, meeting_url))["unconfirmedStaff"]
     assert invitation["smsStatus"] == status
 
 

@@ -12,11 +12,11 @@ from heshu.sms.models import SmsLog, WorkerHeartbeat
 from heshu.worker.lock import open_lock_connection, try_acquire_lock
 from heshu.worker.sms_sender import send_queued_sms
 from tests.helpers import START_TIME, get_body
+from tests.meetings.helpers import send_meeting
 from tests.sms.helpers import (
     OTHER_PHONE,
     PHONE,
     generate_phones,
-    send_notice,
     start_worker,
     terminate_connections,
     wait_until,
@@ -112,18 +112,19 @@ async def test_message_that_finds_the_window_full_is_claimed_again(context, enqu
 
 
 async def test_cancellation_drops_a_notice_that_is_claimed_but_not_submitted(context, blocking_gateway, admin_client):
-    meeting = await send_notice(admin_client, personIds=[admin_client.person_id])
+    meeting_url = await send_meeting(admin_client, [admin_client.person])
+    notice_text = get_body(await admin_client.get(meeting_url))["smsText"]
     blocking_gateway.is_unreachable = True
     drain_task = asyncio.create_task(send_queued_sms(context, blocking_gateway))
     await wait_until(lambda: blocking_gateway.called_phones)
 
-    await admin_client.post(f"/meetings/{meeting['id']}/cancel")
+    await admin_client.post(f"{meeting_url}/cancel")
     blocking_gateway.release_event.set()
     await drain_task
     blocking_gateway.is_unreachable = False
     await send_queued_sms(context, blocking_gateway)
 
-    assert meeting["smsText"] not in blocking_gateway.get_texts(admin_client.person.phone)
+    assert notice_text not in blocking_gateway.get_texts(admin_client.person.phone)
 
 
 async def test_concurrent_drains_send_each_message_once(context, sms_gateway, enqueue_sms):

@@ -1,7 +1,7 @@
 import pytest
 
 from heshu.directory.models import Person, Role
-from tests.helpers import get_body, get_error
+from tests.helpers import deactivate_person, get_error
 from tests.personnel.roster.helpers import import_lines, list_people, preview_line
 
 OTHER_NAME_LINE = "方园,19900003002,综合办公室"
@@ -16,7 +16,7 @@ async def person(create_person):
 
 @pytest.fixture
 async def deactivated_person(admin_client, person):
-    get_body(await admin_client.post(f"/people/{person.id}/deactivate"))
+    await deactivate_person(admin_client, person)
     return person
 
 

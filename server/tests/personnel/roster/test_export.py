@@ -5,7 +5,7 @@ from hypothesis import strategies as st
 from heshu.audit.models import AuditAction, AuditEvent
 from heshu.directory.people import create_admin
 from heshu.directory.text import normalize_name
-from tests.helpers import START_TIME, get_body, get_error, read_workbook_rows
+from tests.helpers import START_TIME, deactivate_person, get_body, get_error, read_workbook_rows
 from tests.personnel.roster.helpers import import_rows, preview_file
 
 # Separators, padding, formula prefixes, XML escapes and rare characters, all of which an administrator can type.
@@ -88,7 +88,7 @@ async def test_exported_file_recreates_the_directory_elsewhere(reset_installatio
 
 async def test_export_omits_deactivated_people(admin_client, create_person):
     person = await create_person()
-    await admin_client.post(f"/people/{person.id}/deactivate")
+    await deactivate_person(admin_client, person)
 
     _header, *rows = read_workbook_rows(await admin_client.get("/directory/export"))
 
