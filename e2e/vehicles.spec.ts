@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 
 import { setPhoneTime, setServerTime } from './support/clock';
 import { pickPerson } from './support/directory';
@@ -14,18 +13,12 @@ import {
   openRequest,
   pickDateTime,
   selectAssignment,
+  submitReadings,
 } from './support/vehicles';
 
 const test = base.extend<{ scenario: Awaited<ReturnType<typeof createVehicleScenario>> }>({
   scenario: async ({ server }, provide) => provide(await createVehicleScenario(server)),
 });
-
-async function submitReadings(page: Page, startKm: string, endKm: string) {
-  await pressButton(page, '完成行程');
-  await page.getByLabel('出车里程（公里）').fill(startKm);
-  await page.getByLabel('收车里程（公里）').fill(endKm);
-  await pressButton(page, '确认收车');
-}
 
 test.describe('manager', () => {
   test('acceptance 9: a vehicle approved for 09:00–11:00 cannot be approved for 10:00–12:00', async ({

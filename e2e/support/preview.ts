@@ -33,6 +33,16 @@ export async function openTab(page: Page, label: string) {
   await page.getByRole('tablist').last().getByRole('tab', { name: label }).click();
 }
 
+/** Select a chip or a segment. `openTab` is for the bottom tab bar. */
+export async function selectTab(page: Page, label: string) {
+  await page.getByRole('tab', { name: label }).click();
+}
+
+export async function selectMenuAction(page: Page, label: string) {
+  await pressButton(page, '更多操作');
+  await pressButton(page, new RegExp(`^${label}`));
+}
+
 /** Return the arguments with which the app called a device function that has no browser equivalent. */
 export function getDeviceCalls(page: Page, functionName: string) {
   return page.evaluate(

@@ -80,3 +80,10 @@ export async function fillRequestForm(page: Page) {
   await page.getByLabel('乘车人数').fill('4');
   await page.getByLabel('用车事由').fill('重点项目现场调研');
 }
+
+export async function submitReadings(page: Page, startKm: string, endKm: string) {
+  await pressButton(page, '完成行程');
+  await page.getByLabel('出车里程（公里）').fill(startKm);
+  await page.getByLabel('收车里程（公里）').fill(endKm);
+  await pressButton(page, '确认收车');
+}
