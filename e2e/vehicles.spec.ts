@@ -1,4 +1,3 @@
-
 import { setPhoneTime, setServerTime } from './support/clock';
 import { pickPerson } from './support/directory';
 import { expect, test as base } from './support/fixtures';

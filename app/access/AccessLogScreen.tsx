@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AccessEventRow } from '@/components/access/AccessEventRow';
 import { AccessLogFilters } from '@/components/access/AccessLogFilters';
-import { PERSON_ROW_INSET } from '@/components/people/PersonRow';
-import { DayHeader, EmptyState, IconButton, ListCardSegment, QueryView, Screen, VirtualList } from '@/components/ui';
+import { DayHeader, EmptyState, IconButton, QueryView, Screen, VirtualListCard } from '@/components/ui';
+import { dividerInsets } from '@/constants/theme';
 import {
   useAccessEvents,
   useAccessEventsExport,
@@ -12,6 +12,7 @@ import {
   type AccessEventFilter,
 } from '@/hooks/access/useAccessEvents';
 import type { AccessEventResponse } from '@/services/api/generated';
+import { toIsoDate } from '@/utils/dates';
 
 export function AccessLogScreen(): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +31,7 @@ export function AccessLogScreen(): ReactElement {
       icon="search-outline"
       title={t('access.log.noMatchTitle')}
       message={t('access.log.noMatchMessage')}
-      action={{ label: t('access.log.clearFilter'), onPress: () => setFilter({}) }}
+      action={{ label: t('common.filters.clearAll'), onPress: () => setFilter({}) }}
     />
   ) : (
     <EmptyState icon="log-in-outline" title={t('access.log.emptyTitle')} message={t('access.log.emptyMessage')} />
@@ -51,20 +52,15 @@ export function AccessLogScreen(): ReactElement {
       toolbar={<AccessLogFilters filter={filter} onChange={(changes) => setFilter({ ...filter, ...changes })} />}
     >
       <QueryView query={query}>
-        {(rows) => (
-          <VirtualList
-            items={rows}
+        {(events) => (
+          <VirtualListCard
+            items={events}
             query={query}
-            keyExtractor={({ event }) => event.id}
-            getItemType={({ startsDay }) => (startsDay ? 'eventWithHeader' : 'event')}
-            renderItem={({ item: { event, date, startsDay, endsDay } }) => (
-              <>
-                {startsDay && <EventDayHeader date={date} filter={filter} />}
-                <ListCardSegment isFirst={startsDay} isLast={endsDay} dividerInset={PERSON_ROW_INSET}>
-                  <AccessEventRow event={event} onPress={getEventPressHandler(event)} />
-                </ListCardSegment>
-              </>
-            )}
+            keyExtractor={(event) => event.id}
+            dividerInset={dividerInsets.avatar}
+            getSectionKey={({ at }) => toIsoDate(at)}
+            renderSectionHeader={({ at }) => <EventDayHeader date={toIsoDate(at)} filter={filter} />}
+            renderRow={(event) => <AccessEventRow event={event} onPress={getEventPressHandler(event)} />}
             emptyState={emptyState}
           />
         )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PassCard } from '@/components/access/PassCard';
 import { EmptyState, Icon, ListCard, ListRow, QueryView, Screen, ScrollContent, Section } from '@/components/ui';
+import { dividerInsets } from '@/constants/theme';
 import { useAccessPass } from '@/hooks/access/useAccessPass';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { PassDoor } from '@/services/api/generated';
@@ -39,7 +40,7 @@ function GrantedDoors({ doors }: { doors: PassDoor[] }): ReactElement {
   const { formatInstant } = useDateFormatter();
   return (
     <Section title={t('access.pass.doors')} trailing={t('access.doorCount', { count: doors.length })}>
-      <ListCard dividerInset={48}>
+      <ListCard dividerInset={dividerInsets.icon}>
         {doors.map(({ id, name, lastEntryAt }) => (
           <ListRow
             key={id}

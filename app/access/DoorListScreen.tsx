@@ -6,13 +6,13 @@ import {
   EmptyState,
   FloatingActionButton,
   IconContainer,
-  ListCardSegment,
   ListRow,
   QueryView,
   Screen,
   SectionHeader,
-  VirtualList,
+  VirtualListCard,
 } from '@/components/ui';
+import { dividerInsets } from '@/constants/theme';
 import { useCreateDoor, useDoors } from '@/hooks/access/useDoors';
 import type { DoorWithReaderKey } from '@/services/api/generated';
 import type { StackScreenProps } from '@/types/navigation';
@@ -32,7 +32,7 @@ export function DoorListScreen({ navigation }: StackScreenProps<'DoorList'>): Re
     <Screen title={t('access.doors.title')}>
       <QueryView query={query}>
         {(doors) => (
-          <VirtualList
+          <VirtualListCard
             items={doors}
             query={query}
             keyExtractor={(door) => door.id}
@@ -44,16 +44,15 @@ export function DoorListScreen({ navigation }: StackScreenProps<'DoorList'>): Re
                 />
               ) : undefined
             }
-            renderItem={({ item: door, index }) => (
-              <ListCardSegment isFirst={index === 0} isLast={index === doors.length - 1} dividerInset={68}>
-                <ListRow
-                  leading={<IconContainer icon="key-outline" tone="success" />}
-                  title={door.name}
-                  isTitleStrong
-                  subtitle={t('access.doors.grantCount', { count: door.grantCount })}
-                  onPress={() => navigation.navigate('DoorDetail', { doorId: door.id })}
-                />
-              </ListCardSegment>
+            dividerInset={dividerInsets.avatar}
+            renderRow={(door) => (
+              <ListRow
+                leading={<IconContainer icon="key-outline" tone="success" />}
+                title={door.name}
+                isTitleStrong
+                subtitle={t('access.doors.grantCount', { count: door.grantCount })}
+                onPress={() => navigation.navigate('DoorDetail', { doorId: door.id })}
+              />
             )}
             emptyState={
               <EmptyState

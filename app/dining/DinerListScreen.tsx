@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PERSON_ROW_INSET, PersonRow } from '@/components/people/PersonRow';
-import { DayHeader, EmptyState, ListCardSegment, QueryView, Screen, SearchField, VirtualList } from '@/components/ui';
+import { PersonRow } from '@/components/people/PersonRow';
+import { DayHeader, EmptyState, QueryView, Screen, SearchField, VirtualListCard } from '@/components/ui';
+import { dividerInsets } from '@/constants/theme';
 import { useDiners } from '@/hooks/dining/useMealCounts';
 import type { PersonMealCounts } from '@/services/api/generated';
 import type { StackScreenProps } from '@/types/navigation';
@@ -24,20 +25,13 @@ export function DinerListScreen({ route }: StackScreenProps<'DinerList'>): React
     >
       <QueryView query={query}>
         {() => (
-          <VirtualList
+          <VirtualListCard
             items={diners}
             query={query}
             keyExtractor={(diner) => diner.personId}
             header={<DayHeader date={date} trailing={t('common.personCount', { count: diners.length })} />}
-            renderItem={({ item: diner, index }) => (
-              <ListCardSegment
-                isFirst={index === 0}
-                isLast={index === diners.length - 1}
-                dividerInset={PERSON_ROW_INSET}
-              >
-                <DinerRow diner={diner} />
-              </ListCardSegment>
-            )}
+            dividerInset={dividerInsets.avatar}
+            renderRow={(diner) => <DinerRow diner={diner} />}
             emptyState={
               <EmptyState
                 icon="search-outline"

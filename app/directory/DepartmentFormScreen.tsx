@@ -3,10 +3,10 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DepartmentField } from '@/components/directory/DepartmentField';
-import { BottomBar, Button, FormField, Screen, ScrollContent } from '@/components/ui';
-import { useCloseAfterSave } from '@/hooks/directory/useCloseAfterSave';
+import { BottomBar, Button, FormCard, FormField, Screen, ScrollContent } from '@/components/ui';
 import { useSaveDepartment } from '@/hooks/directory/useDepartmentAdmin';
 import { useDepartmentTree } from '@/hooks/directory/useDirectory';
+import { useCloseAfterSave } from '@/hooks/useCloseAfterSave';
 import { getErrorMessage, parseFailure } from '@/services/api/errors';
 import { createFormResolver } from '@/services/api/formResolver';
 import { validateDepartmentCreate } from '@/services/api/generated/validators.gen';
@@ -41,25 +41,27 @@ export function DepartmentFormScreen({ route }: StackScreenProps<'DepartmentForm
   return (
     <Screen kind="form" title={t(departmentId ? 'directory.departmentAdmin.edit' : 'directory.departmentAdmin.add')}>
       <ScrollContent>
-        <FormField
-          control={control}
-          name="name"
-          label={t('directory.departmentAdmin.name')}
-          autoFocus={!departmentId}
-        />
-        <Controller
-          control={control}
-          name="parentId"
-          render={({ field }) => (
-            <DepartmentField
-              label={t('directory.departmentAdmin.parent')}
-              value={field.value ?? null}
-              nullOptionLabel={t('directory.departmentAdmin.noParent')}
-              excludedDepartment={department}
-              onChange={field.onChange}
-            />
-          )}
-        />
+        <FormCard>
+          <FormField
+            control={control}
+            name="name"
+            label={t('directory.departmentAdmin.name')}
+            autoFocus={!departmentId}
+          />
+          <Controller
+            control={control}
+            name="parentId"
+            render={({ field }) => (
+              <DepartmentField
+                label={t('directory.departmentAdmin.parent')}
+                value={field.value ?? null}
+                nullOptionLabel={t('directory.departmentAdmin.noParent')}
+                excludedDepartment={department}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        </FormCard>
       </ScrollContent>
       <BottomBar>
         <Button grow={1} label={t('common.save')} isLoading={saveDepartment.isPending} onPress={submitForm} />

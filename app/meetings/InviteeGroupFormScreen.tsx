@@ -4,15 +4,15 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { InviteeSelector } from '@/components/meetings/InviteeSelector';
-import { BottomBar, Button, Card, FormField, Screen, ScrollContent } from '@/components/ui';
+import { BottomBar, Button, FormCard, FormField, Screen, ScrollContent } from '@/components/ui';
 import { useDeleteInviteeGroup, useSaveInviteeGroup } from '@/hooks/meetings/useInviteeGroups';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useCloseAfterSave } from '@/hooks/useCloseAfterSave';
 import { createFormResolver } from '@/services/api/formResolver';
 import { validateInviteeGroupFields } from '@/services/api/generated/validators.gen';
-import { requestConfirmation, showSuccess } from '@/services/feedback';
+import { requestConfirmation } from '@/services/feedback';
 import type { StackScreenProps } from '@/types/navigation';
 
-export function InviteeGroupFormScreen({ navigation, route }: StackScreenProps<'InviteeGroupForm'>): ReactElement {
+export function InviteeGroupFormScreen({ route }: StackScreenProps<'InviteeGroupForm'>): ReactElement {
   const { t } = useTranslation();
   const { id: existingId, name = '', personIds = [] } = route.params;
   const [groupId] = useState(() => existingId ?? randomUUID());
@@ -22,13 +22,7 @@ export function InviteeGroupFormScreen({ navigation, route }: StackScreenProps<'
     resolver: createFormResolver(validateInviteeGroupFields),
     defaultValues: { name, personIds },
   });
-  const { disableGuard } = useDiscardGuard(formState.isDirty);
-
-  function closeForm(message: string): void {
-    showSuccess(message);
-    disableGuard();
-    navigation.goBack();
-  }
+  const closeForm = useCloseAfterSave(formState.isDirty);
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -42,21 +36,19 @@ export function InviteeGroupFormScreen({ navigation, route }: StackScreenProps<'
     }
   }
 
-  const submitForm = handleSubmit((values) =>
-    saveGroup.mutate(values, { onSuccess: () => closeForm(t('common.saved')) }),
-  );
+  const submitForm = handleSubmit((values) => saveGroup.mutate(values, { onSuccess: () => closeForm() }));
 
   return (
     <Screen kind="form" title={t(existingId ? 'meetings.groups.edit' : 'meetings.groups.create')}>
       <ScrollContent>
-        <Card>
+        <FormCard>
           <FormField
             control={control}
             name="name"
             label={t('meetings.groups.name')}
             placeholder={t('meetings.groups.namePlaceholder')}
           />
-        </Card>
+        </FormCard>
         <Controller
           control={control}
           name="personIds"

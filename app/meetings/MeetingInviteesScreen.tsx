@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PERSON_ROW_INSET, PersonRow } from '@/components/people/PersonRow';
-import { EmptyState, ListCardSegment, QueryView, Screen, SectionHeader, VirtualList } from '@/components/ui';
+import { PersonRow } from '@/components/people/PersonRow';
+import { EmptyState, QueryView, Screen, SectionHeader, VirtualListCard } from '@/components/ui';
+import { dividerInsets } from '@/constants/theme';
 import { useInvitees } from '@/hooks/meetings/useMeetings';
 import type { StackScreenProps } from '@/types/navigation';
 
@@ -13,24 +14,17 @@ export function MeetingInviteesScreen({ navigation, route }: StackScreenProps<'M
     <Screen title={t('meetings.invitees.title')}>
       <QueryView query={query}>
         {(people) => (
-          <VirtualList
+          <VirtualListCard
             items={people}
             query={query}
             keyExtractor={(person) => person.id}
             header={<SectionHeader title={t('meetings.tally.total', { count: people.length })} />}
-            renderItem={({ item: person, index }) => (
-              <ListCardSegment
-                isFirst={index === 0}
-                isLast={index === people.length - 1}
-                dividerInset={PERSON_ROW_INSET}
-              >
-                <PersonRow
-                  person={person}
-                  onPress={
-                    person.active ? () => navigation.navigate('PersonDetail', { personId: person.id }) : undefined
-                  }
-                />
-              </ListCardSegment>
+            dividerInset={dividerInsets.avatar}
+            renderRow={(person) => (
+              <PersonRow
+                person={person}
+                onPress={person.active ? () => navigation.navigate('PersonDetail', { personId: person.id }) : undefined}
+              />
             )}
             emptyState={
               <EmptyState

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PERSON_ROW_INSET } from '@/components/people/PersonRow';
 import { DeviceRow } from '@/components/personnel/DeviceRow';
 import { ListCard, QueryView, Screen, ScrollContent, Section, Typography } from '@/components/ui';
+import { dividerInsets } from '@/constants/theme';
 import { useAuthSessions } from '@/hooks/personnel/useAuthSessions';
 import type { AuthSessionResponse } from '@/services/api/generated';
 
@@ -44,7 +44,7 @@ function DeviceSection({ title, authSessions }: DeviceSectionProps): ReactElemen
   }
   return (
     <Section title={title}>
-      <ListCard dividerInset={PERSON_ROW_INSET}>
+      <ListCard dividerInset={dividerInsets.avatar}>
         {authSessions.map((authSession) => (
           <DeviceRow key={authSession.id} authSession={authSession} />
         ))}

@@ -9,15 +9,15 @@ import { RosterPreviewList } from '@/components/personnel/RosterPreviewList';
 import { RosterSummaryCard } from '@/components/personnel/RosterSummaryCard';
 import { Banner, Screen } from '@/components/ui';
 import { useRosterPreview } from '@/hooks/personnel/useRosterPreview';
-import { confirmDiscard, useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useCloseAfterSave } from '@/hooks/useCloseAfterSave';
+import { confirmDiscard } from '@/hooks/useDiscardGuard';
 import type { RosterRow } from '@/services/api/generated';
-import type { StackScreenProps } from '@/types/navigation';
 import { formatRowError } from '@/utils/personnel/rosterText';
 
-export function RosterImportScreen({ navigation }: StackScreenProps<'RosterImport'>): ReactElement {
+export function RosterImportScreen(): ReactElement {
   const { t } = useTranslation();
   const { roster, pickFile, isReadingFile, fileErrorMessage, replaceRow, isCheckingRows } = useRosterPreview();
-  const { disableGuard } = useDiscardGuard(Boolean(roster?.hasEdits));
+  const closeScreen = useCloseAfterSave(Boolean(roster?.hasEdits));
   const [openRowIndex, setOpenRowIndex] = useState<number | null>(null);
   const openRow = openRowIndex === null ? undefined : roster?.rows[openRowIndex];
   const closeRow = (): void => setOpenRowIndex(null);
@@ -33,11 +33,6 @@ export function RosterImportScreen({ navigation }: StackScreenProps<'RosterImpor
       // A row that still has an error stays open and shows it.
       replaceRow(openRowIndex, row, { onValid: closeRow });
     }
-  }
-
-  function closeScreen(): void {
-    disableGuard();
-    navigation.goBack();
   }
 
   const sheetProps = { isSubmitting: isCheckingRows, onSubmit: submitRow, onClose: closeRow };

@@ -10,9 +10,8 @@ import { AppearanceRow, LanguageRow } from '@/components/profile/PreferenceRows'
 import { ProfileCard } from '@/components/profile/ProfileCard';
 import { ListCard, ListRow, Screen, ScrollContent } from '@/components/ui';
 import { APP_VERSION } from '@/config/environment';
+import { dividerInsets } from '@/constants/theme';
 import type { TabScreenProps } from '@/types/navigation';
-
-const ICON_ROW_INSET = 48;
 
 export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactElement {
   const { t } = useTranslation();
@@ -20,13 +19,13 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
     <Screen kind="tab" title={t('tabs.profile')}>
       <ScrollContent>
         <ProfileCard />
-        <ListCard dividerInset={ICON_ROW_INSET}>
+        <ListCard dividerInset={dividerInsets.icon}>
           <LanguageRow />
           <AppearanceRow />
           <NotificationSettingsRow />
           <DelegationRow />
         </ListCard>
-        <ListCard dividerInset={ICON_ROW_INSET}>
+        <ListCard dividerInset={dividerInsets.icon}>
           <ActionQueueRow />
           <AuthSessionsRow />
           <ListRow

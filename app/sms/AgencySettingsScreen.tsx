@@ -4,16 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { AgencySettingsForm } from '@/components/sms/AgencySettingsForm';
 import { QueryView, Screen } from '@/components/ui';
 import { useAgencySettings } from '@/hooks/agency/useAgencySettings';
-import type { StackScreenProps } from '@/types/navigation';
 
-export function AgencySettingsScreen({ navigation }: StackScreenProps<'AgencySettings'>): ReactElement {
+export function AgencySettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useAgencySettings();
   return (
     <Screen title={t('sms.settings.title')}>
-      <QueryView query={query}>
-        {(settings) => <AgencySettingsForm settings={settings} onSaved={navigation.goBack} />}
-      </QueryView>
+      <QueryView query={query}>{(settings) => <AgencySettingsForm settings={settings} />}</QueryView>
     </Screen>
   );
 }

@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { BottomBar, Button, Card, FormField, Screen, ScrollContent } from '@/components/ui';
-import { IntegerFormField } from '@/components/vehicles/IntegerFormField';
+import { BottomBar, Button, FormCard, FormField, IntegerFormField, Screen, ScrollContent } from '@/components/ui';
 import { PeriodFields } from '@/components/vehicles/PeriodFields';
-import { spacing } from '@/constants/theme';
 import { useEnqueueAction } from '@/hooks/offline/useActionQueue';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -53,7 +50,7 @@ export function VehicleRequestFormScreen({ navigation, route }: StackScreenProps
     <Screen kind="form" title={t('vehicles.form.title')}>
       <ScrollContent>
         <PeriodFields control={control} />
-        <Card style={styles.fields}>
+        <FormCard>
           <FormField
             control={control}
             name="pickupLocation"
@@ -80,7 +77,7 @@ export function VehicleRequestFormScreen({ navigation, route }: StackScreenProps
             characterLimit={maxLengths.VehicleRequestCreate.purpose}
             multiline
           />
-        </Card>
+        </FormCard>
       </ScrollContent>
       <BottomBar hint={isOnline ? undefined : t('vehicles.form.offlineHint')}>
         <Button label={t('vehicles.form.submit')} grow={1} isLoading={formState.isSubmitting} onPress={submitForm} />
@@ -88,7 +85,3 @@ export function VehicleRequestFormScreen({ navigation, route }: StackScreenProps
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { gap: spacing.xl },
-});

@@ -29,15 +29,15 @@ export function AccessLogDateFilter({ startDate, endDate, onChange }: AccessLogD
   return (
     <>
       <FilterButton
-        label={startDate ? formatPeriod(startDate) : t('access.log.allDates')}
+        label={startDate ? formatPeriod(startDate) : t('common.filters.allDates')}
         onPress={() => setOpenSheet('periods')}
       />
       {openSheet === 'periods' && (
         <ActionSheet
-          title={t('access.log.date')}
+          title={t('common.filters.byDate')}
           onClose={() => setOpenSheet(null)}
           actions={[
-            { icon: 'infinite-outline', label: t('access.log.allDates'), onPress: selectAllDates },
+            { icon: 'infinite-outline', label: t('common.filters.allDates'), onPress: selectAllDates },
             { icon: 'today-outline', label: t('dates.today'), onPress: () => selectDay(Date.now()) },
             { icon: 'calendar-outline', label: t('access.log.thisMonth'), onPress: () => selectMonth(0) },
             { icon: 'calendar-clear-outline', label: t('access.log.lastMonth'), onPress: () => selectMonth(-1) },

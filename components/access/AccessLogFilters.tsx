@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PersonPicker } from '@/components/people/PersonPicker';
+import { PersonFilterButton } from '@/components/people/PersonFilterButton';
 import { ChipTabs, FilterButton, OptionSheet, Row } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useDayEventCounts, type AccessEventFilter } from '@/hooks/access/useAccessEvents';
@@ -44,7 +44,7 @@ function ResultFilter({ filter, onChange }: FilterProps): ReactElement {
       options={[
         { value: 'all', label: t('access.results.all') },
         { value: 'allowed', label: t('access.results.allowed') },
-        { value: 'denied', label: count ? t('access.log.deniedTab', { count }) : t('access.results.denied') },
+        { value: 'denied', label: t('access.results.denied'), count },
       ]}
       value={filter.result ?? 'all'}
       onChange={(tab) => onChange({ result: tab === 'all' ? undefined : tab })}
@@ -54,29 +54,12 @@ function ResultFilter({ filter, onChange }: FilterProps): ReactElement {
 
 function PersonFilter({ filter: { personId }, onChange }: FilterProps): ReactElement {
   const { t } = useTranslation();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const name = useDirectory().data?.people.find(({ id }) => id === personId)?.name ?? t('access.log.person');
+  const name = useDirectory().data?.people.find(({ id }) => id === personId)?.name ?? t('access.log.deactivatedPerson');
   return (
-    <>
-      {personId ? (
-        <FilterButton
-          icon="close-circle"
-          label={name}
-          accessibilityLabel={t('access.log.clearPerson', { name })}
-          onPress={() => onChange({ personId: undefined })}
-        />
-      ) : (
-        <FilterButton label={t('access.log.allPeople')} onPress={() => setIsPickerOpen(true)} />
-      )}
-      {isPickerOpen && (
-        <PersonPicker
-          title={t('access.log.person')}
-          mode="single"
-          onConfirm={([person]) => onChange({ personId: person?.id })}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
-    </>
+    <PersonFilterButton
+      selectedName={personId ? name : undefined}
+      onChange={(person) => onChange({ personId: person?.id })}
+    />
   );
 }
 

@@ -1,20 +1,16 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PERSON_ROW_INSET } from '@/components/people/PersonRow';
-import { DayHeader, EmptyState, ListCardSegment, VirtualList } from '@/components/ui';
+import { DayHeader, EmptyState, VirtualListCard, type VirtualListProps } from '@/components/ui';
+import { dividerInsets } from '@/constants/theme';
 import type { AuditEventResponse } from '@/services/api/generated';
-import { getDayOffset } from '@/utils/dates';
+import { toIsoDate } from '@/utils/dates';
 
 import { AuditEventRow } from './AuditEventRow';
 
-function isSameDay(event: AuditEventResponse, otherEvent: AuditEventResponse | undefined): boolean {
-  return otherEvent !== undefined && getDayOffset(event.at, otherEvent.at) === 0;
-}
-
 interface AuditEventListProps {
   events: AuditEventResponse[];
-  query: ComponentProps<typeof VirtualList>['query'];
+  query: VirtualListProps<AuditEventResponse>['query'];
   onOpenEvent: (event: AuditEventResponse) => void;
   onClearFilter: () => void;
 }
@@ -23,7 +19,7 @@ interface AuditEventListProps {
 export function AuditEventList({ events, query, onOpenEvent, onClearFilter }: AuditEventListProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <VirtualList
+    <VirtualListCard
       items={events}
       query={query}
       keyExtractor={(event) => event.id}
@@ -32,24 +28,13 @@ export function AuditEventList({ events, query, onOpenEvent, onClearFilter }: Au
           icon="search-outline"
           title={t('audit.emptyTitle')}
           message={t('audit.emptyMessage')}
-          action={{ label: t('audit.clearFilters'), onPress: onClearFilter }}
+          action={{ label: t('common.filters.clearAll'), onPress: onClearFilter }}
         />
       }
-      renderItem={({ item: event, index }) => {
-        const isFirstOfDay = !isSameDay(event, events[index - 1]);
-        return (
-          <>
-            {isFirstOfDay && <DayHeader date={event.at} />}
-            <ListCardSegment
-              isFirst={isFirstOfDay}
-              isLast={!isSameDay(event, events[index + 1])}
-              dividerInset={PERSON_ROW_INSET}
-            >
-              <AuditEventRow event={event} onPress={() => onOpenEvent(event)} />
-            </ListCardSegment>
-          </>
-        );
-      }}
+      dividerInset={dividerInsets.avatar}
+      getSectionKey={({ at }) => toIsoDate(at)}
+      renderSectionHeader={({ at }) => <DayHeader date={at} />}
+      renderRow={(event) => <AuditEventRow event={event} onPress={() => onOpenEvent(event)} />}
     />
   );
 }

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PersonPicker } from '@/components/people/PersonPicker';
-import { ChipTabs, DateTimeSheet, FilterButton, Row } from '@/components/ui';
+import { PersonFilterButton } from '@/components/people/PersonFilterButton';
+import { ChipTabs, ClearableFilterButton, DateTimeSheet, Row } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { AuditFilter } from '@/hooks/audit/useAuditEvents';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -19,8 +19,7 @@ interface AuditFilterBarProps {
 export function AuditFilterBar({ filter, onChange }: AuditFilterBarProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay } = useDateFormatter();
-  const [openPicker, setOpenPicker] = useState<'person' | 'date' | null>(null);
-  const closePicker = (): void => setOpenPicker(null);
+  const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
   const { category, entity, date } = filter;
   return (
     <>
@@ -31,59 +30,28 @@ export function AuditFilterBar({ filter, onChange }: AuditFilterBarProps): React
       />
       <Row gap={spacing.xxl} style={styles.buttons}>
         <View style={styles.dateFilter}>
-          <ClearableFilter
+          <ClearableFilterButton
             value={date && formatDay(date)}
-            placeholder={t('audit.anyDate')}
-            onPick={() => setOpenPicker('date')}
+            placeholder={t('common.filters.allDates')}
+            onOpenPicker={() => setIsDatePickerOpen(true)}
             onClear={() => onChange({ ...filter, date: undefined })}
           />
         </View>
-        <ClearableFilter
-          value={entity?.name}
-          placeholder={t('audit.anyPerson')}
-          onPick={() => setOpenPicker('person')}
-          onClear={() => onChange({ ...filter, entity: undefined })}
+        <PersonFilterButton
+          selectedName={entity?.name}
+          onChange={(person) => onChange({ ...filter, entity: person })}
         />
       </Row>
-      {openPicker === 'person' && (
-        <PersonPicker
-          title={t('audit.pickPerson')}
-          mode="single"
-          onConfirm={([person]) => onChange({ ...filter, entity: person })}
-          onClose={closePicker}
-        />
-      )}
-      {openPicker === 'date' && (
+      {isDatePickerOpen && (
         <DateTimeSheet
-          title={t('audit.pickDate')}
+          title={t('common.filters.byDate')}
           mode="date"
           initialValue={new Date()}
           onConfirm={(value) => onChange({ ...filter, date: toIsoDate(value) })}
-          onClose={closePicker}
+          onClose={() => setIsDatePickerOpen(false)}
         />
       )}
     </>
-  );
-}
-
-interface ClearableFilterProps {
-  value: string | undefined;
-  placeholder: string;
-  onPick: () => void;
-  onClear: () => void;
-}
-
-function ClearableFilter({ value, placeholder, onPick, onClear }: ClearableFilterProps): ReactElement {
-  const { t } = useTranslation();
-  return value ? (
-    <FilterButton
-      icon="close-circle"
-      label={value}
-      accessibilityLabel={t('audit.clearFilter', { value })}
-      onPress={onClear}
-    />
-  ) : (
-    <FilterButton label={placeholder} onPress={onPick} />
   );
 }
 

@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Divider, EmptyState, ListCardSegment, SectionHeader, TextButton, VirtualList } from '@/components/ui';
+import { Divider, EmptyState, SectionHeader, TextButton, VirtualListCard } from '@/components/ui';
 import type { DepartmentMealCounts, MealCountsResponse } from '@/services/api/generated';
 import { sumMealCounts } from '@/utils/dining/mealCounts';
 
@@ -26,7 +26,7 @@ export function MealCountTable({ date, totals, departments, query, header }: Mea
   const rows = useTableRows(date, { totals, departments });
   const bookingCount = totals.breakfast + totals.lunch + totals.dinner;
   return (
-    <VirtualList
+    <VirtualListCard
       items={bookingCount > 0 ? rows : []}
       query={query}
       keyExtractor={(row) => row.id}
@@ -39,8 +39,8 @@ export function MealCountTable({ date, totals, departments, query, header }: Mea
           />
         </>
       }
-      renderItem={({ item: row, index }) => (
-        <ListCardSegment isFirst={index === 0} isLast={row.kind === 'total'}>
+      renderRow={(row, index) => (
+        <>
           {index === 0 && (
             <>
               <MealCountHeader />
@@ -48,7 +48,7 @@ export function MealCountTable({ date, totals, departments, query, header }: Mea
             </>
           )}
           <MealCountRow {...row} />
-        </ListCardSegment>
+        </>
       )}
       footer={
         <TextButton

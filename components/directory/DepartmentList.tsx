@@ -1,12 +1,19 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DepartmentIndent } from '@/components/people/DepartmentIndent';
-import { EmptyState, ListCardSegment, ListRow, QueryView, VirtualList, type ListRowProps } from '@/components/ui';
+import {
+  EmptyState,
+  ListRow,
+  QueryView,
+  VirtualListCard,
+  type ListRowProps,
+  type VirtualListProps,
+} from '@/components/ui';
 import { useDirectory } from '@/hooks/directory/useDirectory';
 import type { DepartmentNode } from '@/utils/directory/departmentTree';
 
-interface DepartmentListProps extends Pick<ComponentProps<typeof VirtualList>, 'header'> {
+interface DepartmentListProps extends Pick<VirtualListProps<DepartmentNode>, 'header'> {
   /** In depth-first order. */
   departments: DepartmentNode[];
   searchText: string;
@@ -44,21 +51,19 @@ export function DepartmentList({
   return (
     <QueryView query={query}>
       {() => (
-        <VirtualList
+        <VirtualListCard
           items={matches}
           query={query}
           header={header}
           emptyState={emptyState}
           keyExtractor={(department) => department.id}
-          renderItem={({ item: department, index }) => (
-            <ListCardSegment isFirst={index === 0} isLast={index === matches.length - 1}>
-              <ListRow
-                leading={!term && <DepartmentIndent depth={department.depth} />}
-                title={term ? department.path : department.name}
-                isTitleStrong={department.depth === 0}
-                {...getRowProps(department)}
-              />
-            </ListCardSegment>
+          renderRow={(department) => (
+            <ListRow
+              leading={!term && <DepartmentIndent depth={department.depth} />}
+              title={term ? department.path : department.name}
+              isTitleStrong={department.depth === 0}
+              {...getRowProps(department)}
+            />
           )}
         />
       )}

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { PersonRow } from '@/components/people/PersonRow';
 import { Badge, BottomBar, Button, ListCard, ScrollContent, Section } from '@/components/ui';
-import { useCloseAfterSave } from '@/hooks/directory/useCloseAfterSave';
 import { useDirectory } from '@/hooks/directory/useDirectory';
 import { useCompleteHandover } from '@/hooks/directory/useHandover';
+import { useCloseAfterSave } from '@/hooks/useCloseAfterSave';
 import { createFormResolver } from '@/services/api/formResolver';
 import type { HandoverPreview, HandoverRequest } from '@/services/api/generated';
 import { validateHandoverRequest } from '@/services/api/generated/validators.gen';

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ListCard, Section } from '@/components/ui';
+import { FormSwitch, ListCard, Section } from '@/components/ui';
 import type { HandoverPreview, HandoverRequest } from '@/services/api/generated';
 import { getAdminRoles } from '@/utils/directory/roles';
 import { formatPhone } from '@/utils/phone';
 import { joinDetails } from '@/utils/text';
 
-import { FormSwitch } from './FormSwitch';
 import type { SuccessorKind } from './SuccessorSection';
 
 interface HandoverOptionsProps {

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomBar, Button, ListCard, ReorderableList, Screen, ScrollContent, Section } from '@/components/ui';
-import { useCloseAfterSave } from '@/hooks/directory/useCloseAfterSave';
+import { useCloseAfterSave } from '@/hooks/useCloseAfterSave';
 
 interface OrderEditorProps<Item> {
   title: string;
@@ -49,7 +49,7 @@ export function OrderEditor<Item extends { id: string }>({
           </ListCard>
         </Section>
       </ScrollContent>
-      <BottomBar hint={t('directory.reorder.hint')}>
+      <BottomBar hint={t('common.reorder.hint')}>
         <Button
           grow={1}
           label={t('common.save')}

@@ -19,7 +19,9 @@ export function PersonDetailCard({ person, department }: PersonDetailCardProps):
   const navigation = useNavigation();
   return (
     <ListCard>
-      <PhoneRow label={t('directory.fields.phone')} phone={formatPhone(person.phone)} />
+      {person.phone !== null && (
+        <PhoneRow label={t('directory.fields.phone')} phone={person.phone} text={formatPhone(person.phone)} />
+      )}
       {person.officePhone !== '' && <PhoneRow label={t('directory.fields.officePhone')} phone={person.officePhone} />}
       {department && (
         <LabeledRow
@@ -34,12 +36,12 @@ export function PersonDetailCard({ person, department }: PersonDetailCardProps):
   );
 }
 
-function PhoneRow({ label, phone }: { label: string; phone: string }): ReactElement {
+function PhoneRow({ label, phone, text = phone }: { label: string; phone: string; text?: string }): ReactElement {
   const { callPhone } = usePhoneActions();
   return (
     <LabeledRow
       label={label}
-      title={phone}
+      title={text}
       titleColor="primaryText"
       isTitleStrong
       hasChevron={false}

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Row } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { useRosterExport } from '@/hooks/personnel/useRosterActions';
+import { useRosterExport } from '@/hooks/personnel/useRosterMutations';
 
 export function RosterButtons(): ReactElement {
   const { t } = useTranslation();

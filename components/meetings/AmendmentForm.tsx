@@ -2,10 +2,8 @@ import { isEqual } from 'date-fns/isEqual';
 import type { ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Banner, BottomBar, Button, Card, FormField, IconText, ScrollContent, Typography } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { Banner, BottomBar, Button, FormCard, FormField, IconText, ScrollContent, Typography } from '@/components/ui';
 import { useAmendMeeting } from '@/hooks/meetings/useMeetingChanges';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { createFormResolver } from '@/services/api/formResolver';
@@ -51,26 +49,26 @@ export function AmendmentForm({ meeting, onAmended }: { meeting: MeetingDetail; 
   return (
     <>
       <ScrollContent>
-        <Card style={styles.card}>
+        <FormCard>
           <Typography variant="titleMedium" numberOfLines={2}>
             {meeting.title}
           </Typography>
           <FormField control={control} name="place" label={t('meetings.form.place')} />
-        </Card>
+        </FormCard>
         <StartTimeField value={startAt.value} onChange={startAt.onChange} />
         <Banner
           tone={hasNewTime ? 'warning' : 'primary'}
           text={t(hasNewTime ? 'meetings.amendment.resetsResponses' : 'meetings.amendment.keepsResponses')}
         />
         {meeting.hasCustomSmsBody && (
-          <Card style={styles.card}>
+          <FormCard>
             <FormField control={control} name="smsBody" label={t('meetings.amendment.smsBody')} multiline />
             {!hasNewSmsBody && (
               <IconText icon="alert-circle-outline" color="warning">
                 {t('meetings.amendment.resetsSmsBody')}
               </IconText>
             )}
-          </Card>
+          </FormCard>
         )}
       </ScrollContent>
       <BottomBar hint={t(hasChanges ? 'meetings.amendment.hint' : 'meetings.amendment.unchanged')}>
@@ -85,7 +83,3 @@ export function AmendmentForm({ meeting, onAmended }: { meeting: MeetingDetail; 
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.lg },
-});

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet, SegmentedControl, Typography } from '@/components/ui';
-import { useRecordCall } from '@/hooks/meetings/useTallyActions';
+import { useRecordCall } from '@/hooks/meetings/useTallyMutations';
 import { createFormResolver } from '@/services/api/formResolver';
 import type { InvitationDetail, InvitationResponse } from '@/services/api/generated';
 import { validateInvitationResponse } from '@/services/api/generated/validators.gen';

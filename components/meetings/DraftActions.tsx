@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon, ListCard, ListRow } from '@/components/ui';
-import { useDeleteDraft } from '@/hooks/meetings/useDraftActions';
+import { dividerInsets } from '@/constants/theme';
+import { useDeleteDraft } from '@/hooks/meetings/useDraftMutations';
 import { requestConfirmation, showSuccess } from '@/services/feedback';
 
 interface DraftActionsProps {
@@ -33,7 +34,7 @@ export function DraftActions({ meetingId, onEdit, onDeleted }: DraftActionsProps
   }
 
   return (
-    <ListCard dividerInset={48}>
+    <ListCard dividerInset={dividerInsets.icon}>
       <ListRow icon="create-outline" title={t('meetings.form.editTitle')} onPress={onEdit} />
       <ListRow
         leading={<Icon name="trash-outline" color="error" />}

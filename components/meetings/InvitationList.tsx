@@ -3,9 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PERSON_ROW_INSET } from '@/components/people/PersonRow';
-import { ListCardSegment, SectionHeader, VirtualList } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { SectionHeader, VirtualListCard } from '@/components/ui';
+import { dividerInsets, spacing } from '@/constants/theme';
 import type { InvitationDetail, MeetingTally } from '@/services/api/generated';
 import { buildTallyRows, type TallyGroup } from '@/utils/meetings/tally';
 import { joinDetails } from '@/utils/text';
@@ -27,27 +26,17 @@ export function InvitationList({ tally, groups, header, footer, ...listProps }: 
   const [calledInvitation, setCalledInvitation] = useState<InvitationDetail | null>(null);
   return (
     <>
-      <VirtualList
+      <VirtualListCard
         {...listProps}
         items={buildTallyRows(tally, groups)}
         header={header && <View style={styles.spaced}>{header}</View>}
         footer={footer && <View style={styles.spaced}>{footer}</View>}
         keyExtractor={(row) => row.invitation.id}
-        renderItem={({ item: { group, groupSize, indexInGroup, invitation } }) => (
-          <>
-            {indexInGroup === 0 && <GroupHeader group={group} count={groupSize} />}
-            <ListCardSegment
-              isFirst={indexInGroup === 0}
-              isLast={indexInGroup === groupSize - 1}
-              dividerInset={PERSON_ROW_INSET}
-            >
-              <InvitationRow
-                invitation={invitation}
-                tally={tally}
-                onRecordCall={() => setCalledInvitation(invitation)}
-              />
-            </ListCardSegment>
-          </>
+        dividerInset={dividerInsets.avatar}
+        getSectionKey={(row) => row.group}
+        renderSectionHeader={({ group, groupSize }) => <GroupHeader group={group} count={groupSize} />}
+        renderRow={({ invitation }) => (
+          <InvitationRow invitation={invitation} tally={tally} onRecordCall={() => setCalledInvitation(invitation)} />
         )}
       />
       {calledInvitation && <CallResultSheet invitation={calledInvitation} onClose={() => setCalledInvitation(null)} />}

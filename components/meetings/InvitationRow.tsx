@@ -5,7 +5,7 @@ import { CallButton } from '@/components/people/CallButton';
 import { LeaderBadge } from '@/components/people/LeaderBadge';
 import { PersonRow } from '@/components/people/PersonRow';
 import { Button, Typography } from '@/components/ui';
-import { useRetrySms } from '@/hooks/meetings/useTallyActions';
+import { useRetrySms } from '@/hooks/meetings/useTallyMutations';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { InvitationDetail, MeetingTally } from '@/services/api/generated';
 import { listInvitationNotes } from '@/utils/meetings/invitationNotes';

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Banner, BottomBar, Button, Card, FormField, ScrollContent } from '@/components/ui';
-import { spacing } from '@/constants/theme';
-import { useSaveDraft } from '@/hooks/meetings/useDraftActions';
+import { Banner, BottomBar, Button, FormCard, FormField, ScrollContent } from '@/components/ui';
+import { useSaveDraft } from '@/hooks/meetings/useDraftMutations';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { createFormResolver } from '@/services/api/formResolver';
 import type { MeetingDetail, MeetingUpdate } from '@/services/api/generated';
@@ -49,7 +47,7 @@ export function MeetingForm({ draft, values, onSaved }: MeetingFormProps): React
     <>
       {resetsSmsBody && <Banner isFullWidth text={t('meetings.form.resetsSmsBody')} />}
       <ScrollContent>
-        <Card style={styles.fields}>
+        <FormCard>
           <FormField
             control={control}
             name="title"
@@ -65,7 +63,7 @@ export function MeetingForm({ draft, values, onSaved }: MeetingFormProps): React
             label={t('meetings.form.place')}
             placeholder={t('meetings.form.placePlaceholder')}
           />
-        </Card>
+        </FormCard>
         <Controller
           control={control}
           name="startAt"
@@ -83,7 +81,7 @@ export function MeetingForm({ draft, values, onSaved }: MeetingFormProps): React
             </>
           )}
         />
-        <Card>
+        <FormCard>
           <FormField
             control={control}
             name="content"
@@ -93,7 +91,7 @@ export function MeetingForm({ draft, values, onSaved }: MeetingFormProps): React
             multiline
             characterLimit={maxLengths.MeetingUpdate.content}
           />
-        </Card>
+        </FormCard>
       </ScrollContent>
       <BottomBar>
         <Button grow={1} label={t('meetings.form.submit')} isLoading={saveDraft.isPending} onPress={submitForm} />
@@ -101,7 +99,3 @@ export function MeetingForm({ draft, values, onSaved }: MeetingFormProps): React
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { gap: spacing.xl },
-});

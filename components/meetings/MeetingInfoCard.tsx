@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CallButton } from '@/components/people/CallButton';
-import { PERSON_ROW_INSET } from '@/components/people/PersonRow';
 import { Card, Divider, IconContainer, ListRow, Row, Typography, type Glyph, type ListRowProps } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { dividerInsets, spacing } from '@/constants/theme';
 import { useOwnInvitation } from '@/hooks/meetings/useOwnInvitation';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { MeetingDetail } from '@/services/api/generated';
@@ -44,14 +43,14 @@ export function MeetingInfoCard({ meeting }: { meeting: MeetingDetail }): ReactE
         title={formatDayWithWeekdayAndTime(startAt)}
         subtitle={getRelativeDayName(startAt) ?? t('meetings.form.startAt')}
       />
-      <Divider inset={PERSON_ROW_INSET} />
+      <Divider inset={dividerInsets.avatar} />
       <InfoRow
         icon="location-outline"
         title={meeting.place}
         subtitle={t(needsReconfirmation ? 'meetings.detail.reconfirm' : 'meetings.form.place')}
         subtitleColor={needsReconfirmation ? 'warning' : undefined}
       />
-      <Divider inset={PERSON_ROW_INSET} />
+      <Divider inset={dividerInsets.avatar} />
       <InfoRow
         icon="person-outline"
         title={organizer.name}
@@ -60,7 +59,7 @@ export function MeetingInfoCard({ meeting }: { meeting: MeetingDetail }): ReactE
       />
       {declineDetails !== '' && (
         <>
-          <Divider inset={PERSON_ROW_INSET} />
+          <Divider inset={dividerInsets.avatar} />
           <InfoRow icon="chatbox-outline" title={t('meetings.response.declineDetails')} subtitle={declineDetails} />
         </>
       )}

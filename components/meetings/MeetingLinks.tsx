@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon, ListCard, ListRow } from '@/components/ui';
+import { dividerInsets } from '@/constants/theme';
 import { useAddToCalendar } from '@/hooks/meetings/useAddToCalendar';
 import type { MeetingDetail } from '@/services/api/generated';
 
@@ -12,7 +13,7 @@ export function MeetingLinks({ meeting }: { meeting: MeetingDetail }): ReactElem
   const addToCalendar = useAddToCalendar(meeting);
   const params = { meetingId: meeting.id };
   return (
-    <ListCard dividerInset={48}>
+    <ListCard dividerInset={dividerInsets.icon}>
       <ListRow
         icon="people-outline"
         title={t('meetings.invitees.title')}

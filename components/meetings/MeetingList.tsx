@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DayHeader, EmptyState, ListCardSegment, QueryView, VirtualList } from '@/components/ui';
+import { DayHeader, EmptyState, QueryView, VirtualListCard } from '@/components/ui';
 import { useHasRole } from '@/hooks/auth/useCurrentPerson';
 import { useMeetingList } from '@/hooks/meetings/useMeetings';
 import type { MeetingListItem, MeetingTab } from '@/services/api/generated';
@@ -46,23 +46,15 @@ export function MeetingList({ tab, prefersTally }: MeetingListProps): ReactEleme
   return (
     <QueryView query={query}>
       {(meetings) => (
-        <VirtualList
+        <VirtualListCard
           key={tab}
           items={meetings}
           query={query}
           keyExtractor={(meeting) => meeting.id}
-          renderItem={({ item: meeting, index }) => {
-            const isFirst = !isSameDay(meeting, meetings[index - 1]);
-            const isLast = !isSameDay(meeting, meetings[index + 1]);
-            return (
-              <>
-                {isFirst && <DayHeader date={meeting.startAt} />}
-                <ListCardSegment isFirst={isFirst} isLast={isLast} dividerInset={MEETING_ROW_INSET}>
-                  {renderRow(meeting)}
-                </ListCardSegment>
-              </>
-            );
-          }}
+          dividerInset={MEETING_ROW_INSET}
+          getSectionKey={({ startAt }) => toIsoDate(startAt)}
+          renderSectionHeader={({ startAt }) => <DayHeader date={startAt} />}
+          renderRow={renderRow}
           emptyState={
             <EmptyState
               icon="calendar-outline"
@@ -74,8 +66,4 @@ export function MeetingList({ tab, prefersTally }: MeetingListProps): ReactEleme
       )}
     </QueryView>
   );
-}
-
-function isSameDay(meeting: MeetingListItem, other: MeetingListItem | undefined): boolean {
-  return other !== undefined && toIsoDate(meeting.startAt) === toIsoDate(other.startAt);
 }

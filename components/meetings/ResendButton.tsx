@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
-import { useResendNotice } from '@/hooks/meetings/useTallyActions';
+import { useResendNotice } from '@/hooks/meetings/useTallyMutations';
 import type { MeetingTally, ResendResult } from '@/services/api/generated';
 import { requestConfirmation, showInfo, showSuccess } from '@/services/feedback';
 import { describeExclusions, describeResend } from '@/utils/meetings/tallyText';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomBar, Button } from '@/components/ui';
-import { useSendMeeting } from '@/hooks/meetings/useDraftActions';
+import { useSendMeeting } from '@/hooks/meetings/useDraftMutations';
 import type { SmsPreview } from '@/services/api/generated';
 import { requestConfirmation, showSuccess } from '@/services/feedback';
 

@@ -3,7 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormField, FormSheet, TextButton } from '@/components/ui';
-import { useSetSmsBody } from '@/hooks/meetings/useDraftActions';
+import { useSetSmsBody } from '@/hooks/meetings/useDraftMutations';
 import { getErrorMessage } from '@/services/api/errors';
 import { createFormResolver } from '@/services/api/formResolver';
 import type { MeetingDetail, SmsBodyUpdate, SmsPreview } from '@/services/api/generated';

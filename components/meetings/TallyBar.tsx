@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomBar, Button } from '@/components/ui';
-import { useTallyExport } from '@/hooks/meetings/useTallyActions';
+import { useTallyExport } from '@/hooks/meetings/useTallyMutations';
 import type { MeetingTally } from '@/services/api/generated';
 import { describeResend } from '@/utils/meetings/tallyText';
 

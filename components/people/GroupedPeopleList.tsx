@@ -1,8 +1,8 @@
-import { useMemo, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ListCardSegment, VirtualList, type ListRowProps } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { ListCardSegment, VirtualList, type ListRowProps, type VirtualListProps } from '@/components/ui';
+import { dividerInsets, spacing } from '@/constants/theme';
 import { useCurrentPerson } from '@/hooks/auth/useCurrentPerson';
 import type { PersonResponse } from '@/services/api/generated';
 import { getSubtree, type DepartmentNode, type DepartmentTree } from '@/utils/directory/departmentTree';
@@ -11,10 +11,10 @@ import { formatPhone } from '@/utils/phone';
 import { joinDetails } from '@/utils/text';
 
 import { DepartmentHeaderRow } from './DepartmentHeaderRow';
-import { PERSON_ROW_INSET, PersonRow } from './PersonRow';
+import { PersonRow } from './PersonRow';
 
 export interface GroupedPeopleListProps extends Pick<
-  ComponentProps<typeof VirtualList>,
+  VirtualListProps<DirectoryRow>,
   'query' | 'header' | 'footer' | 'emptyState'
 > {
   tree: Pick<DepartmentTree, 'roots' | 'peopleWithoutDepartment'>;
@@ -29,7 +29,7 @@ export interface GroupedPeopleListProps extends Pick<
 export function GroupedPeopleList({
   tree,
   startsExpanded,
-  dividerInset = PERSON_ROW_INSET,
+  dividerInset = dividerInsets.avatar,
   getRowProps,
   renderDepartmentControl,
   ...listProps
@@ -50,8 +50,7 @@ export function GroupedPeopleList({
   function renderRow(row: DirectoryRow): ReactElement {
     if (row.kind === 'person') {
       const { person } = row;
-      // No-break spaces keep the number on one line when the subtitle wraps.
-      const subtitle = joinDetails(person.title, formatPhone(person.phone).replaceAll(' ', '\u00a0'));
+      const subtitle = joinDetails(person.title, formatPhone(person.phone));
       return <PersonRow person={person} subtitle={subtitle} {...getRowProps(person)} />;
     }
     return (

@@ -1,13 +1,13 @@
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ListCardSegment, VirtualList } from '@/components/ui';
+import { EmptyState, VirtualListCard } from '@/components/ui';
+import { dividerInsets } from '@/constants/theme';
 import type { DirectoryResponse, PersonResponse } from '@/services/api/generated';
 import { buildDepartmentTree } from '@/utils/directory/departmentTree';
 import { buildSearchIndex, parseSearchTerms, searchPeople } from '@/utils/directory/search';
 
 import { GroupedPeopleList, type GroupedPeopleListProps } from './GroupedPeopleList';
-import { PERSON_ROW_INSET } from './PersonRow';
 import { SearchResultRow } from './SearchResultRow';
 
 const MAX_EXPANDED_PERSON_COUNT = 30;
@@ -44,7 +44,7 @@ export function PeopleList({
     return <GroupedPeopleList {...listProps} tree={tree} header={header} startsExpanded={startsExpanded} />;
   }
 
-  const { query, footer, emptyState, getRowProps, dividerInset = PERSON_ROW_INSET } = listProps;
+  const { query, footer, emptyState, getRowProps, dividerInset = dividerInsets.avatar } = listProps;
   const noResultsState = (
     <EmptyState
       icon="search-outline"
@@ -53,7 +53,7 @@ export function PeopleList({
     />
   );
   return (
-    <VirtualList
+    <VirtualListCard
       // A new search starts at the top of its results.
       key={deferredSearchText}
       items={results}
@@ -62,11 +62,8 @@ export function PeopleList({
       footer={footer}
       emptyState={isSearching ? noResultsState : emptyState}
       keyExtractor={(entry) => entry.person.id}
-      renderItem={({ item: entry, index }) => (
-        <ListCardSegment isFirst={index === 0} isLast={index === results.length - 1} dividerInset={dividerInset}>
-          <SearchResultRow entry={entry} terms={terms} {...getRowProps(entry.person)} />
-        </ListCardSegment>
-      )}
+      dividerInset={dividerInset}
+      renderRow={(entry) => <SearchResultRow entry={entry} terms={terms} {...getRowProps(entry.person)} />}
     />
   );
 }

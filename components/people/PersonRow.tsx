@@ -6,9 +6,6 @@ import { joinDetails } from '@/utils/text';
 
 import { LeaderBadge } from './LeaderBadge';
 
-/** The divider inset that aligns with a `PersonRow`'s text. */
-export const PERSON_ROW_INSET = 68;
-
 interface PersonRowProps extends Partial<ListRowProps> {
   person: Pick<PersonResponse, 'name'> & Partial<PersonResponse>;
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PersonRow } from '@/components/people/PersonRow';
-import { Badge, BottomSheet, Button, Divider, ListRow, SelectionMark } from '@/components/ui';
+import { Badge, BottomSheet, Button, Divider, RadioRow } from '@/components/ui';
 import type { RosterConflict, RosterRow, RosterRowPreview } from '@/services/api/generated';
 import { formatDepartmentPath, getDecisionKey, type ConflictDecision } from '@/utils/personnel/rosterText';
 import { formatPhone } from '@/utils/phone';
@@ -71,12 +71,11 @@ export function RosterConflictSheet({
       {decisions.map((option) => {
         const textKey = getDecisionKey(kind, option);
         return (
-          <ListRow
+          <RadioRow
             key={option}
             title={t(`personnel.decisions.${textKey}.title`)}
             subtitle={t(`personnel.decisions.${textKey}.description`)}
-            selection={{ role: 'radio', isSelected: option === decision }}
-            trailing={<SelectionMark isSelected={option === decision} />}
+            isSelected={option === decision}
             onPress={() => setDecision(option)}
           />
         );

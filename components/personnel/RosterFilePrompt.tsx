@@ -13,8 +13,8 @@ import {
   Section,
   Typography,
 } from '@/components/ui';
-import { spacing } from '@/constants/theme';
-import { useRosterExport } from '@/hooks/personnel/useRosterActions';
+import { dividerInsets, spacing } from '@/constants/theme';
+import { useRosterExport } from '@/hooks/personnel/useRosterMutations';
 
 const REQUIREMENTS = [
   { key: 'columns', icon: 'list-outline' },
@@ -44,7 +44,7 @@ export function RosterFilePrompt({ isReadingFile, onPickFile }: RosterFilePrompt
           </Typography>
         </Card>
         <Section title={t('personnel.prompt.requirements')}>
-          <ListCard dividerInset={48}>
+          <ListCard dividerInset={dividerInsets.icon}>
             {REQUIREMENTS.map(({ key, icon }) => (
               <ListRow
                 key={key}

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomBar, Button } from '@/components/ui';
-import { useErrorRowExport, useImportRoster } from '@/hooks/personnel/useRosterActions';
+import { useErrorRowExport, useImportRoster } from '@/hooks/personnel/useRosterMutations';
 import type { RosterImportResponse, RosterPreview } from '@/services/api/generated';
-import { requestConfirmation, showSuccess } from '@/services/feedback';
+import { requestConfirmation } from '@/services/feedback';
 import { countRows } from '@/utils/personnel/rosterRows';
 
 interface RosterImportBarProps {
   roster: RosterPreview;
   isDisabled: boolean;
-  onImported: () => void;
+  onImported: (message: string) => void;
 }
 
 export function RosterImportBar({ roster, isDisabled, onImported }: RosterImportBarProps): ReactElement {
@@ -30,8 +30,7 @@ export function RosterImportBar({ roster, isDisabled, onImported }: RosterImport
   }
 
   function reportResult(result: RosterImportResponse): void {
-    showSuccess(personCount > 0 ? t('personnel.import.done', result) : t('personnel.import.orderDone'));
-    onImported();
+    onImported(personCount > 0 ? t('personnel.import.done', result) : t('personnel.import.orderDone'));
   }
 
   async function confirmImport(): Promise<void> {

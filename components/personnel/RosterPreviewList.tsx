@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListCardSegment, SectionHeader, VirtualList } from '@/components/ui';
+import { SectionHeader, VirtualListCard } from '@/components/ui';
 import type { RosterFilePreview, RosterRowPreview } from '@/services/api/generated';
 import { joinDetails } from '@/utils/text';
 
@@ -11,7 +11,6 @@ import { PROBLEM_ROW_INSET, RosterProblemRow } from './RosterProblemRow';
 interface ProblemItem {
   section: 'error' | 'conflict';
   sectionSize: number;
-  indexInSection: number;
   row: RosterRowPreview;
   rowIndex: number;
 }
@@ -19,13 +18,7 @@ interface ProblemItem {
 /** A resolved conflict stays in its section, so that the decision can be changed. */
 function listProblemItems(rows: RosterRowPreview[], section: ProblemItem['section']): ProblemItem[] {
   const entries = [...rows.entries()].filter(([, row]) => (section === 'error' ? row.errorCode : row.conflict));
-  return entries.map(([rowIndex, row], indexInSection) => ({
-    section,
-    sectionSize: entries.length,
-    indexInSection,
-    row,
-    rowIndex,
-  }));
+  return entries.map(([rowIndex, row]) => ({ section, sectionSize: entries.length, row, rowIndex }));
 }
 
 interface RosterPreviewListProps {
@@ -40,32 +33,24 @@ export function RosterPreviewList({ roster, header, onOpenRow }: RosterPreviewLi
   const { rows } = roster;
   const changeSections = <RosterChangeSections roster={roster} />;
   return (
-    <VirtualList
+    <VirtualListCard
       items={[...listProblemItems(rows, 'error'), ...listProblemItems(rows, 'conflict')]}
       keyExtractor={(item) => String(item.rowIndex)}
       header={header}
       footer={changeSections}
       emptyState={changeSections}
-      renderItem={({ item: { section, sectionSize, indexInSection, row, rowIndex } }) => (
-        <>
-          {indexInSection === 0 && (
-            <SectionHeader
-              title={joinDetails(
-                t(`personnel.problems.${section}.title`),
-                t('personnel.roster.rowCount', { count: sectionSize }),
-              )}
-              trailing={t(`personnel.problems.${section}.hint`)}
-            />
+      dividerInset={PROBLEM_ROW_INSET}
+      getSectionKey={(item) => item.section}
+      renderSectionHeader={({ section, sectionSize }) => (
+        <SectionHeader
+          title={joinDetails(
+            t(`personnel.problems.${section}.title`),
+            t('personnel.roster.rowCount', { count: sectionSize }),
           )}
-          <ListCardSegment
-            isFirst={indexInSection === 0}
-            isLast={indexInSection === sectionSize - 1}
-            dividerInset={PROBLEM_ROW_INSET}
-          >
-            <RosterProblemRow row={row} rows={rows} onPress={() => onOpenRow(rowIndex)} />
-          </ListCardSegment>
-        </>
+          trailing={t(`personnel.problems.${section}.hint`)}
+        />
       )}
+      renderRow={({ row, rowIndex }) => <RosterProblemRow row={row} rows={rows} onPress={() => onOpenRow(rowIndex)} />}
     />
   );
 }

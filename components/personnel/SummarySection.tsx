@@ -1,17 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PERSON_ROW_INSET } from '@/components/people/PersonRow';
-import {
-  ListCard,
-  ListCardSegment,
-  ListRow,
-  ModalScreen,
-  SectionHeader,
-  VirtualList,
-  type ListRowProps,
-} from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { ListCard, ListRow, ModalScreen, SectionHeader, VirtualListCard, type ListRowProps } from '@/components/ui';
+import { dividerInsets, spacing } from '@/constants/theme';
 
 interface SummarySectionProps<Item> {
   title: string;
@@ -32,19 +23,12 @@ export function SummarySection<Item>({ title, summary, items, renderItem }: Summ
       </ListCard>
       {isListOpen && (
         <ModalScreen title={title} onClose={() => setIsListOpen(false)}>
-          <VirtualList
+          <VirtualListCard
             items={items}
             header={<View style={styles.topMargin} />}
             emptyState={<View />}
-            renderItem={({ item, index }) => (
-              <ListCardSegment
-                isFirst={index === 0}
-                isLast={index === items.length - 1}
-                dividerInset={PERSON_ROW_INSET}
-              >
-                {renderItem(item)}
-              </ListCardSegment>
-            )}
+            dividerInset={dividerInsets.avatar}
+            renderRow={renderItem}
           />
         </ModalScreen>
       )}

@@ -1,26 +1,18 @@
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { BottomBar, Button, Card, FormField, ScrollContent, Section } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { BottomBar, Button, FormCard, FormField, ScrollContent, Section } from '@/components/ui';
 import { useUpdateAgencySettings } from '@/hooks/agency/useAgencySettings';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useCloseAfterSave } from '@/hooks/useCloseAfterSave';
 import { createFormResolver } from '@/services/api/formResolver';
 import type { AgencySettingsResponse, AgencySettingsUpdate } from '@/services/api/generated';
 import { validateAgencySettingsUpdate } from '@/services/api/generated/validators.gen';
-import { showSuccess } from '@/services/feedback';
 
 import { FallbackScopeOptions } from './FallbackScopeOptions';
 import { SignatureField, UnitPriceField } from './SmsSettingFields';
 
-interface AgencySettingsFormProps {
-  settings: AgencySettingsResponse;
-  onSaved: () => void;
-}
-
-export function AgencySettingsForm({ settings, onSaved }: AgencySettingsFormProps): ReactElement {
+export function AgencySettingsForm({ settings }: { settings: AgencySettingsResponse }): ReactElement {
   const { t } = useTranslation();
   const updateSettings = useUpdateAgencySettings();
   const { control, handleSubmit, formState } = useForm<AgencySettingsUpdate>({
@@ -29,23 +21,15 @@ export function AgencySettingsForm({ settings, onSaved }: AgencySettingsFormProp
     values: settings,
     resetOptions: { keepDirtyValues: true },
   });
-  const { disableGuard } = useDiscardGuard(Object.keys(formState.dirtyFields).length > 0);
+  const closeForm = useCloseAfterSave(Object.keys(formState.dirtyFields).length > 0);
 
-  const submitForm = handleSubmit((changes) =>
-    updateSettings.mutate(changes, {
-      onSuccess() {
-        disableGuard();
-        showSuccess(t('common.saved'));
-        onSaved();
-      },
-    }),
-  );
+  const submitForm = handleSubmit((changes) => updateSettings.mutate(changes, { onSuccess: () => closeForm() }));
 
   return (
     <>
       <ScrollContent>
         <Section title={t('sms.settings.agencySection')}>
-          <Card style={styles.fields}>
+          <FormCard>
             <FormField control={control} name="name" label={t('sms.settings.name')} hint={t('sms.settings.nameHint')} />
             <FormField
               control={control}
@@ -54,10 +38,10 @@ export function AgencySettingsForm({ settings, onSaved }: AgencySettingsFormProp
               hint={t('sms.settings.supportPhoneHint')}
               inputMode="tel"
             />
-          </Card>
+          </FormCard>
         </Section>
         <Section title={t('sms.settings.smsSection')}>
-          <Card style={styles.fields}>
+          <FormCard>
             <FormField
               control={control}
               name="smsSignature"
@@ -70,7 +54,7 @@ export function AgencySettingsForm({ settings, onSaved }: AgencySettingsFormProp
               component={UnitPriceField}
               label={t('sms.settings.unitPrice')}
             />
-          </Card>
+          </FormCard>
         </Section>
         <Controller
           control={control}
@@ -84,7 +68,3 @@ export function AgencySettingsForm({ settings, onSaved }: AgencySettingsFormProp
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { gap: spacing.xl },
-});

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ListCard, ListRow, Section, SelectionMark, Typography } from '@/components/ui';
+import { ListCard, RadioRow, Section, Typography } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { SmsFallbackScope } from '@/services/api/generated';
 
@@ -19,12 +19,11 @@ export function FallbackScopeOptions({ value, onChange }: FallbackScopeOptionsPr
     <Section title={t('sms.fallback.title')}>
       <ListCard>
         {SCOPES.map((scope) => (
-          <ListRow
+          <RadioRow
             key={scope}
             title={t(`sms.fallback.${scope}.label`)}
             subtitle={t(`sms.fallback.${scope}.description`)}
-            selection={{ role: 'radio', isSelected: scope === value }}
-            trailing={<SelectionMark isSelected={scope === value} />}
+            isSelected={scope === value}
             onPress={() => onChange(scope)}
           />
         ))}

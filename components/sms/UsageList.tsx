@@ -3,19 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  EmptyState,
-  ListCard,
-  ListCardSegment,
-  ListRow,
-  Section,
-  SectionHeader,
-  Typography,
-  VirtualList,
-} from '@/components/ui';
+import { EmptyState, ListCard, ListRow, Section, SectionHeader, Typography, VirtualListCard } from '@/components/ui';
 import type { Refetch } from '@/components/ui/useRefreshControl';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { KindSmsUsage, MeetingSmsUsage, SmsUsageResponse } from '@/services/api/generated';
+import { joinDetails } from '@/utils/text';
 
 interface UsageListProps {
   usage: SmsUsageResponse;
@@ -29,7 +21,7 @@ export function UsageList({ usage: { meetings, others }, header, onRefresh }: Us
   const navigation = useNavigation();
   const { formatDay } = useDateFormatter();
   return (
-    <VirtualList
+    <VirtualListCard
       items={meetings}
       query={{ refetch: onRefresh }}
       keyExtractor={(meeting) => meeting.meetingId}
@@ -44,15 +36,13 @@ export function UsageList({ usage: { meetings, others }, header, onRefresh }: Us
           )}
         </View>
       }
-      renderItem={({ item: meeting, index }) => (
-        <ListCardSegment isFirst={index === 0} isLast={index === meetings.length - 1}>
-          <UsageRow
-            title={meeting.title}
-            day={formatDay(meeting.startAt)}
-            usage={meeting}
-            onPress={() => navigation.navigate('MeetingTally', { meetingId: meeting.meetingId })}
-          />
-        </ListCardSegment>
+      renderRow={(meeting) => (
+        <UsageRow
+          title={meeting.title}
+          day={formatDay(meeting.startAt)}
+          usage={meeting}
+          onPress={() => navigation.navigate('MeetingTally', { meetingId: meeting.meetingId })}
+        />
       )}
       footer={
         others.length > 0 ? (
@@ -95,15 +85,16 @@ interface UsageRowProps {
 
 function UsageRow({ title, day, usage, onPress }: UsageRowProps): ReactElement {
   const { t } = useTranslation();
-  const details = [
+  const details = joinDetails(
     day,
     t('sms.usage.messageCount', { count: usage.messageCount }),
     t('sms.usage.segmentCount', { count: usage.segmentCount }),
-  ];
+  );
   return (
     <ListRow
       title={title}
-      subtitle={details.filter(Boolean).join(' · ')}
+      maxTitleLines={2}
+      subtitle={details}
       trailing={<Typography variant="bodyStrong">{t('sms.amount', { amount: usage.cost })}</Typography>}
       hasChevron={false}
       onPress={onPress}

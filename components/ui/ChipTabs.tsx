@@ -6,8 +6,13 @@ import { spacing } from '@/constants/theme';
 import { Chip } from './Chip';
 import type { OptionProps } from './options';
 
+interface ChipTabsProps<Value extends string> extends OptionProps<Value> {
+  /** A positive `count` follows its label. */
+  options: { value: Value; label: string; count?: number }[];
+}
+
 /** Filter tabs for a `Screen`'s `toolbar`. They scroll to the screen's edges when they do not fit. */
-export function ChipTabs<Value extends string>({ options, value, onChange }: OptionProps<Value>): ReactElement {
+export function ChipTabs<Value extends string>({ options, value, onChange }: ChipTabsProps<Value>): ReactElement {
   return (
     <ScrollView
       role="tablist"
@@ -21,7 +26,7 @@ export function ChipTabs<Value extends string>({ options, value, onChange }: Opt
         <Chip
           key={option.value}
           role="tab"
-          label={option.label}
+          label={option.count ? `${option.label} ${option.count}` : option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />

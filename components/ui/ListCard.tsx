@@ -6,7 +6,7 @@ import { spacing } from '@/constants/theme';
 import { Card } from './Card';
 import { Divider } from './Divider';
 
-/** A card of a few rows with dividers between them. A long list uses `VirtualList` and `ListCardSegment`. */
+/** A card of a few rows with dividers between them. A long list uses `VirtualListCard`. */
 export function ListCard({
   children,
   dividerInset = spacing.xl,

@@ -12,6 +12,7 @@ export interface ListRowProps {
   title: ReactNode;
   titleColor?: ColorToken;
   isTitleStrong?: boolean;
+  maxTitleLines?: number;
   /** Follows the title on its line. */
   badge?: ReactNode;
   subtitle?: ReactNode;
@@ -33,6 +34,7 @@ export function ListRow({
   title,
   titleColor,
   isTitleStrong,
+  maxTitleLines,
   badge,
   subtitle,
   subtitleColor = 'textSecondary',
@@ -58,7 +60,11 @@ export function ListRow({
       {leading}
       <View style={[styles.text, Boolean(value) && styles.textBeforeValue]}>
         <Row gap={spacing.sm}>
-          <Typography color={isDisabled ? 'textSecondary' : titleColor} isStrong={isTitleStrong}>
+          <Typography
+            color={isDisabled ? 'textSecondary' : titleColor}
+            isStrong={isTitleStrong}
+            numberOfLines={maxTitleLines}
+          >
             {title}
           </Typography>
           {badge}

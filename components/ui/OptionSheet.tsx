@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { BottomSheet } from './BottomSheet';
-import { ListRow } from './ListRow';
-import { SelectionMark } from './SelectionMark';
+import { RadioRow } from './RadioRow';
 import type { OptionProps } from './options';
 
 /** A single choice from a short list. */
@@ -21,11 +20,10 @@ export function OptionSheet<Value extends string>({
   return (
     <BottomSheet title={title} onClose={onClose} hasRows>
       {options.map((option) => (
-        <ListRow
+        <RadioRow
           key={option.value}
           title={option.label}
-          selection={{ role: 'radio', isSelected: option.value === value }}
-          trailing={<SelectionMark isSelected={option.value === value} />}
+          isSelected={option.value === value}
           onPress={() => selectOption(option.value)}
         />
       ))}

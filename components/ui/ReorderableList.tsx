@@ -143,11 +143,11 @@ function DragHandle({
   const actions = moves.map(({ name, icon, targetIndex }) => ({
     name,
     icon,
-    label: t(`directory.reorder.${name}`),
+    label: t(`common.reorder.${name}`),
     isDisabled: targetIndex === index,
     onPress: () => onMove(targetIndex),
   }));
-  const label = t('directory.reorder.handle', { position: index + 1 });
+  const label = t('common.reorder.handle', { position: index + 1 });
 
   return (
     <>

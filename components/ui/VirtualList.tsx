@@ -9,7 +9,10 @@ import { ScrollContent } from './ScrollContent';
 import { TextButton } from './TextButton';
 import { useRefreshControl, type Refetch } from './useRefreshControl';
 
-interface VirtualListProps<Item> extends Pick<FlashListProps<Item>, 'renderItem' | 'keyExtractor' | 'getItemType'> {
+export interface VirtualListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'renderItem' | 'keyExtractor' | 'getItemType'
+> {
   items: readonly Item[];
   /** The query behind `items`, for pull to refresh. An infinite query also loads its next page. */
   query?: {

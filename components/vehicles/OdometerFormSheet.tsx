@@ -2,12 +2,10 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet } from '@/components/ui';
+import { FormSheet, IntegerFormField } from '@/components/ui';
 import { createFormResolver } from '@/services/api/formResolver';
 import type { OdometerReadings, VehicleRequestResponse } from '@/services/api/generated';
 import { validateOdometerReadings } from '@/services/api/generated/validators.gen';
-
-import { IntegerFormField } from './IntegerFormField';
 
 interface OdometerFormSheetProps {
   request: VehicleRequestResponse;

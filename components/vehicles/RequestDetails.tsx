@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PERSON_ROW_INSET } from '@/components/people/PersonRow';
 import { Banner, IconContainer, ListCard, ListRow, Section } from '@/components/ui';
+import { dividerInsets } from '@/constants/theme';
 import { useCurrentPerson } from '@/hooks/auth/useCurrentPerson';
 import { useNow } from '@/hooks/useNow';
 import type { DisplayedRequest } from '@/services/vehicles/waitingOverlay';
@@ -34,7 +34,7 @@ export function RequestDetails({ request }: { request: DisplayedRequest }): Reac
       )}
       {vehicle && driver && status !== 'cancelled' && (
         <Section title={t('vehicles.detail.assignment')}>
-          <ListCard dividerInset={PERSON_ROW_INSET}>
+          <ListCard dividerInset={dividerInsets.avatar}>
             <ListRow
               leading={<IconContainer icon="car-outline" tone="primary" />}
               title={vehicle.plate}
@@ -60,7 +60,7 @@ export function RequestDetails({ request }: { request: DisplayedRequest }): Reac
       )}
       {(reviewer || !isRequester) && (
         <Section title={t('vehicles.detail.contacts')}>
-          <ListCard dividerInset={PERSON_ROW_INSET}>
+          <ListCard dividerInset={dividerInsets.avatar}>
             {!isRequester && <ContactRow contact={request.requester} relation="requester" />}
             {reviewer && <ContactRow contact={reviewer} relation="reviewer" />}
           </ListCard>

@@ -1,16 +1,9 @@
-import {
-  useInfiniteQuery,
-  useQuery,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
 
 import { useFileExport } from '@/hooks/useFileExport';
 import {
   exportAccessEvents,
   type AccessEventCounts,
-  type AccessEventPage,
   type AccessEventResponse,
   type ExportAccessEventsData,
 } from '@/services/api/generated';
@@ -19,21 +12,16 @@ import {
   listAccessEventsInfiniteOptions,
 } from '@/services/api/generated/@tanstack/react-query.gen';
 import { flattenPages, pagingOptions } from '@/services/api/paging';
-import { buildEventRows, type EventRow } from '@/utils/eventRows';
 
 const REFETCH_INTERVAL_MS = 15_000;
 
 export type AccessEventFilter = NonNullable<ExportAccessEventsData['query']>;
 
-function selectEventRows(data: InfiniteData<AccessEventPage>): EventRow<AccessEventResponse>[] {
-  return buildEventRows(flattenPages(data));
-}
-
-export function useAccessEvents(filter: AccessEventFilter): UseInfiniteQueryResult<EventRow<AccessEventResponse>[]> {
+export function useAccessEvents(filter: AccessEventFilter): UseInfiniteQueryResult<AccessEventResponse[]> {
   return useInfiniteQuery({
     ...listAccessEventsInfiniteOptions({ query: filter }),
     ...pagingOptions,
-    select: selectEventRows,
+    select: flattenPages,
     refetchInterval: REFETCH_INTERVAL_MS,
   });
 }

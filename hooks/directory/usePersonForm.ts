@@ -1,7 +1,7 @@
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useCloseAfterSave } from '@/hooks/directory/useCloseAfterSave';
+import { useCloseAfterSave } from '@/hooks/useCloseAfterSave';
 import { getFailureMessage, parseFailure } from '@/services/api/errors';
 import { createFormResolver } from '@/services/api/formResolver';
 import type { PersonCreate, PersonResponse } from '@/services/api/generated';

@@ -38,6 +38,22 @@ export const common: Translation<typeof source.common> = {
   cannotText: 'Cannot open messages',
   copyPhone: 'Copy number',
   phoneCopied: 'Number copied',
+  filters: {
+    allDates: 'All dates',
+    allPeople: 'Everyone',
+    byDate: 'Filter by date',
+    byPerson: 'Filter by person',
+    clear: 'Clear filter: {{value}}',
+    clearAll: 'Clear filters',
+  },
+  reorder: {
+    hint: 'Drag a handle, or tap it to choose a position',
+    handle: 'Move item {{position}}',
+    moveToTop: 'Move to top',
+    moveUp: 'Move up',
+    moveDown: 'Move down',
+    moveToBottom: 'Move to bottom',
+  },
 };
 
 export const tabs: Translation<typeof source.tabs> = {

@@ -47,14 +47,6 @@ export const directory: Translation<typeof source.directory> = {
     deselectAll: 'Deselect all',
     confirm: 'Confirm ({{count}})',
   },
-  reorder: {
-    hint: 'Drag a handle, or tap it to choose a position',
-    handle: 'Move item {{position}}',
-    moveToTop: 'Move to top',
-    moveUp: 'Move up',
-    moveDown: 'Move down',
-    moveToBottom: 'Move to bottom',
-  },
   detail: {
     title: 'Person',
     departmentTitle: 'Department',

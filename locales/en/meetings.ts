@@ -2,7 +2,6 @@ import type * as source from '@/locales/zh-CN/meetings';
 import type { Translation } from '@/types/translation';
 
 export const meetings: Translation<typeof source.meetings> = {
-  nameSeparator: ', ',
   clauseSeparator: '; ',
   namesAndOthers: '{{names}} and {{otherCount}} more',
   home: {

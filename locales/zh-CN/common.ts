@@ -36,6 +36,22 @@ export const common = {
   cannotText: '无法打开短信',
   copyPhone: '复制号码',
   phoneCopied: '号码已复制',
+  filters: {
+    allDates: '全部日期',
+    allPeople: '全部人员',
+    byDate: '按日期筛选',
+    byPerson: '按人员筛选',
+    clear: '清除筛选：{{value}}',
+    clearAll: '清除筛选',
+  },
+  reorder: {
+    hint: '拖动右侧图标调整顺序，或点按图标选择位置',
+    handle: '移动第 {{position}} 项',
+    moveToTop: '移到最前',
+    moveUp: '上移一位',
+    moveDown: '下移一位',
+    moveToBottom: '移到最后',
+  },
 };
 
 export const tabs = { home: '首页', documents: '公文', meetings: '会议', directory: '通讯录', profile: '我的' };

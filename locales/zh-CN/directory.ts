@@ -36,14 +36,6 @@ export const directory = {
     deselectAll: '取消全选',
     confirm: '确定（{{count}} 人）',
   },
-  reorder: {
-    hint: '拖动右侧图标调整顺序，或点按图标选择位置',
-    handle: '移动第 {{position}} 项',
-    moveToTop: '移到最前',
-    moveUp: '上移一位',
-    moveDown: '下移一位',
-    moveToBottom: '移到最后',
-  },
   detail: {
     title: '人员详情',
     departmentTitle: '部门成员',

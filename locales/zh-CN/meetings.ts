@@ -1,7 +1,6 @@
 import type { MeetingErrorCode } from '@/services/api/generated';
 
 export const meetings = {
-  nameSeparator: '、',
   clauseSeparator: '；',
   namesAndOthers: '{{names}}等 {{total}} 人',
   home: {

@@ -40,7 +40,7 @@ export const sms = {
     agencySection: '单位信息',
     name: '单位名称',
     nameHint: '显示在登录页',
-    supportPhone: '办公室联系电话',
+    supportPhone: '服务电话',
     supportPhoneHint: '显示在登录页和人员详情页，供同事求助或更正信息',
     smsSection: '短信',
     signature: '短信签名',
@@ -52,7 +52,7 @@ export const sms = {
   fallback: {
     title: '待办短信提醒',
     hint: '待办 20 分钟内未在应用中收到时，补发一条短信。短信不含公文内容，计入短信用量。',
-    urgent: { label: '仅紧急事项', description: '紧急公文和司机的出车任务' },
+    urgent: { label: '仅紧急事项', description: '紧急公文和驾驶员的出车任务' },
     all: { label: '全部待办', description: '不易漏办，短信费用会增加' },
     off: { label: '不发短信', description: '只在应用内提醒' },
   },

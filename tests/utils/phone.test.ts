@@ -11,5 +11,10 @@ test.each([
 });
 
 test('a partial number is grouped without a trailing space', () => {
-  expect(['199', '1990', '1990000', '19900000'].map(formatPhone)).toEqual(['199', '199 0', '199 0000', '199 0000 0']);
+  expect(['199', '1990', '1990000', '19900000'].map(formatPhone)).toEqual([
+    '199',
+    '199\u00a00',
+    '199\u00a00000',
+    '199\u00a00000\u00a00',
+  ]);
 });

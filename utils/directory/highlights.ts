@@ -48,7 +48,7 @@ export function hasMatch(segments: TextSegment[]): boolean {
 
 function splitAtMatch(text: string, term: SearchTerm): TextSegment[] {
   // A displayed number has separators between the digits of the term.
-  const matchedText = /^\d+$/.test(term.text) ? text.match([...term.text].join('[ ()-]*'))?.[0] : term.text;
+  const matchedText = /^\d+$/.test(term.text) ? text.match([...term.text].join('[\\s()-]*'))?.[0] : term.text;
   const start = matchedText ? text.toLowerCase().indexOf(matchedText) : -1;
   if (!matchedText || start === -1) {
     return [{ text, isMatch: false }];

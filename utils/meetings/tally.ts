@@ -11,7 +11,6 @@ export type TallyGroup = ResponseGroup | (typeof FOLLOW_UP_GROUPS)[number];
 export interface TallyRow {
   group: TallyGroup;
   groupSize: number;
-  indexInGroup: number;
   invitation: InvitationDetail;
 }
 
@@ -30,12 +29,7 @@ export function getGroupInvitations(tally: MeetingTally, group: TallyGroup): Inv
 export function buildTallyRows(tally: MeetingTally, groups: readonly TallyGroup[]): TallyRow[] {
   return groups.flatMap((group) => {
     const invitations = getGroupInvitations(tally, group);
-    return invitations.map((invitation, indexInGroup) => ({
-      group,
-      groupSize: invitations.length,
-      indexInGroup,
-      invitation,
-    }));
+    return invitations.map((invitation) => ({ group, groupSize: invitations.length, invitation }));
   });
 }
 

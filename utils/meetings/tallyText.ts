@@ -10,7 +10,7 @@ interface TextOptions {
 
 /** Name up to `maxNameCount` people, and give the total if there are more. */
 export function formatNames(names: string[], maxNameCount: number, t: TFunction): string {
-  const listedNames = names.slice(0, maxNameCount).join(t('meetings.nameSeparator'));
+  const listedNames = names.slice(0, maxNameCount).join(t('common.listSeparator'));
   return names.length > maxNameCount
     ? t('meetings.namesAndOthers', { names: listedNames, total: names.length, otherCount: names.length - maxNameCount })
     : listedNames;

@@ -1,18 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PERSON_ROW_INSET } from '@/components/people/PersonRow';
 import {
   ActionSheet,
   Badge,
   FloatingActionButton,
-  ListCardSegment,
   ListRow,
   SectionHeader,
-  VirtualList,
+  VirtualListCard,
   type SheetAction,
 } from '@/components/ui';
 import type { Refetch } from '@/components/ui/useRefreshControl';
+import { dividerInsets } from '@/constants/theme';
 import type { Reservation } from '@/services/api/generated';
 import type { FleetTab } from '@/types/navigation/vehicles';
 
@@ -69,7 +68,7 @@ export function FleetList({ kind, items, onAdd, onRefresh }: FleetListProps): Re
 
   return (
     <>
-      <VirtualList
+      <VirtualListCard
         items={items}
         query={{ refetch: onRefresh }}
         keyExtractor={(item) => item.id}
@@ -80,11 +79,8 @@ export function FleetList({ kind, items, onAdd, onRefresh }: FleetListProps): Re
             />
           ) : undefined
         }
-        renderItem={({ item, index }) => (
-          <ListCardSegment isFirst={index === 0} isLast={index === items.length - 1} dividerInset={PERSON_ROW_INSET}>
-            <FleetRow item={item} onPress={() => setSheet({ type: 'menu', itemId: item.id })} />
-          </ListCardSegment>
-        )}
+        dividerInset={dividerInsets.avatar}
+        renderRow={(item) => <FleetRow item={item} onPress={() => setSheet({ type: 'menu', itemId: item.id })} />}
         emptyState={<FleetEmptyState kind={kind} onAdd={onAdd} />}
       />
       {items.length > 0 && <FloatingActionButton label={t(`vehicles.fleet.${kind}.add`)} onPress={onAdd} />}

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormField, FormSheet } from '@/components/ui';
-import { IntegerFormField } from '@/components/vehicles/IntegerFormField';
+import { FormField, FormSheet, IntegerFormField } from '@/components/ui';
 import { useSaveVehicle } from '@/hooks/vehicles/useFleet';
 import { createFormResolver } from '@/services/api/formResolver';
 import type { VehicleCreate, VehicleResponse } from '@/services/api/generated';

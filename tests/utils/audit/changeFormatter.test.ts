@@ -18,7 +18,7 @@ test('roles are named in the user’s language', () => {
 
 test('a cleared value is shown as empty', () => {
   expect(formatEvent({ before: { phone: '19900003002' }, after: { phone: null } })).toEqual([
-    '手机号码：199 0000 3002 → （空）',
+    '手机号码：199\u00a00000\u00a03002 → （空）',
   ]);
 });
 

@@ -10,7 +10,7 @@ function formatSegments(segments: TextSegment[] = []) {
 
 test.each([
   ['县财政局 · 科员', '财政 科员', '县[财政]局 · [科员]'],
-  ['199 0000 0010', '99000', '1[99 000]0 0010'],
+  ['199\u00a00000\u00a00010', '99000', '1[99\u00a0000]0\u00a00010'],
   ['OA 维护', 'oa', '[OA] 维护'],
   ['主任', '(', '主任'],
 ])('highlights "%s" for the query "%s"', (text, query, expectedText) => {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Controller, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 
-import { TextField, type TextFieldProps } from '@/components/ui';
+import { TextField, type TextFieldProps } from './TextField';
 
 interface IntegerFormFieldProps<Values extends FieldValues> extends Pick<TextFieldProps, 'label' | 'hint'> {
   control: Control<Values>;

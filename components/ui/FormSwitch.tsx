@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 
-import { SwitchRow } from '@/components/ui';
+import { SwitchRow } from './SwitchRow';
 
 interface FormSwitchProps<Values extends FieldValues> extends Omit<
   ComponentProps<typeof SwitchRow>,
