@@ -28,10 +28,7 @@ export function DocumentInboxScreen({ navigation, route }: TabScreenProps<'Docum
     toRead: summary?.pendingReadCount,
     toSign: summary?.pendingSignCount,
   };
-  const tabOptions = TABS.map((value) => {
-    const name = t(`documents.tabs.${value}`);
-    return { value, label: counts[value] ? `${name} ${counts[value]}` : name };
-  });
+  const tabOptions = TABS.map((value) => ({ value, label: t(`documents.tabs.${value}`), count: counts[value] }));
 
   return (
     <Screen

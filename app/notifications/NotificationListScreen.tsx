@@ -3,26 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { NotificationRow } from '@/components/notifications/NotificationRow';
-import {
-  EmptyState,
-  ListCardSegment,
-  QueryView,
-  Row,
-  Screen,
-  TextButton,
-  Typography,
-  VirtualList,
-} from '@/components/ui';
-import { sizes } from '@/constants/theme';
-import {
-  useMarkAllRead,
-  useNotifications,
-  useOpenNotification,
-  useUnreadCount,
-} from '@/hooks/notifications/useNotifications';
+import { EmptyState, QueryView, Row, Screen, TextButton, Typography, VirtualListCard } from '@/components/ui';
+import { dividerInsets, sizes } from '@/constants/theme';
+import { useMarkAllRead, useNotifications, useOpenNotification, useUnreadCount } from '@/hooks/notifications/useNotifications';
 import { formatBadgeCount } from '@/utils/badgeCount';
 
-const DIVIDER_INSET = 68;
+
 
 export function NotificationListScreen(): ReactElement {
   const { t } = useTranslation();
@@ -32,23 +18,12 @@ export function NotificationListScreen(): ReactElement {
     <Screen title={t('notifications.title')}>
       <QueryView query={query}>
         {(notifications) => (
-          <VirtualList
+          <VirtualListCard
             items={notifications}
             query={query}
             header={notifications.length > 0 ? <UnreadHeader /> : undefined}
             keyExtractor={(notification) => notification.id}
-            renderItem={({ item, index }) => (
-              <ListCardSegment
-                isFirst={index === 0}
-                isLast={index === notifications.length - 1}
-                dividerInset={DIVIDER_INSET}
-              >
-                <NotificationRow
-                  notification={item}
-                  onPress={() => openNotification({ ...item, notificationId: item.id })}
-                />
-              </ListCardSegment>
-            )}
+            dividerInset={dividerInsets.avatar} renderRow={(notification) => <NotificationRow notification={notification} onPress={() => openNotification({ ...notification, notificationId: notification.id })} />}
             emptyState={
               <EmptyState
                 icon="notifications-outline"

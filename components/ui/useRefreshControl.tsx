@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
@@ -12,7 +13,8 @@ export type Refetch = () => Promise<{ error: unknown }>;
 export function useRefreshControl(refetch: Refetch | undefined): ReactElement<RefreshControlProps> | undefined {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isOnline = useIsOnline();
+  const queryClient = useQueryClient();
+const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshData(): Promise<void> {
@@ -21,7 +23,10 @@ export function useRefreshControl(refetch: Refetch | undefined): ReactElement<Re
       return;
     }
     setIsRefreshing(true);
-    const result = await refetch?.();
+    const pendingResult = refetch?.();
+// Tab counts, the unread count and the user's roles come from other queries.
+void queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+const result = await pendingResult;
     setIsRefreshing(false);
     if (result?.error) {
       showError(result.error);

@@ -1,27 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, BottomBar, Button, IconText, ListCard, ScrollContent } from '@/components/ui';
+import { Banner, BottomBar, Button, DateRow, IconText, ListCard, ScrollContent } from '@/components/ui';
 import { useDeleteDelegation, useSetDelegation } from '@/hooks/documents/useDelegation';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useNow } from '@/hooks/useNow';
 import { createFormResolver } from '@/services/api/formResolver';
 import type { DelegationResponse, DelegationUpdate } from '@/services/api/generated';
 import { validateDelegationUpdate } from '@/services/api/generated/validators.gen';
-import { showSuccess } from '@/services/feedback';
 import { shiftIsoDate, toIsoDate } from '@/utils/dates';
 
-import { DateRow } from './DateRow';
 import { DelegateField } from './DelegateField';
+import { useCloseAfterSave } from '@/hooks/useCloseAfterSave';
 
 const DEFAULT_DAY_COUNT = 3;
 
 export function DelegationForm({ delegation }: { delegation: DelegationResponse | null }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const today = toIsoDate(useNow());
   const setDelegation = useSetDelegation();
   const deleteDelegation = useDeleteDelegation();
@@ -34,18 +30,14 @@ export function DelegationForm({ delegation }: { delegation: DelegationResponse 
     },
   });
   const [startDate, endDate] = useWatch({ control, name: ['startDate', 'endDate'] });
-  const { disableGuard } = useDiscardGuard(formState.isDirty);
+  const closeForm = useCloseAfterSave(formState.isDirty);
 
   function setDates(start: string, end: string): void {
     setValue('startDate', start, { shouldDirty: true });
     setValue('endDate', end < start ? start : end, { shouldDirty: true });
   }
 
-  function closeForm(message: string): void {
-    showSuccess(message);
-    disableGuard();
-    navigation.goBack();
-  }
+  
 
   const submitForm = handleSubmit((body) =>
     setDelegation.mutate(body, { onSuccess: () => closeForm(t('documents.delegation.saved')) }),

@@ -1,13 +1,13 @@
+import { maxLengths } from '@/services/api/generated/limits.gen';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormField, ListCard } from '@/components/ui';
+import { FormField, ListCard, TextRow } from '@/components/ui';
 import type { FileOrigin } from '@/hooks/documents/useAttachment';
 import type { RoutingFormState } from '@/hooks/documents/useRoutingForm';
 
 import { AttachmentRow } from './AttachmentRow';
-import { TextRow } from './TextRow';
 
 export function ContentFields({
   form,
@@ -21,7 +21,8 @@ export function ContentFields({
   async function attachFile(origin: FileOrigin): Promise<void> {
     const file = await pickFile(origin);
     if (file?.mimeType === 'application/pdf' && getValues('title') === '') {
-      setValue('title', file.name.replace(/\.pdf$/i, ''), { shouldValidate: true });
+      const title = [...file.name.replace(/\.pdf$/i, '')].slice(0, maxLengths.DocumentCreate.title).join('');
+setValue('title', title, { shouldValidate: true });
     }
   }
 

@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { EmptyState, QueryView, Typography, VirtualList } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useInbox } from '@/hooks/documents/useDocumentQueries';
-import { useHomeSummary } from '@/hooks/home/useHomeSummary';
 import { useWaitingActions } from '@/hooks/offline/useActionQueue';
 import type { DocumentResponse, InboxTab } from '@/services/api/generated';
 import { isTaskTab } from '@/utils/documents/inbox';
@@ -23,14 +22,10 @@ interface InboxListProps {
 export function InboxList(props: InboxListProps): ReactElement {
   const { tab, search } = props;
   const query = useInbox(tab, { search });
-  const summaryQuery = useHomeSummary();
   const sendActions = useWaitingActions('sendDocument');
   const waitingActions = tab === 'sent' && !search ? sendActions : [];
 
-  function refetchListAndTabCounts(): ReturnType<typeof query.refetch> {
-    void summaryQuery.refetch();
-    return query.refetch();
-  }
+  
 
   function renderList(documents: DocumentResponse[]): ReactElement {
     const otherDocuments = documents.filter(({ id }) => !waitingActions.some(({ payload }) => payload.id === id));
@@ -38,7 +33,7 @@ export function InboxList(props: InboxListProps): ReactElement {
       <VirtualList
         hasGaps
         items={[...waitingActions, ...otherDocuments]}
-        query={{ ...query, refetch: refetchListAndTabCounts }}
+        query={query}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) =>
           'payload' in item ? <WaitingDocumentCard action={item} /> : <DocumentCard document={item} tab={tab} />

@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { ErrorText, Typography, type TextFieldProps } from '@/components/ui';
+import { ErrorText } from './ErrorText';
+import { Typography } from './Typography';
+import type { TextFieldProps } from './TextField';
 import { sizes, spacing, typography } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { DateTimeSheet, ListRow } from '@/components/ui';
+import { DateTimeSheet } from './DateTimeSheet';
+import { ListRow } from './ListRow';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { toIsoDate } from '@/utils/dates';
 

@@ -1,17 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 
 import { pickPerson } from './support/directory';
-import {
-  addRecipients,
-  attachFile,
-  createRouting,
-  getTrailRow,
-  openDocument,
-  openRoutingForm,
-  PDF_FILE,
-  selectMenuAction,
-  selectTab,
-} from './support/documents';
+import { addRecipients, attachFile, createRouting, getTrailRow, openDocument, openRoutingForm, PDF_FILE, selectMenuAction, selectTab } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { getVisibleText, openTab, pressButton } from './support/preview';
 import type { Account } from './support/testServer';

@@ -1,14 +1,5 @@
 import { pickPeople, pickPerson } from './support/directory';
-import {
-  approveDocument,
-  createRouting,
-  getTrailRow,
-  IMAGE_FILE,
-  openDocument,
-  PDF_FILE,
-  selectMenuAction,
-  selectTab,
-} from './support/documents';
+import { approveDocument, createRouting, getTrailRow, IMAGE_FILE, openDocument, PDF_FILE, selectMenuAction, selectTab } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { getDeviceCalls, getVisibleText, openTab, pressButton } from './support/preview';
 import type { Account } from './support/testServer';
