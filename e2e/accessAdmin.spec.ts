@@ -1,7 +1,7 @@
 import { createDoor, getReaderUrl, scanAtReader } from './support/access';
 import { pickPerson } from './support/directory';
 import { expect, test } from './support/fixtures';
-import { getVisibleText, pressButton } from './support/preview';
+import { getDownloadName, getVisibleText, pressButton, selectTab } from './support/preview';
 import type { Account } from './support/testServer';
 
 const NO_MATCH_TEXT = '没有符合条件的记录';
@@ -88,7 +88,7 @@ test.describe('entry log', () => {
   });
 
   test('the result filter omits other results', async ({ page }) => {
-    await page.getByRole('tab', { name: '放行' }).click();
+    await selectTab(page, '放行');
 
     await expect(getVisibleText(page, NO_MATCH_TEXT)).toBeVisible();
   });
@@ -117,10 +117,8 @@ test.describe('entry log', () => {
   });
 
   test('the log exports as a workbook', async ({ page }) => {
-    const download = page.waitForEvent('download');
+    const fileName = await getDownloadName(page, () => pressButton(page, '导出'));
 
-    await pressButton(page, '导出');
-
-    expect((await download).suggestedFilename()).toMatch(/^通行记录 .*\.xlsx$/);
+    expect(fileName).toMatch(/^通行记录 .*\.xlsx$/);
   });
 });

@@ -1,13 +1,12 @@
 import type { DoorWithReaderKey } from '@/services/api/generated';
 
 import { createDoor, decodePassCode, getReaderUrl, scanAtReader } from './support/access';
-import { setPhoneTime } from './support/clock';
+import { HOUR_MS, setPhoneTime } from './support/clock';
 import { expect, test } from './support/fixtures';
 import { disconnect, restartOffline, waitForStoredQuery } from './support/offline';
 import { getDeviceCalls, getVisibleText, pressButton } from './support/preview';
 import type { Account } from './support/testServer';
 
-const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
 
 let manager: Account;
@@ -70,7 +69,7 @@ test.describe('as time passes', () => {
     await openApp(holder);
     await pressButton(page, /^门禁通行/);
     const token = await decodePassCode(page);
-    await server.api.post('/dev/clock/advance', { seconds: 121 });
+    await server.advanceClock(121);
 
     expect(await scanAtReader(getReaderUrl(server, door), token)).toBe('denied');
 
@@ -90,7 +89,7 @@ test.describe('as time passes', () => {
     await openApp(holder);
     await waitForStoredQuery(page, 'getAccessPass');
     await disconnect(page);
-    await server.api.post('/dev/clock/advance', { seconds: DAY_MS / 1000 });
+    await server.advanceClock(DAY_MS / 1000);
     await setPhoneTime(page, Date.now() + DAY_MS + clockErrorMs);
     await restartOffline(page);
 
@@ -106,7 +105,7 @@ test.describe('as time passes', () => {
     const firstToken = await decodePassCode(page);
     await disconnect(page);
 
-    await server.api.post('/dev/clock/advance', { seconds: HOUR_MS / 1000 });
+    await server.advanceClock(HOUR_MS / 1000);
     await page.clock.fastForward(HOUR_MS);
 
     await expect.poll(() => decodePassCode(page)).not.toBe(firstToken);

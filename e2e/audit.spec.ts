@@ -1,6 +1,6 @@
 import { pickPerson } from './support/directory';
 import { expect, test } from './support/fixtures';
-import { getVisibleText, pressButton } from './support/preview';
+import { getVisibleText, pressButton, selectTab } from './support/preview';
 
 test('a role change reads in plain language', async ({ page, server, openApp }) => {
   const admin = await server.createAccount({ roles: ['officeAdmin'] });
@@ -19,7 +19,7 @@ test('the log is filtered by category and person', async ({ page, server, openAp
   await openApp(await server.createAccount({ roles: ['officeAdmin'] }));
   await pressButton(page, /^操作日志/);
 
-  await page.getByRole('tab', { name: '登录' }).click();
+  await selectTab(page, '登录');
   await pressButton(page, '全部人员');
   await pickPerson(page, person.name);
 

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
+import { disconnect } from './support/offline';
 import { getVisibleText, openTab, pressButton } from './support/preview';
 
 async function requestCode(page: Page, phone: string) {
@@ -60,7 +61,7 @@ test.describe('rate limits', () => {
     await Promise.allSettled(
       Array.from({ length: 5 }, () => server.api.post('/auth/verify', { phone, code: '000000' })),
     );
-    await server.api.post('/dev/clock/advance', { seconds: 6 * 60 });
+    await server.advanceClock(6 * 60);
 
     await requestCode(page, phone);
 
@@ -71,7 +72,7 @@ test.describe('rate limits', () => {
     const { name, phone } = await server.createPerson();
     let code = '';
     for (let codeCount = 0; codeCount < 5; codeCount++) {
-      await server.api.post('/dev/clock/advance', { seconds: 60 });
+      await server.advanceClock(60);
       code = await server.receiveCode(phone, () => server.api.post('/auth/request-code', { phone }));
     }
     await openApp();
@@ -84,10 +85,10 @@ test.describe('rate limits', () => {
   });
 });
 
-test('an unreachable server shows an error and keeps the number', async ({ page, context, openApp }) => {
+test('an unreachable server shows an error and keeps the number', async ({ page, openApp }) => {
   await openApp();
   await page.getByLabel('手机号码').waitFor();
-  await context.setOffline(true);
+  await disconnect(page);
 
   await requestCode(page, '19900000001');
 

@@ -4,7 +4,7 @@ import { setPhoneTime, setServerTime } from './support/clock';
 import { getBookedButton, getLunchCount, publishLunch } from './support/dining';
 import { expect, test } from './support/fixtures';
 import { disconnect, reconnect, restartOffline, waitForStoredQuery } from './support/offline';
-import { getVisibleText, pressButton } from './support/preview';
+import { getDownloadName, getVisibleText, pickDateTime, pressButton } from './support/preview';
 import type { Account } from './support/testServer';
 
 let manager: Account;
@@ -131,9 +131,7 @@ test('the manager changes a cutoff', async ({ page, openApp }) => {
   await pressButton(page, /^菜单发布/);
 
   await pressButton(page, /^编辑 .*午餐/);
-  await pressButton(page, /^截止时间/);
-  await page.getByLabel('Date and time').fill(`${today}T10:30`);
-  await pressButton(page, '确定');
+  await pickDateTime(page, /^截止时间/, `${today}T10:30`);
   await pressButton(page, '保存');
 
   await expect(getVisibleText(page, /今天 10:30 截止/).last()).toBeVisible();
@@ -172,9 +170,7 @@ test('the manager exports a week’s headcounts', async ({ page, openApp }) => {
   const weekDates = getWeekDates(Date.now());
   await openApp(manager);
   await pressButton(page, /^就餐统计/);
-  const download = page.waitForEvent('download');
+  const fileName = await getDownloadName(page, () => pressButton(page, '导出本周'));
 
-  await pressButton(page, '导出本周');
-
-  expect((await download).suggestedFilename()).toBe(`就餐统计 ${weekDates[0]}至${weekDates[6]}.xlsx`);
+  expect(fileName).toBe(`就餐统计 ${weekDates[0]}至${weekDates[6]}.xlsx`);
 });

@@ -39,7 +39,9 @@ test('an unchanged directory is revalidated with a 304 and stays on screen', asy
   await waitForStoredQuery(page, 'getDirectory');
 
   const [response] = await Promise.all([
-    page.waitForResponse((candidate) => candidate.url().endsWith('/directory') && candidate.request().method() === 'GET'),
+    page.waitForResponse(
+      (candidate) => candidate.url().endsWith('/directory') && candidate.request().method() === 'GET',
+    ),
     openTab(page, '通讯录'),
   ]);
   await searchPeople(page, account.phone);
@@ -57,6 +59,17 @@ test('person detail opens the dialer and the SMS app', async ({ page, server, op
   await pressButton(page, '短信');
 
   expect(await getDeviceCalls(page, 'openUrl')).toEqual([`tel:${person.phone}`, `sms:${person.phone}`]);
+});
+
+test('person detail copies the number without its grouping', async ({ page, context, server, openApp }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  const person = await server.createPerson();
+  await openApp(await server.createAccount());
+  await openPersonDetail(page, person.name);
+
+  await pressButton(page, '复制');
+
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(person.phone);
 });
 
 test('a new arrival finds a colleague by duties and calls the landline', async ({ page, server, openApp }) => {

@@ -5,7 +5,7 @@ import type { DirectoryResponse } from '@/services/api/generated';
 import { openDepartmentMenu, openPersonEditor, pickDepartment, searchPeople } from './support/directory';
 import { expect, test } from './support/fixtures';
 import { disconnect } from './support/offline';
-import { getVisibleText, pressButton } from './support/preview';
+import { getVisibleText, pressButton, selectMenuAction, selectTab } from './support/preview';
 import type { TestServer } from './support/testServer';
 
 async function fillNewPerson(page: Page, fields: { name: string; phone: string; departmentName: string }) {
@@ -40,7 +40,11 @@ test('acceptance 2: a duplicate number blocks the save and names its holder', as
 test('an added person appears in the list', async ({ page, server, openApp }) => {
   const department = await server.createDepartment();
   await openApp(server.admin);
-  await fillNewPerson(page, { name: '欧阳晴', phone: `+86 ${server.generatePhone()}`, departmentName: department.name });
+  await fillNewPerson(page, {
+    name: '欧阳晴',
+    phone: `+86 ${server.generatePhone()}`,
+    departmentName: department.name,
+  });
 
   await saveForm(page);
   await searchPeople(page, 'oyq');
@@ -97,14 +101,16 @@ test('a name correction keeps the same person', async ({ page, server, openApp }
   expect((await account.api.get('/me')).data.name).toBe('韩雪');
 });
 
-for (const [menuLabel, confirmLabel] of [['停用', '停用'], ['退出所有设备', '退出']] as const) {
+for (const [menuLabel, confirmLabel] of [
+  ['停用', '停用'],
+  ['退出所有设备', '退出'],
+] as const) {
   test(`"${menuLabel}" revokes the person's token`, async ({ page, server, openApp }) => {
     const account = await server.createAccount();
     await openApp(server.admin);
     await openPersonEditor(page, account.name);
 
-    await pressButton(page, '更多操作');
-    await pressButton(page, new RegExp(`^${menuLabel}`));
+    await selectMenuAction(page, menuLabel);
     await pressButton(page, confirmLabel);
 
     await page.getByRole('status').filter({ hasText: account.name }).waitFor();
@@ -117,12 +123,11 @@ test('a deactivated person is reactivated from their own tab', async ({ page, se
   await server.admin.api.post(`/people/${person.id}/deactivate`);
   await openApp(server.admin);
   await pressButton(page, /^人员管理/);
-  await page.getByRole('tab', { name: '已停用' }).click();
+  await selectTab(page, '已停用');
   await searchPeople(page, person.name);
   await pressButton(page, new RegExp(`^${person.name}`));
 
-  await pressButton(page, '更多操作');
-  await pressButton(page, /^恢复在职/);
+  await selectMenuAction(page, '恢复在职');
   await pressButton(page, '恢复');
 
   await getVisibleText(page, `已恢复${person.name}`).waitFor();

@@ -1,9 +1,20 @@
 import { writeFile } from 'node:fs/promises';
 
+import { maxLengths } from '@/services/api/generated/limits.gen';
+
 import { pickPerson } from './support/directory';
-import { addRecipients, attachFile, createRouting, getTrailRow, openDocument, openRoutingForm, PDF_FILE, selectMenuAction, selectTab } from './support/documents';
+import {
+  addRecipients,
+  attachFile,
+  createRouting,
+  getTrailRow,
+  openDocument,
+  openRoutingForm,
+  PDF_FILE,
+} from './support/documents';
 import { expect, test } from './support/fixtures';
-import { getVisibleText, openTab, pressButton } from './support/preview';
+import { disconnect, reconnect } from './support/offline';
+import { getDownloadName, getVisibleText, openTab, pressButton, selectMenuAction, selectTab } from './support/preview';
 import type { Account } from './support/testServer';
 
 const DAMAGED_FILE = { ...PDF_FILE, buffer: PDF_FILE.buffer.subarray(0, 200) };
@@ -43,6 +54,16 @@ test('an empty form names each missing field', async ({ page, openApp }) => {
   }
 });
 
+test('a title from a long file name is cut to its limit', async ({ page, openApp }) => {
+  const expectedTitle = ''.padEnd(maxLengths.DocumentCreate.title, '关于春节值班的通知');
+  await openApp(sender);
+  await openRoutingForm(page);
+
+  await attachFile(page, { ...PDF_FILE, name: `${expectedTitle}终稿.pdf` });
+
+  await expect(page.getByRole('textbox', { name: '标题' })).toHaveValue(expectedTitle);
+});
+
 test('a file over 20 MB is rejected when it is picked', async ({ page, openApp }, testInfo) => {
   const filePath = testInfo.outputPath('scan.pdf');
   await writeFile(filePath, Buffer.alloc(20 * 1024 * 1024 + 1));
@@ -79,16 +100,16 @@ test('removing a rejected file removes its error message', async ({ page, openAp
   await expect(getVisibleText(page, '文件已损坏')).toHaveCount(0);
 });
 
-test('a routing sent offline waits in Sent and is uploaded on reconnect', async ({ page, context, openApp }) => {
+test('a routing sent offline waits in Sent and is uploaded on reconnect', async ({ page, openApp }) => {
   await openApp(sender);
   await openRoutingForm(page);
   await attachFile(page);
   await addRecipients(page, [signer.name]);
-  await context.setOffline(true);
+  await disconnect(page);
 
   await pressButton(page, `发送给${signer.name}`);
   await expect(getVisibleText(page, '待同步')).toBeVisible();
-  await context.setOffline(false);
+  await reconnect(page);
 
   await expect(page.getByRole('button', { name: '值班通知' })).toContainText('第 1/1 步');
 });
@@ -172,10 +193,9 @@ test('the routing slip is shared as a PDF', async ({ page, openApp }) => {
   await openApp(sender);
   await openDocument(page, title, '我发出的');
 
-  const download = page.waitForEvent('download');
-  await selectMenuAction(page, '导出处理单');
+  const fileName = await getDownloadName(page, () => selectMenuAction(page, '导出处理单'));
 
-  expect((await download).suggestedFilename()).toBe(`处理单-${title}.pdf`);
+  expect(fileName).toBe(`处理单-${title}.pdf`);
 });
 
 test('search finds a document by its reference number', async ({ page, openApp }) => {

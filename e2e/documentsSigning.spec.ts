@@ -1,7 +1,8 @@
 import { pickPeople, pickPerson } from './support/directory';
-import { approveDocument, createRouting, getTrailRow, IMAGE_FILE, openDocument, PDF_FILE, selectMenuAction, selectTab } from './support/documents';
+import { approveDocument, createRouting, getTrailRow, IMAGE_FILE, openDocument, PDF_FILE } from './support/documents';
 import { expect, test } from './support/fixtures';
-import { getDeviceCalls, getVisibleText, openTab, pressButton } from './support/preview';
+import { disconnect, reconnect } from './support/offline';
+import { getDeviceCalls, getVisibleText, openTab, pressButton, selectMenuAction, selectTab } from './support/preview';
 import type { Account } from './support/testServer';
 
 let sender: Account;
@@ -88,7 +89,7 @@ test('a common phrase becomes the comment', async ({ page, openApp }) => {
   await expect(getTrailRow(page, firstSigner.name)).toContainText('请尽快办理');
 });
 
-test('after a decision, the next document opens with one tap and no connection', async ({ page, context, openApp }) => {
+test('after a decision, the next document opens with one tap and no connection', async ({ page, openApp }) => {
   const { title } = await createRouting(sender, [firstSigner]);
   const nextDocument = await createRouting(sender, [firstSigner], { title: '资金请示' });
   const nextFileResponse = page.waitForResponse(`**${nextDocument.fileUrl}`);
@@ -96,7 +97,7 @@ test('after a decision, the next document opens with one tap and no connection',
   await openDocument(page, title);
   await (await nextFileResponse).finished();
   await approveDocument(page);
-  await context.setOffline(true);
+  await disconnect(page);
 
   await pressButton(page, '下一件');
 
@@ -104,17 +105,17 @@ test('after a decision, the next document opens with one tap and no connection',
   await expect(getVisibleText(page, '第 1/2 页')).toBeVisible();
 });
 
-test('an approval needs a connection, and its comment survives a restart', async ({ page, context, openApp }) => {
+test('an approval needs a connection, and its comment survives a restart', async ({ page, openApp }) => {
   const { title } = await createRouting(sender, [firstSigner]);
   await openApp(firstSigner);
   await openDocument(page, title);
   await pressButton(page, '同意');
   await page.getByRole('textbox', { name: '签批意见' }).fill('请财政局先行审核');
-  await context.setOffline(true);
+  await disconnect(page);
 
   await pressButton(page, '确认同意');
   await expect(getVisibleText(page, '需要联网，请检查网络后重试')).toBeVisible();
-  await context.setOffline(false);
+  await reconnect(page);
   await page.reload();
 
   await openDocument(page, title);
@@ -122,32 +123,32 @@ test('an approval needs a connection, and its comment survives a restart', async
   await expect(page.getByRole('textbox', { name: '签批意见' })).toHaveValue('请财政局先行审核');
 });
 
-test('marking read offline shows as waiting and takes effect on reconnect', async ({ page, context, openApp }) => {
+test('marking read offline shows as waiting and takes effect on reconnect', async ({ page, openApp }) => {
   const { title } = await createRouting(sender, [firstSigner], { mode: 'read' });
   await openApp(firstSigner);
   await openDocument(page, title, '待阅');
   await selectTab(page, '流转记录');
-  await context.setOffline(true);
+  await disconnect(page);
 
   await pressButton(page, '标记已阅');
   await expect(getTrailRow(page, firstSigner.name)).toContainText('待同步');
-  await context.setOffline(false);
+  await reconnect(page);
 
   await expect(getTrailRow(page, firstSigner.name)).toContainText('已阅');
 });
 
-test('forwarding offline shows as waiting and adds the reader on reconnect', async ({ page, context, openApp }) => {
+test('forwarding offline shows as waiting and adds the reader on reconnect', async ({ page, openApp }) => {
   const { title } = await createRouting(sender, [firstSigner]);
   await openApp(firstSigner);
   await openDocument(page, title);
   await selectTab(page, '流转记录');
   await pressButton(page, '转阅');
   await page.getByRole('checkbox').first().waitFor();
-  await context.setOffline(true);
+  await disconnect(page);
 
   await pickPeople(page, [secondSigner.name]);
   await expect(getVisibleText(page, '转给 1 人阅知，待同步')).toBeVisible();
-  await context.setOffline(false);
+  await reconnect(page);
 
   await expect(getTrailRow(page, secondSigner.name)).toContainText(`由${firstSigner.name}转阅`);
 });

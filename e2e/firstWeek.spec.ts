@@ -39,7 +39,7 @@ async function restartAndPress(page: Page, homeButtonName: string | RegExp) {
 test("an agency's first week, from setup to a handover", async ({ browser, server }) => {
   test.slow();
   // The fixture has just used this minute's code for the administrator's number.
-  await server.api.post('/dev/clock/advance', { seconds: 60 });
+  await server.advanceClock(60);
   await using admin = await signInOnNewPhone(browser, server, server.admin);
 
   await test.step('the administrator completes the checklist with a roster', async () => {
@@ -156,7 +156,7 @@ test("an agency's first week, from setup to a handover", async ({ browser, serve
     await pressButton(admin, '办理交接');
     await pressButton(admin, '确认交接');
     await getVisibleText(admin, `已交接给${NEW_ARRIVAL_NAME}`).waitFor();
-    await server.api.post('/dev/clock/advance', { seconds: 60 });
+    await server.advanceClock(60);
 
     await using newArrival = await signInOnNewPhone(browser, server, CLERK);
     await openPersonDetail(newArrival, MANAGER.name, 'hjh');

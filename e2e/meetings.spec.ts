@@ -10,7 +10,8 @@ import {
   sendSmsReply,
   waitForOutbox,
 } from './support/meetings';
-import { getVisibleText, pressButton } from './support/preview';
+import { disconnect, reconnect } from './support/offline';
+import { getDownloadName, getVisibleText, pressButton } from './support/preview';
 
 test('acceptance 5: 80 characters to 10 invitees are 2 segments and cost 1.20', async ({ page, server, openApp }) => {
   const department = await server.createDepartment();
@@ -79,22 +80,17 @@ test('a failed SMS is shown in the tally and can be retried', async ({ page, ser
   await expect.poll(() => server.getSmsTexts(invitee.phone)).toEqual([meeting.smsText]);
 });
 
-test('sending offline says that it needs a connection, and is not sent later', async ({
-  page,
-  context,
-  server,
-  openApp,
-}) => {
+test('sending offline says that it needs a connection, and is not sent later', async ({ page, server, openApp }) => {
   const meeting = await createDraft(server, [await server.createPerson()]);
   await openApp(server.admin);
   await openDraft(page, meeting.title);
   await pressButton(page, /^确认发送/);
-  await context.setOffline(true);
+  await disconnect(page);
 
   await pressButton(page, '发送');
   await expect(getVisibleText(page, /需要联网/)).toBeVisible();
   const refetch = page.waitForResponse(/\/preview$/);
-  await context.setOffline(false);
+  await reconnect(page);
   await refetch;
 
   expect(await getInvitations(server, meeting.id)).toMatchObject([{ sendCount: 0 }]);
@@ -116,11 +112,9 @@ test('the tally exports as a workbook', async ({ page, server, openApp }) => {
   const meeting = await sendMeeting(server, [await server.createPerson()]);
   await openApp(server.admin);
   await openTally(page, meeting.title);
-  const download = page.waitForEvent('download');
+  const fileName = await getDownloadName(page, () => pressButton(page, '导出'));
 
-  await pressButton(page, '导出');
-
-  expect((await download).suggestedFilename()).toBe(`参会统计-${meeting.title}.xlsx`);
+  expect(fileName).toBe(`参会统计-${meeting.title}.xlsx`);
 });
 
 test.describe('on a new installation', () => {
@@ -131,13 +125,13 @@ test.describe('on a new installation', () => {
     const addedInvitee = await server.createPerson();
     const meeting = await sendMeeting(server, [limitedInvitee]);
     for (let resendCount = 0; resendCount < 2; resendCount++) {
-      await server.api.post('/dev/clock/advance', { seconds: 61 });
+      await server.advanceClock(61);
       await server.admin.api.post(`/meetings/${meeting.id}/resend`);
       await waitForOutbox(server, meeting.id);
     }
     await server.admin.api.post(`/meetings/${meeting.id}/invitees`, { personIds: [addedInvitee.id] });
     await waitForOutbox(server, meeting.id);
-    await server.api.post('/dev/clock/advance', { seconds: 61 });
+    await server.advanceClock(61);
     await openApp(server.admin);
     await openTally(page, meeting.title);
 

@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
-import { openTally, selectTallyAction, sendMeeting } from './support/meetings';
-import { getVisibleText, pressButton } from './support/preview';
+import { openTally, sendMeeting } from './support/meetings';
+import { getVisibleText, pressButton, selectMenuAction } from './support/preview';
 
 test('cancelling texts the invitee', async ({ page, server, openApp }) => {
   const invitee = await server.createPerson();
@@ -8,7 +8,7 @@ test('cancelling texts the invitee', async ({ page, server, openApp }) => {
   await openApp(server.admin);
   await openTally(page, meeting.title);
 
-  await selectTallyAction(page, '取消会议');
+  await selectMenuAction(page, '取消会议');
   await page.getByRole('alertdialog').getByRole('button', { name: '取消会议' }).click();
 
   await expect.poll(() => server.getSmsTexts(invitee.phone)).toContainEqual(expect.stringContaining('已取消'));
@@ -19,7 +19,7 @@ test('a copy of a meeting has its title, place and invitees', async ({ page, ser
   await openApp(server.admin);
   await openTally(page, meeting.title);
 
-  await selectTallyAction(page, '复制为新会议');
+  await selectMenuAction(page, '复制为新会议');
   await pressButton(page, /^开始时间/);
   await pressButton(page, '确定');
   await pressButton(page, '下一步：预览短信');
@@ -36,12 +36,12 @@ test('a copy has the current place of a meeting that was cached before it change
   const meeting = await sendMeeting(server, [await server.createPerson()]);
   await openApp(server.admin);
   await openTally(page, meeting.title);
-  await selectTallyAction(page, '复制为新会议');
+  await selectMenuAction(page, '复制为新会议');
   await expect(page.getByLabel('会议地点')).toHaveValue(meeting.place);
   await pressButton(page, '关闭');
   await server.admin.api.post(`/meetings/${meeting.id}/amend`, { place: '大礼堂' });
 
-  await selectTallyAction(page, '复制为新会议');
+  await selectMenuAction(page, '复制为新会议');
 
   await expect(page.getByLabel('会议地点')).toHaveValue('大礼堂');
 });
@@ -54,7 +54,7 @@ test.describe('changing the place of a meeting with an edited SMS body', () => {
     meetingUrl = `/meetings/${meeting.id}`;
     await openApp(server.admin);
     await openTally(page, meeting.title);
-    await selectTallyAction(page, '变更时间或地点');
+    await selectMenuAction(page, '变更时间或地点');
     await page.getByLabel('会议地点').fill('大礼堂');
   });
 

@@ -1,7 +1,7 @@
 import { pickPeople } from './support/directory';
 import { expect, test } from './support/fixtures';
-import { fillMeetingForm, openTally, selectTallyAction, sendSmsReply, waitForOutbox } from './support/meetings';
-import { getVisibleText, pressButton } from './support/preview';
+import { fillMeetingForm, openTally, sendSmsReply, waitForOutbox } from './support/meetings';
+import { getVisibleText, pressButton, selectMenuAction, selectTab } from './support/preview';
 import type { TestServer } from './support/testServer';
 
 const TITLE = '防汛紧急调度会';
@@ -33,7 +33,7 @@ test('the duty office convenes 60 unit heads, and then the room changes', async 
     await pressButton(page, '新建分组');
     await page.getByLabel('分组名称').fill('单位负责人');
     await pressButton(page, '选择人员或部门');
-    await page.getByRole('tab', { name: '仅领导' }).click();
+    await selectTab(page, '仅领导');
     await page.getByRole('checkbox', { name: '选择县直单位' }).click();
     await pressButton(page, '确定（60 人）');
     await pressButton(page, '保存');
@@ -61,19 +61,19 @@ test('the duty office convenes 60 unit heads, and then the room changes', async 
 
   await test.step('call the remaining two', async () => {
     await pressButton(page, `呼叫${phoneDecliner.name}`);
-    await page.getByRole('tab', { name: '请假' }).click();
+    await selectTab(page, '请假');
     await page.getByLabel('请假事由').fill('在市里开会');
     await page.getByLabel('代会人').fill('副局长张伟');
     await pressButton(page, '登记');
     await pressButton(page, `呼叫${unreachable.name}`);
-    await page.getByRole('tab', { name: '未接通' }).click();
+    await selectTab(page, '未接通');
     await pressButton(page, '登记');
     await expect(page.getByRole('heading', { name: '未确认领导 · 1 人' })).toBeVisible();
     await expect(getVisibleText(page, /电话未接通/)).toBeVisible();
   });
 
   await test.step('change the room, and all but three reply again', async () => {
-    await selectTallyAction(page, '变更时间或地点');
+    await selectMenuAction(page, '变更时间或地点');
     await page.getByLabel('会议地点').fill('应急指挥中心');
     await pressButton(page, '预览变更短信');
     await expect(page.getByRole('alertdialog')).toContainText('1 条 × 60 人，预计费用 ¥3.60');
@@ -85,7 +85,7 @@ test('the duty office convenes 60 unit heads, and then the room changes', async 
   });
 
   await test.step('add the clerk, who alone is texted', async () => {
-    await selectTallyAction(page, '增加参会人员');
+    await selectMenuAction(page, '增加参会人员');
     await pickPeople(page, [clerk.name]);
     await pressButton(page, '发送');
     await expect.poll(() => server.getSmsTexts(clerk.phone)).toEqual([expect.stringContaining('应急指挥中心')]);
@@ -93,7 +93,7 @@ test('the duty office convenes 60 unit heads, and then the room changes', async 
   });
 
   await test.step('copy the summary', async () => {
-    await selectTallyAction(page, '参会情况汇总');
+    await selectMenuAction(page, '参会情况汇总');
     await pressButton(page, '复制文字');
     await getVisibleText(page, /已复制/).waitFor();
     const summary = await page.evaluate(() => navigator.clipboard.readText());

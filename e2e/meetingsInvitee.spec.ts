@@ -1,5 +1,7 @@
+import { getFutureInstant } from './support/clock';
 import { expect, test } from './support/fixtures';
-import { getFutureInstant, getInvitations, sendMeeting, sendSmsReply } from './support/meetings';
+import { getInvitations, sendMeeting, sendSmsReply } from './support/meetings';
+import { disconnect, reconnect } from './support/offline';
 import { getDeviceCalls, getVisibleText, pressButton } from './support/preview';
 import type { Account } from './support/testServer';
 
@@ -59,37 +61,37 @@ test.describe('after confirming offline', () => {
   let invitee: Account;
   let meetingId: string;
 
-  test.beforeEach(async ({ page, context, server, openApp }) => {
+  test.beforeEach(async ({ page, server, openApp }) => {
     invitee = await server.createAccount();
     meetingId = (await sendMeeting(server, [invitee])).id;
     await openApp(invitee);
     await getVisibleText(page, '下一场会议').waitFor();
-    await context.setOffline(true);
+    await disconnect(page);
     await pressButton(page, '参加');
     await expect(page.getByRole('button', { name: /^下一场会议 待同步 参加/ })).toBeVisible();
   });
 
-  test('a further response is applied after the first', async ({ page, context, server }) => {
+  test('a further response is applied after the first', async ({ page, server }) => {
     await pressButton(page, '改为请假');
 
-    await context.setOffline(false);
+    await reconnect(page);
 
     await expect.poll(() => getInvitations(server, meetingId)).toMatchObject([{ status: 'declined', channel: 'app' }]);
   });
 
-  test('a new time rejects the response', async ({ page, context, server }) => {
+  test('a new time rejects the response', async ({ page, server }) => {
     await server.admin.api.post(`/meetings/${meetingId}/amend`, { startAt: getFutureInstant(48) });
 
-    await context.setOffline(false);
+    await reconnect(page);
 
     await expect(getVisibleText(page, /会议时间已变更/)).toBeVisible();
     expect(await getInvitations(server, meetingId)).toMatchObject([{ status: 'unconfirmed' }]);
   });
 
-  test('a newer SMS reply rejects the response', async ({ page, context, server }) => {
+  test('a newer SMS reply rejects the response', async ({ page, server }) => {
     await sendSmsReply(server, invitee, '2');
 
-    await context.setOffline(false);
+    await reconnect(page);
 
     await expect(getVisibleText(page, /已有更新的答复/)).toBeVisible();
     expect(await getInvitations(server, meetingId)).toMatchObject([{ status: 'declined', channel: 'sms' }]);

@@ -1,13 +1,20 @@
 import type { Page } from '@playwright/test';
 
 import { createDoor, decodePassCode, getReaderUrl, scanAtReader } from './support/access';
+import { getFutureInstant } from './support/clock';
 import { publishLunch } from './support/dining';
-import { pickPeople } from './support/directory';
-import { attachFile, createRouting, getTrailRow, openDocument, openRoutingForm, selectTab } from './support/documents';
+import {
+  addRecipients,
+  attachFile,
+  createRouting,
+  getTrailRow,
+  openDocument,
+  openRoutingForm,
+} from './support/documents';
 import { expect, test } from './support/fixtures';
-import { getFutureInstant, getInvitations, sendMeeting } from './support/meetings';
+import { getInvitations, sendMeeting } from './support/meetings';
 import { disconnect, openActionQueue, reconnect, restartOffline, waitForStoredQuery } from './support/offline';
-import { getVisibleText, openTab, pressButton } from './support/preview';
+import { getVisibleText, openTab, pressButton, selectTab } from './support/preview';
 import type { Account } from './support/testServer';
 import { createVehicleScenario, openRequest } from './support/vehicles';
 
@@ -153,8 +160,7 @@ test.describe('after a restart without a connection', () => {
     await disconnect(page);
     await openRoutingForm(page);
     await attachFile(page);
-    await pressButton(page, '从通讯录添加');
-    await pickPeople(page, [signer.name]);
+    await addRecipients(page, [signer.name]);
     await pressButton(page, `发送给${signer.name}`);
     await getVisibleText(page, '待同步').waitFor();
 

@@ -3,8 +3,9 @@ import type { Page } from '@playwright/test';
 import type { DirectoryResponse } from '@/services/api/generated';
 
 import { expect, test } from './support/fixtures';
+import { disconnect } from './support/offline';
 import { openRosterImport, uploadRoster } from './support/personnel';
-import { getVisibleText, openTab, pressButton } from './support/preview';
+import { getDownloadName, getVisibleText, openTab, pressButton } from './support/preview';
 import type { TestServer } from './support/testServer';
 
 async function submitImport(page: Page) {
@@ -75,11 +76,9 @@ test.describe('roster import', () => {
 
   test('error rows are exported as a workbook', async ({ page }) => {
     await uploadRoster(page, ['方圆,123,县民政局,科员,否']);
-    const download = page.waitForEvent('download');
+    const fileName = await getDownloadName(page, () => pressButton(page, '导出错误行'));
 
-    await pressButton(page, '导出错误行');
-
-    expect((await download).suggestedFilename()).toMatch(/\.xlsx$/);
+    expect(fileName).toMatch(/\.xlsx$/);
   });
 
   test('a conflict marked as a correction renames the person', async ({ page, server }) => {
@@ -113,10 +112,10 @@ test.describe('roster import', () => {
     await expect(getVisibleText(page, '找不到表头')).toBeVisible();
   });
 
-  test('an import without a connection keeps the preview', async ({ page, context, server }) => {
+  test('an import without a connection keeps the preview', async ({ page, server }) => {
     await uploadRoster(page, [`方圆,${server.generatePhone()},县林业局,科员,否`]);
     await pressButton(page, '导入 1 人');
-    await context.setOffline(true);
+    await disconnect(page);
 
     await pressButton(page, '导入');
 
@@ -130,7 +129,7 @@ test.describe('devices', () => {
 
   test('a person signs out their other device', async ({ page, server, openApp }) => {
     const lostDevice = await server.createAccount();
-    await server.api.post('/dev/clock/advance', { seconds: 60 });
+    await server.advanceClock(60);
     await openApp(await server.signIn(lostDevice.phone));
     await openTab(page, '我的');
     await pressButton(page, /^登录设备/);

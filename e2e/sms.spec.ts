@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { createDraft } from './support/meetings';
 import { getVisibleText, pressButton } from './support/preview';
 import { getSmsSummary } from './support/sms';
 import type { TestServer } from './support/testServer';
@@ -6,19 +7,10 @@ import type { TestServer } from './support/testServer';
 // Usage, settings and the gateway's state belong to the whole agency.
 test.use({ hasOwnServer: true });
 
-const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
-
 /** Send a two-segment notice to one new person, and return their number. */
 async function sendNotice(server: TestServer) {
   const invitee = await server.createPerson();
-  const { data: meeting } = await server.admin.api.post('/meetings', {
-    title: '防汛调度会',
-    startAt: new Date(Date.now() + WEEK_MS).toISOString(),
-    place: '第一会议室',
-    content: '部署防汛工作',
-    personIds: [invitee.id],
-    smsBody: '请准时参加。'.repeat(14),
-  });
+  const meeting = await createDraft(server, [invitee], { title: '防汛调度会', smsBody: '请准时参加。'.repeat(14) });
   await server.admin.api.post(`/meetings/${meeting.id}/send`);
   return invitee.phone;
 }

@@ -2,7 +2,14 @@ import { setPhoneTime, setServerTime } from './support/clock';
 import { pickPerson } from './support/directory';
 import { expect, test as base } from './support/fixtures';
 import { disconnect, reconnect, restartOffline, waitForStoredQuery } from './support/offline';
-import { getDeviceCalls, getVisibleText, pressButton } from './support/preview';
+import {
+  getDeviceCalls,
+  getDownloadName,
+  getVisibleText,
+  pickDateTime,
+  pressButton,
+  selectTab,
+} from './support/preview';
 import {
   createVehicleScenario,
   fillRequestForm,
@@ -10,7 +17,6 @@ import {
   getFuturePeriod,
   getStartedPeriod,
   openRequest,
-  pickDateTime,
   selectAssignment,
   submitReadings,
 } from './support/vehicles';
@@ -89,7 +95,7 @@ test.describe('manager', () => {
     await request.driver.api.post(`/vehicle-requests/${request.id}/complete`, readings);
     await openApp(scenario.manager);
     await pressButton(page, /^用车审批/);
-    await page.getByRole('tab', { name: '已结束' }).click();
+    await selectTab(page, '已结束');
     await pressButton(page, new RegExp(request.destination));
 
     await pressButton(page, '更正里程');
@@ -146,9 +152,9 @@ test.describe('manager', () => {
     await openApp(scenario.manager);
     await pressButton(page, /^用车台账/);
 
-    const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, '导出台账')]);
+    const fileName = await getDownloadName(page, () => pressButton(page, '导出台账'));
 
-    expect(download.suggestedFilename()).toMatch(/^公务用车台账 \d{4}-\d{2}\.xlsx$/);
+    expect(fileName).toMatch(/^公务用车台账 \d{4}-\d{2}\.xlsx$/);
   });
 });
 
@@ -172,7 +178,7 @@ test.describe('new installation', () => {
     await page.getByLabel('车牌号').fill('溪A·0012');
     await page.getByLabel('乘客座位数').fill('6');
     await pressButton(page, '保存');
-    await page.getByRole('tab', { name: '驾驶员' }).click();
+    await selectTab(page, '驾驶员');
     await pressButton(page, '添加驾驶员');
     await pickPerson(page, driver.name);
     await expect(getVisibleText(page, '在岗 1 人')).toBeVisible();
@@ -235,7 +241,7 @@ test.describe('requester', () => {
     await scenario.requester.api.post(`/vehicle-requests/${request.id}/cancel`);
     await openApp(scenario.requester);
     await pressButton(page, /^公务用车/);
-    await page.getByRole('tab', { name: '已结束' }).click();
+    await selectTab(page, '已结束');
     await pressButton(page, new RegExp(request.destination));
 
     await pressButton(page, '再次申请');
@@ -272,7 +278,7 @@ test.describe('as time passes', () => {
     await openApp(scenario.requester);
 
     await pressButton(page, /^公务用车/);
-    await page.getByRole('tab', { name: '已结束' }).click();
+    await selectTab(page, '已结束');
     await pressButton(page, /已过期/);
 
     await expect(page.getByRole('button', { name: '再次申请' })).toBeVisible();
@@ -304,7 +310,7 @@ test.describe('driver', () => {
     const request = await scenario.createApprovedRequest();
     await openApp(request.driver);
     await waitForStoredQuery(page, 'getHome');
-    await page.waitForFunction(() => Object.keys(localStorage).some((key) => /queryTime.*"driver".*"open"/.test(key)));
+    await waitForStoredQuery(page, 'listVehicleRequests', 'driver', 'open');
 
     await restartOffline(page);
     await openRequest(page, '我的出车', request);

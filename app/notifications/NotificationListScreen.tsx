@@ -5,10 +5,13 @@ import { StyleSheet } from 'react-native';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
 import { EmptyState, QueryView, Row, Screen, TextButton, Typography, VirtualListCard } from '@/components/ui';
 import { dividerInsets, sizes } from '@/constants/theme';
-import { useMarkAllRead, useNotifications, useOpenNotification, useUnreadCount } from '@/hooks/notifications/useNotifications';
+import {
+  useMarkAllRead,
+  useNotifications,
+  useOpenNotification,
+  useUnreadCount,
+} from '@/hooks/notifications/useNotifications';
 import { formatBadgeCount } from '@/utils/badgeCount';
-
-
 
 export function NotificationListScreen(): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +26,13 @@ export function NotificationListScreen(): ReactElement {
             query={query}
             header={notifications.length > 0 ? <UnreadHeader /> : undefined}
             keyExtractor={(notification) => notification.id}
-            dividerInset={dividerInsets.avatar} renderRow={(notification) => <NotificationRow notification={notification} onPress={() => openNotification({ ...notification, notificationId: notification.id })} />}
+            dividerInset={dividerInsets.avatar}
+            renderRow={(notification) => (
+              <NotificationRow
+                notification={notification}
+                onPress={() => openNotification({ ...notification, notificationId: notification.id })}
+              />
+            )}
             emptyState={
               <EmptyState
                 icon="notifications-outline"

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import { DateTimeSheet } from './DateTimeSheet';
-import { ListRow } from './ListRow';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { toIsoDate } from '@/utils/dates';
+
+import { DateTimeSheet } from './DateTimeSheet';
+import { ListRow } from './ListRow';
 
 /** Dates are `yyyy-MM-dd`. */
 interface DateRowProps {

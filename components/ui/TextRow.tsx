@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { ErrorText } from './ErrorText';
-import { Typography } from './Typography';
-import type { TextFieldProps } from './TextField';
 import { sizes, spacing, typography } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+
+import { ErrorText } from './ErrorText';
+import type { TextFieldProps } from './TextField';
+import { Typography } from './Typography';
 
 /** A borderless variant of `TextField` for a row of a `ListCard`. */
 export function TextRow({

@@ -14,7 +14,7 @@ export function useRefreshControl(refetch: Refetch | undefined): ReactElement<Re
   const { t } = useTranslation();
   const { colors } = useTheme();
   const queryClient = useQueryClient();
-const isOnline = useIsOnline();
+  const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshData(): Promise<void> {
@@ -24,9 +24,9 @@ const isOnline = useIsOnline();
     }
     setIsRefreshing(true);
     const pendingResult = refetch?.();
-// Tab counts, the unread count and the user's roles come from other queries.
-void queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false });
-const result = await pendingResult;
+    // Tab counts, the unread count and the user's roles come from other queries.
+    void queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+    const result = await pendingResult;
     setIsRefreshing(false);
     if (result?.error) {
       showError(result.error);

@@ -5,15 +5,15 @@ import { test } from './fixtures';
 import { createDoor, decodePassCode, getReaderUrl, scanAtReader } from '../support/access';
 import { publishLunch } from '../support/dining';
 import { pickPerson } from '../support/directory';
-import { openPreview, pressButton } from '../support/preview';
-import { startTestServer, type Account, type TestServer } from '../support/testServer';
+import { pressButton, selectTab } from '../support/preview';
+import { type Account } from '../support/testServer';
 import { getStartedPeriod } from '../support/vehicles';
 
-let server: TestServer;
+test.use({ hasOwnServer: true });
+
 let manager: Account;
 
-test.beforeAll(async () => {
-  server = await startTestServer();
+test.beforeEach(async ({ server }) => {
   const department = await server.createDepartment(''.padEnd(maxLengths.DepartmentCreate.name, '机关事务服务中心'));
   manager = await server.createAccount({
     name: ''.padEnd(maxLengths.PersonCreate.name, '阿依古丽·买买提'),
@@ -23,9 +23,7 @@ test.beforeAll(async () => {
   });
 });
 
-test.afterAll(() => server.stopServer());
-
-test('vehicles with the longest texts', async ({ page, captureScreen }) => {
+test('vehicles with the longest texts', async ({ page, openApp, captureScreen }) => {
   const plate = ''.padEnd(maxLengths.VehicleCreate.plate, '溪A·0012应急保障车');
   const note = ''.padEnd(maxLengths.DriverCreate.note, '车队队长，准驾大型客车');
   const requestFields = {
@@ -40,13 +38,13 @@ test('vehicles with the longest texts', async ({ page, captureScreen }) => {
   const { data: request } = await manager.api.post('/vehicle-requests', requestFields);
   await manager.api.post(`/vehicle-requests/${request.id}/approve`, { vehicleId: vehicle.id, driverId: driver.id });
   await manager.api.post('/vehicle-requests', requestFields);
-  await openPreview(page, server, manager);
+  await openApp(manager);
 
   await pressButton(page, /^车辆日历/);
   await captureScreen('vehicles-calendar-long');
   await pressButton(page, '返回');
   await pressButton(page, /^车队管理/);
-  await page.getByRole('tab', { name: '驾驶员' }).click();
+  await selectTab(page, '驾驶员');
   await captureScreen('vehicles-fleet-long');
   await pressButton(page, '返回');
   await pressButton(page, /^用车审批/);
@@ -55,18 +53,18 @@ test('vehicles with the longest texts', async ({ page, captureScreen }) => {
   await page.getByRole('radio').last().scrollIntoViewIfNeeded();
   await captureScreen('vehicles-approval-choices-long');
   await pressButton(page, '返回');
-  await page.getByRole('tab', { name: '已派车' }).click();
+  await selectTab(page, '已派车');
   await captureScreen('vehicles-queue-long');
 });
 
-test('dining with the longest texts', async ({ page, captureScreen }) => {
+test('dining with the longest texts', async ({ page, openApp, captureScreen }) => {
   const lunch = await publishLunch(manager, {
     date: toIsoDate(Date.now()),
     items: Array(20).fill(''.padEnd(30, '农家小炒黄牛肉')),
     cutoffAt: `${shiftIsoDate(Date.now(), 2)}T09:00:00+08:00`,
   });
   await manager.api.put(`/menus/${lunch.id}/booking`, { state: 'booked' });
-  await openPreview(page, server, manager);
+  await openApp(manager);
 
   await pressButton(page, /^食堂订餐/);
   await captureScreen('dining-menu-long');
@@ -77,9 +75,9 @@ test('dining with the longest texts', async ({ page, captureScreen }) => {
   await captureScreen('dining-diners-long');
 });
 
-test('door access with the longest texts', async ({ page, captureScreen }) => {
+test('door access with the longest texts', async ({ page, server, openApp, captureScreen }) => {
   const door = await createDoor(manager, ''.padEnd(maxLengths.DoorFields.name, '机关大院一号办公楼'), [manager]);
-  await openPreview(page, server, manager);
+  await openApp(manager);
   await pressButton(page, /^门禁通行/);
   await scanAtReader(getReaderUrl(server, door), await decodePassCode(page));
   await pressButton(page, '返回');

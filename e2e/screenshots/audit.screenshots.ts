@@ -1,5 +1,5 @@
 import { test } from './fixtures';
-import { getVisibleText, pressButton } from '../support/preview';
+import { getVisibleText, pressButton, selectTab } from '../support/preview';
 
 test('audit log', async ({ page, openDemo, captureScreen }) => {
   const admin = await openDemo('officeAdmin');
@@ -12,7 +12,7 @@ test('audit log', async ({ page, openDemo, captureScreen }) => {
   await pressButton(page, /^修改张伟的资料/);
   await captureScreen('audit-event');
   await pressButton(page, '只看与张伟有关的记录');
-  await page.getByRole('tab', { name: '短信' }).click();
+  await selectTab(page, '短信');
   await getVisibleText(page, '没有符合条件的记录').waitFor();
   await captureScreen('audit-empty');
 });

@@ -1,8 +1,8 @@
 import { test } from './fixtures';
 import { openDepartmentMenu, openPersonDetail, openPersonEditor, pickPerson, searchPeople } from '../support/directory';
-import { openRoutingForm, selectTab } from '../support/documents';
+import { openRoutingForm } from '../support/documents';
 import { disconnect } from '../support/offline';
-import { getVisibleText, openTab, pressButton } from '../support/preview';
+import { getVisibleText, openTab, pressButton, selectMenuAction, selectTab } from '../support/preview';
 
 test('directory', async ({ page, openDemo, captureScreen }) => {
   await openDemo('staff');
@@ -37,9 +37,9 @@ test('people administration', async ({ page, openDemo, captureScreen }) => {
   await openDemo('officeAdmin');
   await pressButton(page, /^人员管理/);
   await captureScreen('directory-admin-people');
-  await page.getByRole('tab', { name: '管理员' }).click();
+  await selectTab(page, '管理员');
   await captureScreen('directory-admin-roles');
-  await page.getByRole('tab', { name: '已停用' }).click();
+  await selectTab(page, '已停用');
   await captureScreen('directory-admin-deactivated');
   await pressButton(page, '添加人员');
   await page.getByRole('textbox', { name: '手机号码' }).fill('1990000');
@@ -70,8 +70,7 @@ test('person editor', async ({ page, openDemo, captureScreen }) => {
 test('handover', async ({ page, openDemo, captureScreen }) => {
   await openDemo('officeAdmin');
   await openPersonEditor(page, '陈致远');
-  await pressButton(page, '更多操作');
-  await pressButton(page, /^岗位交接/);
+  await selectMenuAction(page, '岗位交接');
   await pressButton(page, '选择接任人');
   await captureScreen('directory-picker');
   await pickPerson(page, '沈静宜');

@@ -4,23 +4,17 @@ import { maxLengths } from '@/services/api/generated/limits.gen';
 import { test } from './fixtures';
 import { openPersonEditor, searchPeople } from '../support/directory';
 import { openRosterImport, uploadRoster } from '../support/personnel';
-import { getVisibleText, openPreview, openTab, pressButton } from '../support/preview';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { getVisibleText, openTab, pressButton, selectTab } from '../support/preview';
+import { type TestServer } from '../support/testServer';
 
 const limits = maxLengths.PersonCreate;
 const LONG_NAME = ''.padEnd(limits.name, '阿卜杜热合曼·买买提');
 const LONG_TITLE = ''.padEnd(limits.title, '党组副书记、常务副主任兼');
 const LONG_DEPARTMENT_NAME = ''.padEnd(maxLengths.DepartmentCreate.name, '全面深化改革和优化营商环境委员会办公室');
 
-let server: TestServer;
+test.use({ hasOwnServer: true });
 
-test.beforeEach(async () => {
-  server = await startTestServer();
-});
-
-test.afterEach(() => server.stopServer());
-
-async function createLongTextAdmin() {
+async function createLongTextAdmin(server: TestServer) {
   const parent = await server.createDepartment(LONG_DEPARTMENT_NAME);
   const department = await server.createDepartment(LONG_DEPARTMENT_NAME, parent.id);
   await server.createPerson({ name: '方圆', title: LONG_TITLE, departmentId: department.id });
@@ -35,19 +29,19 @@ async function createLongTextAdmin() {
   });
 }
 
-test('new installation', async ({ page, captureScreen }) => {
-  await openPreview(page, server, server.admin);
+test('new installation', async ({ page, server, openApp, captureScreen }) => {
+  await openApp(server.admin);
   await pressButton(page, /^部门管理/);
   await captureScreen('directory-admin-departments-empty');
   await pressButton(page, '返回');
   await pressButton(page, /^人员管理/);
   await captureScreen('directory-admin-people-first-run');
-  await page.getByRole('tab', { name: '已停用' }).click();
+  await selectTab(page, '已停用');
   await captureScreen('directory-admin-deactivated-empty');
 });
 
-test('longest text on Home, Me and the directory', async ({ page, captureScreen }) => {
-  await openPreview(page, server, await createLongTextAdmin());
+test('longest text on Home, Me and the directory', async ({ page, server, openApp, captureScreen }) => {
+  await openApp(await createLongTextAdmin(server));
   await getVisibleText(page, '常用功能').waitFor();
   await captureScreen('long/home');
   await openTab(page, '我的');
@@ -60,8 +54,8 @@ test('longest text on Home, Me and the directory', async ({ page, captureScreen 
   await captureScreen('long/directory-person');
 });
 
-test('longest text in a handover', async ({ page, captureScreen }) => {
-  await openPreview(page, server, await createLongTextAdmin());
+test('longest text in a handover', async ({ page, server, openApp, captureScreen }) => {
+  await openApp(await createLongTextAdmin(server));
   await openPersonEditor(page, LONG_NAME);
   await pressButton(page, '更多操作');
   await captureScreen('long/directory-admin-person-menu');
@@ -69,9 +63,9 @@ test('longest text in a handover', async ({ page, captureScreen }) => {
   await captureScreen('long/directory-handover');
 });
 
-test('longest text in a roster and in the audit log', async ({ page, captureScreen }) => {
-  const admin = await createLongTextAdmin();
-  await openPreview(page, server, admin);
+test('longest text in a roster and in the audit log', async ({ page, server, openApp, captureScreen }) => {
+  const admin = await createLongTextAdmin(server);
+  await openApp(admin);
   await openRosterImport(page);
   await uploadRoster(page, [`${LONG_NAME.slice(1)},${admin.phone},${LONG_DEPARTMENT_NAME},${LONG_TITLE},是`]);
   await getVisibleText(page, '有冲突 · 1 行').waitFor();
@@ -79,7 +73,7 @@ test('longest text in a roster and in the audit log', async ({ page, captureScre
   await pressButton(page, /该号码现在属于/);
   await captureScreen('long/roster-conflict-decision');
 
-  await openPreview(page, server, admin);
+  await openApp(admin);
   await pressButton(page, /^操作日志/);
   await pressButton(page, new RegExp(`^添加人员${LONG_NAME}`));
   await captureScreen('long/audit-event');

@@ -1,6 +1,6 @@
 import { test } from './fixtures';
 import { openPersonDetail, openPersonEditor } from '../support/directory';
-import { openTab, pressButton } from '../support/preview';
+import { openTab, pressButton, selectMenuAction } from '../support/preview';
 
 test('directory without data', async ({ page, openDemo, captureQueryStates }) => {
   await openDemo('staff');
@@ -22,8 +22,7 @@ test('person editor and handover without data', async ({ page, openDemo, capture
   await openDemo('officeAdmin');
   await openPersonEditor(page, '何建华');
   await captureQueryStates('directory-admin-person-edit');
-  await pressButton(page, '更多操作');
-  await pressButton(page, /^岗位交接/);
+  await selectMenuAction(page, '岗位交接');
   await captureQueryStates('directory-handover');
 });
 

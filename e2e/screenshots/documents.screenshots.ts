@@ -8,11 +8,9 @@ import {
   IMAGE_FILE,
   openDocument,
   openRoutingForm,
-  selectMenuAction,
-  selectTab,
 } from '../support/documents';
-import { getVisibleText, openPreview, openTab, pressButton } from '../support/preview';
-import { startTestServer } from '../support/testServer';
+import { disconnect } from '../support/offline';
+import { getVisibleText, openTab, pressButton, selectMenuAction, selectTab } from '../support/preview';
 
 test('signing', async ({ page, openDemo, captureScreen }) => {
   await openDemo('leader');
@@ -38,14 +36,14 @@ test('signing', async ({ page, openDemo, captureScreen }) => {
   await captureScreen('documents-transfer');
 });
 
-test('reading', async ({ page, context, openDemo, captureScreen }) => {
+test('reading', async ({ page, openDemo, captureScreen }) => {
   await openDemo('staff');
   await openTab(page, '公文');
   await selectTab(page, '待阅');
   await captureScreen('documents-to-read');
   await openDocument(page, '安全生产大检查');
   await getVisibleText(page, '第 1/2 页').waitFor();
-  await context.setOffline(true);
+  await disconnect(page);
   await pressButton(page, '标记已阅');
   await captureScreen('documents-read-offline');
 });
@@ -65,7 +63,7 @@ test('following sent documents', async ({ page, openDemo, captureScreen }) => {
   await captureScreen('documents-returned');
 });
 
-test('new routing', async ({ page, context, openDemo, captureScreen }) => {
+test('new routing', async ({ page, openDemo, captureScreen }) => {
   await openDemo('officeAdmin');
   await openRoutingForm(page);
   await pressButton(page, '发送');
@@ -77,73 +75,73 @@ test('new routing', async ({ page, context, openDemo, captureScreen }) => {
   await selectTab(page, '紧急');
   await addRecipients(page, ['周卫东', '陈致远', '沈静宜']);
   await captureScreen('documents-form');
-  await context.setOffline(true);
+  await disconnect(page);
   await pressButton(page, '发送给周卫东');
   await getVisibleText(page, '待同步').waitFor();
   await captureScreen('documents-sent-offline');
 });
 
-test('a new installation and its first reassignment', async ({ page, captureScreen }) => {
-  const server = await startTestServer();
-  await openPreview(page, server, server.admin);
-  await openTab(page, '公文');
-  await captureScreen('documents-empty');
-  await selectTab(page, '我发出的');
-  await captureScreen('documents-sent-empty');
-  await page.getByRole('searchbox').fill('防汛');
-  await getVisibleText(page, '没有找到相关公文').waitFor();
-  await captureScreen('documents-no-match');
+test.describe('in a new installation', () => {
+  test.use({ hasOwnServer: true });
 
-  const sender = await server.createAccount({ name: '高志远', title: '科员' });
-  const signer = await server.createPerson({ name: '梁国栋', title: '副局长' });
-  const { title } = await createRouting(sender, [signer], { title: '关于申请追加防汛物资经费的请示' });
-  for (const { id } of [signer, sender]) {
-    await server.admin.api.post(`/people/${id}/deactivate`);
-  }
-  await page.reload();
-  await openDocument(page, title, '待签');
-  await captureScreen('documents-reassign');
-  await selectTab(page, '正文');
-  await captureScreen('documents-restricted');
-  await server.stopServer();
-});
+  test('an empty inbox and the first reassignment', async ({ page, server, openApp, captureScreen }) => {
+    await openApp(server.admin);
+    await openTab(page, '公文');
+    await captureScreen('documents-empty');
+    await selectTab(page, '我发出的');
+    await captureScreen('documents-sent-empty');
+    await page.getByRole('searchbox').fill('防汛');
+    await getVisibleText(page, '没有找到相关公文').waitFor();
+    await captureScreen('documents-no-match');
 
-test('an image with the longest texts', async ({ page, captureScreen }) => {
-  const server = await startTestServer();
-  const jobTitle = '乡村振兴办主任兼'.repeat(5);
-  const sender = await server.createAccount({ name: '阿卜杜热合曼'.repeat(5), title: jobTitle });
-  const signer = await server.createAccount({ name: '买买提艾力江'.repeat(5), title: jobTitle });
-  const fields = {
-    title: '关于进一步加强农村公路养护管理'.repeat(8),
-    referenceNumber: '溪政办〔27〕13号'.repeat(4),
-    urgency: 'urgent',
-  };
-  const file = { ...IMAGE_FILE, name: `${fields.title.repeat(2)}.png` };
-  await createRouting(sender, [signer, sender], fields, file);
-  await createRouting(sender, [signer, sender], fields, file);
+    const sender = await server.createAccount({ name: '高志远', title: '科员' });
+    const signer = await server.createPerson({ name: '梁国栋', title: '副局长' });
+    const { title } = await createRouting(sender, [signer], { title: '关于申请追加防汛物资经费的请示' });
+    for (const { id } of [signer, sender]) {
+      await server.admin.api.post(`/people/${id}/deactivate`);
+    }
+    await page.reload();
+    await openDocument(page, title, '待签');
+    await captureScreen('documents-reassign');
+    await selectTab(page, '正文');
+    await captureScreen('documents-restricted');
+  });
 
-  await openPreview(page, server, signer);
-  await openTab(page, '公文');
-  await captureScreen('documents-longest-inbox');
-  await openDocument(page, fields.title);
-  await getVisibleText(page, '双指放大').waitFor();
-  await captureScreen('documents-longest-image');
-  await selectTab(page, '流转记录');
-  await approveDocument(page);
-  await getVisibleText(page, '签批已提交').waitFor({ state: 'hidden' });
-  await captureScreen('documents-longest-trail');
+  test('an image with the longest texts', async ({ page, server, openApp, captureScreen }) => {
+    const jobTitle = '乡村振兴办主任兼'.repeat(5);
+    const sender = await server.createAccount({ name: '阿卜杜热合曼'.repeat(5), title: jobTitle });
+    const signer = await server.createAccount({ name: '买买提艾力江'.repeat(5), title: jobTitle });
+    const fields = {
+      title: '关于进一步加强农村公路养护管理'.repeat(8),
+      referenceNumber: '溪政办〔27〕13号'.repeat(4),
+      urgency: 'urgent',
+    };
+    const file = { ...IMAGE_FILE, name: `${fields.title.repeat(2)}.png` };
+    await createRouting(sender, [signer, sender], fields, file);
+    await createRouting(sender, [signer, sender], fields, file);
 
-  await openPreview(page, server, sender);
-  await openDocument(page, fields.title, '我发出的');
-  await selectMenuAction(page, '撤回');
-  await captureScreen('documents-longest-withdraw');
-  await pressButton(page, '撤回');
-  await pressButton(page, '修改后重新发起');
-  await getVisibleText(page, '公文已撤回').waitFor({ state: 'hidden' });
-  await captureScreen('documents-longest-form');
-  await getVisibleText(page, '严禁上传涉密文件').scrollIntoViewIfNeeded();
-  await captureScreen('documents-longest-recipients');
-  await server.stopServer();
+    await openApp(signer);
+    await openTab(page, '公文');
+    await captureScreen('documents-longest-inbox');
+    await openDocument(page, fields.title);
+    await getVisibleText(page, '双指放大').waitFor();
+    await captureScreen('documents-longest-image');
+    await selectTab(page, '流转记录');
+    await approveDocument(page);
+    await getVisibleText(page, '签批已提交').waitFor({ state: 'hidden' });
+    await captureScreen('documents-longest-trail');
+
+    await openApp(sender);
+    await openDocument(page, fields.title, '我发出的');
+    await selectMenuAction(page, '撤回');
+    await captureScreen('documents-longest-withdraw');
+    await pressButton(page, '撤回');
+    await pressButton(page, '修改后重新发起');
+    await getVisibleText(page, '公文已撤回').waitFor({ state: 'hidden' });
+    await captureScreen('documents-longest-form');
+    await getVisibleText(page, '严禁上传涉密文件').scrollIntoViewIfNeeded();
+    await captureScreen('documents-longest-recipients');
+  });
 });
 
 test('delegation', async ({ page, openDemo, captureScreen, captureQueryStates }) => {

@@ -1,6 +1,5 @@
-import { test as base, expect } from '@playwright/test';
-
 import { collectConsoleProblems, findAccessibilityViolations } from './pageChecks';
+import { expect, test as base } from '../support/fixtures';
 import { disconnect, reconnect } from '../support/offline';
 import { getVisibleText, openPreview } from '../support/preview';
 import { startTestServer, type Account, type TestServer } from '../support/testServer';
@@ -32,8 +31,9 @@ interface ScreenshotFixtures {
 
 const accountsByPhone = new Map<string, Account>();
 
-export const test = base.extend<ScreenshotFixtures, { server: TestServer }>({
-  server: [
+export const test = base.extend<ScreenshotFixtures, { sharedServer: TestServer }>({
+  // The demo agency. A test with `hasOwnServer` starts from an empty installation instead.
+  sharedServer: [
     async ({}, provide) => {
       const server = await startTestServer({ hasDemoData: true });
       await provide(server);

@@ -1,6 +1,5 @@
 import { test } from './fixtures';
-import { getVisibleText, openPreview, openTab, pressButton } from '../support/preview';
-import { startTestServer } from '../support/testServer';
+import { getVisibleText, openTab, pressButton } from '../support/preview';
 
 test('sign-in', async ({ page, openDemo, captureScreen }) => {
   await openDemo();
@@ -39,12 +38,14 @@ for (const role of ['leader', 'officeAdmin', 'affairsManager', 'driver'] as cons
   });
 }
 
-test('first run', async ({ page, captureScreen }) => {
-  const server = await startTestServer();
-  await openPreview(page, server, server.admin);
-  await getVisibleText(page, '添加部门').waitFor();
-  await captureScreen('home-first-run');
-  await server.stopServer();
+test.describe('in a new installation', () => {
+  test.use({ hasOwnServer: true });
+
+  test('first run', async ({ page, server, openApp, captureScreen }) => {
+    await openApp(server.admin);
+    await getVisibleText(page, '添加部门').waitFor();
+    await captureScreen('home-first-run');
+  });
 });
 
 test('profile', async ({ page, openDemo, captureScreen }) => {

@@ -1,11 +1,12 @@
 import { test } from './fixtures';
-import { openDraft, openTally, selectTallyAction } from '../support/meetings';
-import { getVisibleText, openTab, pressButton } from '../support/preview';
+import { openDraft, openTally } from '../support/meetings';
+import { disconnect } from '../support/offline';
+import { getVisibleText, openTab, pressButton, selectMenuAction, selectTab } from '../support/preview';
 
 const TITLE = '全县安全生产工作部署会';
 const DRAFT_TITLE = '全县森林防灭火暨道路交通安全工作电视电话会议';
 
-test('meetings of an invitee', async ({ page, context, openDemo, captureScreen }) => {
+test('meetings of an invitee', async ({ page, openDemo, captureScreen }) => {
   await openDemo('leader');
   await getVisibleText(page, '下一场会议').waitFor();
   await captureScreen('meetings-home');
@@ -16,7 +17,7 @@ test('meetings of an invitee', async ({ page, context, openDemo, captureScreen }
   await pressButton(page, /^参会人员/);
   await captureScreen('meetings-invitees');
   await pressButton(page, '返回');
-  await context.setOffline(true);
+  await disconnect(page);
   await pressButton(page, '请假');
   await pressButton(page, '请假说明');
   await page.getByLabel('请假事由').fill('赴市政府参加专题会议');
@@ -55,7 +56,7 @@ test('query states of a tally', async ({ page, openDemo, captureQueryStates }) =
   await openDemo('officeAdmin');
   await openTally(page, TITLE);
   await captureQueryStates('meetings-tally');
-  await selectTallyAction(page, '变更时间或地点');
+  await selectMenuAction(page, '变更时间或地点');
   await page.getByLabel('会议地点').waitFor();
   await captureQueryStates('meetings-amendment');
 });
@@ -102,7 +103,7 @@ test('the tally', async ({ page, openDemo, captureScreen }) => {
   await captureScreen('meetings-resend');
   await pressButton(page, '取消');
   await pressButton(page, '呼叫陈致远');
-  await page.getByRole('tab', { name: '请假' }).click();
+  await selectTab(page, '请假');
   await captureScreen('meetings-call');
   await pressButton(page, '关闭');
   await pressButton(page, '请假 郑薇');
@@ -128,7 +129,7 @@ test('actions on a sent meeting', async ({ page, openDemo, captureScreen }) => {
   await page.getByRole('button', { name: '复制文字' }).waitFor();
   await captureScreen('meetings-report');
   await pressButton(page, '关闭');
-  await selectTallyAction(page, '变更时间或地点');
+  await selectMenuAction(page, '变更时间或地点');
   await page.getByLabel('会议地点').fill('县应急指挥中心');
   await captureScreen('meetings-amendment');
   await pressButton(page, '预览变更短信');

@@ -1,17 +1,9 @@
 import { maxLengths } from '@/services/api/generated/limits.gen';
 
 import { test } from './fixtures';
-import {
-  buildSmsBody,
-  createDraft,
-  openDraft,
-  openTally,
-  selectTallyAction,
-  sendMeeting,
-  sendSmsReply,
-} from '../support/meetings';
-import { getVisibleText, openPreview, openTab, pressButton } from '../support/preview';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { buildSmsBody, createDraft, openDraft, openTally, sendMeeting, sendSmsReply } from '../support/meetings';
+import { getVisibleText, openTab, pressButton, selectMenuAction } from '../support/preview';
+import { type TestServer } from '../support/testServer';
 
 const { DepartmentCreate, InvitationResponse, MeetingCreate, PersonCreate } = maxLengths;
 const LONGEST_FIELDS = {
@@ -20,9 +12,9 @@ const LONGEST_FIELDS = {
   smsBody: buildSmsBody(MeetingCreate.smsBody),
 };
 
-let server: TestServer;
+test.use({ hasOwnServer: true });
 
-async function createLongestMeeting() {
+async function createLongestMeeting(server: TestServer) {
   const department = await server.createDepartment(''.padEnd(DepartmentCreate.name, '住房和城乡建设局'));
   const fields = {
     name: ''.padEnd(PersonCreate.name, '阿不都热合曼'),
@@ -43,14 +35,8 @@ async function createLongestMeeting() {
   return { meeting, decliner };
 }
 
-test.beforeEach(async () => {
-  server = await startTestServer();
-});
-
-test.afterEach(() => server.stopServer());
-
-test('meetings on a new installation', async ({ page, captureScreen }) => {
-  await openPreview(page, server, server.admin);
+test('meetings on a new installation', async ({ page, server, openApp, captureScreen }) => {
+  await openApp(server.admin);
   await openTab(page, '会议');
   await captureScreen('meetings-empty');
   await pressButton(page, '新建会议');
@@ -59,16 +45,16 @@ test('meetings on a new installation', async ({ page, captureScreen }) => {
   await captureScreen('meetings-groups-empty');
 });
 
-test('the longest draft, without invitees', async ({ page, captureScreen }) => {
+test('the longest draft, without invitees', async ({ page, server, openApp, captureScreen }) => {
   const meeting = await createDraft(server, [], LONGEST_FIELDS);
-  await openPreview(page, server, server.admin);
+  await openApp(server.admin);
   await openDraft(page, meeting.title);
   await captureScreen('meetings-longest-preview');
 });
 
-test('the longest texts for an invitee', async ({ page, captureScreen }) => {
-  const { meeting, decliner } = await createLongestMeeting();
-  await openPreview(page, server, decliner);
+test('the longest texts for an invitee', async ({ page, server, openApp, captureScreen }) => {
+  const { meeting, decliner } = await createLongestMeeting(server);
+  await openApp(decliner);
   await getVisibleText(page, '下一场会议').waitFor();
   await captureScreen('meetings-longest-home');
   await openTab(page, '会议');
@@ -77,9 +63,9 @@ test('the longest texts for an invitee', async ({ page, captureScreen }) => {
   await captureScreen('meetings-longest-detail');
 });
 
-test('the longest texts in a tally', async ({ page, captureScreen }) => {
-  const { meeting } = await createLongestMeeting();
-  await openPreview(page, server, server.admin);
+test('the longest texts in a tally', async ({ page, server, openApp, captureScreen }) => {
+  const { meeting } = await createLongestMeeting(server);
+  await openApp(server.admin);
   await openTally(page, meeting.title);
   await captureScreen('meetings-longest-tally');
   await pressButton(page, /^请假/);
@@ -91,7 +77,7 @@ test('the longest texts in a tally', async ({ page, captureScreen }) => {
   await pressButton(page, '参加 暂无');
   await captureScreen('meetings-responses-empty');
   await pressButton(page, '返回');
-  await selectTallyAction(page, '变更时间或地点');
+  await selectMenuAction(page, '变更时间或地点');
   await page.getByLabel('会议地点').fill('大礼堂');
   await captureScreen('meetings-longest-amendment');
   await pressButton(page, '预览变更短信');

@@ -1,12 +1,11 @@
 import { maxLengths } from '@/services/api/generated/limits.gen';
 
 import { test } from './fixtures';
-import { pickPeople } from '../support/directory';
-import { attachFile, createRouting, openRoutingForm, PDF_FILE } from '../support/documents';
-import { getFutureInstant, sendMeeting } from '../support/meetings';
+import { getFutureInstant } from '../support/clock';
+import { addRecipients, attachFile, createRouting, openRoutingForm, PDF_FILE } from '../support/documents';
+import { sendMeeting } from '../support/meetings';
 import { disconnect, openActionQueue, reconnect, waitForStoredQuery } from '../support/offline';
 import { getVisibleText, openPreview, openTab, pressButton } from '../support/preview';
-import { startTestServer, type TestServer } from '../support/testServer';
 
 test('notifications', async ({ page, server, openDemo, captureScreen, captureQueryStates }) => {
   await openDemo('leader');
@@ -63,19 +62,13 @@ test('queued actions', async ({ page, server, openDemo, captureScreen }) => {
 });
 
 test.describe('with the longest texts', () => {
-  let server: TestServer;
+  test.use({ hasOwnServer: true });
 
-  test.beforeEach(async () => {
-    server = await startTestServer();
-  });
-
-  test.afterEach(() => server.stopServer());
-
-  test('a notification and a queued routing', async ({ page, captureScreen }) => {
+  test('a notification and a queued routing', async ({ page, server, openApp, captureScreen }) => {
     const title = ''.padEnd(maxLengths.DocumentCreate.title, '关于进一步做好岁末年初安全生产工作的通知');
     const account = await server.createAccount();
     await createRouting(server.admin, [account], { title, urgency: 'urgent' });
-    await openPreview(page, server, account);
+    await openApp(account);
     await pressButton(page, /^消息，/);
     await captureScreen('notifications-longest');
     await pressButton(page, '返回');
@@ -84,8 +77,7 @@ test.describe('with the longest texts', () => {
     await disconnect(page);
     await openRoutingForm(page);
     await attachFile(page, { ...PDF_FILE, name: `${title}.pdf` });
-    await pressButton(page, '从通讯录添加');
-    await pickPeople(page, [server.admin.name]);
+    await addRecipients(page, [server.admin.name]);
     await pressButton(page, `发送给${server.admin.name}`);
     await getVisibleText(page, '待同步').waitFor();
     await openActionQueue(page);

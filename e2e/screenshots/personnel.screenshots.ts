@@ -52,7 +52,7 @@ test('roster conflicts', async ({ page, openDemo, captureScreen }) => {
 test('devices', async ({ page, server, captureScreen, captureQueryStates }) => {
   const phone = '19900000021';
   await server.signIn(phone);
-  await server.api.post('/dev/clock/advance', { seconds: 60 });
+  await server.advanceClock(60);
   await openPreview(page, server, await server.signIn(phone));
   await openTab(page, '我的');
   await pressButton(page, /^登录设备/);

@@ -4,21 +4,14 @@ import { maxLengths } from '@/services/api/generated/limits.gen';
 
 import { test } from './fixtures';
 import { sendMeeting } from '../support/meetings';
-import { getVisibleText, openPreview, pressButton } from '../support/preview';
+import { getVisibleText, pressButton } from '../support/preview';
 import { getSmsSummary } from '../support/sms';
-import { startTestServer, type TestServer } from '../support/testServer';
 
 const { AgencySettingsUpdate, MeetingCreate } = maxLengths;
 
-let server: TestServer;
+test.use({ hasOwnServer: true });
 
-test.beforeEach(async () => {
-  server = await startTestServer();
-});
-
-test.afterEach(() => server.stopServer());
-
-test('the longest settings and meeting title', async ({ page, captureScreen }) => {
+test('the longest settings and meeting title', async ({ page, server, openApp, captureScreen }) => {
   await server.admin.api.patch('/agency/settings', {
     name: ''.padEnd(AgencySettingsUpdate.name, '云溪县人民政府办公室'),
     smsSignature: ''.padEnd(AgencySettingsUpdate.smsSignature, '云溪县政府办'),
@@ -26,7 +19,7 @@ test('the longest settings and meeting title', async ({ page, captureScreen }) =
   });
   const title = ''.padEnd(MeetingCreate.title, '全县安全生产工作部署会');
   await sendMeeting(server, [await server.createPerson()], { title });
-  await openPreview(page, server, server.admin);
+  await openApp(server.admin);
   await pressButton(page, /短信用量/);
   await getVisibleText(page, '登录验证码').scrollIntoViewIfNeeded();
   await captureScreen('sms-usage-longest');
@@ -34,12 +27,12 @@ test('the longest settings and meeting title', async ({ page, captureScreen }) =
   await captureScreen('sms-settings-longest');
 });
 
-test('a gateway that rejects every message', async ({ page, captureScreen }) => {
+test('a gateway that rejects every message', async ({ page, server, openApp, captureScreen }) => {
   const invitees = [await server.createPerson(), await server.createPerson(), await server.createPerson()];
   await server.api.put('/dev/sms/behavior', { failingPhones: invitees.map((invitee) => invitee.phone) });
   await sendMeeting(server, invitees);
   await expect.poll(() => getSmsSummary(server)).toMatchObject({ isGatewayFailing: true });
-  await openPreview(page, server, server.admin);
+  await openApp(server.admin);
   await getVisibleText(page, '短信接连发送失败').waitFor();
   await captureScreen('sms-gateway-failing');
 });

@@ -1,7 +1,6 @@
 import { test } from './fixtures';
 import { disconnect } from '../support/offline';
-import { getVisibleText, openPreview, pressButton } from '../support/preview';
-import { startTestServer } from '../support/testServer';
+import { getVisibleText, pressButton, selectTab } from '../support/preview';
 import { createVehicleScenario, fillRequestForm, getStartedPeriod, selectAssignment } from '../support/vehicles';
 
 const EMPTY_SCREEN_TILES = {
@@ -21,7 +20,7 @@ test('vehicle requests of a staff member', async ({ page, openDemo, captureScree
   await captureScreen('vehicles-detail-approved');
   await captureQueryStates('vehicles-detail-approved');
   await pressButton(page, '返回');
-  await page.getByRole('tab', { name: '已结束' }).click();
+  await selectTab(page, '已结束');
   await pressButton(page, /^市档案馆/);
   await captureScreen('vehicles-detail-completed');
   await pressButton(page, '返回');
@@ -81,7 +80,7 @@ test('fleet', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
   await captureScreen('vehicles-fleet-vehicle-form');
   await page.getByLabel('车牌号').fill('溪A·0021');
   await pressButton(page, '保存');
-  await page.getByRole('tab', { name: '驾驶员' }).click();
+  await selectTab(page, '驾驶员');
   await pressButton(page, /^马长顺/);
   await captureScreen('vehicles-fleet-menu');
   await pressButton(page, '编辑');
@@ -106,29 +105,31 @@ test('assignments of a driver', async ({ page, openDemo, captureScreen, captureQ
   await captureScreen('vehicles-driver-detail');
 });
 
-// The demo agency has a request in progress only during office hours.
-test('first vehicle and its request in progress', async ({ page, captureScreen }) => {
-  const server = await startTestServer();
-  const scenario = await createVehicleScenario(server);
-  await openPreview(page, server, scenario.manager);
-  for (const [screenName, tileLabel] of Object.entries(EMPTY_SCREEN_TILES)) {
-    await pressButton(page, tileLabel);
-    await captureScreen(`vehicles-${screenName}-empty`);
-    await pressButton(page, '返回');
-  }
+test.describe('in a new installation', () => {
+  test.use({ hasOwnServer: true });
 
-  await scenario.createApprovedRequest(getStartedPeriod());
-  await openPreview(page, server, scenario.manager);
-  await pressButton(page, /^车辆日历/);
-  await captureScreen('vehicles-calendar-overnight');
-  await pressButton(page, /安全生产检查/);
-  await captureScreen('vehicles-detail-in-progress');
-  await pressButton(page, '完成行程');
-  await page.getByLabel('出车里程（公里）').fill('48210');
-  await page.getByLabel('收车里程（公里）').fill('48262');
-  await captureScreen('vehicles-completion');
-  await pressButton(page, '确认收车');
-  await pressButton(page, '更正里程');
-  await captureScreen('vehicles-correction');
-  await server.stopServer();
+  // The demo agency has a request in progress only during office hours.
+  test('first vehicle and its request in progress', async ({ page, server, openApp, captureScreen }) => {
+    const scenario = await createVehicleScenario(server);
+    await openApp(scenario.manager);
+    for (const [screenName, tileLabel] of Object.entries(EMPTY_SCREEN_TILES)) {
+      await pressButton(page, tileLabel);
+      await captureScreen(`vehicles-${screenName}-empty`);
+      await pressButton(page, '返回');
+    }
+
+    await scenario.createApprovedRequest(getStartedPeriod());
+    await openApp(scenario.manager);
+    await pressButton(page, /^车辆日历/);
+    await captureScreen('vehicles-calendar-overnight');
+    await pressButton(page, /安全生产检查/);
+    await captureScreen('vehicles-detail-in-progress');
+    await pressButton(page, '完成行程');
+    await page.getByLabel('出车里程（公里）').fill('48210');
+    await page.getByLabel('收车里程（公里）').fill('48262');
+    await captureScreen('vehicles-completion');
+    await pressButton(page, '确认收车');
+    await pressButton(page, '更正里程');
+    await captureScreen('vehicles-correction');
+  });
 });

@@ -4,10 +4,16 @@ import type { DateInput } from '@/utils/dates';
 
 import type { TestServer } from './testServer';
 
+export const HOUR_MS = 3_600_000;
+
+export function getFutureInstant(hourCount: number): string {
+  return new Date(Date.now() + hourCount * HOUR_MS).toISOString();
+}
+
 /** Move the clock of a test's own server forward to `instant`. */
 export async function setServerTime(server: TestServer, instant: DateInput) {
-  const { data } = await server.api.post('/dev/clock/advance', { seconds: 0 });
-  await server.api.post('/dev/clock/advance', { seconds: (new Date(instant).getTime() - Date.parse(data.now)) / 1000 });
+  const { data } = await server.advanceClock(0);
+  await server.advanceClock((new Date(instant).getTime() - Date.parse(data.now)) / 1000);
 }
 
 /**

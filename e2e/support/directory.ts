@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { openTab, pressButton } from './preview';
+import { openTab, pressButton, selectMenuAction } from './preview';
 
 /** Type into the search field of the topmost list of people. */
 export async function searchPeople(page: Page, searchText: string) {
@@ -54,8 +54,7 @@ export async function openDepartmentMenu(page: Page, name: string) {
 /** Start on an administrator's Home, and select an existing colleague as the successor. */
 export async function openHandover(page: Page, predecessorName: string, successorName: string) {
   await openPersonEditor(page, predecessorName);
-  await pressButton(page, '更多操作');
-  await pressButton(page, /^岗位交接/);
+  await selectMenuAction(page, '岗位交接');
   await pressButton(page, '选择接任人');
   await pickPerson(page, successorName);
 }

@@ -5,7 +5,7 @@ import path from 'node:path';
 import type { DocumentDetail } from '@/services/api/generated';
 
 import { pickPeople } from './directory';
-import { getVisibleText, openTab, pressButton } from './preview';
+import { getVisibleText, openTab, pressButton, selectTab } from './preview';
 import type { Account } from './testServer';
 
 /** A two-page notice. */
@@ -39,11 +39,6 @@ export async function createRouting(
   return (await sender.api.post('/documents', formData)).data;
 }
 
-/** Select a tab of the inbox, a pane of a document or an option of the form. */
-export async function selectTab(page: Page, label: string) {
-  await page.getByRole('tab', { name: label }).click();
-}
-
 /** Open a document from the inbox's default tab, or from the tab with `tabLabel`. */
 export async function openDocument(page: Page, title: string, tabLabel?: string) {
   await openTab(page, '公文');
@@ -69,11 +64,6 @@ export async function attachFile(page: Page, file: string | typeof PDF_FILE = PD
 export async function addRecipients(page: Page, names: string[]) {
   await pressButton(page, /^从通讯录添加/);
   await pickPeople(page, names);
-}
-
-export async function selectMenuAction(page: Page, label: string) {
-  await pressButton(page, '更多操作');
-  await pressButton(page, new RegExp(`^${label}`));
 }
 
 export async function approveDocument(page: Page) {

@@ -3,17 +3,13 @@ import { expect, type Page } from '@playwright/test';
 import type { InvitationDetail, MeetingCreate, MeetingDetail, MeetingTally } from '@/services/api/generated';
 import { listInvitations } from '@/utils/meetings/tally';
 
-import { getVisibleText, openTab, pressButton } from './preview';
+import { getFutureInstant } from './clock';
+import { getVisibleText, openTab, pressButton, selectTab } from './preview';
 import type { TestServer } from './testServer';
 
-const HOUR_MS = 3_600_000;
 const SIGNATURE_AND_REPLY_HINT = '【合署】参加请回复1，请假回复2。';
 
 let meetingCount = 0;
-
-export function getFutureInstant(hourCount: number): string {
-  return new Date(Date.now() + hourCount * HOUR_MS).toISOString();
-}
 
 /** Return a body that makes the whole SMS `characterCount` characters long. */
 export function buildSmsBody(characterCount: number): string {
@@ -66,13 +62,8 @@ export async function openTally(page: Page, title: string) {
 
 export async function openDraft(page: Page, title: string) {
   await openTab(page, '会议');
-  await page.getByRole('tab', { name: '我发起的' }).click();
+  await selectTab(page, '我发起的');
   await pressButton(page, new RegExp(title));
-}
-
-export async function selectTallyAction(page: Page, label: string) {
-  await pressButton(page, '更多操作');
-  await pressButton(page, label);
 }
 
 /** Open the form and fill it in, accepting the suggested time of tomorrow morning. */

@@ -43,6 +43,18 @@ export async function selectMenuAction(page: Page, label: string) {
   await pressButton(page, new RegExp(`^${label}`));
 }
 
+export async function pickDateTime(page: Page, label: RegExp, localTime: string) {
+  await pressButton(page, label);
+  await page.getByLabel('Date and time').fill(localTime);
+  await pressButton(page, '确定');
+}
+
+/** Run `startDownload`, and return the name of the file that it shares. */
+export async function getDownloadName(page: Page, startDownload: () => Promise<void>) {
+  const [download] = await Promise.all([page.waitForEvent('download'), startDownload()]);
+  return download.suggestedFilename();
+}
+
 /** Return the arguments with which the app called a device function that has no browser equivalent. */
 export function getDeviceCalls(page: Page, functionName: string) {
   return page.evaluate(

@@ -90,6 +90,7 @@ export async function startTestServer(options?: { hasDemoData: boolean }) {
     receiveCode,
     signIn,
     generatePhone,
+    advanceClock: (seconds: number) => api.post('/dev/clock/advance', { seconds }),
     createDepartment,
     createPerson,
     createAccount: async (fields?: Partial<PersonCreate>) => signIn((await createPerson(fields)).phone),

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { VehicleRequestCreate } from '@/services/api/generated';
 import { shiftIsoDate } from '@/utils/dates';
 
-import { pressButton } from './preview';
+import { pickDateTime, pressButton } from './preview';
 import type { TestServer } from './testServer';
 
 /** Return a Beijing time two days from now as `yyyy-MM-ddTHH:mm`. */
@@ -63,12 +63,6 @@ export async function openRequest(page: Page, tileLabel: string, { destination }
 export async function selectAssignment(page: Page, { plate, driver }: { plate: string; driver: { name: string } }) {
   await page.getByRole('radio', { name: plate }).click();
   await page.getByRole('radio', { name: driver.name }).click();
-}
-
-export async function pickDateTime(page: Page, label: RegExp, localTime: string) {
-  await pressButton(page, label);
-  await page.getByLabel('Date and time').fill(localTime);
-  await pressButton(page, '确定');
 }
 
 /** From the requester's list, open the form and fill it with a request to 柳湾乡 from 09:00. */

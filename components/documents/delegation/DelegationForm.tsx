@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, BottomBar, Button, DateRow, IconText, ListCard, ScrollContent } from '@/components/ui';
 import { useDeleteDelegation, useSetDelegation } from '@/hooks/documents/useDelegation';
+import { useCloseAfterSave } from '@/hooks/useCloseAfterSave';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
 import { createFormResolver } from '@/services/api/formResolver';
@@ -12,7 +13,6 @@ import { validateDelegationUpdate } from '@/services/api/generated/validators.ge
 import { shiftIsoDate, toIsoDate } from '@/utils/dates';
 
 import { DelegateField } from './DelegateField';
-import { useCloseAfterSave } from '@/hooks/useCloseAfterSave';
 
 const DEFAULT_DAY_COUNT = 3;
 
@@ -36,8 +36,6 @@ export function DelegationForm({ delegation }: { delegation: DelegationResponse 
     setValue('startDate', start, { shouldDirty: true });
     setValue('endDate', end < start ? start : end, { shouldDirty: true });
   }
-
-  
 
   const submitForm = handleSubmit((body) =>
     setDelegation.mutate(body, { onSuccess: () => closeForm(t('documents.delegation.saved')) }),

@@ -1,4 +1,3 @@
-import { maxLengths } from '@/services/api/generated/limits.gen';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormField, ListCard, TextRow } from '@/components/ui';
 import type { FileOrigin } from '@/hooks/documents/useAttachment';
 import type { RoutingFormState } from '@/hooks/documents/useRoutingForm';
+import { maxLengths } from '@/services/api/generated/limits.gen';
 
 import { AttachmentRow } from './AttachmentRow';
 
@@ -22,7 +22,7 @@ export function ContentFields({
     const file = await pickFile(origin);
     if (file?.mimeType === 'application/pdf' && getValues('title') === '') {
       const title = [...file.name.replace(/\.pdf$/i, '')].slice(0, maxLengths.DocumentCreate.title).join('');
-setValue('title', title, { shouldValidate: true });
+      setValue('title', title, { shouldValidate: true });
     }
   }
 

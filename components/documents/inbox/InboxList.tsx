@@ -25,8 +25,6 @@ export function InboxList(props: InboxListProps): ReactElement {
   const sendActions = useWaitingActions('sendDocument');
   const waitingActions = tab === 'sent' && !search ? sendActions : [];
 
-  
-
   function renderList(documents: DocumentResponse[]): ReactElement {
     const otherDocuments = documents.filter(({ id }) => !waitingActions.some(({ payload }) => payload.id === id));
     return (
