@@ -1,7 +1,7 @@
 import { openHandover, openPersonEditor } from './support/directory';
-import { approveDocument, createRouting, getTrailRow, openDocument, selectTab } from './support/documents';
+import { approveDocument, createRouting, getTrailRow, openDocument } from './support/documents';
 import { expect, test } from './support/fixtures';
-import { getVisibleText, pressButton } from './support/preview';
+import { getVisibleText, pressButton, selectTab } from './support/preview';
 
 test('after a number is handed over in mid-routing, the successor signs and the trail shows both people', async ({
   page,

@@ -2,9 +2,10 @@ import type { Page } from '@playwright/test';
 
 import type { LocalNotification } from '@/services/device/types';
 
+import { getFutureInstant } from './support/clock';
 import { approveDocument, createRouting, openDocument } from './support/documents';
 import { expect, test } from './support/fixtures';
-import { getFutureInstant, sendMeeting } from './support/meetings';
+import { sendMeeting } from './support/meetings';
 import { disconnect, reconnect, waitForStoredQuery } from './support/offline';
 import { getDeviceCalls, getVisibleText, pressButton } from './support/preview';
 import type { Account } from './support/testServer';

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
 import { startTestServer, type TestServer } from '@/e2e/support/testServer';
@@ -20,12 +20,11 @@ test('signing in stores the token in secure storage and opens Home', async () =>
   const device = createFakeServices(server.url);
   await render(<App services={createAppServices(device)} />);
 
-  const code = await server.receiveCode(person.phone, async () => {
-    await fireEvent.changeText(await screen.findByLabelText('手机号码'), person.phone);
-    await fireEvent.press(screen.getByRole('button', { name: '获取验证码' }));
-    await screen.findByLabelText('验证码', {}, WAIT_OPTIONS);
-  });
-  await fireEvent.changeText(screen.getByLabelText('验证码'), code);
+  await fireEvent.changeText(await screen.findByLabelText('手机号码'), person.phone);
+  const requestCode = () => fireEvent.press(screen.getByRole('button', { name: '获取验证码' }));
+  // The server's response opens the next screen while the test waits for the SMS.
+  const code = await act(() => server.receiveCode(person.phone, requestCode));
+  await fireEvent.changeText(await screen.findByLabelText('验证码', {}, WAIT_OPTIONS), code);
 
   expect(await screen.findByText(person.name, {}, WAIT_OPTIONS)).toBeOnTheScreen();
   expect(await device.secureStorage.getItem('token')).toEqual(expect.any(String));
