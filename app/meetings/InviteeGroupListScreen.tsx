@@ -5,12 +5,13 @@ import {
   EmptyState,
   FloatingActionButton,
   IconContainer,
-  ListCard,
   ListRow,
   QueryView,
   Screen,
-  VirtualList,
+  SectionHeader,
+  VirtualListCard,
 } from '@/components/ui';
+import { dividerInsets } from '@/constants/theme';
 import { useInviteeGroups } from '@/hooks/meetings/useInviteeGroups';
 import type { StackScreenProps } from '@/types/navigation';
 
@@ -21,21 +22,20 @@ export function InviteeGroupListScreen({ navigation }: StackScreenProps<'Invitee
     <Screen title={t('meetings.groups.title')}>
       <QueryView query={query}>
         {(groups) => (
-          <VirtualList
+          <VirtualListCard
             items={groups}
             query={query}
-            hasGaps
+            header={<SectionHeader title={t('meetings.groups.sharedHint')} />}
+            dividerInset={dividerInsets.avatar}
             keyExtractor={(group) => group.id}
-            renderItem={({ item: group }) => (
-              <ListCard>
-                <ListRow
-                  leading={<IconContainer icon="people-outline" tone="indigo" />}
-                  title={group.name}
-                  isTitleStrong
-                  subtitle={t('common.personCount', { count: group.personIds.length })}
-                  onPress={() => navigation.navigate('InviteeGroupForm', group)}
-                />
-              </ListCard>
+            renderRow={(group) => (
+              <ListRow
+                leading={<IconContainer icon="people-outline" tone="indigo" />}
+                title={group.name}
+                isTitleStrong
+                subtitle={t('common.personCount', { count: group.personIds.length })}
+                onPress={() => navigation.navigate('InviteeGroupForm', group)}
+              />
             )}
             emptyState={
               <EmptyState

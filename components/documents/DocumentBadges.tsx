@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui';
 import type { DocumentResponse, Urgency } from '@/services/api/generated';
 
-const STATE_TONES = { draft: 'warning', completed: 'success', returned: 'error', withdrawn: 'neutral' } as const;
+const STATE_TONES = { draft: 'primary', completed: 'success', returned: 'error', withdrawn: 'neutral' } as const;
 
 export function UrgencyBadge({ urgency }: { urgency: Urgency }): ReactElement | null {
   const { t } = useTranslation();

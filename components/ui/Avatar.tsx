@@ -17,7 +17,7 @@ interface AvatarProps {
 
 export function Avatar({ name, size = 40, tone }: AvatarProps): ReactElement {
   const { colors } = useTheme();
-  const characters = [...name];
+  const characters = [...name.replace(/[·\s]/g, '')];
   const checksum = characters.reduce((sum, character) => sum + character.charCodeAt(0), 0);
   const { foreground, background } = tones[tone ?? AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'primary'];
   return (

@@ -30,7 +30,7 @@ export const access: Translation<typeof source.access> = {
     doors: 'Your doors',
     lastEntry: '{{time}}',
     emptyTitle: 'You have no door access yet',
-    emptyMessage: 'Ask the general-affairs manager. Your code appears here once you have access',
+    emptyMessage: 'Ask the general-affairs manager. Your code appears here once you have access.',
   },
   doors: {
     title: 'Doors',
@@ -44,7 +44,7 @@ export const access: Translation<typeof source.access> = {
     lastHeartbeat: 'Reader last seen: {{time}}',
     noHeartbeat: 'No heartbeat from the reader yet',
     emptyTitle: 'No doors yet',
-    emptyMessage: 'Add a door with the plus button, then give colleagues access',
+    emptyMessage: 'Add a door with the plus button, then give colleagues access.',
   },
   readerKey: {
     title: 'Reader key',
@@ -66,7 +66,7 @@ export const access: Translation<typeof source.access> = {
     search: 'Search people with access',
     listTitle: 'People with access',
     emptyTitle: 'Nobody has access yet',
-    emptyMessage: 'Tap “Grant access” and choose people or whole departments',
+    emptyMessage: 'Tap “Grant access” and choose people or whole departments.',
   },
   revoke: {
     action: 'Revoke',
@@ -89,9 +89,9 @@ export const access: Translation<typeof source.access> = {
     door: 'Filter by door',
     allDoors: 'All doors',
     noMatchTitle: 'No matching entries',
-    noMatchMessage: 'Try another date, person or door',
+    noMatchMessage: 'Try another date, person or door.',
     emptyTitle: 'No entries yet',
-    emptyMessage: 'Once a reader is connected, every scan is recorded here',
+    emptyMessage: 'Once a reader is connected, every scan is recorded here.',
   },
 };
 

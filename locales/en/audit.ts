@@ -5,7 +5,7 @@ export const audit: Translation<typeof source.audit> = {
   title: 'Audit log',
   tileStatus: 'Who did what',
   emptyTitle: 'No matching records',
-  emptyMessage: 'Try another category, person or date',
+  emptyMessage: 'Try another category, person or date.',
   actor: 'Done by',
   time: 'Time',
   consoleActor: 'Server operator',

@@ -23,7 +23,7 @@ export const dining: Translation<typeof source.dining> = {
   nextWeekBookingCount: ', {{count}} next week',
   cancelHint: 'Tap “Booked” before the cutoff to cancel',
   emptyTitle: 'No menu yet',
-  emptyMessage: 'You can book here once the general-affairs manager publishes a menu',
+  emptyMessage: 'You can book here once the general-affairs manager publishes a menu.',
   tiles: {
     closesToday: 'Book by {{time}}',
     nothingOpen: 'Nothing to book',
@@ -70,13 +70,13 @@ export const dining: Translation<typeof source.dining> = {
     showDiners: 'Show names',
     export: { week: 'This week', day: 'This day' },
     emptyTitle: 'No bookings on this day',
-    emptyMessage: 'Once a menu is published, bookings are counted here by department',
+    emptyMessage: 'Once a menu is published, bookings are counted here by department.',
   },
   diners: {
     title: 'Diners',
     search: 'Find by name',
     emptyTitle: 'Not on the list',
-    emptyMessage: 'Check the name, or go back and choose another day',
+    emptyMessage: 'Check the name, or go back and choose another day.',
   },
 };
 

@@ -16,19 +16,19 @@ export const meetings: Translation<typeof source.meetings> = {
     upcoming: {
       tab: 'Upcoming',
       emptyTitle: 'No upcoming meetings',
-      emptyMessage: 'You get an SMS and a notification when you are invited',
+      emptyMessage: 'You get an SMS and a notification when you are invited.',
     },
     unconfirmed: {
       tab: 'To confirm',
       emptyTitle: 'Nothing to confirm',
-      emptyMessage: 'Meetings that you have answered are under Upcoming',
+      emptyMessage: 'Meetings that you have answered are under Upcoming.',
     },
     created: {
       tab: 'Mine',
       emptyTitle: 'You have not created a meeting',
-      emptyMessage: 'Tap + to notify invitees by SMS',
+      emptyMessage: 'Tap + to notify invitees by SMS.',
     },
-    past: { tab: 'Past', emptyTitle: 'No past meetings', emptyMessage: 'Meetings stay here after they end' },
+    past: { tab: 'Past', emptyTitle: 'No past meetings', emptyMessage: 'Meetings stay here after they end.' },
   },
   badges: {
     draft: 'Draft',
@@ -85,7 +85,7 @@ export const meetings: Translation<typeof source.meetings> = {
     add: 'Add invitees',
     alreadyInvited: 'Already invited',
     emptyTitle: 'No invitees',
-    emptyMessage: 'An office administrator can add invitees',
+    emptyMessage: 'An office administrator can add invitees.',
   },
   groups: {
     title: 'Saved groups',
@@ -100,7 +100,7 @@ export const meetings: Translation<typeof source.meetings> = {
     deleteMessage: 'This cannot be undone. Existing meetings are not affected.',
     deleted: 'Group deleted',
     emptyTitle: 'No saved groups',
-    emptyMessage: 'Save people who often meet as a group, and select them with one tap',
+    emptyMessage: 'Save people who often meet as a group, and select them with one tap.',
   },
   preview: {
     title: 'SMS preview',
@@ -190,7 +190,7 @@ export const meetings: Translation<typeof source.meetings> = {
     nobody: 'Nobody',
     otherReplies: '{{count}} sent a message',
     emptyGroup: '{{group}}: nobody',
-    emptyGroupMessage: 'The list updates as answers arrive',
+    emptyGroupMessage: 'The list updates as answers arrive.',
     noFollowUp: 'Nobody needs a call',
     smsStalled: 'SMS is not going out. Messages stay queued until it recovers. Call if it is urgent.',
     retrySms: 'Retry the SMS to {{name}}',

@@ -10,7 +10,7 @@ export const notifications: Translation<typeof source.notifications> = {
   markAllRead: 'Mark all read',
   urgent: 'Urgent',
   emptyTitle: 'No notifications',
-  emptyMessage: 'New documents, meetings and trips will appear here',
+  emptyMessage: 'New documents, meetings and trips will appear here.',
   settings: 'Notifications',
   enabled: 'On',
   disabled: 'Off',

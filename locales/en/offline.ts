@@ -10,7 +10,7 @@ export const offline: Translation<typeof source.offline> = {
     rejectedCount: '{{count}} not accepted',
     offlineHint: 'These actions are saved on this phone and will be sent in order once you are online',
     emptyTitle: 'Nothing is waiting',
-    emptyMessage: 'Read marks, meeting answers, meal bookings and vehicle requests wait here while you are offline',
+    emptyMessage: 'Read marks, meeting answers, meal bookings and vehicle requests wait here while you are offline.',
     rejected: 'Not accepted',
     rejection: '“{{actionName}}” failed. {{reason}}',
     uploading: 'Uploading {{percent}}%',

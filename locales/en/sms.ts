@@ -37,7 +37,7 @@ export const sms: Translation<typeof source.sms> = {
     segmentCount_one: '{{count}} segment',
     segmentCount: '{{count}} segments',
     emptyTitle: 'No SMS in this month',
-    emptyMessage: 'Choose another month above',
+    emptyMessage: 'Choose another month above.',
   },
   settings: {
     title: 'Settings',

@@ -40,10 +40,10 @@ export const vehicles: Translation<typeof source.vehicles> = {
     closed: 'No past trips',
   },
   emptyMessages: {
-    requester: 'Tap + to request a car for official travel',
-    driver: 'You will be notified when a trip is assigned to you',
-    manager: 'You will be notified when a colleague requests a car',
-    closed: 'Completed, rejected, cancelled and expired trips are kept here',
+    requester: 'Tap + to request a car for official travel.',
+    driver: 'You will be notified when a trip is assigned to you.',
+    manager: 'You will be notified when a colleague requests a car.',
+    closed: 'Completed, rejected, cancelled and expired trips are kept here.',
   },
   form: {
     title: 'Request a car',
@@ -154,7 +154,7 @@ export const vehicles: Translation<typeof source.vehicles> = {
       add: 'Add a car',
       edit: 'Edit car',
       empty: 'No cars yet',
-      emptyMessage: 'Add cars and drivers to start approving trips',
+      emptyMessage: 'Add cars and drivers to start approving trips.',
       plate: 'Plate',
       seats: 'Passenger seats',
       seatsHint: 'Without the driver’s seat: 4 for a five-seat car',
@@ -179,7 +179,7 @@ export const vehicles: Translation<typeof source.vehicles> = {
     byVehicle: 'By car',
     export: 'Export register',
     empty: 'No trips in this month',
-    emptyMessage: 'An approved trip enters the register when it starts',
+    emptyMessage: 'An approved trip enters the register when it starts.',
   },
 };
 

@@ -27,7 +27,7 @@ export const audit = {
     person_created: '添加人员{{subject}}',
     person_updated: '修改{{subject}}的资料',
     person_deactivated: '停用{{subject}}',
-    person_reactivated: '重新启用{{subject}}',
+    person_reactivated: '恢复{{subject}}在职',
     people_reordered: '调整{{subject}}的人员排序',
     department_created: '新建部门“{{subject}}”',
     department_updated: '修改部门“{{subject}}”',
