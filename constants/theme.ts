@@ -104,7 +104,7 @@ export const sizes = {
   floatingActionButton: 56,
 } as const;
 
-/** Each aligns a divider with the text of a `ListRow` that starts with an icon, or with an avatar or `IconContainer`. */
+/** Where the text of a `ListRow` starts after its icon or avatar. An `IconContainer` is as wide as an avatar. */
 export const dividerInsets = { icon: 48, avatar: 68 } as const;
 
 export const shadows = { card: '0 2px 4px #1118270f', floating: '0 4px 10px #1118273d' } as const;

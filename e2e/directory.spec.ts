@@ -72,6 +72,20 @@ test('person detail copies the number without its grouping', async ({ page, cont
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(person.phone);
 });
 
+test('a call that the phone refuses shows the number for copying', async ({ page, server, openApp }) => {
+  const person = await server.createPerson();
+  await openApp(await server.createAccount());
+  await page.evaluate(() => {
+    window.services.openUrl = () => Promise.reject(new Error('call permission is denied'));
+  });
+  await openPersonDetail(page, person.name);
+
+  await pressButton(page, '电话');
+
+  await expect(page.getByRole('alertdialog')).toContainText(person.phone);
+  await expect(page.getByRole('button', { name: '复制号码' })).toBeVisible();
+});
+
 test('a new arrival finds a colleague by duties and calls the landline', async ({ page, server, openApp }) => {
   const person = await server.createPerson({ duties: '工资、公积金', officePhone: '0000-5550166' });
   await openApp(await server.createAccount());

@@ -124,7 +124,7 @@ test.describe('after a restart without a connection', () => {
     expect(await scanAtReader(getReaderUrl(server, door), await decodePassCode(page))).toBe('allowed');
   });
 
-  test.describe(() => {
+  test.describe('in a new installation', () => {
     test.use({ hasOwnServer: true });
 
     test('the menus are shown', async ({ page, server, openApp }) => {

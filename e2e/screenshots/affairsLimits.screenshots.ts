@@ -6,7 +6,7 @@ import { createDoor, decodePassCode, getReaderUrl, scanAtReader } from '../suppo
 import { publishLunch } from '../support/dining';
 import { pickPerson } from '../support/directory';
 import { pressButton, selectTab } from '../support/preview';
-import { type Account } from '../support/testServer';
+import type { Account } from '../support/testServer';
 import { getStartedPeriod } from '../support/vehicles';
 
 test.use({ hasOwnServer: true });

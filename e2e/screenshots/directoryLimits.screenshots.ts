@@ -5,7 +5,7 @@ import { test } from './fixtures';
 import { openPersonEditor, searchPeople } from '../support/directory';
 import { openRosterImport, uploadRoster } from '../support/personnel';
 import { getVisibleText, openTab, pressButton, selectTab } from '../support/preview';
-import { type TestServer } from '../support/testServer';
+import type { TestServer } from '../support/testServer';
 
 const limits = maxLengths.PersonCreate;
 const LONG_NAME = ''.padEnd(limits.name, '阿卜杜热合曼·买买提');

@@ -3,7 +3,7 @@ import { maxLengths } from '@/services/api/generated/limits.gen';
 import { test } from './fixtures';
 import { buildSmsBody, createDraft, openDraft, openTally, sendMeeting, sendSmsReply } from '../support/meetings';
 import { getVisibleText, openTab, pressButton, selectMenuAction } from '../support/preview';
-import { type TestServer } from '../support/testServer';
+import type { TestServer } from '../support/testServer';
 
 const { DepartmentCreate, InvitationResponse, MeetingCreate, PersonCreate } = maxLengths;
 const LONGEST_FIELDS = {
