@@ -53,7 +53,9 @@ test("an agency's first week, from setup to a handover", async ({ browser, serve
     await pressButton(admin, '导入 4 人');
     await pressButton(admin, '导入');
     await getVisibleText(admin, '已新增 4 人').waitFor();
-    await restartAndPress(admin, '去添加');
+    await pressButton(admin, '返回');
+    await getVisibleText(admin, '3 / 4').waitFor();
+    await pressButton(admin, '去添加');
     await pressButton(admin, new RegExp(`^${MANAGER.name}`));
     await admin.getByRole('switch', { name: '后勤管理员' }).click();
     await pressButton(admin, '保存');

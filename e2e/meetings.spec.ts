@@ -13,27 +13,6 @@ import {
 import { disconnect, reconnect } from './support/offline';
 import { getDownloadName, getVisibleText, pressButton } from './support/preview';
 
-test('acceptance 5: 80 characters to 10 invitees are 2 segments and cost 1.20', async ({ page, server, openApp }) => {
-  const department = await server.createDepartment();
-  for (let index = 0; index < 10; index++) {
-    await server.createPerson({ departmentId: department.id });
-  }
-  await openApp(server.admin);
-  await fillMeetingForm(page, { title: '安全生产部署会', place: '第一会议室' });
-  await pressButton(page, '选择人员或部门');
-  await page.getByRole('checkbox', { name: `选择${department.name}` }).click();
-  await pressButton(page, '确定（10 人）');
-  await pressButton(page, '下一步：预览短信');
-
-  await pressButton(page, '修改');
-  await page.getByRole('textbox', { name: '短信正文' }).fill(buildSmsBody(80));
-  await pressButton(page, '保存');
-
-  await expect(page.getByRole('group', { name: '短信字数 80' })).toBeVisible();
-  await expect(page.getByRole('group', { name: '每人计费 2' })).toBeVisible();
-  await expect(page.getByRole('button', { name: '确认发送 · ¥1.20' })).toBeVisible();
-});
-
 test('acceptance 6: after one leader confirms, the other is at the top of the tally', async ({
   page,
   server,
@@ -119,6 +98,27 @@ test('the tally exports as a workbook', async ({ page, server, openApp }) => {
 
 test.describe('on a new installation', () => {
   test.use({ hasOwnServer: true });
+
+  test('acceptance 5: 80 characters to 10 invitees are 2 segments and cost 1.20', async ({ page, server, openApp }) => {
+    const department = await server.createDepartment();
+    for (let index = 0; index < 10; index++) {
+      await server.createPerson({ departmentId: department.id });
+    }
+    await openApp(server.admin);
+    await fillMeetingForm(page, { title: '安全生产部署会', place: '第一会议室' });
+    await pressButton(page, '选择人员或部门');
+    await page.getByRole('checkbox', { name: `选择${department.name}` }).click();
+    await pressButton(page, '确定（10 人）');
+    await pressButton(page, '下一步：预览短信');
+
+    await pressButton(page, '修改');
+    await page.getByRole('textbox', { name: '短信正文' }).fill(buildSmsBody(80));
+    await pressButton(page, '保存');
+
+    await expect(page.getByRole('group', { name: '短信字数 80' })).toBeVisible();
+    await expect(page.getByRole('group', { name: '每人计费 2' })).toBeVisible();
+    await expect(page.getByRole('button', { name: '确认发送 · ¥1.20' })).toBeVisible();
+  });
 
   test('acceptance 8: Resend excludes and names an invitee with 3 sends', async ({ page, server, openApp }) => {
     const limitedInvitee = await server.createPerson();
