@@ -39,7 +39,7 @@ export function RequestActionBar({ request }: { request: VehicleRequestResponse 
         />
       )}
       {canComplete && <CompleteRequestButton request={request} isDisabled={!hasStarted} />}
-      {allowedActions.includes('correct_readings') && <CorrectReadingsButton request={request} />}
+      {allowedActions.includes('correctReadings') && <CorrectReadingsButton request={request} />}
       {canRequestAgain && (
         <Button
           label={t('vehicles.detail.requestAgain')}

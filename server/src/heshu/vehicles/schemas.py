@@ -137,7 +137,7 @@ class VehicleRequestAction(StrEnum):
     REASSIGN = auto()
     CANCEL = auto()
     COMPLETE = auto()
-    CORRECT_READINGS = auto()
+    CORRECT_READINGS = "correctReadings"
 
 
 class VehicleRequestResponse(ApiModel):
