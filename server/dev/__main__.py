@@ -49,7 +49,10 @@ async def serve_app(settings: Settings, *, host: str, port: int) -> None:
     listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
     print(f"Server: http://{host}:{port}")
     print(f"Test login: {ADMIN_PHONE}. Sign-in codes and all other SMS are printed here.", flush=True)
-    server = uvicorn.Server(uvicorn.Config(app, log_level="warning", timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS))
+    # Under `npm run dev`, Ctrl+C arrives twice, which would cancel the lifespan task with a traceback.
+    server = uvicorn.Server(
+        uvicorn.Config(app, lifespan="off", log_level="warning", timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS)
+    )
     async with asyncio.TaskGroup() as task_group:
         worker_task = task_group.create_task(run_worker(context, sms_gateway, stop_event=asyncio.Event()))
         await server.serve([listener])
