@@ -23,6 +23,8 @@ const env = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   BROWSER: 'none',
+  // Expo's CLI needs `Promise.withResolvers` to rebuild a bundle, and Node 20 lacks it.
+  NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --import ${import.meta.resolve('promise.withresolvers/auto')}`,
 };
 
 console.log(`Browser preview: http://localhost:${PREVIEW_PORT}`);
