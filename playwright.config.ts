@@ -29,7 +29,12 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts', use: { contextOptions: { reducedMotion: 'reduce' } } },
-    { name: 'screenshots', testMatch: '*.screenshots.ts', timeout: 300_000, use: { deviceScaleFactor: 2 } },
+    ...['zh-CN', 'en'].map((locale) => ({
+      name: `screenshots-${locale}`,
+      testMatch: '*.screenshots.ts',
+      timeout: 300_000,
+      use: { locale, deviceScaleFactor: 2 },
+    })),
   ],
   webServer: {
     command: `npx expo serve --port ${PREVIEW_PORT}`,

@@ -6,7 +6,7 @@ import { createBrowserServices } from './browser';
 
 const services = createAppServices(createBrowserServices());
 
-// The screenshot run switches language and theme, and resets queries, on the open screen.
+// The screenshot run switches the theme and resets queries on the open screen.
 Object.assign(window, { services });
 
 // A multiline TextInput grows with its text on a phone.

@@ -7,6 +7,7 @@ import { publishLunch } from '../support/dining';
 import { pickPerson } from '../support/directory';
 import { pressButton, selectTab } from '../support/preview';
 import type { Account } from '../support/testServer';
+import { matchStart, t } from '../support/translations';
 import { getStartedPeriod } from '../support/vehicles';
 
 test.use({ hasOwnServer: true });
@@ -40,20 +41,20 @@ test('vehicles with the longest texts', async ({ page, openApp, captureScreen })
   await manager.api.post('/vehicle-requests', requestFields);
   await openApp(manager);
 
-  await pressButton(page, /^车辆日历/);
+  await pressButton(page, matchStart('vehicles.calendar.title'));
   await captureScreen('vehicles-calendar-long');
-  await pressButton(page, '返回');
-  await pressButton(page, /^车队管理/);
+  await pressButton(page, t('vehicles.detail.endAt'));
+  await pressButton(page, matchStart('vehicles.fleet.title'));
   await selectTab(page, '驾驶员');
   await captureScreen('vehicles-fleet-long');
-  await pressButton(page, '返回');
-  await pressButton(page, /^用车审批/);
+  await pressButton(page, t('vehicles.detail.endAt'));
+  await pressButton(page, matchStart('vehicles.listTitles.manager'));
   await pressButton(page, /^柳湾乡/);
   await captureScreen('vehicles-approval-long');
   await page.getByRole('radio').last().scrollIntoViewIfNeeded();
   await captureScreen('vehicles-approval-choices-long');
-  await pressButton(page, '返回');
-  await selectTab(page, '已派车');
+  await pressButton(page, t('vehicles.detail.endAt'));
+  await selectTab(page, t('vehicles.statuses.approved'));
   await captureScreen('vehicles-queue-long');
 });
 
@@ -66,33 +67,33 @@ test('dining with the longest texts', async ({ page, openApp, captureScreen }) =
   await manager.api.put(`/menus/${lunch.id}/booking`, { state: 'booked' });
   await openApp(manager);
 
-  await pressButton(page, /^食堂订餐/);
+  await pressButton(page, matchStart('dining.title'));
   await captureScreen('dining-menu-long');
-  await pressButton(page, '返回');
-  await pressButton(page, /^就餐统计/);
+  await pressButton(page, t('vehicles.detail.endAt'));
+  await pressButton(page, matchStart('dining.counts.title'));
   await captureScreen('dining-counts-long');
-  await pressButton(page, '查看订餐名单');
+  await pressButton(page, t('dining.counts.showDiners'));
   await captureScreen('dining-diners-long');
 });
 
 test('door access with the longest texts', async ({ page, server, openApp, captureScreen }) => {
   const door = await createDoor(manager, ''.padEnd(maxLengths.DoorFields.name, '机关大院一号办公楼'), [manager]);
   await openApp(manager);
-  await pressButton(page, /^门禁通行/);
+  await pressButton(page, matchStart('access.pass.title'));
   await scanAtReader(getReaderUrl(server, door), await decodePassCode(page));
-  await pressButton(page, '返回');
+  await pressButton(page, t('vehicles.detail.endAt'));
 
-  await pressButton(page, /^门禁通行/);
+  await pressButton(page, matchStart('access.pass.title'));
   await captureScreen('access-pass-long');
-  await pressButton(page, '返回');
-  await pressButton(page, /^通行记录/);
-  await pressButton(page, '全部门禁');
+  await pressButton(page, t('vehicles.detail.endAt'));
+  await pressButton(page, matchStart('access.log.title'));
+  await pressButton(page, t('access.log.allDoors'));
   await page.getByRole('radio', { name: door.name }).click();
-  await pressButton(page, '全部人员');
+  await pressButton(page, t('common.filters.allPeople'));
   await pickPerson(page, manager.name);
   await captureScreen('access-log-long');
-  await pressButton(page, '返回');
-  await pressButton(page, /^门禁授权/);
+  await pressButton(page, t('vehicles.detail.endAt'));
+  await pressButton(page, matchStart('access.doors.title'));
   await pressButton(page, /^机关大院/);
   await captureScreen('access-door-long');
 });

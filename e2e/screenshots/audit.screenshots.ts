@@ -1,5 +1,6 @@
 import { test } from './fixtures';
 import { getVisibleText, pressButton, selectTab } from '../support/preview';
+import { matchStart, t } from '../support/translations';
 
 test('audit log', async ({ page, openDemo, captureScreen }) => {
   const admin = await openDemo('officeAdmin');
@@ -7,18 +8,18 @@ test('audit log', async ({ page, openDemo, captureScreen }) => {
   await admin?.api.post('/people/import', { rows: [row] });
   await admin?.api.get('/directory/export');
 
-  await pressButton(page, /^操作日志/);
+  await pressButton(page, matchStart('audit.title'));
   await captureScreen('audit-log');
   await pressButton(page, /^修改张伟的资料/);
   await captureScreen('audit-event');
   await pressButton(page, '只看与张伟有关的记录');
-  await selectTab(page, '短信');
-  await getVisibleText(page, '没有符合条件的记录').waitFor();
+  await selectTab(page, t('directory.detail.sms'));
+  await getVisibleText(page, t('audit.emptyTitle')).waitFor();
   await captureScreen('audit-empty');
 });
 
 test('audit log without data', async ({ page, openDemo, captureQueryStates }) => {
   await openDemo('officeAdmin');
-  await pressButton(page, /^操作日志/);
+  await pressButton(page, matchStart('audit.title'));
   await captureQueryStates('audit-log');
 });

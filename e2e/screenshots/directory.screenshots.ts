@@ -3,10 +3,11 @@ import { openDepartmentMenu, openPersonDetail, openPersonEditor, pickPerson, sea
 import { openRoutingForm } from '../support/documents';
 import { disconnect } from '../support/offline';
 import { getVisibleText, openTab, pressButton, selectMenuAction, selectTab } from '../support/preview';
+import { matchStart, t } from '../support/translations';
 
 test('directory', async ({ page, openDemo, captureScreen }) => {
   await openDemo('staff');
-  await openTab(page, '通讯录');
+  await openTab(page, t('tabs.directory'));
   await captureScreen('directory-list');
   await pressButton(page, /^县政府办公室/);
   await pressButton(page, /^县机关事务中心/);
@@ -29,21 +30,21 @@ test('person detail', async ({ page, openDemo, captureScreen }) => {
   await pressButton(page, /^信息有误/);
   await captureScreen('directory-person-help');
   await pressButton(page, '关闭');
-  await pressButton(page, /^部门/);
+  await pressButton(page, matchStart('directory.fields.department'));
   await captureScreen('directory-department');
 });
 
 test('people administration', async ({ page, openDemo, captureScreen }) => {
   await openDemo('officeAdmin');
-  await pressButton(page, /^人员管理/);
+  await pressButton(page, matchStart('directory.personAdmin.title'));
   await captureScreen('directory-admin-people');
-  await selectTab(page, '管理员');
+  await selectTab(page, t('directory.filters.admins.tab'));
   await captureScreen('directory-admin-roles');
-  await selectTab(page, '已停用');
+  await selectTab(page, t('directory.deactivated'));
   await captureScreen('directory-admin-deactivated');
-  await pressButton(page, '添加人员');
-  await page.getByRole('textbox', { name: '手机号码' }).fill('1990000');
-  await pressButton(page, '保存');
+  await pressButton(page, t('directory.personForm.createTitle'));
+  await page.getByRole('textbox', { name: t('directory.fields.phone') }).fill('1990000');
+  await pressButton(page, t('common.save'));
   await captureScreen('directory-admin-person-create');
 });
 
@@ -51,54 +52,54 @@ test('person editor', async ({ page, openDemo, captureScreen }) => {
   await openDemo('officeAdmin');
   await openPersonEditor(page, '何建华');
   await captureScreen('directory-admin-person-edit');
-  await page.getByRole('switch', { name: '后勤管理员' }).scrollIntoViewIfNeeded();
+  await page.getByRole('switch', { name: t('roles.affairsManager') }).scrollIntoViewIfNeeded();
   await captureScreen('directory-admin-person-roles');
-  await pressButton(page, '更多操作');
+  await pressButton(page, t('common.more'));
   await captureScreen('directory-admin-person-menu');
-  await pressButton(page, /^停用/);
+  await pressButton(page, matchStart('directory.account.deactivate.label'));
   await page.getByRole('alertdialog').waitFor();
   await captureScreen('directory-admin-deactivate');
-  await pressButton(page, '取消');
-  await page.getByRole('textbox', { name: '姓名' }).fill('高明远');
-  await pressButton(page, '保存');
+  await pressButton(page, t('common.cancel'));
+  await page.getByRole('textbox', { name: t('directory.fields.name') }).fill('高明远');
+  await pressButton(page, t('common.save'));
   await captureScreen('directory-admin-name-change');
   await pressButton(page, /^换人了/);
-  await getVisibleText(page, '一并移交').waitFor();
+  await getVisibleText(page, t('directory.handover.options')).waitFor();
   await captureScreen('directory-handover-new');
 });
 
 test('handover', async ({ page, openDemo, captureScreen }) => {
   await openDemo('officeAdmin');
   await openPersonEditor(page, '陈致远');
-  await selectMenuAction(page, '岗位交接');
-  await pressButton(page, '选择接任人');
+  await selectMenuAction(page, t('directory.handover.title'));
+  await pressButton(page, t('directory.handover.selectSuccessor'));
   await captureScreen('directory-picker');
   await pickPerson(page, '沈静宜');
   await captureScreen('directory-handover-existing');
-  await pressButton(page, '办理交接');
+  await pressButton(page, t('directory.handover.submit'));
   await captureScreen('directory-handover-confirm');
 });
 
 test('department administration', async ({ page, openDemo, captureScreen }) => {
   await openDemo('officeAdmin');
-  await pressButton(page, /^部门管理/);
+  await pressButton(page, matchStart('directory.departmentAdmin.title'));
   await captureScreen('directory-admin-departments');
-  await pressButton(page, '部门排序');
+  await pressButton(page, t('directory.departmentAdmin.order'));
   await captureScreen('directory-admin-department-order');
   await pressButton(page, '关闭');
   await pressButton(page, /^预算股/);
   await captureScreen('directory-admin-department-menu');
-  await pressButton(page, '改名或移动');
-  await page.getByRole('textbox', { name: '部门名称' }).waitFor();
+  await pressButton(page, t('directory.departmentAdmin.edit'));
+  await page.getByRole('textbox', { name: t('directory.departmentAdmin.name') }).waitFor();
   await captureScreen('directory-admin-department-form');
-  await pressButton(page, /^上级部门/);
+  await pressButton(page, matchStart('directory.departmentAdmin.parent'));
   await captureScreen('directory-admin-department-picker');
 });
 
 test('rank order', async ({ page, openDemo, captureScreen }) => {
   await openDemo('officeAdmin');
   await openDepartmentMenu(page, '县政府办公室');
-  await pressButton(page, '人员排序');
+  await pressButton(page, t('directory.departmentAdmin.orderPeople'));
   await pressButton(page, '移动第 2 项');
   await captureScreen('directory-admin-rank-order');
 });
@@ -107,11 +108,11 @@ test('person picker', async ({ page, openDemo, captureScreen }) => {
   await openDemo('staff');
   await openRoutingForm(page);
   await selectTab(page, '传阅');
-  await pressButton(page, '从通讯录添加');
+  await pressButton(page, t('documents.form.addRecipients'));
   await page.getByRole('checkbox', { name: '选择县政府', exact: true }).click();
   await page.getByRole('checkbox', { name: '周卫东' }).click();
   await captureScreen('directory-picker-departments');
-  await selectTab(page, '仅领导');
+  await selectTab(page, t('directory.filters.leaders.tab'));
   await captureScreen('directory-picker-leaders');
   await selectTab(page, '已选');
   await captureScreen('directory-picker-selected');

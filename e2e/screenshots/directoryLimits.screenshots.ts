@@ -6,6 +6,7 @@ import { openPersonEditor, searchPeople } from '../support/directory';
 import { openRosterImport, uploadRoster } from '../support/personnel';
 import { getVisibleText, openTab, pressButton, selectTab } from '../support/preview';
 import type { TestServer } from '../support/testServer';
+import { matchStart, t } from '../support/translations';
 
 const limits = maxLengths.PersonCreate;
 const LONG_NAME = ''.padEnd(limits.name, '阿卜杜热合曼·买买提');
@@ -31,22 +32,22 @@ async function createLongTextAdmin(server: TestServer) {
 
 test('new installation', async ({ page, server, openApp, captureScreen }) => {
   await openApp(server.admin);
-  await pressButton(page, /^部门管理/);
+  await pressButton(page, matchStart('directory.departmentAdmin.title'));
   await captureScreen('directory-admin-departments-empty');
   await pressButton(page, '返回');
-  await pressButton(page, /^人员管理/);
+  await pressButton(page, matchStart('directory.personAdmin.title'));
   await captureScreen('directory-admin-people-first-run');
-  await selectTab(page, '已停用');
+  await selectTab(page, t('directory.deactivated'));
   await captureScreen('directory-admin-deactivated-empty');
 });
 
 test('longest text on Home, Me and the directory', async ({ page, server, openApp, captureScreen }) => {
   await openApp(await createLongTextAdmin(server));
-  await getVisibleText(page, '常用功能').waitFor();
+  await getVisibleText(page, t('home.shortcuts')).waitFor();
   await captureScreen('long/home');
-  await openTab(page, '我的');
+  await openTab(page, t('tabs.profile'));
   await captureScreen('long/profile');
-  await openTab(page, '通讯录');
+  await openTab(page, t('tabs.directory'));
   await captureScreen('long/directory-list');
   await searchPeople(page, 'rehe');
   await captureScreen('long/directory-search');
@@ -57,9 +58,9 @@ test('longest text on Home, Me and the directory', async ({ page, server, openAp
 test('longest text in a handover', async ({ page, server, openApp, captureScreen }) => {
   await openApp(await createLongTextAdmin(server));
   await openPersonEditor(page, LONG_NAME);
-  await pressButton(page, '更多操作');
+  await pressButton(page, t('common.more'));
   await captureScreen('long/directory-admin-person-menu');
-  await pressButton(page, /^岗位交接/);
+  await pressButton(page, matchStart('directory.handover.title'));
   await captureScreen('long/directory-handover');
 });
 
@@ -74,7 +75,7 @@ test('longest text in a roster and in the audit log', async ({ page, server, ope
   await captureScreen('long/roster-conflict-decision');
 
   await openApp(admin);
-  await pressButton(page, /^操作日志/);
+  await pressButton(page, matchStart('audit.title'));
   await pressButton(page, new RegExp(`^添加人员${LONG_NAME}`));
   await captureScreen('long/audit-event');
   await pressButton(page, `只看与${LONG_NAME}有关的记录`);

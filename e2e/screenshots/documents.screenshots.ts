@@ -11,47 +11,48 @@ import {
 } from '../support/documents';
 import { disconnect } from '../support/offline';
 import { getVisibleText, openTab, pressButton, selectMenuAction, selectTab } from '../support/preview';
+import { matchStart, t } from '../support/translations';
 
 test('signing', async ({ page, openDemo, captureScreen }) => {
   await openDemo('leader');
-  await openTab(page, '公文');
+  await openTab(page, t('tabs.documents'));
   await captureScreen('documents-to-sign');
   await openDocument(page, '春节期间值班');
   await getVisibleText(page, '第 1/2 页').waitFor();
   await captureScreen('documents-viewer');
-  await selectTab(page, '流转记录');
+  await selectTab(page, t('documents.detail.trail'));
   await captureScreen('documents-trail');
   await pressButton(page, '同意');
-  await pressButton(page, '同意，请抓好落实');
+  await pressButton(page, t('documents.approve.phrases.implement'));
   await captureScreen('documents-approve');
   await pressButton(page, '关闭');
-  await pressButton(page, '退回');
-  await pressButton(page, '确认退回');
+  await pressButton(page, t('documents.return.label'));
+  await pressButton(page, t('documents.return.confirm'));
   await captureScreen('documents-return');
   await pressButton(page, '关闭');
-  await pressButton(page, '更多操作');
+  await pressButton(page, t('common.more'));
   await captureScreen('documents-menu');
-  await pressButton(page, /^转办/);
+  await pressButton(page, matchStart('documents.transfer.label'));
   await page.getByRole('radio').first().waitFor();
   await captureScreen('documents-transfer');
 });
 
 test('reading', async ({ page, openDemo, captureScreen }) => {
   await openDemo('staff');
-  await openTab(page, '公文');
-  await selectTab(page, '待阅');
+  await openTab(page, t('tabs.documents'));
+  await selectTab(page, t('documents.tabs.toRead'));
   await captureScreen('documents-to-read');
   await openDocument(page, '安全生产大检查');
   await getVisibleText(page, '第 1/2 页').waitFor();
   await disconnect(page);
-  await pressButton(page, '标记已阅');
+  await pressButton(page, t('documents.markRead.label'));
   await captureScreen('documents-read-offline');
 });
 
 test('following sent documents', async ({ page, openDemo, captureScreen }) => {
   await openDemo('officeAdmin');
-  await openTab(page, '公文');
-  await selectTab(page, '我发出的');
+  await openTab(page, t('tabs.documents'));
+  await selectTab(page, t('documents.tabs.sent'));
   await captureScreen('documents-sent');
   await openDocument(page, '安全生产大检查');
   await captureScreen('documents-read-progress');
@@ -66,18 +67,18 @@ test('following sent documents', async ({ page, openDemo, captureScreen }) => {
 test('new routing', async ({ page, openDemo, captureScreen }) => {
   await openDemo('officeAdmin');
   await openRoutingForm(page);
-  await pressButton(page, '发送');
+  await pressButton(page, t('documents.form.send'));
   await captureScreen('documents-form-errors');
-  await pressButton(page, /^添加文件/);
+  await pressButton(page, matchStart('documents.form.addFile'));
   await captureScreen('documents-file-origins');
   await pressButton(page, '关闭');
   await attachFile(page);
-  await selectTab(page, '紧急');
+  await selectTab(page, t('documents.urgencies.urgent'));
   await addRecipients(page, ['周卫东', '陈致远', '沈静宜']);
   await captureScreen('documents-form');
   await disconnect(page);
   await pressButton(page, '发送给周卫东');
-  await getVisibleText(page, '待同步').waitFor();
+  await getVisibleText(page, t('common.waitingToSync')).waitFor();
   await captureScreen('documents-sent-offline');
 });
 
@@ -86,12 +87,12 @@ test.describe('in a new installation', () => {
 
   test('an empty inbox and the first reassignment', async ({ page, server, openApp, captureScreen }) => {
     await openApp(server.admin);
-    await openTab(page, '公文');
+    await openTab(page, t('tabs.documents'));
     await captureScreen('documents-empty');
-    await selectTab(page, '我发出的');
+    await selectTab(page, t('documents.tabs.sent'));
     await captureScreen('documents-sent-empty');
     await page.getByRole('searchbox').fill('防汛');
-    await getVisibleText(page, '没有找到相关公文').waitFor();
+    await getVisibleText(page, t('documents.inbox.noMatchTitle')).waitFor();
     await captureScreen('documents-no-match');
 
     const sender = await server.createAccount({ name: '高志远', title: '科员' });
@@ -103,7 +104,7 @@ test.describe('in a new installation', () => {
     await page.reload();
     await openDocument(page, title, '待签');
     await captureScreen('documents-reassign');
-    await selectTab(page, '正文');
+    await selectTab(page, t('documents.detail.file'));
     await captureScreen('documents-restricted');
   });
 
@@ -121,23 +122,23 @@ test.describe('in a new installation', () => {
     await createRouting(sender, [signer, sender], fields, file);
 
     await openApp(signer);
-    await openTab(page, '公文');
+    await openTab(page, t('tabs.documents'));
     await captureScreen('documents-longest-inbox');
     await openDocument(page, fields.title);
-    await getVisibleText(page, '双指放大').waitFor();
+    await getVisibleText(page, t('documents.viewer.zoomHint')).waitFor();
     await captureScreen('documents-longest-image');
-    await selectTab(page, '流转记录');
+    await selectTab(page, t('documents.detail.trail'));
     await approveDocument(page);
-    await getVisibleText(page, '签批已提交').waitFor({ state: 'hidden' });
+    await getVisibleText(page, t('documents.approve.done')).waitFor({ state: 'hidden' });
     await captureScreen('documents-longest-trail');
 
     await openApp(sender);
     await openDocument(page, fields.title, '我发出的');
-    await selectMenuAction(page, '撤回');
+    await selectMenuAction(page, t('documents.withdraw.label'));
     await captureScreen('documents-longest-withdraw');
-    await pressButton(page, '撤回');
-    await pressButton(page, '修改后重新发起');
-    await getVisibleText(page, '公文已撤回').waitFor({ state: 'hidden' });
+    await pressButton(page, t('documents.withdraw.label'));
+    await pressButton(page, t('documents.detail.resubmit'));
+    await getVisibleText(page, t('documents.withdraw.done')).waitFor({ state: 'hidden' });
     await captureScreen('documents-longest-form');
     await getVisibleText(page, '严禁上传涉密文件').scrollIntoViewIfNeeded();
     await captureScreen('documents-longest-recipients');
@@ -146,22 +147,22 @@ test.describe('in a new installation', () => {
 
 test('delegation', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
   await openDemo('affairsManager');
-  await openTab(page, '我的');
-  await pressButton(page, /^签批委托/);
+  await openTab(page, t('tabs.profile'));
+  await pressButton(page, matchStart('documents.delegation.title'));
   await captureScreen('documents-delegation-empty');
   await captureQueryStates('documents-delegation');
-  await pressButton(page, /^受托人/);
+  await pressButton(page, matchStart('documents.delegation.delegate'));
   await pickPerson(page, '朱婉清');
-  await pressButton(page, '保存');
+  await pressButton(page, t('common.save'));
   await pressButton(page, /^签批委托.*朱婉清/);
   await captureScreen('documents-delegation');
-  await pressButton(page, '结束委托');
-  await getVisibleText(page, '委托已结束').waitFor();
+  await pressButton(page, t('documents.delegation.end'));
+  await getVisibleText(page, t('documents.delegation.ended')).waitFor();
 });
 
 test('query states', async ({ page, openDemo, captureQueryStates }) => {
   await openDemo('leader');
-  await openTab(page, '公文');
+  await openTab(page, t('tabs.documents'));
   await captureQueryStates('documents-inbox');
   await openDocument(page, '春节期间值班');
   await captureQueryStates('documents-detail');

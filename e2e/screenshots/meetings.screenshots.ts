@@ -2,43 +2,44 @@ import { test } from './fixtures';
 import { openDraft, openTally } from '../support/meetings';
 import { disconnect } from '../support/offline';
 import { getVisibleText, openTab, pressButton, selectMenuAction, selectTab } from '../support/preview';
+import { matchStart, t } from '../support/translations';
 
 const TITLE = '全县安全生产工作部署会';
 const DRAFT_TITLE = '全县森林防灭火暨道路交通安全工作电视电话会议';
 
 test('meetings of an invitee', async ({ page, openDemo, captureScreen }) => {
   await openDemo('leader');
-  await getVisibleText(page, '下一场会议').waitFor();
+  await getVisibleText(page, t('meetings.home.nextMeeting')).waitFor();
   await captureScreen('meetings-home');
-  await openTab(page, '会议');
+  await openTab(page, t('tabs.meetings'));
   await captureScreen('meetings-list');
   await pressButton(page, new RegExp(TITLE));
   await captureScreen('meetings-detail');
-  await pressButton(page, /^参会人员/);
+  await pressButton(page, matchStart('meetings.invitees.title'));
   await captureScreen('meetings-invitees');
   await pressButton(page, '返回');
   await disconnect(page);
   await pressButton(page, '请假');
   await pressButton(page, '请假说明');
-  await page.getByLabel('请假事由').fill('赴市政府参加专题会议');
-  await page.getByLabel('代会人').fill('办公室主任周卫东');
+  await page.getByLabel(t('meetings.response.reason')).fill('赴市政府参加专题会议');
+  await page.getByLabel(t('meetings.response.substitute')).fill('办公室主任周卫东');
   await captureScreen('meetings-decline');
-  await pressButton(page, '保存');
+  await pressButton(page, t('common.save'));
   await captureScreen('meetings-detail-waiting');
-  await pressButton(page, '改为参加');
+  await pressButton(page, t('meetings.response.attendButton.declined'));
   await captureScreen('meetings-detail-confirmed');
   await pressButton(page, '返回');
-  await openTab(page, '首页');
+  await openTab(page, t('tabs.home'));
   await captureScreen('meetings-home-confirmed');
 });
 
 test('query states of an invitee', async ({ page, openDemo, captureQueryStates }) => {
   await openDemo('leader');
-  await openTab(page, '会议');
+  await openTab(page, t('tabs.meetings'));
   await captureQueryStates('meetings-list');
   await pressButton(page, new RegExp(TITLE));
   await captureQueryStates('meetings-detail');
-  await pressButton(page, /^参会人员/);
+  await pressButton(page, matchStart('meetings.invitees.title'));
   await captureQueryStates('meetings-invitees');
 });
 
@@ -46,9 +47,9 @@ test('query states of a draft', async ({ page, openDemo, captureQueryStates }) =
   await openDemo('officeAdmin');
   await openDraft(page, DRAFT_TITLE);
   await captureQueryStates('meetings-preview');
-  await pressButton(page, '编辑会议');
+  await pressButton(page, t('meetings.form.editTitle'));
   await captureQueryStates('meetings-form');
-  await pressButton(page, '管理');
+  await pressButton(page, t('meetings.groups.manage'));
   await captureQueryStates('meetings-groups');
 });
 
@@ -56,8 +57,8 @@ test('query states of a tally', async ({ page, openDemo, captureQueryStates }) =
   await openDemo('officeAdmin');
   await openTally(page, TITLE);
   await captureQueryStates('meetings-tally');
-  await selectMenuAction(page, '变更时间或地点');
-  await page.getByLabel('会议地点').waitFor();
+  await selectMenuAction(page, t('meetings.amendment.action'));
+  await page.getByLabel(t('meetings.form.place')).waitFor();
   await captureQueryStates('meetings-amendment');
 });
 
@@ -70,12 +71,12 @@ test('query states of the responses', async ({ page, openDemo, captureQueryState
 
 test('creating a meeting', async ({ page, openDemo, captureScreen }) => {
   await openDemo('officeAdmin');
-  await openTab(page, '会议');
+  await openTab(page, t('tabs.meetings'));
   await captureScreen('meetings-list-admin');
-  await pressButton(page, '新建会议');
-  await pressButton(page, '下一步：预览短信');
+  await pressButton(page, t('meetings.form.createTitle'));
+  await pressButton(page, t('meetings.form.submit'));
   await captureScreen('meetings-form-errors');
-  await pressButton(page, '管理');
+  await pressButton(page, t('meetings.groups.manage'));
   await captureScreen('meetings-groups');
   await pressButton(page, /^安委会成员/);
   await captureScreen('meetings-group-form');
@@ -85,13 +86,13 @@ test('previewing a draft', async ({ page, openDemo, captureScreen }) => {
   await openDemo('officeAdmin');
   await openDraft(page, DRAFT_TITLE);
   await captureScreen('meetings-preview');
-  await pressButton(page, '修改');
+  await pressButton(page, t('meetings.preview.editBody'));
   await captureScreen('meetings-sms-body');
   await pressButton(page, '关闭');
   await pressButton(page, /^确认发送/);
   await captureScreen('meetings-send');
-  await pressButton(page, '取消');
-  await pressButton(page, '编辑会议');
+  await pressButton(page, t('common.cancel'));
+  await pressButton(page, t('meetings.form.editTitle'));
   await captureScreen('meetings-form');
 });
 
@@ -99,9 +100,9 @@ test('the tally', async ({ page, openDemo, captureScreen }) => {
   await openDemo('officeAdmin');
   await openTally(page, TITLE);
   await captureScreen('meetings-tally');
-  await pressButton(page, '重发给未确认人员');
+  await pressButton(page, t('meetings.resend.button'));
   await captureScreen('meetings-resend');
-  await pressButton(page, '取消');
+  await pressButton(page, t('common.cancel'));
   await pressButton(page, '呼叫陈致远');
   await selectTab(page, '请假');
   await captureScreen('meetings-call');
@@ -123,16 +124,16 @@ test('actions on a sent meeting', async ({ page, openDemo, captureScreen }) => {
   await openDemo('officeAdmin');
   await openTally(page, '重点项目建设推进会');
   await captureScreen('meetings-tally-complete');
-  await pressButton(page, '更多操作');
+  await pressButton(page, t('common.more'));
   await captureScreen('meetings-menu');
-  await pressButton(page, '参会情况汇总');
-  await page.getByRole('button', { name: '复制文字' }).waitFor();
+  await pressButton(page, t('meetings.report.title'));
+  await page.getByRole('button', { name: t('meetings.report.copy') }).waitFor();
   await captureScreen('meetings-report');
   await pressButton(page, '关闭');
-  await selectMenuAction(page, '变更时间或地点');
-  await page.getByLabel('会议地点').fill('县应急指挥中心');
+  await selectMenuAction(page, t('meetings.amendment.action'));
+  await page.getByLabel(t('meetings.form.place')).fill('县应急指挥中心');
   await captureScreen('meetings-amendment');
-  await pressButton(page, '预览变更短信');
+  await pressButton(page, t('meetings.amendment.submit'));
   await page.getByRole('alertdialog').waitFor();
   await captureScreen('meetings-amendment-cost');
 });

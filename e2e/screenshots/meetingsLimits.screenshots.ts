@@ -4,6 +4,7 @@ import { test } from './fixtures';
 import { buildSmsBody, createDraft, openDraft, openTally, sendMeeting, sendSmsReply } from '../support/meetings';
 import { getVisibleText, openTab, pressButton, selectMenuAction } from '../support/preview';
 import type { TestServer } from '../support/testServer';
+import { t } from '../support/translations';
 
 const { DepartmentCreate, InvitationResponse, MeetingCreate, PersonCreate } = maxLengths;
 const LONGEST_FIELDS = {
@@ -37,11 +38,11 @@ async function createLongestMeeting(server: TestServer) {
 
 test('meetings on a new installation', async ({ page, server, openApp, captureScreen }) => {
   await openApp(server.admin);
-  await openTab(page, '会议');
+  await openTab(page, t('tabs.meetings'));
   await captureScreen('meetings-empty');
-  await pressButton(page, '新建会议');
+  await pressButton(page, t('meetings.form.createTitle'));
   await captureScreen('meetings-form-empty');
-  await pressButton(page, '管理');
+  await pressButton(page, t('meetings.groups.manage'));
   await captureScreen('meetings-groups-empty');
 });
 
@@ -55,9 +56,9 @@ test('the longest draft, without invitees', async ({ page, server, openApp, capt
 test('the longest texts for an invitee', async ({ page, server, openApp, captureScreen }) => {
   const { meeting, decliner } = await createLongestMeeting(server);
   await openApp(decliner);
-  await getVisibleText(page, '下一场会议').waitFor();
+  await getVisibleText(page, t('meetings.home.nextMeeting')).waitFor();
   await captureScreen('meetings-longest-home');
-  await openTab(page, '会议');
+  await openTab(page, t('tabs.meetings'));
   await captureScreen('meetings-longest-list');
   await pressButton(page, new RegExp(meeting.title));
   await captureScreen('meetings-longest-detail');
@@ -77,10 +78,10 @@ test('the longest texts in a tally', async ({ page, server, openApp, captureScre
   await pressButton(page, '参加 暂无');
   await captureScreen('meetings-responses-empty');
   await pressButton(page, '返回');
-  await selectMenuAction(page, '变更时间或地点');
-  await page.getByLabel('会议地点').fill('大礼堂');
+  await selectMenuAction(page, t('meetings.amendment.action'));
+  await page.getByLabel(t('meetings.form.place')).fill('大礼堂');
   await captureScreen('meetings-longest-amendment');
-  await pressButton(page, '预览变更短信');
+  await pressButton(page, t('meetings.amendment.submit'));
   await page.getByRole('alertdialog').waitFor();
   await captureScreen('meetings-longest-amendment-cost');
 });

@@ -6,10 +6,11 @@ import { addRecipients, attachFile, createRouting, openRoutingForm, PDF_FILE } f
 import { sendMeeting } from '../support/meetings';
 import { disconnect, openActionQueue, reconnect, waitForStoredQuery } from '../support/offline';
 import { getVisibleText, openPreview, openTab, pressButton } from '../support/preview';
+import { matchStart, t } from '../support/translations';
 
 test('notifications', async ({ page, server, openDemo, captureScreen, captureQueryStates }) => {
   await openDemo('leader');
-  await getVisibleText(page, '常用功能').waitFor();
+  await getVisibleText(page, t('home.shortcuts')).waitFor();
   await captureScreen('notifications-bell');
   await pressButton(page, /^消息，/);
   await captureScreen('notifications-list');
@@ -21,8 +22,8 @@ test('notifications', async ({ page, server, openDemo, captureScreen, captureQue
 
 test('download of pending documents', async ({ page, openDemo, captureScreen }) => {
   await openDemo('leader');
-  await openTab(page, '公文');
-  await pressButton(page, '下载全部待办公文');
+  await openTab(page, t('tabs.documents'));
+  await pressButton(page, t('offline.download.label'));
   await getVisibleText(page, /^已下载/).waitFor();
   await captureScreen('offline-downloaded');
 });
@@ -39,22 +40,22 @@ test('queued actions', async ({ page, server, openDemo, captureScreen }) => {
   await pressButton(page, '返回');
 
   await disconnect(page);
-  await openTab(page, '首页');
+  await openTab(page, t('tabs.home'));
   await pressButton(page, '参加');
-  await pressButton(page, /^食堂订餐/);
+  await pressButton(page, matchStart('dining.title'));
   await pressButton(page, /^(订餐|已订)：/);
   await pressButton(page, '返回');
-  await openTab(page, '我的');
+  await openTab(page, t('tabs.profile'));
   await captureScreen('offline-profile');
   await pressButton(page, '退出登录');
   await captureScreen('offline-sign-out');
-  await pressButton(page, '取消');
+  await pressButton(page, t('common.cancel'));
   await openActionQueue(page);
   await captureScreen('offline-queue');
 
   await server.admin.api.post(`/meetings/${meeting.id}/amend`, { startAt: getFutureInstant(2) });
   await reconnect(page);
-  await getVisibleText(page, '未能提交').waitFor();
+  await getVisibleText(page, t('offline.queue.rejected')).waitFor();
   await page.getByRole('status').waitFor({ state: 'hidden' });
   await captureScreen('offline-queue-rejected');
   await pressButton(page, '返回');
@@ -79,7 +80,7 @@ test.describe('with the longest texts', () => {
     await attachFile(page, { ...PDF_FILE, name: `${title}.pdf` });
     await addRecipients(page, [server.admin.name]);
     await pressButton(page, `发送给${server.admin.name}`);
-    await getVisibleText(page, '待同步').waitFor();
+    await getVisibleText(page, t('common.waitingToSync')).waitFor();
     await openActionQueue(page);
     await page.getByRole('status').waitFor({ state: 'hidden' });
     await captureScreen('offline-queue-longest');
@@ -94,6 +95,6 @@ test('error boundary', async ({ page, server, openDemo, captureScreen }) => {
   });
   await page.route(`${server.url}/home`, (route) => route.fulfill({ json: { vehicles: {} } }));
   await openDemo('staff');
-  await getVisibleText(page, '页面出错了').waitFor();
+  await getVisibleText(page, t('offline.crash.title')).waitFor();
   await captureScreen('error-boundary');
 });

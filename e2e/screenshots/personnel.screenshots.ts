@@ -1,6 +1,7 @@
 import { test } from './fixtures';
 import { openRosterImport, uploadRoster } from '../support/personnel';
 import { getVisibleText, openPreview, openTab, pressButton } from '../support/preview';
+import { matchStart, t } from '../support/translations';
 
 const ROSTER_LINES = [
   '郑薇,19900000031,县财政局/预算股,预算股股长,否',
@@ -39,7 +40,7 @@ test('roster import', async ({ page, openDemo, captureScreen }) => {
 test('roster conflicts', async ({ page, openDemo, captureScreen }) => {
   await openDemo('officeAdmin');
   await openRosterImport(page);
-  await getVisibleText(page, '名单说明').waitFor();
+  await getVisibleText(page, t('personnel.prompt.requirements')).waitFor();
   await captureScreen('roster-start');
 
   await uploadRoster(page, CONFLICT_LINES, '姓名,手机号,部门,职务,备注');
@@ -54,8 +55,8 @@ test('devices', async ({ page, server, captureScreen, captureQueryStates }) => {
   await server.signIn(phone);
   await server.advanceClock(60);
   await openPreview(page, server, await server.signIn(phone));
-  await openTab(page, '我的');
-  await pressButton(page, /^登录设备/);
+  await openTab(page, t('tabs.profile'));
+  await pressButton(page, matchStart('personnel.devices.title'));
   await captureScreen('devices');
   await captureQueryStates('devices');
 });

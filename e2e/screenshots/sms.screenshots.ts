@@ -2,19 +2,20 @@ import { expect } from '@playwright/test';
 
 import { test } from './fixtures';
 import { getVisibleText, pressButton } from '../support/preview';
+import { t } from '../support/translations';
 
 test('SMS usage', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
   await openDemo('officeAdmin');
   await pressButton(page, /短信用量/);
-  await getVisibleText(page, '单位：元').hover();
+  await getVisibleText(page, t('sms.usage.chartUnit')).hover();
   await captureScreen('sms-usage');
   await page.mouse.wheel(0, 4000);
   await captureScreen('sms-usage-end');
   // The demo agency's messages begin about six months ago.
   for (let index = 0; index < 8; index++) {
-    await pressButton(page, '上个月');
+    await pressButton(page, t('dates.previous.month'));
   }
-  await getVisibleText(page, '这个月没有发送短信').waitFor();
+  await getVisibleText(page, t('sms.usage.emptyTitle')).waitFor();
   await captureScreen('sms-usage-empty');
   await captureQueryStates('sms-usage');
 });
@@ -24,8 +25,8 @@ test('agency settings', async ({ page, openDemo, captureScreen, captureQueryStat
   await pressButton(page, /单位设置/);
   await captureScreen('sms-settings');
   await captureQueryStates('sms-settings');
-  await page.getByLabel('短信单价').fill('6分');
-  await pressButton(page, '保存');
+  await page.getByLabel(t('sms.usage.unitPrice')).fill('6分');
+  await pressButton(page, t('common.save'));
   await getVisibleText(page, '计入短信用量').scrollIntoViewIfNeeded();
   await captureScreen('sms-settings-error');
 });

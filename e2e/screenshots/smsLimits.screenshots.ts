@@ -6,6 +6,7 @@ import { test } from './fixtures';
 import { sendMeeting } from '../support/meetings';
 import { getVisibleText, pressButton } from '../support/preview';
 import { getSmsSummary } from '../support/sms';
+import { t } from '../support/translations';
 
 const { AgencySettingsUpdate, MeetingCreate } = maxLengths;
 
@@ -21,7 +22,7 @@ test('the longest settings and meeting title', async ({ page, server, openApp, c
   await sendMeeting(server, [await server.createPerson()], { title });
   await openApp(server.admin);
   await pressButton(page, /短信用量/);
-  await getVisibleText(page, '登录验证码').scrollIntoViewIfNeeded();
+  await getVisibleText(page, t('sms.kinds.sign_in_code')).scrollIntoViewIfNeeded();
   await captureScreen('sms-usage-longest');
   await pressButton(page, /短信单价/);
   await captureScreen('sms-settings-longest');

@@ -1,6 +1,7 @@
 import { test } from './fixtures';
 import { disconnect } from '../support/offline';
 import { getVisibleText, pressButton, selectTab } from '../support/preview';
+import { matchStart, t } from '../support/translations';
 import { createVehicleScenario, fillRequestForm, getStartedPeriod, selectAssignment } from '../support/vehicles';
 
 const EMPTY_SCREEN_TILES = {
@@ -13,32 +14,32 @@ const EMPTY_SCREEN_TILES = {
 
 test('vehicle requests of a staff member', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
   await openDemo('staff');
-  await pressButton(page, /^公务用车/);
+  await pressButton(page, matchStart('vehicles.listTitles.requester'));
   await captureScreen('vehicles-requests');
   await captureQueryStates('vehicles-requests');
   await pressButton(page, /^市政府办公室/);
   await captureScreen('vehicles-detail-approved');
   await captureQueryStates('vehicles-detail-approved');
-  await pressButton(page, '返回');
-  await selectTab(page, '已结束');
+  await pressButton(page, t('vehicles.detail.endAt'));
+  await selectTab(page, t('vehicles.tabs.closed'));
   await pressButton(page, /^市档案馆/);
   await captureScreen('vehicles-detail-completed');
-  await pressButton(page, '返回');
+  await pressButton(page, t('vehicles.detail.endAt'));
   await pressButton(page, /^县政务服务中心/);
   await captureScreen('vehicles-detail-rejected');
-  await pressButton(page, '再次申请');
-  await pressButton(page, '提交申请');
+  await pressButton(page, t('vehicles.detail.requestAgain'));
+  await pressButton(page, t('vehicles.form.submit'));
   await captureScreen('vehicles-form-invalid');
 });
 
 test('offline vehicle request', async ({ page, openDemo, captureScreen }) => {
   await openDemo('staff');
-  await pressButton(page, /^公务用车/);
+  await pressButton(page, matchStart('vehicles.listTitles.requester'));
   await fillRequestForm(page);
   await captureScreen('vehicles-form');
   await disconnect(page);
   await page.getByLabel('目的地').fill('柳湾乡高标准农田项目'.repeat(6));
-  await pressButton(page, '提交申请');
+  await pressButton(page, t('vehicles.form.submit'));
   await captureScreen('vehicles-requests-waiting');
   await pressButton(page, /^柳湾乡/);
   await captureScreen('vehicles-detail-waiting');
@@ -46,49 +47,49 @@ test('offline vehicle request', async ({ page, openDemo, captureScreen }) => {
 
 test('vehicle approval', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
   await openDemo('affairsManager');
-  await pressButton(page, /^用车审批/);
+  await pressButton(page, matchStart('vehicles.listTitles.manager'));
   await captureScreen('vehicles-queue');
   await captureQueryStates('vehicles-queue');
   await pressButton(page, /^石桥镇工业园/);
   await selectAssignment(page, { plate: '溪A·0012', driver: { name: '马长顺' } });
   await captureScreen('vehicles-approval');
-  await pressButton(page, '驳回');
+  await pressButton(page, t('vehicles.rejection.action'));
   await captureScreen('vehicles-rejection');
 });
 
 test('vehicle calendar and usage', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
   await openDemo('affairsManager');
-  await pressButton(page, /^车辆日历/);
+  await pressButton(page, matchStart('vehicles.calendar.title'));
   await captureScreen('vehicles-calendar');
   await captureQueryStates('vehicles-calendar');
-  await pressButton(page, '返回');
-  await pressButton(page, /^用车台账/);
+  await pressButton(page, t('vehicles.detail.endAt'));
+  await pressButton(page, matchStart('vehicles.usage.title'));
   await captureScreen('vehicles-usage');
   await captureQueryStates('vehicles-usage');
 });
 
 test('fleet', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
   await openDemo('affairsManager');
-  await pressButton(page, /^车队管理/);
+  await pressButton(page, matchStart('vehicles.fleet.title'));
   await captureScreen('vehicles-fleet');
   await captureQueryStates('vehicles-fleet');
-  await pressButton(page, '添加车辆');
-  await page.getByLabel('车牌号').fill('溪A0012');
-  await page.getByLabel('乘客座位数').fill('4');
-  await pressButton(page, '保存');
-  await getVisibleText(page, '该车牌号已在车辆列表中').last().waitFor();
+  await pressButton(page, t('vehicles.fleet.vehicles.add'));
+  await page.getByLabel(t('vehicles.fleet.vehicles.plate')).fill('溪A0012');
+  await page.getByLabel(t('vehicles.fleet.vehicles.seats')).fill('4');
+  await pressButton(page, t('common.save'));
+  await getVisibleText(page, t('errors.duplicate_plate')).last().waitFor();
   await captureScreen('vehicles-fleet-vehicle-form');
-  await page.getByLabel('车牌号').fill('溪A·0021');
-  await pressButton(page, '保存');
+  await page.getByLabel(t('vehicles.fleet.vehicles.plate')).fill('溪A·0021');
+  await pressButton(page, t('common.save'));
   await selectTab(page, '驾驶员');
   await pressButton(page, /^马长顺/);
   await captureScreen('vehicles-fleet-menu');
-  await pressButton(page, '编辑');
-  await page.getByLabel('备注').waitFor();
+  await pressButton(page, t('common.edit'));
+  await page.getByLabel(t('vehicles.fleet.drivers.note')).waitFor();
   await captureScreen('vehicles-fleet-driver-form');
   await pressButton(page, '关闭');
   await pressButton(page, /^马长顺/);
-  await pressButton(page, /^停用/);
+  await pressButton(page, matchStart('vehicles.fleet.retire'));
   await getVisibleText(page, '暂不能停用').waitFor();
   await captureScreen('vehicles-fleet-reservations');
   await pressButton(page, /^省财政厅/);
@@ -98,7 +99,7 @@ test('fleet', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
 
 test('assignments of a driver', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
   await openDemo('driver');
-  await pressButton(page, /^我的出车/);
+  await pressButton(page, matchStart('vehicles.listTitles.driver'));
   await captureScreen('vehicles-driver');
   await captureQueryStates('vehicles-driver');
   await pressButton(page, /^省财政厅/);
@@ -115,21 +116,21 @@ test.describe('in a new installation', () => {
     for (const [screenName, tileLabel] of Object.entries(EMPTY_SCREEN_TILES)) {
       await pressButton(page, tileLabel);
       await captureScreen(`vehicles-${screenName}-empty`);
-      await pressButton(page, '返回');
+      await pressButton(page, t('vehicles.detail.endAt'));
     }
 
     await scenario.createApprovedRequest(getStartedPeriod());
     await openApp(scenario.manager);
-    await pressButton(page, /^车辆日历/);
+    await pressButton(page, matchStart('vehicles.calendar.title'));
     await captureScreen('vehicles-calendar-overnight');
     await pressButton(page, /安全生产检查/);
     await captureScreen('vehicles-detail-in-progress');
-    await pressButton(page, '完成行程');
-    await page.getByLabel('出车里程（公里）').fill('48210');
-    await page.getByLabel('收车里程（公里）').fill('48262');
+    await pressButton(page, t('vehicles.completion.action'));
+    await page.getByLabel(t('vehicles.completion.startReading')).fill('48210');
+    await page.getByLabel(t('vehicles.completion.endReading')).fill('48262');
     await captureScreen('vehicles-completion');
-    await pressButton(page, '确认收车');
-    await pressButton(page, '更正里程');
+    await pressButton(page, t('vehicles.completion.submit'));
+    await pressButton(page, t('vehicles.correction.action'));
     await captureScreen('vehicles-correction');
   });
 });

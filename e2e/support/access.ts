@@ -8,6 +8,7 @@ import type { DoorWithReaderKey } from '@/services/api/generated';
 
 import { PYTHON_PATH, SERVER_DIRECTORY } from './serverProcess';
 import type { Account, TestServer } from './testServer';
+import { t } from './translations';
 
 export async function createDoor(manager: Account, name: string, people: Account[]): Promise<DoorWithReaderKey> {
   const { data: door } = await manager.api.post('/doors', { name });
@@ -23,7 +24,9 @@ export function getReaderUrl(server: TestServer, door: DoorWithReaderKey): strin
 
 /** Decode the pixels of the QR code on the pass screen. */
 export async function decodePassCode(page: Page): Promise<string> {
-  const { data, width, height } = PNG.sync.read(await page.getByRole('img', { name: '通行码' }).screenshot());
+  const { data, width, height } = PNG.sync.read(
+    await page.getByRole('img', { name: t('access.pass.codeLabel') }).screenshot(),
+  );
   const code = jsQR(new Uint8ClampedArray(data), width, height);
   if (!code) {
     throw new Error(`the pass image (width=${width}, height=${height}) holds no readable QR code`);

@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { openTab, pressButton, selectMenuAction } from './preview';
+import { matchStart, t } from './translations';
 
 /** Type into the search field of the topmost list of people. */
 export async function searchPeople(page: Page, searchText: string) {
   await page
-    .getByRole('searchbox', { name: /^搜索姓名/ })
+    .getByRole('searchbox', { name: t('directory.search.placeholder') })
     .last()
     .fill(searchText);
 }
@@ -22,7 +23,7 @@ export async function pickPeople(page: Page, names: string[]) {
     await searchPeople(page, name);
     await page.getByRole('checkbox', { name }).click();
   }
-  await pressButton(page, /^确定（/);
+  await pressButton(page, matchStart('directory.picker.confirm'));
 }
 
 /** Choose a top-level department in an open `DepartmentPicker`. */
@@ -32,29 +33,29 @@ export async function pickDepartment(page: Page, name: string) {
 }
 
 export async function openPersonDetail(page: Page, name: string, searchText = name) {
-  await openTab(page, '通讯录');
+  await openTab(page, t('tabs.directory'));
   await searchPeople(page, searchText);
   await pressButton(page, new RegExp(`^${name}`));
 }
 
 /** Start on an administrator's Home. */
 export async function openPersonEditor(page: Page, name: string) {
-  await pressButton(page, /^人员管理/);
+  await pressButton(page, matchStart('directory.personAdmin.title'));
   await searchPeople(page, name);
   await pressButton(page, new RegExp(`^${name}`));
 }
 
 /** Start on an administrator's Home. */
 export async function openDepartmentMenu(page: Page, name: string) {
-  await pressButton(page, /^部门管理/);
-  await page.getByRole('searchbox', { name: '搜索部门' }).fill(name);
+  await pressButton(page, matchStart('directory.departmentAdmin.title'));
+  await page.getByRole('searchbox', { name: t('directory.departmentAdmin.search') }).fill(name);
   await pressButton(page, new RegExp(`^${name}`));
 }
 
 /** Start on an administrator's Home, and select an existing colleague as the successor. */
 export async function openHandover(page: Page, predecessorName: string, successorName: string) {
   await openPersonEditor(page, predecessorName);
-  await selectMenuAction(page, '岗位交接');
-  await pressButton(page, '选择接任人');
+  await selectMenuAction(page, t('directory.handover.title'));
+  await pressButton(page, t('directory.handover.selectSuccessor'));
   await pickPerson(page, successorName);
 }

@@ -7,6 +7,7 @@ import type { DocumentDetail } from '@/services/api/generated';
 import { pickPeople } from './directory';
 import { getVisibleText, openTab, pressButton, selectTab } from './preview';
 import type { Account } from './testServer';
+import { matchStart, t } from './translations';
 
 /** A two-page notice. */
 export const PDF_FILE = {
@@ -41,7 +42,7 @@ export async function createRouting(
 
 /** Open a document from the inbox's default tab, or from the tab with `tabLabel`. */
 export async function openDocument(page: Page, title: string, tabLabel?: string) {
-  await openTab(page, '公文');
+  await openTab(page, t('tabs.documents'));
   if (tabLabel) {
     await selectTab(page, tabLabel);
   }
@@ -49,27 +50,27 @@ export async function openDocument(page: Page, title: string, tabLabel?: string)
 }
 
 export async function openRoutingForm(page: Page) {
-  await openTab(page, '公文');
-  await pressButton(page, '发起流转');
+  await openTab(page, t('tabs.documents'));
+  await pressButton(page, t('documents.form.title'));
 }
 
 /** `file` is a path, or a name with its content. */
 export async function attachFile(page: Page, file: string | typeof PDF_FILE = PDF_FILE) {
-  await pressButton(page, /^添加文件/);
+  await pressButton(page, matchStart('documents.form.addFile'));
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, '选择文件');
+  await pressButton(page, t('documents.form.fileOrigins.files'));
   await (await fileChooser).setFiles(file);
 }
 
 export async function addRecipients(page: Page, names: string[]) {
-  await pressButton(page, /^从通讯录添加/);
+  await pressButton(page, matchStart('documents.form.addRecipients'));
   await pickPeople(page, names);
 }
 
 export async function approveDocument(page: Page) {
-  await pressButton(page, '同意');
-  await pressButton(page, '确认同意');
-  await getVisibleText(page, '签批已提交').waitFor();
+  await pressButton(page, t('documents.approve.label'));
+  await pressButton(page, t('documents.approve.confirm'));
+  await getVisibleText(page, t('documents.approve.done')).waitFor();
 }
 
 export function getTrailRow(page: Page, name: string) {

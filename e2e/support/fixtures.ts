@@ -1,5 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
+import { i18n } from '@/config/i18n';
+
 import { openPreview } from './preview';
 import { startTestServer, type Account, type TestServer } from './testServer';
 
@@ -13,6 +15,10 @@ interface TestFixtures {
 
 export const test = base.extend<TestFixtures, { sharedServer: TestServer }>({
   hasOwnServer: [false, { option: true }],
+  page: async ({ page, locale }, provide) => {
+    await i18n.changeLanguage(locale);
+    await provide(page);
+  },
   sharedServer: [
     async ({}, provide) => {
       const server = await startTestServer();

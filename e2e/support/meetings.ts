@@ -6,6 +6,7 @@ import { listInvitations } from '@/utils/meetings/tally';
 import { getFutureInstant } from './clock';
 import { getVisibleText, openTab, pressButton, selectTab } from './preview';
 import type { TestServer } from './testServer';
+import { matchStart, t } from './translations';
 
 const SIGNATURE_AND_REPLY_HINT = '【合署】参加请回复1，请假回复2。';
 
@@ -55,23 +56,23 @@ export async function sendSmsReply(server: TestServer, person: { phone: string }
 
 /** Open a tally from Home. */
 export async function openTally(page: Page, title: string) {
-  await pressButton(page, /^会议统计/);
+  await pressButton(page, matchStart('meetings.home.tallies'));
   await pressButton(page, new RegExp(title));
-  await getVisibleText(page, /^共 \d+ 人$/).waitFor();
+  await getVisibleText(page, matchStart('meetings.tally.total')).waitFor();
 }
 
 export async function openDraft(page: Page, title: string) {
-  await openTab(page, '会议');
-  await selectTab(page, '我发起的');
+  await openTab(page, t('tabs.meetings'));
+  await selectTab(page, t('meetings.list.created.tab'));
   await pressButton(page, new RegExp(title));
 }
 
 /** Open the form and fill it in, accepting the suggested time of tomorrow morning. */
 export async function fillMeetingForm(page: Page, { title, place }: { title: string; place: string }) {
-  await openTab(page, '会议');
-  await pressButton(page, '新建会议');
-  await page.getByLabel('会议名称').fill(title);
-  await page.getByLabel('会议地点').fill(place);
-  await pressButton(page, /^开始时间/);
-  await pressButton(page, '确定');
+  await openTab(page, t('tabs.meetings'));
+  await pressButton(page, t('meetings.form.createTitle'));
+  await page.getByLabel(t('meetings.form.title')).fill(title);
+  await page.getByLabel(t('meetings.form.place')).fill(place);
+  await pressButton(page, matchStart('meetings.form.startAt'));
+  await pressButton(page, t('common.confirm'));
 }

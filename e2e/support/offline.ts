@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import path from 'node:path';
 
 import { openTab, pressButton } from './preview';
+import { matchStart, t } from './translations';
 
 const PREVIEW_DIRECTORY = path.resolve(__dirname, '../../dev/dist');
 
@@ -38,6 +39,6 @@ export async function waitForStoredQuery(page: Page, ...keyValues: string[]) {
 }
 
 export async function openActionQueue(page: Page) {
-  await openTab(page, '我的');
-  await pressButton(page, /^待同步操作/);
+  await openTab(page, t('tabs.profile'));
+  await pressButton(page, matchStart('offline.queue.title'));
 }

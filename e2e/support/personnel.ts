@@ -1,16 +1,17 @@
 import type { Page } from '@playwright/test';
 
 import { pressButton } from './preview';
+import { matchStart, t } from './translations';
 
 /** Navigate from an officeAdmin's Home. */
 export async function openRosterImport(page: Page) {
-  await pressButton(page, /^人员管理/);
-  await pressButton(page, '导入名单');
+  await pressButton(page, matchStart('directory.personAdmin.title'));
+  await pressButton(page, t('personnel.roster.title'));
 }
 
 export async function uploadRoster(page: Page, lines: string[], header = '姓名,手机号,部门,职务,是否领导') {
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, /^(选择文件|更换)$/);
+  await pressButton(page, new RegExp(`^(${t('personnel.prompt.pickFile')}|${t('personnel.roster.replaceFile')})$`));
   const buffer = Buffer.from([header, ...lines].join('\r\n'));
   await (await fileChooser).setFiles({ name: '2027年1月人员名单.csv', mimeType: 'text/csv', buffer });
 }

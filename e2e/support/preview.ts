@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Account, TestServer } from './testServer';
+import { t } from './translations';
 
 export async function openPreview(page: Page, server: Pick<TestServer, 'url'>, account?: Account) {
   const storedValues = {
@@ -30,7 +31,9 @@ export async function pressButton(page: Page, name: string | RegExp) {
 }
 
 export async function openTab(page: Page, label: string) {
-  await page.getByRole('tablist').last().getByRole('tab', { name: label }).click();
+  // A count may follow the label, and "Me" must not match "Meetings".
+  const name = new RegExp(`^${label}(?![a-z])`);
+  await page.getByRole('tablist').last().getByRole('tab', { name }).click();
 }
 
 /** Select a chip or a segment. `openTab` is for the bottom tab bar. */
@@ -39,14 +42,14 @@ export async function selectTab(page: Page, label: string) {
 }
 
 export async function selectMenuAction(page: Page, label: string) {
-  await pressButton(page, '更多操作');
+  await pressButton(page, t('common.more'));
   await pressButton(page, new RegExp(`^${label}`));
 }
 
 export async function pickDateTime(page: Page, label: RegExp, localTime: string) {
   await pressButton(page, label);
   await page.getByLabel('Date and time').fill(localTime);
-  await pressButton(page, '确定');
+  await pressButton(page, t('common.confirm'));
 }
 
 /** Run `startDownload`, and return the name of the file that it shares. */

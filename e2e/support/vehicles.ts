@@ -5,6 +5,7 @@ import { shiftIsoDate } from '@/utils/dates';
 
 import { pickDateTime, pressButton } from './preview';
 import type { TestServer } from './testServer';
+import { matchStart, t } from './translations';
 
 /** Return a Beijing time two days from now as `yyyy-MM-ddTHH:mm`. */
 export function getFutureLocalTime(time: string) {
@@ -67,17 +68,17 @@ export async function selectAssignment(page: Page, { plate, driver }: { plate: s
 
 /** From the requester's list, open the form and fill it with a request to 柳湾乡 from 09:00. */
 export async function fillRequestForm(page: Page) {
-  await pressButton(page, '申请用车');
-  await pickDateTime(page, /^出发时间/, getFutureLocalTime('09:00'));
-  await page.getByLabel('上车地点').fill('机关大院东门');
-  await page.getByLabel('目的地').fill('柳湾乡');
-  await page.getByLabel('乘车人数').fill('4');
-  await page.getByLabel('用车事由').fill('重点项目现场调研');
+  await pressButton(page, t('vehicles.form.title'));
+  await pickDateTime(page, matchStart('vehicles.form.startAt'), getFutureLocalTime('09:00'));
+  await page.getByLabel(t('vehicles.form.pickupLocation')).fill('机关大院东门');
+  await page.getByLabel(t('vehicles.form.destination')).fill('柳湾乡');
+  await page.getByLabel(t('vehicles.form.passengers')).fill('4');
+  await page.getByLabel(t('vehicles.form.purpose')).fill('重点项目现场调研');
 }
 
 export async function submitReadings(page: Page, startKm: string, endKm: string) {
-  await pressButton(page, '完成行程');
-  await page.getByLabel('出车里程（公里）').fill(startKm);
-  await page.getByLabel('收车里程（公里）').fill(endKm);
-  await pressButton(page, '确认收车');
+  await pressButton(page, t('vehicles.completion.action'));
+  await page.getByLabel(t('vehicles.completion.startReading')).fill(startKm);
+  await page.getByLabel(t('vehicles.completion.endReading')).fill(endKm);
+  await pressButton(page, t('vehicles.completion.submit'));
 }
