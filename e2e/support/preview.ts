@@ -31,8 +31,8 @@ export async function pressButton(page: Page, name: string | RegExp) {
 }
 
 export async function openTab(page: Page, label: string) {
-  // A count may follow the label, and "Me" must not match "Meetings".
-  const name = new RegExp(`^${label}(?![a-z])`);
+  // A count may precede the label, and "Me" must not match "Meetings".
+  const name = new RegExp(`${label}$`);
   await page.getByRole('tablist').last().getByRole('tab', { name }).click();
 }
 
