@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing, type ColorToken } from '@/constants/theme';
 
@@ -48,12 +48,6 @@ export function ListRow({
   hasChevron = Boolean(onPress && !actions && !selection),
   isDisabled,
 }: ListRowProps): ReactElement {
-  // A row of a form opens a picker or a sheet, which an open keyboard would cover.
-  function handlePress(): void {
-    Keyboard.dismiss();
-    onPress?.();
-  }
-
   const content = (
     <>
       {icon && <Icon name={icon} color="primaryText" />}
@@ -96,7 +90,7 @@ export function ListRow({
           role={selection?.role ?? 'button'}
           aria-checked={selection?.isSelected}
           disabled={isDisabled}
-          onPress={handlePress}
+          onPress={() => onPress()}
           style={contentStyle}
         >
           {content}

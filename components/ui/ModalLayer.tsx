@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { useTheme } from '@/hooks/useTheme';
@@ -19,6 +19,8 @@ export function ModalLayer({ label, onClose, children }: ModalLayerProps): React
   const offset = useSharedValue(useWindowDimensions().height / 2);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
+  // A layout effect runs before an `autoFocus` field of the modal gets the focus, so that field keeps its keyboard.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   useEffect(() => offset.set(withTiming(0, { duration: 220, easing: Easing.out(Easing.cubic) })), [offset]);
 
   // Android sends the back button to the modal, not to the dialog's BackHandler listener.
