@@ -1,5 +1,6 @@
 import { collectConsoleProblems, findAccessibilityViolations } from './pageChecks';
 import { findTextDefects } from './textDefects';
+import { dismissToast, stopToastTimer, trackToastTimer } from './toastTimer';
 import { expect, test as base } from '../support/fixtures';
 import { disconnect, reconnect } from '../support/offline';
 import { getVisibleText, openPreview } from '../support/preview';
@@ -27,7 +28,7 @@ const VARIANTS = [
 interface ScreenshotFixtures {
   /** Open the demo agency, signed in with a role's login or signed out. */
   openDemo: (role?: keyof typeof DEMO_PHONES) => Promise<Account | undefined>;
-  /** Save the current screen in each variant, as screenshots/<variant>/<name>.png. */
+  /** Save the current screen in each variant, as screenshots/<variant>/<name>.png, then dismiss its toast. */
   captureScreen: (name: string) => Promise<void>;
   /** Save the loading, error and offline states of the current screen, then load its data again. */
   captureQueryStates: (name: string) => Promise<void>;
@@ -58,7 +59,9 @@ export const test = base.extend<ScreenshotFixtures, { sharedServer: TestServer }
   },
   captureScreen: async ({ page, locale }, provide) => {
     const consoleProblems = collectConsoleProblems(page);
+    await trackToastTimer(page);
     await provide(async (name) => {
+      await stopToastTimer(page);
       if (!name.endsWith('loading')) {
         await expect(page.getByRole('progressbar', { name: t('common.loading') }).first()).not.toBeInViewport();
       }
@@ -74,6 +77,7 @@ export const test = base.extend<ScreenshotFixtures, { sharedServer: TestServer }
           expect.soft(await findAccessibilityViolations(page), path).toEqual([]);
         }
       }
+      await dismissToast(page);
     });
     expect(consoleProblems).toEqual([]);
   },

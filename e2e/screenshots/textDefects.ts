@@ -31,15 +31,22 @@ function listRenderedTexts(): RenderedText[] {
     return (isBoundary && isOutside) || isClipped(textBounds, element.parentElement);
   }
 
+  // Words are measured separately, because the space at a line break may hang outside the box.
+  function getWordBounds(node: Node, { 0: word, index }: RegExpExecArray): DOMRect {
+    const range = document.createRange();
+    range.setStart(node, index);
+    range.setEnd(node, index + word.length);
+    return range.getBoundingClientRect();
+  }
+
   const texts: RenderedText[] = [];
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     const { parentElement, textContent } = walker.currentNode;
     const isShown = parentElement?.checkVisibility({ opacityProperty: true, visibilityProperty: true });
     if (isShown && textContent?.trim()) {
-      const range = document.createRange();
-      range.selectNodeContents(walker.currentNode);
-      texts.push({ text: textContent, isClipped: isClipped(range.getBoundingClientRect(), parentElement) });
+      const wordBounds = [...textContent.matchAll(/\S+/g)].map((match) => getWordBounds(walker.currentNode, match));
+      texts.push({ text: textContent, isClipped: wordBounds.some((bounds) => isClipped(bounds, parentElement)) });
     }
   }
   return texts;
