@@ -7,10 +7,11 @@ from random import Random
 from PIL import Image
 
 
-def create_scan(seed: str, *, size_bytes: int = 500_000) -> bytes:
-    """Return an incompressible PNG of about `size_bytes` that is particular to `seed`."""
+def create_scan(seed: str, *, size_bytes: int = 500_000, file_format: str = "PNG") -> bytes:
+    """Return an incompressible PDF, JPEG or PNG of about `size_bytes`, whose pixels are determined by `seed`."""
     side_length = isqrt(size_bytes)
     image = Image.frombytes("L", (side_length, side_length), Random(seed).randbytes(side_length**2))
     stream = BytesIO()
-    image.save(stream, "PNG", compress_level=0)
+    # With these options, every format takes about one byte a pixel.
+    image.save(stream, file_format, compress_level=0, quality=95)
     return stream.getvalue()

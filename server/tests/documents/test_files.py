@@ -1,6 +1,8 @@
 import errno
 import os
 import re
+import tracemalloc
+import zlib
 from io import BytesIO
 from urllib.parse import unquote
 from zipfile import ZipFile
@@ -8,6 +10,8 @@ from zipfile import ZipFile
 import pytest
 from PIL import ExifTags, Image
 
+from dev.scans import create_scan
+from heshu.documents.file_storage import store_file
 from heshu.documents.file_validation import MAX_FILE_BYTES
 from tests.documents.helpers import (
     PDF_CONTENT,
@@ -19,6 +23,17 @@ from tests.documents.helpers import (
     post_document,
 )
 from tests.helpers import get_error
+
+LARGE_FILE_BYTES = 8_000_000
+PNG_SIGNATURE_AND_HEADER = create_image("PNG")[:33]
+
+
+def encode_png_chunk(chunk_type, data=b""):
+    return len(data).to_bytes(4) + chunk_type + data + zlib.crc32(chunk_type + data).to_bytes(4)
+
+
+def create_png(*chunks):
+    return PNG_SIGNATURE_AND_HEADER + b"".join(chunks) + encode_png_chunk(b"IEND")
 
 
 def create_padded_jpeg(size_bytes):
@@ -41,6 +56,15 @@ def create_zipped_pdf():
 def create_linearized_pdf(*, stated_size_bytes):
     header, body = PDF_CONTENT.split(b"\n", 1)
     return b"\n".join([header, b"99 0 obj <</Linearized 1/L %d/N 1>> endobj" % stated_size_bytes, body])
+
+
+def measure_peak_allocation(operation):
+    tracemalloc.start()
+    try:
+        operation()
+        return tracemalloc.get_traced_memory()[1]
+    finally:
+        tracemalloc.stop()
 
 
 @pytest.mark.parametrize(
@@ -97,6 +121,12 @@ async def test_file_that_a_viewer_opens_is_stored_unchanged(sender_client, staff
         pytest.param(create_pdf(page_count=0), (422, "file_damaged"), id="pdf without pages"),
         pytest.param(create_image("JPEG")[:1500], (422, "file_damaged"), id="truncated jpeg"),
         pytest.param(create_image("PNG")[:1500], (422, "file_damaged"), id="truncated png"),
+        pytest.param(create_png(), (422, "file_damaged"), id="png without pixels"),
+        pytest.param(
+            create_png(encode_png_chunk(b"IDAT", b"intact").replace(b"intact", b"broken")),
+            (422, "file_damaged"),
+            id="png with a wrong checksum",
+        ),
         pytest.param(create_pdf(user_password="secret"), (422, "file_password_protected"), id="password"),
         pytest.param(
             create_pdf(user_password="").replace(b"/Standard", b"/Adobe.PubSec"),
@@ -122,6 +152,24 @@ async def test_file_over_20_mb_is_rejected(sender_client, staff_client):
     file = ("a.jpg", create_padded_jpeg(MAX_FILE_BYTES + 1))
 
     assert get_error(await post_document(sender_client, [staff_client], file=file)) == (413, "file_too_large")
+
+
+@pytest.mark.parametrize(
+    "create_content",
+    [
+        pytest.param(lambda: create_scan("large", size_bytes=LARGE_FILE_BYTES, file_format="PDF"), id="pdf"),
+        pytest.param(lambda: create_scan("large", size_bytes=LARGE_FILE_BYTES, file_format="JPEG"), id="jpeg"),
+        pytest.param(lambda: create_png(encode_png_chunk(b"IDAT", bytes(LARGE_FILE_BYTES))), id="png of one chunk"),
+    ],
+)
+def test_file_is_stored_without_being_read_whole(tmp_path, create_content):
+    upload_path = tmp_path / "upload"
+    upload_path.write_bytes(create_content())
+
+    with upload_path.open("rb") as stream:
+        peak_bytes = measure_peak_allocation(lambda: store_file(tmp_path, stream=stream, name="扫描件"))
+
+    assert peak_bytes < LARGE_FILE_BYTES / 4
 
 
 async def test_image_over_the_pixel_limit_is_rejected(sender_client, staff_client, monkeypatch):

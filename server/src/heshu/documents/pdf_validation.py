@@ -1,7 +1,9 @@
 """Validation of a PDF with PDFium, the engine of the Android viewer, so that both tolerate the same defects."""
 
+import ctypes
 import re
 import threading
+from typing import BinaryIO
 
 from pypdfium2 import PdfDocument, PdfiumError
 from pypdfium2 import raw as pdfium
@@ -13,35 +15,53 @@ from heshu.documents.errors import DocumentErrorCode
 _PDF_SIGNATURE = re.compile(rb"(?!PK\x03\x04|Rar!).{0,1024}%PDF-", re.DOTALL)
 # A linearized ("fast web view") PDF states its size in its first object.
 _LINEARIZED_SIZE = re.compile(rb".{0,1024}/Linearized[^>]{0,1024}/L\s+(\d{1,12})", re.DOTALL)
+# Whitespace can follow the end marker.
+_TRAILER_BYTES = 64 * 1024
 
 # PDFium is not thread-safe, even across documents.
 _pdfium_lock = threading.Lock()
 
 
-def has_pdf_signature(content: bytes) -> bool:
-    return _PDF_SIGNATURE.match(content) is not None
+def has_pdf_signature(header: bytes) -> bool:
+    return _PDF_SIGNATURE.match(header) is not None
 
 
-def check_pdf(content: bytes) -> None:
-    _check_linearized_size(content)
-    with _pdfium_lock, _open_pdf(content) as document:
+def check_pdf(stream: BinaryIO, *, header: bytes, size_bytes: int) -> None:
+    _check_linearized_size(stream, header=header, size_bytes=size_bytes)
+    # PDFium reads through `file_access` until the document is closed, so this reference must outlive it.
+    file_access = _create_file_access(stream, size_bytes=size_bytes)
+    with _pdfium_lock, _open_pdf(file_access) as document:
         _check_pages(document)
 
 
-def _check_linearized_size(content: bytes) -> None:
+def _check_linearized_size(stream: BinaryIO, *, header: bytes, size_bytes: int) -> None:
     """A truncated linearized PDF still opens, without the content of its later pages."""
-    match = _LINEARIZED_SIZE.match(content)
+    match = _LINEARIZED_SIZE.match(header)
+    stream.seek(max(size_bytes - _TRAILER_BYTES, 0))
     # An editor can shrink a complete file and leave its stated size unchanged.
-    has_end_marker = content.rstrip().endswith(b"%%EOF")
-    if match and len(content) < int(match[1]) and not has_end_marker:
+    has_end_marker = stream.read().rstrip().endswith(b"%%EOF")
+    if match and size_bytes < int(match[1]) and not has_end_marker:
         raise InvalidInputError(
-            DocumentErrorCode.FILE_DAMAGED, f"file is a PDF with size_bytes={len(content)}, expected {int(match[1])}"
+            DocumentErrorCode.FILE_DAMAGED, f"file is a PDF with size_bytes={size_bytes}, expected {int(match[1])}"
         )
 
 
-def _open_pdf(content: bytes) -> PdfDocument:
-    # For a PDF without pages, `PdfDocument(content)` would report the error code of an earlier file.
-    handle = pdfium.FPDF_LoadMemDocument64(content, len(content), None)
+def _create_file_access(stream: BinaryIO, *, size_bytes: int) -> pdfium.FPDF_FILEACCESS:
+    def read_block(_parameter: None, offset: int, buffer: ctypes.c_void_p, block_bytes: int) -> bool:
+        stream.seek(offset)
+        block = stream.read(block_bytes)
+        ctypes.memmove(buffer, block, len(block))
+        return len(block) == block_bytes
+
+    file_access = pdfium.FPDF_FILEACCESS(m_FileLen=size_bytes)
+    callback_type = type(file_access.m_GetBlock)
+    file_access.m_GetBlock = callback_type(read_block)
+    return file_access
+
+
+def _open_pdf(file_access: pdfium.FPDF_FILEACCESS) -> PdfDocument:
+    # For a PDF without pages, `PdfDocument(stream)` would report the error code of an earlier file.
+    handle = pdfium.FPDF_LoadCustomDocument(file_access, None)
     if handle:
         return PdfDocument(handle)
     error_code = pdfium.FPDF_GetLastError()
