@@ -18,7 +18,8 @@ interface RenderedText {
 /** Runs in the browser. Text is clipped if it crosses the side of a box that neither scrolls nor shows an ellipsis. */
 function listRenderedTexts(): RenderedText[] {
   function isClipped(textBounds: DOMRect, element: Element | null): boolean {
-    if (!element) {
+    // A decorative SVG, such as the tiled watermark, is cropped by design.
+    if (!element || element.closest('[aria-hidden="true"] > svg')) {
       return false;
     }
     const { overflowX, textOverflow, display } = getComputedStyle(element);
