@@ -97,6 +97,7 @@ export const radii = { small: 8, control: 10, card: 12, bottomSheet: 20, full: 9
 
 export const sizes = {
   minTouchTarget: 44,
+  minRegularWidth: 360,
   header: 48,
   button: 48,
   textInput: 56,

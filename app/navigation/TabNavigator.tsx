@@ -1,7 +1,7 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DirectoryScreen } from '@/app/directory/DirectoryScreen';
@@ -10,7 +10,7 @@ import { OverviewScreen } from '@/app/home/OverviewScreen';
 import { MeetingListScreen } from '@/app/meetings/MeetingListScreen';
 import { ProfileScreen } from '@/app/profile/ProfileScreen';
 import { Icon, Typography } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useHomeSummary } from '@/hooks/home/useHomeSummary';
 import { useRejectedActionCount } from '@/hooks/offline/useActionQueue';
 import type { TabRoutes } from '@/types/navigation';
@@ -31,17 +31,22 @@ function getTabOptions(
     tabBarIcon: ({ focused }) => (
       <Icon name={focused ? icon : `${icon}-outline`} size={24} color={focused ? 'primaryText' : 'textSecondary'} />
     ),
-    tabBarLabel: ({ focused }) => (
-      <Typography
-        variant="badgeCount"
-        color={focused ? 'primaryText' : 'textSecondary'}
-        allowFontScaling={false}
-        style={[styles.label, !focused && styles.inactiveLabel]}
-      >
-        {label}
-      </Typography>
-    ),
+    tabBarLabel: ({ focused }) => <TabLabel label={label} isSelected={focused} />,
   };
+}
+
+function TabLabel({ label, isSelected }: { label: string; isSelected: boolean }): ReactElement {
+  const isSmallPhone = useWindowDimensions().width < sizes.minRegularWidth;
+  return (
+    <Typography
+      variant="badgeCount"
+      color={isSelected ? 'primaryText' : 'textSecondary'}
+      allowFontScaling={false}
+      style={[styles.label, isSmallPhone && styles.smallLabel, !isSelected && styles.inactiveLabel]}
+    >
+      {label}
+    </Typography>
+  );
 }
 
 export function TabNavigator(): ReactElement {
@@ -82,6 +87,7 @@ export function TabNavigator(): ReactElement {
 const styles = StyleSheet.create({
   // The negative margin lets "Documents" use the item's padding on a 320-point screen.
   label: { flexShrink: 0, marginHorizontal: -spacing.md },
+  smallLabel: { fontSize: 11 },
   inactiveLabel: { fontWeight: '400' },
   badge: { end: -spacing.md, fontSize: 12, fontWeight: '600' },
 });

@@ -1,21 +1,23 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { radii, spacing } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
-interface ChipProps {
+interface ChipProps extends Pick<ViewProps, 'onLayout'> {
   label: string;
   isSelected: boolean;
   onPress: () => void;
   role?: 'button' | 'tab';
 }
 
-export function Chip({ label, isSelected, onPress, role = 'button' }: ChipProps): ReactElement {
+export function Chip({ label, isSelected, onPress, onLayout, role = 'button' }: ChipProps): ReactElement {
   const { colors } = useTheme();
+  const isNarrowScreen = useIsNarrowScreen();
   const fill = isSelected
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
     : { backgroundColor: colors.surfaceVariant, borderColor: colors.border };
@@ -24,9 +26,10 @@ export function Chip({ label, isSelected, onPress, role = 'button' }: ChipProps)
       role={role}
       aria-selected={role === 'tab' ? isSelected : undefined}
       onPress={() => onPress()}
+      onLayout={onLayout}
       style={styles.touchTarget}
     >
-      <View style={[styles.chip, fill]}>
+      <View style={[styles.chip, isNarrowScreen && styles.narrowChip, fill]}>
         <Typography variant="controlLabel" color={isSelected ? 'onPrimary' : 'textPrimary'} isStrong={isSelected}>
           {label}
         </Typography>
@@ -46,4 +49,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.full,
   },
+  narrowChip: { minWidth: 50, paddingHorizontal: spacing.md },
 });

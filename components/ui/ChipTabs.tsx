@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 import { Chip } from './Chip';
 import type { OptionProps } from './options';
@@ -11,16 +12,27 @@ interface ChipTabsProps<Value extends string> extends OptionProps<Value> {
   options: { value: Value; label: string; count?: number }[];
 }
 
-/** Filter tabs for a `Screen`'s `toolbar`. They scroll to the screen's edges when they do not fit. */
+/** Filter tabs for a `Screen`'s `toolbar`. When they do not fit, they scroll and keep the selected one in view. */
 export function ChipTabs<Value extends string>({ options, value, onChange }: ChipTabsProps<Value>): ReactElement {
+  const isNarrowScreen = useIsNarrowScreen();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [chipOffsets, setChipOffsets] = useState<Partial<Record<Value, number>>>({});
+  const selectedOffset = chipOffsets[value] ?? 0;
+
+  // Part of the previous chip stays visible, which shows that the row scrolls.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: Math.max(selectedOffset - sizes.minTouchTarget, 0) });
+  }, [selectedOffset]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       role="tablist"
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, isNarrowScreen && styles.narrowContent]}
     >
       {options.map((option) => (
         <Chip
@@ -29,6 +41,9 @@ export function ChipTabs<Value extends string>({ options, value, onChange }: Chi
           label={option.count ? `${option.label} ${option.count}` : option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setChipOffsets((offsets) => ({ ...offsets, [option.value]: layout.x }))
+          }
         />
       ))}
     </ScrollView>
@@ -38,4 +53,5 @@ export function ChipTabs<Value extends string>({ options, value, onChange }: Chi
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -spacing.xl, marginVertical: -spacing.xs },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl },
+  narrowContent: { gap: spacing.sm },
 });
