@@ -1,33 +1,8 @@
+import { maxLengths } from '@/services/api/generated/limits.gen';
+
 import { test } from './fixtures';
 import { getVisibleText, openTab, pressButton } from '../support/preview';
 import { matchStart, t } from '../support/translations';
-
-test('sign-in', async ({ page, openDemo, captureScreen }) => {
-  await openDemo();
-  await page.getByLabel(t('auth.phoneLabel')).fill('19900000099');
-  await pressButton(page, t('auth.requestCode'));
-  await page.getByRole('alert').waitFor();
-  await captureScreen('auth-not-registered');
-  await page.getByLabel(t('auth.phoneLabel')).fill('19900000003');
-  await pressButton(page, t('auth.requestCode'));
-  await page.getByRole('textbox', { name: t('auth.codeLabel') }).fill('4827');
-  await captureScreen('auth-code');
-  await page.getByRole('textbox', { name: t('auth.codeLabel') }).fill('482700');
-  await getVisibleText(page, '还可以再试').waitFor();
-  await captureScreen('auth-code-wrong');
-  await pressButton(page, t('auth.helpTitle'));
-  await captureScreen('auth-code-help');
-});
-
-test('sign-in after the code limit', async ({ page, openDemo, captureScreen }) => {
-  await openDemo();
-  const failure = { code: 'code_limit_reached', details: { retryAfterSeconds: 3000 } };
-  await page.route('**/auth/request-code', (route) => route.fulfill({ status: 429, json: failure }));
-  await page.getByLabel(t('auth.phoneLabel')).fill('19900000003');
-  await pressButton(page, t('auth.requestCode'));
-  await page.getByRole('alert').waitFor();
-  await captureScreen('auth-code-limit');
-});
 
 for (const role of ['leader', 'officeAdmin', 'affairsManager', 'driver'] as const) {
   test(`Home of ${role}`, async ({ page, openDemo, captureScreen }) => {
@@ -47,6 +22,29 @@ test.describe('in a new installation', () => {
     await getVisibleText(page, t('home.setup.departments.title')).waitFor();
     await captureScreen('home-first-run');
   });
+
+  test('the longest names', async ({ page, server, openApp, captureScreen }) => {
+    const agencyName = ''.padEnd(maxLengths.AgencySettingsUpdate.name, '云溪土家族苗族自治县人民政府');
+    await server.admin.api.patch('/agency/settings', { name: agencyName, supportPhone: '0571-88886666-123456' });
+    const department = await server.createDepartment(
+      ''.padEnd(maxLengths.DepartmentCreate.name, '县人力资源和社会保障局'),
+    );
+    const account = await server.createAccount({
+      name: ''.padEnd(maxLengths.PersonCreate.name, '阿卜杜热合曼·买买提'),
+      title: ''.padEnd(maxLengths.PersonCreate.title, '党组副书记兼常务副局长'),
+      departmentId: department.id,
+      isLeader: true,
+      roles: ['staff', 'officeAdmin', 'affairsManager'],
+    });
+    await openApp(account);
+    await getVisibleText(page, t('home.shortcuts')).waitFor();
+    await captureScreen('home-longest');
+    await openTab(page, t('tabs.profile'));
+    await captureScreen('profile-longest');
+    await openApp();
+    await getVisibleText(page, agencyName).waitFor();
+    await captureScreen('auth-longest');
+  });
 });
 
 test('profile', async ({ page, openDemo, captureScreen }) => {
@@ -55,7 +53,10 @@ test('profile', async ({ page, openDemo, captureScreen }) => {
   await captureScreen('profile');
   await pressButton(page, matchStart('profile.appearance'));
   await captureScreen('profile-appearance');
-  await pressButton(page, '关闭');
+  await pressButton(page, t('common.close'));
+  await pressButton(page, t('profile.signOut'));
+  await captureScreen('profile-sign-out');
+  await pressButton(page, t('common.cancel'));
   await pressButton(page, matchStart('profile.about'));
   await captureScreen('profile-about');
 });

@@ -10,13 +10,11 @@ import { matchStart, t } from '../support/translations';
 
 test('notifications', async ({ page, server, openDemo, captureScreen, captureQueryStates }) => {
   await openDemo('leader');
-  await getVisibleText(page, t('home.shortcuts')).waitFor();
-  await captureScreen('notifications-bell');
-  await pressButton(page, /^消息，/);
+  await pressButton(page, matchStart('notifications.buttonLabel'));
   await captureScreen('notifications-list');
   await captureQueryStates('notifications-list');
   await openPreview(page, server, await server.createAccount());
-  await pressButton(page, /^消息，/);
+  await pressButton(page, matchStart('notifications.buttonLabel'));
   await captureScreen('notifications-empty');
 });
 
@@ -24,41 +22,46 @@ test('download of pending documents', async ({ page, openDemo, captureScreen }) 
   await openDemo('leader');
   await openTab(page, t('tabs.documents'));
   await pressButton(page, t('offline.download.label'));
-  await getVisibleText(page, /^已下载/).waitFor();
+  await getVisibleText(page, matchStart('offline.download.completed')).waitFor();
   await captureScreen('offline-downloaded');
 });
 
 test('queued actions', async ({ page, server, openDemo, captureScreen }) => {
   const account = (await openDemo('driver'))!;
-  const fields = { title: '春运期间行车安全教育会', startAt: getFutureInstant(0.05) };
+  const fields = { title: '春运期间行车安全教育会', startAt: getFutureInstant(0.2) };
   const meeting = await sendMeeting(server, [account], fields);
   await page.reload();
   await getVisibleText(page, meeting.title).waitFor();
   await waitForStoredQuery(page, 'listMenus');
   await openActionQueue(page);
   await captureScreen('offline-queue-empty');
-  await pressButton(page, '返回');
+  await pressButton(page, t('common.back'));
 
   await disconnect(page);
   await openTab(page, t('tabs.home'));
-  await pressButton(page, '参加');
+  await pressButton(page, t('meetings.response.attendButton.unconfirmed'));
+  await page.getByRole('status').waitFor();
+  await captureScreen('offline-home');
   await pressButton(page, matchStart('dining.title'));
-  await pressButton(page, /^(订餐|已订)：/);
-  await pressButton(page, '返回');
+  await pressButton(page, matchStart('dining.bookLabel'));
+  await pressButton(page, t('common.back'));
   await openTab(page, t('tabs.profile'));
   await captureScreen('offline-profile');
-  await pressButton(page, '退出登录');
+  await pressButton(page, t('profile.signOut'));
   await captureScreen('offline-sign-out');
   await pressButton(page, t('common.cancel'));
   await openActionQueue(page);
   await captureScreen('offline-queue');
+  await pressButton(page, t('common.delete'));
+  await captureScreen('offline-queue-delete');
+  await pressButton(page, t('common.cancel'));
 
   await server.admin.api.post(`/meetings/${meeting.id}/amend`, { startAt: getFutureInstant(2) });
   await reconnect(page);
   await getVisibleText(page, t('offline.queue.rejected')).waitFor();
-  await page.getByRole('status').waitFor({ state: 'hidden' });
+  await captureScreen('offline-rejection-toast');
   await captureScreen('offline-queue-rejected');
-  await pressButton(page, '返回');
+  await pressButton(page, t('common.back'));
   await captureScreen('offline-profile-rejected');
 });
 
@@ -70,16 +73,16 @@ test.describe('with the longest texts', () => {
     const account = await server.createAccount();
     await createRouting(server.admin, [account], { title, urgency: 'urgent' });
     await openApp(account);
-    await pressButton(page, /^消息，/);
+    await pressButton(page, matchStart('notifications.buttonLabel'));
     await captureScreen('notifications-longest');
-    await pressButton(page, '返回');
+    await pressButton(page, t('common.back'));
 
     await waitForStoredQuery(page, 'getDirectory');
     await disconnect(page);
     await openRoutingForm(page);
     await attachFile(page, { ...PDF_FILE, name: `${title}.pdf` });
     await addRecipients(page, [server.admin.name]);
-    await pressButton(page, `发送给${server.admin.name}`);
+    await pressButton(page, t('documents.form.sendTo', { name: server.admin.name }));
     await getVisibleText(page, t('common.waitingToSync')).waitFor();
     await openActionQueue(page);
     await page.getByRole('status').waitFor({ state: 'hidden' });
