@@ -35,6 +35,25 @@ test('a row of the list opens its trip and is no longer unread', async ({ page, 
   await expect(getVisibleText(page, '没有未读消息')).toBeVisible();
 });
 
+test('a notification opened offline is read at once, and on the server after a reconnect', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  await sendMeeting(server, [account]);
+  await openApp(account);
+  await waitForStoredQuery(page, 'listNotifications');
+  await disconnect(page);
+  await pressButton(page, '消息，1 条未读');
+
+  await pressButton(page, /^您有新的会议通知/);
+  await pressButton(page, '返回');
+
+  await expect(getVisibleText(page, '没有未读消息')).toBeVisible();
+  await reconnect(page);
+  await expect.poll(async () => (await account.api.get('/notifications/unread')).data).toEqual([]);
+});
+
 test('"Mark all read" clears the count on Home', async ({ page, server, openApp }) => {
   await createRouting(server.admin, [account]);
   await sendMeeting(server, [account]);

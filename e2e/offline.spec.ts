@@ -28,7 +28,7 @@ test.beforeEach(async ({ server }) => {
 
 /** Answer the next meeting on Home without a connection. */
 async function attendOffline(page: Page) {
-  await waitForStoredQuery(page, 'getHome');
+  await waitForStoredQuery(page, 'listMeetings', 'unconfirmed');
   await disconnect(page);
   await pressButton(page, '参加');
   await getVisibleText(page, '待同步').waitFor();
@@ -171,6 +171,17 @@ test.describe('after a restart without a connection', () => {
     await expect(getVisibleText(page, '没有待同步的操作')).toBeVisible();
     expect((await signer.api.get('/documents?tab=toSign')).data.items).toMatchObject([{ fileName: '值班通知.pdf' }]);
   });
+});
+
+test('a waiting answer clears the count on Home, the tab badge and the bell', async ({ page, server, openApp }) => {
+  await sendMeeting(server, [account]);
+  await openApp(account);
+
+  await attendOffline(page);
+
+  await expect(page.getByRole('button', { name: '0 待确认会议' })).toBeVisible();
+  await expect(page.getByRole('tab', { name: '会议', exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: '消息，0 条未读' })).toBeVisible();
 });
 
 test('a rejected action shows its reason until it is deleted', async ({ page, server, openApp }) => {

@@ -6,17 +6,33 @@ import { NotificationRow } from '@/components/notifications/NotificationRow';
 import { EmptyState, QueryView, Row, Screen, TextButton, Typography, VirtualListCard } from '@/components/ui';
 import { dividerInsets, sizes } from '@/constants/theme';
 import {
+  useIsUnread,
   useMarkAllRead,
   useNotifications,
   useOpenNotification,
   useUnreadCount,
 } from '@/hooks/notifications/useNotifications';
+import type { NotificationResponse } from '@/services/api/generated';
 import { formatBadgeCount } from '@/utils/badgeCount';
 
 export function NotificationListScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useNotifications();
   const openNotification = useOpenNotification();
+  const isUnread = useIsUnread();
+
+  function renderRow(notification: NotificationResponse): ReactElement {
+    const { id, kind, subjectId } = notification;
+    const target = { kind, subjectId, notificationId: isUnread(notification) ? id : undefined };
+    return (
+      <NotificationRow
+        notification={notification}
+        isUnread={isUnread(notification)}
+        onPress={() => openNotification(target)}
+      />
+    );
+  }
+
   return (
     <Screen title={t('notifications.title')}>
       <QueryView query={query}>
@@ -27,12 +43,7 @@ export function NotificationListScreen(): ReactElement {
             header={notifications.length > 0 ? <UnreadHeader /> : undefined}
             keyExtractor={(notification) => notification.id}
             dividerInset={dividerInsets.avatar}
-            renderRow={(notification) => (
-              <NotificationRow
-                notification={notification}
-                onPress={() => openNotification({ ...notification, notificationId: notification.id })}
-              />
-            )}
+            renderRow={renderRow}
             emptyState={
               <EmptyState
                 icon="notifications-outline"

@@ -17,15 +17,15 @@ const SUBJECT_ICONS = {
 
 interface NotificationRowProps {
   notification: NotificationResponse;
+  isUnread: boolean;
   onPress: () => void;
 }
 
-export function NotificationRow({ notification, onPress }: NotificationRowProps): ReactElement {
+export function NotificationRow({ notification, isUnread, onPress }: NotificationRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatInstant } = useDateFormatter();
   const subjectType = getSubjectType(notification.kind);
-  const isUnread = !notification.readAt;
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <IconContainer {...SUBJECT_ICONS[subjectType]} />

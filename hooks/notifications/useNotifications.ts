@@ -1,7 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery, useMutation, useQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
-import { markAllNotificationsRead, markNotificationRead, type NotificationResponse } from '@/services/api/generated';
+import { useEnqueueAction, useWaitingActions } from '@/hooks/offline/useActionQueue';
+import { markAllNotificationsRead, type NotificationResponse, type UnreadNotification } from '@/services/api/generated';
 import {
   listNotificationsInfiniteOptions,
   listUnreadNotificationsOptions,
@@ -15,24 +17,35 @@ export function useNotifications(): UseInfiniteQueryResult<NotificationResponse[
   return useInfiniteQuery({ ...listNotificationsInfiniteOptions(), ...pagingOptions, select: flattenPages });
 }
 
-/** The count stops at 100. */
-export function useUnreadCount(): number {
-  return useQuery(listUnreadNotificationsOptions()).data?.length ?? 0;
+/** Return the predicate for notifications that are unread, and that no waiting action opens or resolves. */
+export function useIsUnread(): (notification: UnreadNotification & { readAt?: string | null }) => boolean {
+  const openedIds = useWaitingActions('markNotificationRead').map(({ payload }) => payload.notificationId);
+  const resolvedSubjectIds = [
+    ...useWaitingActions('markStepRead').map(({ payload }) => payload.documentId),
+    ...useWaitingActions('respondToMeeting').map(({ payload }) => payload.meetingId),
+    ...useWaitingActions('cancelVehicleRequest').map(({ payload }) => payload.requestId),
+    ...useWaitingActions('completeVehicleRequest').map(({ payload }) => payload.requestId),
+  ];
+  return ({ id, subjectId, readAt }) => !readAt && !openedIds.includes(id) && !resolvedSubjectIds.includes(subjectId);
 }
 
+/** The count stops at 100. */
+export function useUnreadCount(): number {
+  const isUnread = useIsUnread();
+  return useQuery(listUnreadNotificationsOptions()).data?.filter(isUnread).length ?? 0;
+}
+
+/** Online-only, because a later replay would also mark the notifications that arrived in the meantime. */
 export function useMarkAllRead(): () => void {
   const { mutate } = useMutation({ mutationFn: () => markAllNotificationsRead() });
   return () => mutate();
 }
 
-/** Return the function that opens a notification's subject. Without a connection the notification stays unread. */
+/** Return the function that opens a notification's subject, and marks `notificationId` as read if it is given. */
 export function useOpenNotification(): (target: NotificationTarget) => void {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const markRead = useMutation({
-    // The unread mark that remains is the only sign of a failure.
-    meta: { showsErrorInline: true },
-    mutationFn: (notificationId: string) => markNotificationRead({ path: { notification_id: notificationId } }),
-  });
+  const enqueueAction = useEnqueueAction();
 
   // `navigate` would reuse an open screen of the same name, together with the input typed there.
   function pushScreen<Name extends keyof StackRoutes>(name: Name, params: StackRoutes[Name]): void {
@@ -41,7 +54,8 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
 
   return ({ kind, subjectId, notificationId }) => {
     if (notificationId) {
-      markRead.mutate(notificationId);
+      const subject = t(`notifications.kinds.${kind}`);
+      void enqueueAction({ type: 'markNotificationRead', payload: { notificationId }, subject });
     }
     switch (getSubjectType(kind)) {
       case 'document':

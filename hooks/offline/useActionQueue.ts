@@ -3,7 +3,12 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/hooks/useServices';
 import { showError } from '@/services/feedback';
-import { selectWaitingActions, type ActionQueue, type QueuedAction } from '@/services/offline/actionQueue';
+import {
+  selectWaitingActions,
+  type ActionQueue,
+  type OverlaidActions,
+  type QueuedAction,
+} from '@/services/offline/actionQueue';
 import type { ActionType } from '@/services/offline/actions';
 
 /** The returned function shows an error and rejects if the action cannot be stored, so that a form stays open. */
@@ -25,11 +30,16 @@ export function useRejectedActionCount(): number {
   return useStore(useServices().actionQueue.store, ({ actions }) => actions.filter(({ failure }) => failure).length);
 }
 
-/** Return the actions of one type, oldest first, that a screen overlays on the server's data. */
-export function useWaitingActions<Type extends ActionType>(type: Type): QueuedAction<Type>[] {
+export function useOverlaidActions(): OverlaidActions {
   const actions = useQueuedActions();
   const deliveredActions = useStore(useServices().actionQueue.store, (state) => state.deliveredActions);
-  return useMemo(() => selectWaitingActions({ actions, deliveredActions }, type), [actions, deliveredActions, type]);
+  return useMemo(() => ({ actions, deliveredActions }), [actions, deliveredActions]);
+}
+
+/** Return the actions of one type, oldest first, that a screen overlays on the server's data. */
+export function useWaitingActions<Type extends ActionType>(type: Type): QueuedAction<Type>[] {
+  const queue = useOverlaidActions();
+  return useMemo(() => selectWaitingActions(queue, type), [queue, type]);
 }
 
 /** Return the uploaded share of the action's attachment from 0 to 1, or null while it is not being sent. */

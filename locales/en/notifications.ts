@@ -36,3 +36,7 @@ export const notifications: Translation<typeof source.notifications> = {
     driver_unassigned: 'You no longer drive a trip',
   },
 };
+
+export const notificationsActionNames: Translation<typeof source.notificationsActionNames> = {
+  markNotificationRead: 'Mark notification read',
+};

@@ -7,7 +7,7 @@ import { directory, directoryErrors } from './directory';
 import { documents, documentsActionNames, documentsErrors } from './documents';
 import { home } from './home';
 import { meetings, meetingsActionNames, meetingsErrors } from './meetings';
-import { notifications } from './notifications';
+import { notifications, notificationsActionNames } from './notifications';
 import { offline } from './offline';
 import { personnel, personnelErrors } from './personnel';
 import { profile } from './profile';
@@ -34,7 +34,13 @@ export const zhCN = {
   profile,
   sms,
   vehicles,
-  actionNames: { ...diningActionNames, ...documentsActionNames, ...meetingsActionNames, ...vehiclesActionNames },
+  actionNames: {
+    ...diningActionNames,
+    ...documentsActionNames,
+    ...meetingsActionNames,
+    ...notificationsActionNames,
+    ...vehiclesActionNames,
+  },
   errors: {
     ...clientErrors,
     ...commonErrors,

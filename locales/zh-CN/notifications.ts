@@ -35,3 +35,5 @@ export const notifications = {
     driver_unassigned: '您的出车任务已取消',
   } satisfies Record<NotificationKind, string>,
 };
+
+export const notificationsActionNames = { markNotificationRead: '消息标为已读' };

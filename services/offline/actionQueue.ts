@@ -32,6 +32,8 @@ interface ActionQueueState {
   uploadProgress: { actionId: string; fraction: number } | null;
 }
 
+export type OverlaidActions = Pick<ActionQueueState, 'actions' | 'deliveredActions'>;
+
 export interface ActionQueue {
   store: StoreApi<ActionQueueState>;
   /** Switch to the stored queue of the session's person, or to none. A request in flight is aborted. */
@@ -51,7 +53,7 @@ function excludeActions(actions: QueuedAction[], excludedActions: QueuedAction[]
 
 /** Return the actions of one type whose effect the cached server data does not show yet, oldest first. */
 export function selectWaitingActions<Type extends ActionType>(
-  { actions, deliveredActions }: Pick<ActionQueueState, 'actions' | 'deliveredActions'>,
+  { actions, deliveredActions }: OverlaidActions,
   type: Type,
 ): QueuedAction<Type>[] {
   // An action is in both lists while its removal is being stored.

@@ -8,6 +8,7 @@ import type {
   MenuListResponse,
   MenuResponse,
   NotificationPage,
+  UnreadNotification,
   VehicleRequestPage,
 } from '@/services/api/generated';
 import type { NewAction } from '@/services/offline/actionQueue';
@@ -66,14 +67,20 @@ export async function createScenario(server: TestServer) {
     return postAsManager(`/vehicle-requests/${request.id}/approve`, { vehicleId: vehicle.id, driverId: driver.id });
   }
 
+  async function fetchUnreadNotifications() {
+    return (await account.api.get<UnreadNotification[]>('/notifications/unread')).data;
+  }
+
   const document = await routeDocument();
   const meeting = await sendMeeting();
   const assignedRequest = await assignVehicleRequest();
   const menuDate = shiftIsoDate(Date.now(), 2 + scenarioNumber);
   const menu: MenuResponse = await postAsManager('/menus', { date: menuDate, meal: 'lunch', items: ['红烧排骨'] });
+  const [notification] = await fetchUnreadNotifications();
 
   const actions = {
-    setMealBooking: (state: BookingState = 'booked') => buildAction('setMealBooking', { menuId: menu.id, state }),
+    setMealBooking: (state: BookingState = 'booked', menuId = menu.id) =>
+      buildAction('setMealBooking', { menuId, state }),
     markStepRead: ({ id, steps } = document) => buildAction('markStepRead', { documentId: id, stepId: steps[0].id }),
     forwardDocument: () => buildAction('forwardDocument', { documentId: document.id, personIds: [colleague.id] }),
     sendDocument: (title = '请示') => ({
@@ -84,6 +91,7 @@ export async function createScenario(server: TestServer) {
       const precondition = { startAt: meeting.startAt, place: meeting.place, responseId };
       return buildAction('respondToMeeting', { meetingId: meeting.id, status, precondition });
     },
+    markNotificationRead: (notificationId = notification.id) => buildAction('markNotificationRead', { notificationId }),
     createVehicleRequest: (destination = '石桥镇') =>
       buildAction('createVehicleRequest', buildVehicleRequestFields(destination)),
     cancelVehicleRequest: (requestId: string) => buildAction('cancelVehicleRequest', { requestId }),
@@ -115,6 +123,7 @@ export async function createScenario(server: TestServer) {
         ...(await fetchVehicleRequests('requester', 'closed')),
       ],
       drivenRequests: await fetchVehicleRequests('driver', 'closed'),
+      unreadNotifications: (await fetchUnreadNotifications()).map(({ kind }) => kind),
       colleagueNotifications: notifications.data.items.map(({ kind }) => kind),
     };
   }
@@ -126,6 +135,7 @@ export async function createScenario(server: TestServer) {
     document,
     meeting,
     menu,
+    notification,
     assignedRequest,
     actions,
     routeDocument,

@@ -185,3 +185,12 @@ test.each([
 test('the retry delay doubles up to one minute', () => {
   expect([0, 1, 2, 5, 100].map(getRetryDelayMs)).toEqual([2_000, 4_000, 8_000, 60_000, 60_000]);
 });
+
+test('marking a deleted notification as read is not reported as a rejection', async () => {
+  const { phone, scenario } = fixture;
+  await phone.enqueueAction(scenario.actions.markNotificationRead(crypto.randomUUID()));
+
+  await phone.replayQueue();
+
+  expect(phone.getQueuedActions()).toEqual([]);
+});

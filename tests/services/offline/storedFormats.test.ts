@@ -22,6 +22,7 @@ function getPlaceholderValues(scenario: Scenario): Record<string, string> {
     menuId: scenario.menu.id,
     newDocumentId: crypto.randomUUID(),
     newRequestId: crypto.randomUUID(),
+    notificationId: scenario.notification.id,
     stepId: scenario.document.steps[0].id,
     requestEndAt: getInstantAfterHours(2),
     requestStartAt: getInstantAfterHours(1),
