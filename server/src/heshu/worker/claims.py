@@ -4,14 +4,31 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import case, or_, select, update
+from sqlalchemy import bindparam, case, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.agency.settings import get_agency_settings
 from heshu.auth.codes import format_code_sms, issue_code
 from heshu.core.context import AppContext
+from heshu.core.database import NOW_PARAMETER
 from heshu.sms.models import SmsFailureReason, SmsKind, SmsLog, SmsStatus
 from heshu.sms.text import add_signature
+
+_NEXT_SMS = (
+    select(SmsLog.id)
+    .where(SmsLog.status == SmsStatus.QUEUED, SmsLog.claimed_at.is_(None), SmsLog.expires_at > NOW_PARAMETER)
+    .order_by((SmsLog.kind == SmsKind.SIGN_IN_CODE).desc(), SmsLog.created_at)
+    .limit(bindparam("limit"))
+    .with_for_update(skip_locked=True)
+    .cte()
+)
+_CLAIM_STATEMENT = (
+    update(SmsLog)
+    .where(SmsLog.id == _NEXT_SMS.c.id)
+    .values(claimed_at=NOW_PARAMETER)
+    .returning(SmsLog)
+    .execution_options(synchronize_session=False)
+)
 
 
 @dataclass(frozen=True)
@@ -23,18 +40,9 @@ class ClaimedSms:
 
 async def claim_queued_sms(context: AppContext, *, limit: int) -> list[ClaimedSms]:
     """Claim up to `limit` unexpired messages: sign-in codes first, then the oldest."""
-    now = context.clock.get_time()
-    next_sms = (
-        select(SmsLog.id)
-        .where(SmsLog.status == SmsStatus.QUEUED, SmsLog.claimed_at.is_(None), SmsLog.expires_at > now)
-        .order_by((SmsLog.kind == SmsKind.SIGN_IN_CODE).desc(), SmsLog.created_at)
-        .limit(limit)
-        .with_for_update(skip_locked=True)
-        .cte()
-    )
-    statement = update(SmsLog).where(SmsLog.id == next_sms.c.id).values(claimed_at=now).returning(SmsLog)
+    parameters = {"now": context.clock.get_time(), "limit": limit}
     async with context.db_session_factory.begin() as db_session:
-        sms_logs = list(await db_session.scalars(statement.execution_options(synchronize_session=False)))
+        sms_logs = list(await db_session.scalars(_CLAIM_STATEMENT, parameters))
         # RETURNING does not keep the order of the CTE.
         sms_logs.sort(key=lambda sms_log: (sms_log.kind is not SmsKind.SIGN_IN_CODE, sms_log.created_at))
         return [

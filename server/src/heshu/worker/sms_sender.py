@@ -25,6 +25,9 @@ from heshu.worker.claims import ClaimedSms, claim_queued_sms
 
 POLL_INTERVAL_SECONDS = 0.2
 
+# The condition keeps a repeated write from undoing a delivery report.
+_RECORD_STATEMENT = update(SmsLog).where(SmsLog.sent_at.is_(None)).execution_options(synchronize_session=False)
+
 
 class SendResult(TypedDict, total=False):
     """The columns of `SmsLog` that one gateway call changes."""
@@ -111,8 +114,6 @@ async def _send_message(sms_gateway: SmsGateway, message: ClaimedSms, clock: Clo
 
 
 async def _record_results(context: AppContext, results: list[SendResult]) -> None:
-    # The condition keeps a repeated write from undoing a delivery report.
-    statement = update(SmsLog).where(SmsLog.sent_at.is_(None)).execution_options(synchronize_session=False)
     # `delete_queued_sms` also locks in `id` order, which prevents a deadlock.
     sorted_results = sorted(results, key=lambda result: result["id"])
-    await commit_with_retry(context, lambda db_session: db_session.execute(statement, sorted_results))
+    await commit_with_retry(context, lambda db_session: db_session.execute(_RECORD_STATEMENT, sorted_results))

@@ -19,6 +19,11 @@ from heshu.sms.transactions import commit_with_retry
 DELIVERED_STATE = "DELIVRD"
 INTERMEDIATE_STATE = "ACCEPTD"
 
+_INSERT_PARTS = insert(CmppPart)
+_UPSERT_PARTS = _INSERT_PARTS.on_conflict_do_update(
+    index_elements=["message_id"], set_={"provider_id": _INSERT_PARTS.excluded.provider_id}
+).returning(CmppPart)
+
 
 @dataclass
 class _Batch:
@@ -40,6 +45,8 @@ class PartRecorder:
         provider_id = message_ids[0]
         batch = self._next_batch
         batch.provider_ids_by_message_id |= dict.fromkeys(message_ids, provider_id)
+        # Responses arrive in bursts. Yielding to the event loop lets the rest of the burst join this batch.
+        await asyncio.sleep(0)
         async with self._commit_lock:
             if batch.parts is None:
                 self._next_batch = _Batch()
@@ -53,11 +60,7 @@ async def _insert_parts(db_session: AsyncSession, *, batch: _Batch, now: datetim
         {"message_id": message_id, "provider_id": provider_id, "created_at": now}
         for message_id, provider_id in batch.provider_ids_by_message_id.items()
     ]
-    statement = insert(CmppPart)
-    statement = statement.on_conflict_do_update(
-        index_elements=["message_id"], set_={"provider_id": statement.excluded.provider_id}
-    )
-    return list(await db_session.scalars(statement.returning(CmppPart), rows))
+    return list(await db_session.scalars(_UPSERT_PARTS, rows))
 
 
 async def record_part_report(db_session: AsyncSession, *, report: PartReport, now: datetime) -> list[CmppPart]:
