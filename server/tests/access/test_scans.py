@@ -59,7 +59,7 @@ async def test_sign_out_stops_only_the_pass_of_that_device(granted_client, creat
 
 
 async def test_pass_of_an_expired_sign_in_is_denied(granted_client, scan_token, clock):
-    idle_duration = timedelta(days=30)
+    idle_duration = timedelta(days=31)
     token = await create_token(granted_client, window_offset=idle_duration // timedelta(minutes=1))
 
     clock.advance_time(idle_duration)

@@ -8,7 +8,7 @@ from heshu.auth.models import AuthSession, SignInState, UnlistedPhoneRequest
 LIFETIMES = [
     (UnlistedPhoneRequest, timedelta(hours=1)),
     (SignInState, timedelta(days=1)),
-    (AuthSession, timedelta(days=30)),
+    (AuthSession, timedelta(days=31)),
 ]
 
 

@@ -21,7 +21,7 @@ async def test_list_has_only_own_devices_with_the_current_one_first(staff_client
 
 
 async def test_list_omits_an_expired_device(staff_client, create_client, clock):
-    clock.advance_time(timedelta(days=30))
+    clock.advance_time(timedelta(days=31))
     new_device_client = await create_client(staff_client.person)
 
     assert len(await list_auth_sessions(new_device_client)) == 1

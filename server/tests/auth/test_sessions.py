@@ -10,8 +10,16 @@ async def test_token_is_stored_hashed(staff_client, fetch_rows):
     assert auth_session.token_hash not in staff_client.headers["Authorization"]
 
 
-async def test_token_expires_after_30_days_without_use(staff_client, clock):
+async def test_token_lasts_30_days_from_a_use_that_was_not_recorded(staff_client, clock):
+    clock.advance_time(timedelta(hours=23))
+    await staff_client.get("/me")
     clock.advance_time(timedelta(days=30))
+
+    assert (await staff_client.get("/me")).status_code == 200
+
+
+async def test_token_expires_after_31_days_without_use(staff_client, clock):
+    clock.advance_time(timedelta(days=31))
 
     assert get_error(await staff_client.get("/me")) == (401, "unauthenticated")
 

@@ -35,7 +35,8 @@ def create_auth_session(db_session: AsyncSession, *, person: Person, device_name
 
 
 def build_unexpired_condition(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
-    return AuthSession.last_used_at > now - IDLE_TIMEOUT
+    # The latest use can be up to `LAST_USED_UPDATE_INTERVAL` later than `last_used_at`.
+    return AuthSession.last_used_at > now - (IDLE_TIMEOUT + LAST_USED_UPDATE_INTERVAL)
 
 
 _SESSION_BY_TOKEN_HASH = (
