@@ -9,8 +9,9 @@ import httpx
 import pytest
 
 from tests.helpers import get_body, get_error
+from tests.meetings.helpers import get_tally
 from tests.operations.deployment import DATABASE_POOL_SIZE, get_environment
-from tests.operations.helpers import check_sent_scans, upload_scan
+from tests.operations.helpers import check_sent_scans, send_upcoming_meeting, upload_scan
 from tests.sms.helpers import terminate_connections, wait_until
 
 CLIENT_COUNT = 4
@@ -135,3 +136,21 @@ async def test_backup_taken_during_uploads_restores_every_document(
     results = await check_sent_scans(client)
     assert results.keys() >= ids_before_backup
     assert all(results.values())
+
+
+async def test_restored_database_sends_only_the_sms_queued_after_the_restore(
+    settings, empty_settings, deployment, fake_gateway, admin_client, staff_client, tmp_path
+):
+    restored_meeting_url = await send_upcoming_meeting(admin_client, personIds=[admin_client.person_id])
+    await asyncio.to_thread(copy_installation, settings, empty_settings, tmp_path / "heshu.dump")
+    deployment.environment |= get_environment(empty_settings)
+    await deployment.start_web_process()
+    client = deployment.create_client(admin_client.headers)
+    await send_upcoming_meeting(client, personIds=[staff_client.person_id])
+
+    await deployment.start_worker()
+    await wait_until(lambda: fake_gateway.messages)
+
+    [restored_invitation] = (await get_tally(client, restored_meeting_url))["unconfirmedStaff"]
+    assert restored_invitation["smsStatus"] == "failed"
+    assert [message.phone for message in fake_gateway.messages] == [staff_client.person.phone]

@@ -23,7 +23,7 @@ POLL_INTERVAL_SECONDS = 0.2
 
 
 def fail_queued_sms() -> None:
-    """Fail every queued SMS. Run it after a restore: the messages in a backup's outbox may have been sent since."""
+    """Fail every queued SMS. Run it after restoring a disk snapshot, whose queued messages may have been sent."""
     failed_count = run_in_transaction(lambda db_session, _context: outbox.fail_queued_sms(db_session))
     typer.echo(f"Marked {failed_count} queued SMS as failed. Meeting notices can be retried from their tally.")
 

@@ -3,10 +3,15 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import Index, Numeric
+from sqlalchemy import Index, Numeric, Text, literal_column
 from sqlalchemy.orm import Mapped, mapped_column
 
 from heshu.core.database import Base, Entity
+
+# Changes when a dump is restored: another server has another system identifier, and a new table has a new OID.
+CURRENT_DATABASE_ID = literal_column(
+    "(pg_control_system()).system_identifier || '/' || 'sms_logs'::regclass::oid", Text
+)
 
 
 class SmsKind(StrEnum):
@@ -64,6 +69,8 @@ class SmsLog(Entity):
     provider_id: Mapped[str | None] = mapped_column(index=True)
     created_at: Mapped[datetime]
     expires_at: Mapped[datetime]
+    # The database in which the message was queued. No other sends it, because that one may already have.
+    database_id: Mapped[str] = mapped_column(server_default=CURRENT_DATABASE_ID)
     # Set, and committed, before the gateway is called.
     claimed_at: Mapped[datetime | None]
     # The latest attempt that found the gateway unavailable.

@@ -11,12 +11,15 @@ from heshu.agency.settings import get_agency_settings
 from heshu.auth.codes import format_code_sms, issue_code
 from heshu.core.context import AppContext
 from heshu.core.database import NOW_PARAMETER
-from heshu.sms.models import SmsFailureReason, SmsKind, SmsLog, SmsStatus
+from heshu.sms.models import CURRENT_DATABASE_ID, SmsFailureReason, SmsKind, SmsLog, SmsStatus
 from heshu.sms.text import add_signature
 
+# The subquery makes PostgreSQL evaluate the id once instead of for each row.
+_IS_RESTORED = SmsLog.database_id != select(CURRENT_DATABASE_ID).scalar_subquery()
+_MAY_HAVE_BEEN_SENT = or_(SmsLog.claimed_at.is_not(None), _IS_RESTORED)
 _NEXT_SMS = (
     select(SmsLog.id)
-    .where(SmsLog.status == SmsStatus.QUEUED, SmsLog.claimed_at.is_(None), SmsLog.expires_at > NOW_PARAMETER)
+    .where(SmsLog.status == SmsStatus.QUEUED, ~_MAY_HAVE_BEEN_SENT, SmsLog.expires_at > NOW_PARAMETER)
     .order_by((SmsLog.kind == SmsKind.SIGN_IN_CODE).desc(), SmsLog.created_at)
     .limit(bindparam("limit"))
     .with_for_update(skip_locked=True)
@@ -52,17 +55,18 @@ async def claim_queued_sms(context: AppContext, *, limit: int) -> list[ClaimedSm
 
 
 async def fail_unsendable_sms(db_session: AsyncSession, *, now: datetime) -> None:
-    """Fail expired messages and stale claims.
+    """Fail expired messages, stale claims and the messages of a restored outbox.
 
     The caller holds the worker lock and has no message in flight, so every remaining claim is stale.
     """
-    is_claimed = SmsLog.claimed_at.is_not(None)
     await db_session.execute(
         update(SmsLog)
-        .where(SmsLog.status == SmsStatus.QUEUED, or_(is_claimed, SmsLog.expires_at <= now))
+        .where(SmsLog.status == SmsStatus.QUEUED, or_(_MAY_HAVE_BEEN_SENT, SmsLog.expires_at <= now))
         .values(
             status=SmsStatus.FAILED,
-            failure_reason=case((is_claimed, SmsFailureReason.OUTCOME_UNKNOWN), else_=SmsFailureReason.EXPIRED),
+            failure_reason=case(
+                (_MAY_HAVE_BEEN_SENT, SmsFailureReason.OUTCOME_UNKNOWN), else_=SmsFailureReason.EXPIRED
+            ),
         )
     )
 
