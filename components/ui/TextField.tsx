@@ -110,6 +110,12 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multilineInput: { minHeight: 88, paddingTop: 10, lineHeight: typography.body.lineHeight, textAlignVertical: 'top' },
+  multilineInput: {
+    minHeight: 88,
+    paddingTop: 10,
+    paddingBottom: 10,
+    lineHeight: typography.body.lineHeight,
+    textAlignVertical: 'top',
+  },
   counter: { alignSelf: 'flex-end', paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
 });
