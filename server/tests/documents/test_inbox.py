@@ -44,17 +44,25 @@ async def test_second_page_continues_the_first(sender_client, staff_client):
         ("〔2027〕3号", ["值班通知"]),
         ("溪政办[2027]3号", ["值班通知"]),
         ("溪政办【2027】3号", ["值班通知"]),
-        ("晓雯", ["值班通知", "增长5%的报告"]),
-        ("晓雯 报告", ["增长5%的报告"]),
-        ("%", ["增长5%的报告"]),
+        ("晓雯", ["值班通知", "GDP增长5%的报告"]),
+        ("晓雯 报告", ["GDP增长5%的报告"]),
+        ("%", ["GDP增长5%的报告"]),
         ("_", []),
+        ("班", ["值班通知"]),
+        ("班值", []),
+        ("gdp", ["GDP增长5%的报告"]),
     ],
 )
-async def test_search_matches_title_reference_number_and_sender(sender_client, staff_client, search, expected_titles):
+@pytest.mark.parametrize("tab", ["toSign", "sent"])
+async def test_search_matches_title_reference_number_and_sender(
+    sender_client, staff_client, tab, search, expected_titles
+):
     await create_routing(sender_client, [staff_client], title="值班通知", referenceNumber="溪政办〔2027〕3号")
-    await create_routing(sender_client, [staff_client], title="增长5%的报告")
+    await create_routing(sender_client, [staff_client], title="GDP增长5%的报告")
 
-    assert [row["title"] for row in await list_tab(staff_client, "toSign", search=search)] == expected_titles
+    rows = await list_tab(sender_client if tab == "sent" else staff_client, tab, search=search)
+
+    assert sorted(row["title"] for row in rows) == sorted(expected_titles)
 
 
 async def test_home_counts_pending_and_overdue_tasks(sender_client, staff_client):

@@ -2,6 +2,7 @@
 
 from datetime import datetime
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.agency.models import AGENCY_SETTINGS_ID, AgencySettings
@@ -9,9 +10,11 @@ from heshu.agency.schemas import AgencySettingsResponse, AgencySettingsUpdate
 from heshu.audit.models import AuditAction
 from heshu.audit.recording import Actor, record_audit_event
 
+_SETTINGS_STATEMENT = select(AgencySettings)
+
 
 async def get_agency_settings(db_session: AsyncSession) -> AgencySettings:
-    return await db_session.get_one(AgencySettings, AGENCY_SETTINGS_ID)
+    return (await db_session.scalars(_SETTINGS_STATEMENT)).one()
 
 
 async def update_agency_settings(

@@ -33,6 +33,9 @@ class PagedQuery:
     """Reads the rows of `statement` by page. `sort_columns` must be non-null and unique together.
 
     An instance that is kept between requests builds its statements only once.
+
+    Given many joins, PostgreSQL may join a person's whole history before it sorts. To join only the page, pass the
+    joins as `row_statement`, and select only the last of `sort_columns` in `statement`.
     """
 
     def __init__(
@@ -41,13 +44,15 @@ class PagedQuery:
         *,
         sort_columns: Sequence[SQLColumnExpression[Any]],
         descending: bool,
+        row_statement: Select[*tuple[Any, ...]] | None = None,
     ) -> None:
+        self._statement = statement
+        self._row_statement = row_statement
+        self._sort_columns = sort_columns
         self._sort_labels: list[Label[Any]] = [
             column.label(f"sort_key_{index}") for index, column in enumerate(sort_columns)
         ]
         self._descending = descending
-        ordering = [column.desc() if descending else column.asc() for column in sort_columns]
-        self._first_page_statement = statement.add_columns(*self._sort_labels).order_by(*ordering).limit(_ROW_LIMIT)
 
     async def fetch_page(
         self, db_session: AsyncSession, *, cursor: str | None, parameters: BindParameters | None = None
@@ -62,10 +67,22 @@ class PagedQuery:
         return rows[:PAGE_SIZE], next_cursor
 
     @cached_property
+    def _first_page_statement(self) -> Select[*tuple[Any, ...]]:
+        return self._select_page(self._statement)
+
+    @cached_property
     def _next_page_statement(self) -> Select[*tuple[Any, ...]]:
         sort_key = tuple_(*self._sort_labels)
         cursor_key = tuple_(*(bindparam(label.name, type_=label.type) for label in self._sort_labels))
-        return self._first_page_statement.where(sort_key < cursor_key if self._descending else sort_key > cursor_key)
+        is_after_cursor = sort_key < cursor_key if self._descending else sort_key > cursor_key
+        return self._select_page(self._statement.where(is_after_cursor))
+
+    def _select_page(self, statement: Select[*tuple[Any, ...]]) -> Select[*tuple[Any, ...]]:
+        ordering = [column.desc() if self._descending else column.asc() for column in self._sort_columns]
+        statement = statement.order_by(*ordering).limit(_ROW_LIMIT)
+        if self._row_statement is not None:
+            statement = self._row_statement.where(self._sort_columns[-1].in_(statement)).order_by(*ordering)
+        return statement.add_columns(*self._sort_labels)
 
     def _encode_cursor(self, row: dict[str, Any]) -> str:
         return urlsafe_b64encode(to_json([row[label.name] for label in self._sort_labels])).decode()

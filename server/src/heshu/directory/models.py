@@ -37,6 +37,8 @@ class Person(Entity):
         # the person, which would deadlock a handover with a concurrent action on one of its documents.
         Index(None, "phone", unique=True, postgresql_where="phone IS NOT NULL"),
         Index(None, "department_id", "sort_order"),
+        # Home counts the active people from this index alone.
+        Index(None, "active"),
     )
 
     # Null after a handover has moved the number to the successor.

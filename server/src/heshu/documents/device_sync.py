@@ -5,34 +5,27 @@ from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
+from heshu.core.database import fetch_dicts
 from heshu.directory.models import Person
 from heshu.documents.models import Document, DocumentFile
 from heshu.documents.permissions import ACTIONABLE_STEPS, CAN_OPEN, get_viewer_parameters
-from heshu.documents.responses import build_document_response
+from heshu.documents.responses import FILE_COLUMNS, build_visible_fields
 from heshu.documents.schemas import PendingStepResponse
 
 MAX_PENDING_STEP_COUNT = 500
 
 
 async def list_pending_steps(db_session: AsyncSession, *, actor: Person, now: datetime) -> list[PendingStepResponse]:
-    result = await db_session.execute(
-        select(Document, ACTIONABLE_STEPS.c.id)
+    statement = (
+        select(Document.id, Document.due_at, *FILE_COLUMNS, ACTIONABLE_STEPS.c.id.label("step_id"))
+        .join(Document.file)
         .join(ACTIONABLE_STEPS, ACTIONABLE_STEPS.c.document_id == Document.id)
-        .options(joinedload(Document.file))
         .order_by(Document.due_at, Document.created_at)
-        .limit(MAX_PENDING_STEP_COUNT),
-        get_viewer_parameters(actor, now),
+        .limit(MAX_PENDING_STEP_COUNT)
     )
-    return [
-        PendingStepResponse(
-            step_id=step_id,
-            document_id=document.id,
-            **dict(build_document_response(document, file=document.file, can_open=True)),
-        )
-        for document, step_id in result
-    ]
+    rows = await fetch_dicts(db_session, statement, get_viewer_parameters(actor, now))
+    return [PendingStepResponse(document_id=row["id"], **build_visible_fields(row, can_open=True)) for row in rows]
 
 
 async def filter_accessible_ids(

@@ -1,25 +1,23 @@
 """The four tabs of a person's inbox."""
 
-import re
 from datetime import UTC, datetime
 from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, bindparam, case, func, literal, select, union
+from sqlalchemy import Select, SQLColumnExpression, bindparam, func, literal, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import Bundle
 
-from heshu.core.database import get_schema_columns
+from heshu.core.database import force_custom_plans, get_schema_columns
 from heshu.core.pagination import PagedQuery
 from heshu.directory.models import Person
 from heshu.documents.models import Document, DocumentFile, DoneEntry, StepAction
 from heshu.documents.permissions import ACTIONABLE_STEPS, CAN_OPEN, CAN_REASSIGN, get_viewer_parameters
-from heshu.documents.responses import build_document_response
+from heshu.documents.responses import FILE_COLUMNS, build_visible_fields
 from heshu.documents.schemas import DocumentPage, DocumentResponse, InboxTab
+from heshu.documents.search import build_history_search_condition, build_task_search_condition, get_search_parameters
 
-# Brackets separate terms, because the 〔〕 of a reference number are often typed as [], 【】 or （）.
-_SEARCH_TERM = re.compile(r"[^\s〔〕﹝﹞\[\]［］【】()（）]+")
+_HISTORY_TABS = (InboxTab.SENT, InboxTab.DONE)
 
 # Later than any `InputInstant`, so a document without a due date sorts last.
 _MAX_DUE_AT = datetime(2100, 1, 1, tzinfo=UTC)
@@ -37,48 +35,33 @@ TASKS = union(
     select(ACTIONABLE_STEPS.c.document_id, ACTIONABLE_STEPS.c.action),
     select(Document.id, literal(StepAction.SIGN.value)).where(CAN_REASSIGN),
 ).subquery()
-_FILE_COLUMNS: Bundle[Any] = Bundle(
-    "file", DocumentFile.name, DocumentFile.media_type, DocumentFile.size_bytes, DocumentFile.purged_at
-)
 
 
 async def list_documents(
     db_session: AsyncSession, *, tab: InboxTab, search_text: str, cursor: str | None, actor: Person, now: datetime
 ) -> DocumentPage:
-    search_terms = {f"term_{index}": term for index, term in enumerate(_SEARCH_TERM.findall(search_text))}
-    rows, next_cursor = await _build_list_query(tab, term_count=len(search_terms)).fetch_page(
-        db_session, cursor=cursor, parameters=get_viewer_parameters(actor, now) | search_terms
+    search_parameters = get_search_parameters(search_text)
+    if search_parameters and tab in _HISTORY_TABS:
+        await force_custom_plans(db_session)
+    rows, next_cursor = await _build_list_query(tab, term_count=len(search_parameters)).fetch_page(
+        db_session, cursor=cursor, parameters=get_viewer_parameters(actor, now) | search_parameters
     )
     restricted_ids = await _get_restricted_ids(db_session, rows=rows, actor=actor, now=now)
-    items = [build_document_response(row, file=row["file"], can_open=row["id"] not in restricted_ids) for row in rows]
+    items = [build_visible_fields(row, can_open=row["id"] not in restricted_ids) for row in rows]
     return DocumentPage(items=items, next_cursor=next_cursor)
 
 
 @cache
 def _build_list_query(tab: InboxTab, *, term_count: int) -> PagedQuery:
     """The route's limit on the length of `search` bounds `term_count`, and so the cache."""
-    searched_text = _build_searched_text(tab)
-    search_conditions = [
-        func.strpos(searched_text, func.lower(bindparam(f"term_{index}"))) > 0 for index in range(term_count)
-    ]
-    return PagedQuery(
-        _select_tab(tab).where(*search_conditions),
-        sort_columns=_SORT_COLUMNS[tab],
-        descending=tab in (InboxTab.SENT, InboxTab.DONE),
-    )
-
-
-def _build_searched_text(tab: InboxTab) -> ColumnElement[str]:
-    reference_number: SQLColumnExpression[str] = Document.reference_number
-    if tab is InboxTab.TO_SIGN:
-        # A match would reveal the reference number to an officeAdmin who may only reassign the document.
-        reference_number = case((CAN_OPEN, reference_number), else_="")
-    return func.lower(Document.title + " " + reference_number + " " + Document.author_name)
+    is_history = tab in _HISTORY_TABS
+    condition = build_history_search_condition(term_count) if is_history else build_task_search_condition(term_count)
+    return PagedQuery(_select_tab(tab).where(condition), sort_columns=_SORT_COLUMNS[tab], descending=is_history)
 
 
 def _select_tab(tab: InboxTab) -> Select[*tuple[Any, ...]]:
     columns = get_schema_columns(Document, DocumentResponse)
-    statement = select(*columns, _FILE_COLUMNS).outerjoin_from(Document, DocumentFile)
+    statement = select(*columns, *FILE_COLUMNS).outerjoin_from(Document, DocumentFile)
     if tab is InboxTab.SENT:
         return statement.where(Document.sender_id == bindparam("viewer_id"))
     if tab is InboxTab.DONE:

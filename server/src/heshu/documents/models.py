@@ -4,7 +4,18 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, text
+from sqlalchemy import (
+    CheckConstraint,
+    ColumnElement,
+    ForeignKey,
+    Index,
+    SQLColumnExpression,
+    Text,
+    func,
+    literal_column,
+    text,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.orderinglist import ordering_list
 from sqlalchemy.orm import Composite, Mapped, composite, mapped_column, relationship
 
@@ -189,6 +200,23 @@ class Document(Entity):
 
     def is_sent_by(self, person_id: UUID) -> bool:
         return person_id in (self.sender_id, self.author_id)
+
+
+def build_searched_text(reference_number: SQLColumnExpression[str]) -> ColumnElement[str]:
+    searched_text: SQLColumnExpression[str] = Document.title
+    for column in (reference_number, Document.author_name):
+        # Unlike `+`, `op` parenthesizes as PostgreSQL does, so Alembic recognizes the index on this expression.
+        searched_text = searched_text.op("||")(literal_column("' '")).op("||")(column)
+    return func.lower(searched_text)
+
+
+def build_bigrams(value: ColumnElement[str]) -> ColumnElement[Any]:
+    """List the pairs of adjacent characters. Most Chinese words are too short for trigrams."""
+    return func.list_bigrams(value, type_=ARRAY(Text))
+
+
+SEARCH_BIGRAMS = build_bigrams(build_searched_text(Document.reference_number))
+Index("ix_documents_search_bigrams", SEARCH_BIGRAMS, postgresql_using="gin", postgresql_with={"fastupdate": "off"})
 
 
 class DoneEntry(Base):

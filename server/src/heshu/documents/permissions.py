@@ -12,6 +12,7 @@ from sqlalchemy import Boolean, Date, Uuid, and_, bindparam, exists, func, or_, 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.core.clock import get_local_date
+from heshu.core.database import build_enum_literal
 from heshu.directory.models import Person, Role
 from heshu.documents.models import Delegation, Document, RouteStep, StepAction, StepState
 
@@ -20,7 +21,7 @@ _VIEWER_IS_ADMIN = bindparam("viewer_is_admin", type_=Boolean)
 _TODAY = bindparam("today", type_=Date)
 
 _PENDING_STEPS = select(RouteStep.id, RouteStep.document_id, RouteStep.action).where(
-    RouteStep.state == StepState.PENDING
+    RouteStep.state == build_enum_literal(StepState.PENDING)
 )
 _DELEGATED_STEPS = (
     _PENDING_STEPS.join(Delegation, Delegation.person_id == RouteStep.person_id)

@@ -4,9 +4,10 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from heshu.core.database import get_column_values
 from heshu.directory.models import Person
 from heshu.documents.file_validation import PDF_MEDIA_TYPE
 from heshu.documents.forwarding import is_forwardable
@@ -18,22 +19,17 @@ from heshu.documents.schemas import DocumentAction, DocumentDetail, DocumentResp
 from heshu.documents.submission import RESUBMITTABLE_STATES
 from heshu.documents.withdrawal import has_recorded_action
 
+FILE_COLUMNS = (DocumentFile.media_type, DocumentFile.size_bytes, DocumentFile.purged_at)
 
-def build_document_response(
-    document: Document | dict[str, Any], *, file: DocumentFile | Row[Any] | None, can_open: bool
-) -> DocumentResponse:
-    """A list passes columns instead of entities. Those of an absent file are all null."""
-    response = DocumentResponse.model_validate(document)
+
+def build_visible_fields(values: dict[str, Any], *, can_open: bool) -> dict[str, Any]:
+    """Return the fields of `DocumentResponse`, given the values of a document's columns and of its `FILE_COLUMNS`."""
     if not can_open:
-        response.reference_number = ""
-    elif file and file.purged_at:
-        response.purged_at = file.purged_at
-    elif file and file.media_type:
-        response.file_url = f"/documents/{response.id}/file"
-        response.file_type = FileType.PDF if file.media_type == PDF_MEDIA_TYPE else FileType.IMAGE
-        response.file_name = file.name
-        response.size_bytes = file.size_bytes
-    return response
+        return values | {"reference_number": "", "size_bytes": None, "purged_at": None}
+    if values.get("purged_at") or not values.get("media_type"):
+        return values | {"size_bytes": None}
+    file_type = FileType.PDF if values["media_type"] == PDF_MEDIA_TYPE else FileType.IMAGE
+    return values | {"file_url": f"/documents/{values['id']}/file", "file_type": file_type}
 
 
 async def get_document_detail(
@@ -75,8 +71,13 @@ async def _build_detail(
     if document.sender_id == actor.id:
         allowed_actions += _get_sender_actions(document, has_resubmission=next_id is not None)
 
+    file_values = get_column_values(document.file) if document.file else {}
+    visible_fields = build_visible_fields(file_values | get_column_values(document), can_open=permissions.can_open)
     return DocumentDetail(
-        **dict(build_document_response(document, file=document.file, can_open=permissions.can_open)),
+        **dict(DocumentResponse.model_validate(visible_fields)),
+        author_id=document.author_id,
+        author_title=document.author_title,
+        file_name=document.available_file.name if document.available_file and permissions.can_open else None,
         sender_name=document.sender.name,
         steps=[_build_step_response(step, can_open=permissions.can_open) for step in document.steps],
         allowed_actions=allowed_actions,

@@ -142,9 +142,7 @@ class DocumentResponse(ApiModel):
     mode: StepAction
     state: DocumentState
     sender_id: UUID
-    author_id: UUID = Field(description="The original sender. Differs from `senderId` after a handover.")
     author_name: str
-    author_title: str
     author_department_name: str
     created_at: datetime
     step_count: int
@@ -152,7 +150,6 @@ class DocumentResponse(ApiModel):
     needs_reassignment: bool
     file_url: str | None = None
     file_type: FileType | None = None
-    file_name: str | None = None
     size_bytes: int | None = None
     purged_at: datetime | None = None
 
@@ -162,7 +159,10 @@ class DocumentPage(Page[DocumentResponse]):
 
 
 class DocumentDetail(DocumentResponse):
+    author_id: UUID = Field(description="The original sender. Differs from `senderId` after a handover.")
+    author_title: str
     sender_name: str
+    file_name: str | None
     steps: list[RouteStepResponse]
     allowed_actions: list[DocumentAction]
     actionable_step_id: UUID | None = Field(description="The pending step on which the caller can act.")

@@ -4,9 +4,8 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import Bundle
 
-from heshu.core.database import fetch_dicts
+from heshu.core.database import DictBundle, fetch_all
 from heshu.core.errors import NotFoundError
 from heshu.directory.models import Person
 from heshu.directory.queries import DEPARTMENT_NAME, RANK_ORDER
@@ -14,7 +13,7 @@ from heshu.meetings.models import Invitation, SmsReply
 from heshu.meetings.schemas import InvitationDetail
 from heshu.sms.models import SmsKind, SmsLog, SmsStatus
 
-_PERSON_SUMMARY: Bundle[object] = Bundle(
+_PERSON_SUMMARY = DictBundle(
     "person",
     Person.id,
     Person.name,
@@ -68,8 +67,7 @@ _DETAILS_BY_MEETING_ID = _INVITATION_DETAILS.where(Invitation.meeting_id == bind
 
 async def list_invitation_details(db_session: AsyncSession, meeting_id: UUID) -> list[InvitationDetail]:
     """Return a meeting's invitations in rank order."""
-    rows = await fetch_dicts(db_session, _DETAILS_BY_MEETING_ID, {"meeting_id": meeting_id})
-    return [InvitationDetail.from_record(row) for row in rows]
+    return await fetch_all(db_session, InvitationDetail, _DETAILS_BY_MEETING_ID, {"meeting_id": meeting_id})
 
 
 async def get_invitation_detail(db_session: AsyncSession, invitation_id: UUID) -> InvitationDetail:

@@ -58,7 +58,10 @@ class Invitation(Entity):
     """A person's invitation and current response. Its send count and SMS status are derived from `SmsLog`."""
 
     __tablename__ = "invitations"
-    __table_args__ = (UniqueConstraint("meeting_id", "person_id"),)
+    __table_args__ = (
+        UniqueConstraint("meeting_id", "person_id"),
+        Index(None, "meeting_id", postgresql_where="status = 'unconfirmed' AND NOT is_released"),
+    )
 
     meeting_id: Mapped[UUID] = mapped_column(ForeignKey("meetings.id", ondelete="CASCADE"))
     person_id: Mapped[UUID] = mapped_column(ForeignKey("people.id"), index=True)

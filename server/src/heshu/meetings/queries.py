@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, Uuid, and_, bindparam, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, with_expression
 
-from heshu.core.database import NOW_PARAMETER, get_entity
+from heshu.core.database import NOW_PARAMETER, build_enum_literal, get_entity
 from heshu.core.errors import NotFoundError
 from heshu.core.pagination import PagedQuery
 from heshu.directory.models import Person, Role
@@ -31,7 +31,7 @@ VIEWER_MEETINGS = (
 )
 UNCONFIRMED_COUNT = (
     select_invitee_count()
-    .where(Invitation.meeting_id == Meeting.id, Invitation.status == InvitationStatus.UNCONFIRMED)
+    .where(Invitation.meeting_id == Meeting.id, Invitation.status == build_enum_literal(InvitationStatus.UNCONFIRMED))
     .correlate(Meeting)
     .scalar_subquery()
 )
@@ -72,7 +72,7 @@ def build_meeting_header(
 def build_list_item(meeting: Meeting, *, viewer: Person, now: datetime) -> MeetingListItem:
     header = build_meeting_header(meeting, viewer=viewer, invitation=meeting.own_invitation, now=now)
     return MeetingListItem(
-        **dict(header), invitation=meeting.own_invitation, unconfirmed_count=meeting.unconfirmed_count
+        **vars(header), invitation=meeting.own_invitation, unconfirmed_count=meeting.unconfirmed_count
     )
 
 

@@ -1,10 +1,10 @@
 from datetime import datetime, timedelta
 
-from sqlalchemy import and_, bindparam, exists, func, literal, or_, select
+from sqlalchemy import and_, bindparam, exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.core.clock import get_local_date, get_month_range
-from heshu.core.database import NOW_PARAMETER, fetch_one
+from heshu.core.database import NOW_PARAMETER, build_enum_literal, fetch_one
 from heshu.core.schemas import ApiModel, Money
 from heshu.sms.models import SmsLog, SmsStatus
 from heshu.sms.usage import TOTAL_COST
@@ -21,8 +21,7 @@ class SmsSummary(ApiModel):
     is_gateway_failing: bool
 
 
-# Rendered inline, so that a prepared statement can use the partial index of queued messages.
-_IS_QUEUED = SmsLog.status == literal(SmsStatus.QUEUED.value, literal_execute=True)
+_IS_QUEUED = SmsLog.status == build_enum_literal(SmsStatus.QUEUED)
 _HAS_DEFERRED_MESSAGE = exists().where(_IS_QUEUED, SmsLog.deferred_at.is_not(None))
 _HAS_OVERDUE_MESSAGE = exists().where(_IS_QUEUED, SmsLog.created_at < NOW_PARAMETER - STALL_TIMEOUT)
 # A large notice on a slow account is overdue without being stalled.

@@ -71,6 +71,7 @@ class VehicleRequest(Entity):
         Index(None, "start_at", "id"),
         Index(None, "state", "start_at", "id"),
         Index(None, "requester_id", "start_at", "id"),
+        Index(None, "requester_id", postgresql_where="state IN ('pending', 'approved')"),
         Index(None, "driver_id", "start_at", "id"),
     )
 

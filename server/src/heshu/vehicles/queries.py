@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, Select, and_, bindparam, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
 
-from heshu.core.database import NOW_PARAMETER, lock_entity
+from heshu.core.database import NOW_PARAMETER, build_enum_literal, lock_entity
 from heshu.core.errors import ForbiddenError, NotFoundError
 from heshu.core.pagination import PagedQuery
 from heshu.directory.models import Person, Role
@@ -24,6 +24,9 @@ from heshu.vehicles.models import (
 )
 from heshu.vehicles.permissions import is_manager, is_visible
 from heshu.vehicles.schemas import Reservation, VehicleRequestScope, VehicleRequestTab
+
+IS_PENDING = VehicleRequest.state == build_enum_literal(VehicleRequestState.PENDING)
+IS_APPROVED = VehicleRequest.state == build_enum_literal(VehicleRequestState.APPROVED)
 
 _REQUEST_LOAD_OPTIONS = (
     joinedload(VehicleRequest.requester).joinedload(Person.department),
@@ -77,7 +80,7 @@ def build_overlap_condition(
 
 def build_awaiting_review_condition(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
     """Match the pending requests that can still be approved."""
-    return and_(VehicleRequest.state == VehicleRequestState.PENDING, VehicleRequest.end_at > now)
+    return and_(IS_PENDING, VehicleRequest.end_at > now)
 
 
 async def get_driver(db_session: AsyncSession, driver_id: UUID) -> Driver:
@@ -122,7 +125,7 @@ async def list_requests(
 
 async def list_reservations(db_session: AsyncSession, *conditions: ColumnElement[bool]) -> list[Reservation]:
     """Return the approved requests that match `conditions`, earliest first."""
-    statement = select(VehicleRequest).where(VehicleRequest.state == VehicleRequestState.APPROVED, *conditions)
+    statement = select(VehicleRequest).where(IS_APPROVED, *conditions)
     requests = await db_session.scalars(statement.order_by(VehicleRequest.start_at))
     return [Reservation.model_validate(request) for request in requests]
 
@@ -147,9 +150,10 @@ async def group_requests_by_vehicle(
 @cache
 def _build_list_query(scope: VehicleRequestScope, tab: VehicleRequestTab) -> PagedQuery:
     return PagedQuery(
-        select_requests().options(*_LIST_LOAD_OPTIONS).where(_build_scope_condition(scope), _build_tab_condition(tab)),
+        select(VehicleRequest.id).where(_build_scope_condition(scope), _build_tab_condition(tab)),
         sort_columns=(VehicleRequest.start_at, VehicleRequest.id),
         descending=tab is VehicleRequestTab.CLOSED,
+        row_statement=select_requests().options(*_LIST_LOAD_OPTIONS),
     )
 
 
@@ -164,12 +168,12 @@ def _build_scope_condition(scope: VehicleRequestScope) -> ColumnElement[bool]:
 
 
 def _build_tab_condition(tab: VehicleRequestTab) -> ColumnElement[bool]:
-    is_awaiting_review = build_awaiting_review_condition(NOW_PARAMETER)
-    is_approved = VehicleRequest.state == VehicleRequestState.APPROVED
-    is_open = is_awaiting_review | is_approved
+    # The subquery hides the value of `now`, for which PostgreSQL would plan all the joins again on every execution.
+    is_awaiting_review = build_awaiting_review_condition(select(NOW_PARAMETER).scalar_subquery())
+    is_open = is_awaiting_review | IS_APPROVED
     conditions = {
         VehicleRequestTab.PENDING: is_awaiting_review,
-        VehicleRequestTab.APPROVED: is_approved,
+        VehicleRequestTab.APPROVED: IS_APPROVED,
         VehicleRequestTab.OPEN: is_open,
         VehicleRequestTab.CLOSED: ~is_open,
     }

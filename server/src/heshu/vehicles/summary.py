@@ -9,9 +9,9 @@ from heshu.core.clock import get_day_range, get_local_date
 from heshu.core.database import NOW_PARAMETER, fetch_dicts
 from heshu.core.schemas import ApiModel
 from heshu.directory.models import Person
-from heshu.vehicles.models import ASSIGNED_STATES, OPEN_STATES, Driver, Vehicle, VehicleRequest, VehicleRequestState
+from heshu.vehicles.models import ASSIGNED_STATES, Driver, Vehicle, VehicleRequest
 from heshu.vehicles.permissions import is_manager
-from heshu.vehicles.queries import build_awaiting_review_condition, build_overlap_condition
+from heshu.vehicles.queries import IS_APPROVED, IS_PENDING, build_awaiting_review_condition, build_overlap_condition
 
 
 class FleetSummary(ApiModel):
@@ -33,7 +33,7 @@ class VehiclesSummary(ApiModel):
 
 _IS_OWN = VehicleRequest.requester_id == bindparam("person_id")
 _IS_AWAITING_REVIEW = build_awaiting_review_condition(NOW_PARAMETER)
-_IS_RESERVED = (VehicleRequest.state == VehicleRequestState.APPROVED) & (VehicleRequest.end_at > NOW_PARAMETER)
+_IS_RESERVED = IS_APPROVED & (VehicleRequest.end_at > NOW_PARAMETER)
 _IS_ASSIGNED_TODAY = VehicleRequest.state.in_(ASSIGNED_STATES) & build_overlap_condition(
     bindparam("day_start", type_=DateTime(timezone=True)), bindparam("day_end")
 )
@@ -44,7 +44,7 @@ _STAFF_SUMMARY = select(
     func.min(VehicleRequest.start_at).filter(_IS_OWN, _IS_RESERVED).label("next_start_at"),
     _OWN_DRIVER_ID.where(Driver.active).exists().label("is_driver"),
     func.count().filter(VehicleRequest.driver_id.in_(_OWN_DRIVER_ID)).label("assigned_count"),
-).where(VehicleRequest.state.in_(OPEN_STATES))
+).where(IS_PENDING | IS_APPROVED)
 _MANAGER_SUMMARY = _STAFF_SUMMARY.add_columns(
     func.count().filter(_IS_AWAITING_REVIEW).label("pending_review_count"),
     select(func.count(VehicleRequest.id)).where(_IS_ASSIGNED_TODAY).correlate(None).label("today_request_count"),

@@ -56,6 +56,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_people")),
     )
     op.create_index(op.f("ix_people_department_id_sort_order"), "people", ["department_id", "sort_order"], unique=False)
+    op.create_index(op.f("ix_people_active"), "people", ["active"])
     op.create_index(op.f("ix_people_phone"), "people", ["phone"], unique=True, postgresql_where="phone IS NOT NULL")
     op.execute("INSERT INTO directory_revision (revision) VALUES ('0')")
     op.execute(

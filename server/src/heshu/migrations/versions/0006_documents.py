@@ -75,6 +75,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_documents")),
         sa.UniqueConstraint("previous_document_id", name=op.f("uq_documents_previous_document_id")),
     )
+    op.execute(
+        """
+        CREATE FUNCTION list_bigrams(value text) RETURNS text[] IMMUTABLE STRICT PARALLEL SAFE
+        RETURN ARRAY(SELECT substr(value, start, 2) FROM generate_series(1, length(value) - 1) AS start);
+
+        CREATE INDEX ix_documents_search_bigrams ON documents
+        USING gin (list_bigrams(lower(title || ' ' || reference_number || ' ' || author_name))) WITH (fastupdate = off);
+        """
+    )
     op.create_index(op.f("ix_documents_file_id"), "documents", ["file_id"], unique=False)
     op.create_index(
         op.f("ix_documents_sender_id"),

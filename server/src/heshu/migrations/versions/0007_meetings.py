@@ -71,6 +71,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_invitations")),
         sa.UniqueConstraint("meeting_id", "person_id", name=op.f("uq_invitations_meeting_id_person_id")),
     )
+    op.create_index(
+        op.f("ix_invitations_meeting_id"),
+        "invitations",
+        ["meeting_id"],
+        postgresql_where="status = 'unconfirmed' AND NOT is_released",
+    )
     op.create_index(op.f("ix_invitations_person_id"), "invitations", ["person_id"], unique=False)
     op.create_table(
         "sms_replies",

@@ -101,6 +101,12 @@ def upgrade() -> None:
         ["requester_id", "start_at", "id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_vehicle_requests_requester_id"),
+        "vehicle_requests",
+        ["requester_id"],
+        postgresql_where="state IN ('pending', 'approved')",
+    )
     op.create_index(op.f("ix_vehicle_requests_start_at_id"), "vehicle_requests", ["start_at", "id"], unique=False)
     op.create_index(
         op.f("ix_vehicle_requests_state_start_at_id"), "vehicle_requests", ["state", "start_at", "id"], unique=False
