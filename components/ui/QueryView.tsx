@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
-import { getErrorMessage, isTransientError } from '@/services/api/errors';
+import { getErrorMessage, isAccessDenied, isTransientError } from '@/services/api/errors';
 
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
@@ -30,6 +30,16 @@ export function QueryView<Data>({
         iconColor="warning"
         title={t('common.offlineTitle')}
         message={t('common.offlineMessage')}
+      />
+    );
+  }
+  if (isAccessDenied(error)) {
+    return (
+      <EmptyState
+        icon="lock-closed-outline"
+        iconColor="textSecondary"
+        title={t('common.unavailable')}
+        message={getErrorMessage(error)}
       />
     );
   }

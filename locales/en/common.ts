@@ -19,6 +19,7 @@ export const common: Translation<typeof source.common> = {
   retry: 'Retry',
   loading: 'Loading',
   loadFailed: 'Could not load',
+  unavailable: 'Not available',
   loadMore: 'Load more',
   online: 'Online',
   offline: 'Offline',

@@ -18,6 +18,7 @@ export const common = {
   retry: '重试',
   loading: '正在加载',
   loadFailed: '加载失败',
+  unavailable: '无法查看',
   loadMore: '加载更多',
   online: '在线',
   offline: '离线',

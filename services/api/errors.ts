@@ -32,6 +32,11 @@ export function isTransientError(error: unknown): boolean {
   return isAxiosError(error) && (!error.response?.data?.code || error.response.status >= 500);
 }
 
+/** Return whether the requested record does not exist, or the user may not see it. */
+export function isAccessDenied(error: unknown): boolean {
+  return ['forbidden', 'not_found'].includes(parseFailure(error).code);
+}
+
 /** Return the user's text for `code`. A code from a newer server gets the generic text. */
 export function getFailureMessage({ code, details }: Failure): string {
   return i18n.t([`errors.${code}`, 'errors.unknown'], { replace: details ?? {} });

@@ -4,7 +4,7 @@
  */
 import type { Query, QueryCacheNotifyEvent, QueryClient, QueryKey } from '@tanstack/react-query';
 
-import { parseFailure } from '@/services/api/errors';
+import { isAccessDenied } from '@/services/api/errors';
 import type { RecordStore } from '@/services/device/types';
 import { writeJson } from '@/services/jsonStorage';
 import { createSerialExecutor } from '@/utils/concurrency';
@@ -23,10 +23,6 @@ async function restoreQueries(storage: RecordStore, queryClient: QueryClient): P
     queryClient.setQueryData(JSON.parse(queryHash) as QueryKey, JSON.parse(data), { updatedAt });
   }
   await queryClient.invalidateQueries({ refetchType: 'none' });
-}
-
-function isAccessDenied({ state }: Query): boolean {
-  return ['forbidden', 'not_found'].includes(parseFailure(state.error).code);
 }
 
 /** Restore the stored queries, then store each change. The returned function stops this and awaits the last write. */
@@ -62,7 +58,7 @@ export async function startQueryPersistence(
     const change = event.type === 'updated' ? event.action.type : event.type;
     if (change === 'success') {
       void runSerially(() => storeQuery(event.query));
-    } else if (change === 'removed' || (change === 'error' && isAccessDenied(event.query))) {
+    } else if (change === 'removed' || (change === 'error' && isAccessDenied(event.query.state.error))) {
       void runSerially(() => deleteQuery(event.query));
     }
   }
