@@ -18,7 +18,7 @@ interface CodeInputProps {
 /** One transparent input over the digit boxes, so that paste and SMS autofill work. */
 export function CodeInput({ value, hasError, onChange }: CodeInputProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   return (
     <View>
       <Row aria-hidden>
@@ -44,6 +44,7 @@ export function CodeInput({ value, hasError, onChange }: CodeInputProps): ReactE
         autoFocus
         caretHidden
         keyboardType="number-pad"
+        keyboardAppearance={isDark ? 'dark' : 'light'}
         autoComplete="one-time-code"
         value={value}
         onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}

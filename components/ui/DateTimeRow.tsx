@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { DateInput } from '@/utils/dates';
 
 import { DateTimeSheet } from './DateTimeSheet';
@@ -34,7 +35,9 @@ export function DateTimeRow({
   onClear,
 }: DateTimeRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDayWithWeekdayAndTime } = useDateFormatter();
+  const { formatDayAndTime, formatDayWithWeekdayAndTime } = useDateFormatter();
+  // On a narrow screen the clear button leaves no room for the weekday.
+  const formatValue = useIsNarrowScreen() && onClear ? formatDayAndTime : formatDayWithWeekdayAndTime;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
@@ -43,7 +46,7 @@ export function DateTimeRow({
         title={label}
         subtitle={errorMessage}
         subtitleColor="error"
-        value={value ? formatDayWithWeekdayAndTime(value) : (placeholder ?? t('common.select'))}
+        value={value ? formatValue(value) : (placeholder ?? t('common.select'))}
         actions={
           value &&
           onClear && <IconButton icon="close-circle" iconSize={20} label={t('common.clear')} onPress={onClear} />

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { spacing, type ColorToken } from '@/constants/theme';
+import { spacing, typography, type ColorToken } from '@/constants/theme';
 
 import { Icon, type Glyph } from './Icon';
 import { Row } from './Row';
@@ -22,9 +22,12 @@ export function IconText({
   isStrong,
   children,
 }: IconTextProps): ReactElement {
+  const firstLineHeight = typography[variant].lineHeight * useWindowDimensions().fontScale;
   return (
     <Row gap={spacing.sm} style={styles.row}>
-      <Icon name={icon} size={16} color={color} />
+      <View style={[styles.icon, { height: firstLineHeight }]}>
+        <Icon name={icon} size={16} color={color} />
+      </View>
       <Typography variant={variant} color={color} isStrong={isStrong}>
         {children}
       </Typography>
@@ -33,5 +36,6 @@ export function IconText({
 }
 
 const styles = StyleSheet.create({
-  row: { flexShrink: 1 },
+  row: { flexShrink: 1, alignItems: 'flex-start' },
+  icon: { justifyContent: 'center' },
 });

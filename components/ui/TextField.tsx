@@ -112,6 +112,8 @@ const styles = StyleSheet.create({
   },
   multilineInput: {
     minHeight: 88,
+    // Longer text scrolls, so that the counter and the error stay above the keyboard.
+    maxHeight: 164,
     paddingTop: 10,
     paddingBottom: 10,
     lineHeight: typography.body.lineHeight,
