@@ -36,7 +36,7 @@ test('a wrong code is cleared, with the remaining attempts', async ({ page, serv
   const code = await server.receiveCode(person.phone, () => requestCode(page, person.phone));
   await page.getByRole('textbox', { name: '验证码' }).fill(code === '000000' ? '000001' : '000000');
 
-  await expect(page.getByRole('alert')).toContainText('验证码不正确或已过期，还可以再试 4 次');
+  await expect(page.getByRole('alert')).toContainText('验证码错误或已过期，还可再试 4 次');
   await expect(page.getByRole('textbox', { name: '验证码' })).toBeEmpty();
 });
 

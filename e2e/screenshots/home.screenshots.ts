@@ -4,11 +4,20 @@ import { test } from './fixtures';
 import { getVisibleText, openTab, pressButton } from '../support/preview';
 import { matchStart, t } from '../support/translations';
 
-for (const role of ['leader', 'officeAdmin', 'affairsManager', 'driver'] as const) {
+for (const role of ['leader', 'driver'] as const) {
   test(`Home of ${role}`, async ({ page, openDemo, captureScreen }) => {
     await openDemo(role);
-    await getVisibleText(page, t('home.shortcuts')).hover();
+    await getVisibleText(page, t('home.shortcuts')).waitFor();
     await captureScreen(`home-${role}`);
+  });
+}
+
+for (const role of ['officeAdmin', 'affairsManager'] as const) {
+  test(`Home of ${role}`, async ({ page, openDemo, captureScreen }) => {
+    await openDemo(role);
+    // Home is tallest on the smallest screen, so this scroll position is its end in every variant.
+    await page.setViewportSize({ width: 320, height: 640 });
+    await getVisibleText(page, t('home.shortcuts')).hover();
     await page.mouse.wheel(0, 2000);
     await captureScreen(`home-${role}-end`);
   });

@@ -27,7 +27,7 @@ export const auth = {
 
 export const authErrors = {
   not_registered: '该号码未登记，请联系本单位办公室管理员',
-  invalid_code: '验证码不正确或已过期，还可以再试 {{remainingAttemptCount}} 次',
+  invalid_code: '验证码错误或已过期，还可再试 {{remainingAttemptCount}} 次',
   phone_locked: '错误次数过多，该号码已锁定，请 {{waitTime}}后再试',
   code_recently_sent: '验证码刚刚发出，请 {{waitTime}}后再试',
   code_limit_reached: '验证码每小时最多 5 条、每天最多 10 条，请 {{waitTime}}后再试',

@@ -14,7 +14,7 @@ test.each([
 test('a wrong code states the remaining attempts', () => {
   const message = getSignInFailureMessage({ code: 'invalid_code', details: { remainingAttemptCount: 2 } });
 
-  expect(message).toBe('验证码不正确或已过期，还可以再试 2 次');
+  expect(message).toBe('验证码错误或已过期，还可再试 2 次');
 });
 
 test('the last wrong code states the lock', () => {
