@@ -1,5 +1,5 @@
 import { test } from './fixtures';
-import { getVisibleText, pressButton } from '../support/preview';
+import { getVisibleText, pressButton, selectTab } from '../support/preview';
 import { matchStart, t } from '../support/translations';
 
 test('pass', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
@@ -17,6 +17,19 @@ test('doors and grants', async ({ page, openDemo, captureScreen, captureQuerySta
   await pressButton(page, /^档案室/);
   await captureScreen('access-door');
   await captureQueryStates('access-door');
+  await pressButton(page, matchStart('access.readerKey.rotate'));
+  await captureScreen('access-reader-key-rotation');
+  await pressButton(page, t('common.cancel'));
+  await pressButton(page, matchStart('access.revoke.personLabel'));
+  await captureScreen('access-revocation');
+  await pressButton(page, t('common.cancel'));
+  await pressButton(page, matchStart('access.doors.name'));
+  await page.getByRole('textbox', { name: t('access.doors.name') }).fill('机关食堂');
+  await pressButton(page, t('common.save'));
+  await getVisibleText(page, matchStart('errors.duplicate_door_name')).last().waitFor();
+  await captureScreen('access-door-form-duplicate');
+  await page.getByRole('textbox', { name: t('access.doors.name') }).fill('档案室');
+  await pressButton(page, t('common.close'));
   await pressButton(page, t('access.grant.action'));
   await captureScreen('access-grant-picker');
 });
@@ -28,6 +41,11 @@ test('entry log', async ({ page, openDemo, captureScreen, captureQueryStates }) 
   await captureQueryStates('access-log');
   await pressButton(page, t('common.filters.allDates'));
   await captureScreen('access-log-dates');
+  await pressButton(page, t('access.log.lastMonth'));
+  await selectTab(page, t('access.results.denied'));
+  await captureScreen('access-log-no-match');
+  await pressButton(page, t('access.log.allDoors'));
+  await captureScreen('access-log-doors');
 });
 
 test.describe('in a new installation', () => {
@@ -37,10 +55,10 @@ test.describe('in a new installation', () => {
     await openApp(await server.createAccount({ roles: ['affairsManager'] }));
     await pressButton(page, matchStart('access.pass.title'));
     await captureScreen('access-pass-no-grant');
-    await pressButton(page, '返回');
+    await pressButton(page, t('common.back'));
     await pressButton(page, matchStart('access.log.title'));
     await captureScreen('access-log-empty');
-    await pressButton(page, '返回');
+    await pressButton(page, t('common.back'));
     await pressButton(page, matchStart('access.doors.title'));
     await captureScreen('access-doors-empty');
     await pressButton(page, t('access.doors.add'));

@@ -43,18 +43,18 @@ test('vehicles with the longest texts', async ({ page, openApp, captureScreen })
 
   await pressButton(page, matchStart('vehicles.calendar.title'));
   await captureScreen('vehicles-calendar-long');
-  await pressButton(page, t('vehicles.detail.endAt'));
+  await pressButton(page, t('common.back'));
   await pressButton(page, matchStart('vehicles.fleet.title'));
-  await selectTab(page, '驾驶员');
+  await selectTab(page, t('vehicles.fleet.drivers.title'));
   await captureScreen('vehicles-fleet-long');
-  await pressButton(page, t('vehicles.detail.endAt'));
+  await pressButton(page, t('common.back'));
   await pressButton(page, matchStart('vehicles.listTitles.manager'));
   await pressButton(page, /^柳湾乡/);
   await captureScreen('vehicles-approval-long');
   await page.getByRole('radio').last().scrollIntoViewIfNeeded();
   await captureScreen('vehicles-approval-choices-long');
-  await pressButton(page, t('vehicles.detail.endAt'));
-  await selectTab(page, t('vehicles.statuses.approved'));
+  await pressButton(page, t('common.back'));
+  await selectTab(page, t('vehicles.tabs.approved'));
   await captureScreen('vehicles-queue-long');
 });
 
@@ -69,7 +69,7 @@ test('dining with the longest texts', async ({ page, openApp, captureScreen }) =
 
   await pressButton(page, matchStart('dining.title'));
   await captureScreen('dining-menu-long');
-  await pressButton(page, t('vehicles.detail.endAt'));
+  await pressButton(page, t('common.back'));
   await pressButton(page, matchStart('dining.counts.title'));
   await captureScreen('dining-counts-long');
   await pressButton(page, t('dining.counts.showDiners'));
@@ -81,18 +81,18 @@ test('door access with the longest texts', async ({ page, server, openApp, captu
   await openApp(manager);
   await pressButton(page, matchStart('access.pass.title'));
   await scanAtReader(getReaderUrl(server, door), await decodePassCode(page));
-  await pressButton(page, t('vehicles.detail.endAt'));
+  await pressButton(page, t('common.back'));
 
   await pressButton(page, matchStart('access.pass.title'));
   await captureScreen('access-pass-long');
-  await pressButton(page, t('vehicles.detail.endAt'));
+  await pressButton(page, t('common.back'));
   await pressButton(page, matchStart('access.log.title'));
   await pressButton(page, t('access.log.allDoors'));
   await page.getByRole('radio', { name: door.name }).click();
   await pressButton(page, t('common.filters.allPeople'));
   await pickPerson(page, manager.name);
   await captureScreen('access-log-long');
-  await pressButton(page, t('vehicles.detail.endAt'));
+  await pressButton(page, t('common.back'));
   await pressButton(page, matchStart('access.doors.title'));
   await pressButton(page, /^机关大院/);
   await captureScreen('access-door-long');

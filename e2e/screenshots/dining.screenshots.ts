@@ -7,11 +7,11 @@ test('weekly menu', async ({ page, openDemo, captureScreen, captureQueryStates }
   await openDemo('leader');
   await pressButton(page, matchStart('dining.title'));
   await captureQueryStates('dining-menu');
-  await getVisibleText(page, '本周已订').waitFor();
+  await getVisibleText(page, t('dining.cancelHint')).waitFor();
   await captureScreen('dining-menu');
   await disconnect(page);
   await page
-    .getByRole('button', { name: /^订餐：.*午餐/ })
+    .getByRole('button', { name: matchStart('dining.bookLabel', { meal: t('dining.meals.lunch') }) })
     .first()
     .click();
   await getVisibleText(page, t('common.waitingToSync')).waitFor();
@@ -27,14 +27,21 @@ test('menu editor', async ({ page, openDemo, captureScreen, captureQueryStates }
   await pressButton(page, matchStart('dining.editor.title'));
   await captureScreen('dining-editor');
   await captureQueryStates('dining-editor');
-  await pressButton(page, /^编辑 .*午餐/);
+  await pressButton(page, matchStart('common.edit'));
   await captureScreen('dining-editor-form');
-  await pressButton(page, '关闭');
+  await pressButton(page, t('common.close'));
   await pressButton(page, t('dates.next.week'));
   await page.getByRole('tab').last().click();
   await captureScreen('dining-editor-unpublished');
   await pressButton(page, t('dining.editor.copy'));
   await captureScreen('dining-editor-copy');
+  await pressButton(page, t('common.cancel'));
+  await pressButton(page, matchStart('dining.editor.publish'));
+  await page
+    .getByLabel(t('dining.editor.dishes'))
+    .fill('红烧排骨 清炒菜心 番茄蛋汤 土豆炖牛腩 蒜蓉西兰花 宫保鸡丁 手撕包菜');
+  await pressButton(page, t('dining.editor.publish'));
+  await captureScreen('dining-editor-form-invalid');
 });
 
 test('headcounts', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
@@ -45,7 +52,9 @@ test('headcounts', async ({ page, openDemo, captureScreen, captureQueryStates })
   await pressButton(page, t('dining.counts.showDiners'));
   await captureScreen('dining-diners');
   await captureQueryStates('dining-diners');
-  await pressButton(page, '返回');
+  await page.getByPlaceholder(t('dining.diners.search')).fill('欧阳修');
+  await captureScreen('dining-diners-no-match');
+  await pressButton(page, t('common.back'));
   await pressButton(page, t('dates.next.week'));
   await captureScreen('dining-counts-empty');
 });

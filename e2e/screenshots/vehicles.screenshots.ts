@@ -2,15 +2,21 @@ import { test } from './fixtures';
 import { disconnect } from '../support/offline';
 import { getVisibleText, pressButton, selectTab } from '../support/preview';
 import { matchStart, t } from '../support/translations';
-import { createVehicleScenario, fillRequestForm, getStartedPeriod, selectAssignment } from '../support/vehicles';
+import {
+  createVehicleScenario,
+  fillRequestForm,
+  getStartedPeriod,
+  selectAssignment,
+  submitReadings,
+} from '../support/vehicles';
 
-const EMPTY_SCREEN_TILES = {
-  requests: /^公务用车/,
-  queue: /^用车审批/,
-  calendar: /^车辆日历/,
-  fleet: /^车队管理/,
-  usage: /^用车台账/,
-};
+const EMPTY_SCREEN_TITLE_KEYS = {
+  requests: 'vehicles.listTitles.requester',
+  queue: 'vehicles.listTitles.manager',
+  calendar: 'vehicles.calendar.title',
+  fleet: 'vehicles.fleet.title',
+  usage: 'vehicles.usage.title',
+} as const;
 
 test('vehicle requests of a staff member', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
   await openDemo('staff');
@@ -20,11 +26,14 @@ test('vehicle requests of a staff member', async ({ page, openDemo, captureScree
   await pressButton(page, /^市政府办公室/);
   await captureScreen('vehicles-detail-approved');
   await captureQueryStates('vehicles-detail-approved');
-  await pressButton(page, t('vehicles.detail.endAt'));
+  await pressButton(page, t('vehicles.cancellation.action'));
+  await captureScreen('vehicles-cancellation');
+  await pressButton(page, t('vehicles.cancellation.keep'));
+  await pressButton(page, t('common.back'));
   await selectTab(page, t('vehicles.tabs.closed'));
   await pressButton(page, /^市档案馆/);
   await captureScreen('vehicles-detail-completed');
-  await pressButton(page, t('vehicles.detail.endAt'));
+  await pressButton(page, t('common.back'));
   await pressButton(page, /^县政务服务中心/);
   await captureScreen('vehicles-detail-rejected');
   await pressButton(page, t('vehicles.detail.requestAgain'));
@@ -38,7 +47,7 @@ test('offline vehicle request', async ({ page, openDemo, captureScreen }) => {
   await fillRequestForm(page);
   await captureScreen('vehicles-form');
   await disconnect(page);
-  await page.getByLabel('目的地').fill('柳湾乡高标准农田项目'.repeat(6));
+  await page.getByLabel(t('vehicles.form.destination')).fill('柳湾乡高标准农田项目'.repeat(6));
   await pressButton(page, t('vehicles.form.submit'));
   await captureScreen('vehicles-requests-waiting');
   await pressButton(page, /^柳湾乡/);
@@ -51,10 +60,13 @@ test('vehicle approval', async ({ page, openDemo, captureScreen, captureQuerySta
   await captureScreen('vehicles-queue');
   await captureQueryStates('vehicles-queue');
   await pressButton(page, /^石桥镇工业园/);
+  await captureScreen('vehicles-approval-unselected');
   await selectAssignment(page, { plate: '溪A·0012', driver: { name: '马长顺' } });
   await captureScreen('vehicles-approval');
   await pressButton(page, t('vehicles.rejection.action'));
   await captureScreen('vehicles-rejection');
+  await pressButton(page, t('vehicles.rejection.submit'));
+  await captureScreen('vehicles-rejection-invalid');
 });
 
 test('vehicle calendar and usage', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
@@ -62,7 +74,7 @@ test('vehicle calendar and usage', async ({ page, openDemo, captureScreen, captu
   await pressButton(page, matchStart('vehicles.calendar.title'));
   await captureScreen('vehicles-calendar');
   await captureQueryStates('vehicles-calendar');
-  await pressButton(page, t('vehicles.detail.endAt'));
+  await pressButton(page, t('common.back'));
   await pressButton(page, matchStart('vehicles.usage.title'));
   await captureScreen('vehicles-usage');
   await captureQueryStates('vehicles-usage');
@@ -81,16 +93,16 @@ test('fleet', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
   await captureScreen('vehicles-fleet-vehicle-form');
   await page.getByLabel(t('vehicles.fleet.vehicles.plate')).fill('溪A·0021');
   await pressButton(page, t('common.save'));
-  await selectTab(page, '驾驶员');
+  await selectTab(page, t('vehicles.fleet.drivers.title'));
   await pressButton(page, /^马长顺/);
   await captureScreen('vehicles-fleet-menu');
   await pressButton(page, t('common.edit'));
   await page.getByLabel(t('vehicles.fleet.drivers.note')).waitFor();
   await captureScreen('vehicles-fleet-driver-form');
-  await pressButton(page, '关闭');
+  await pressButton(page, t('common.close'));
   await pressButton(page, /^马长顺/);
   await pressButton(page, matchStart('vehicles.fleet.retire'));
-  await getVisibleText(page, '暂不能停用').waitFor();
+  await getVisibleText(page, matchStart('vehicles.fleet.cannotRetire')).waitFor();
   await captureScreen('vehicles-fleet-reservations');
   await pressButton(page, /^省财政厅/);
   await captureScreen('vehicles-reassignment');
@@ -113,10 +125,10 @@ test.describe('in a new installation', () => {
   test('first vehicle and its request in progress', async ({ page, server, openApp, captureScreen }) => {
     const scenario = await createVehicleScenario(server);
     await openApp(scenario.manager);
-    for (const [screenName, tileLabel] of Object.entries(EMPTY_SCREEN_TILES)) {
-      await pressButton(page, tileLabel);
+    for (const [screenName, titleKey] of Object.entries(EMPTY_SCREEN_TITLE_KEYS)) {
+      await pressButton(page, matchStart(titleKey));
       await captureScreen(`vehicles-${screenName}-empty`);
-      await pressButton(page, t('vehicles.detail.endAt'));
+      await pressButton(page, t('common.back'));
     }
 
     await scenario.createApprovedRequest(getStartedPeriod());
@@ -125,8 +137,8 @@ test.describe('in a new installation', () => {
     await captureScreen('vehicles-calendar-overnight');
     await pressButton(page, /安全生产检查/);
     await captureScreen('vehicles-detail-in-progress');
-    await pressButton(page, t('vehicles.completion.action'));
-    await page.getByLabel(t('vehicles.completion.startReading')).fill('48210');
+    await submitReadings(page, '48210', '4826');
+    await captureScreen('vehicles-completion-invalid');
     await page.getByLabel(t('vehicles.completion.endReading')).fill('48262');
     await captureScreen('vehicles-completion');
     await pressButton(page, t('vehicles.completion.submit'));
