@@ -21,9 +21,9 @@ export function AccessLogScreen(): ReactElement {
   const { exportFile, isExporting } = useAccessEventsExport(filter);
   const isFiltered = Object.values(filter).some(Boolean);
 
-  /** A row filters the log by its person. This also reaches deactivated people, whom the picker omits. */
-  function getEventPressHandler({ personId }: AccessEventResponse): (() => void) | undefined {
-    return personId && !filter.personId ? () => setFilter({ ...filter, personId }) : undefined;
+  /** A row filters the log by its person. */
+  function getEventPressHandler({ personId: id, personName: name }: AccessEventResponse): (() => void) | undefined {
+    return id && name && !filter.person ? () => setFilter({ ...filter, person: { id, name } }) : undefined;
   }
 
   const emptyState = isFiltered ? (

@@ -7,7 +7,6 @@ import { ChipTabs, FilterButton, OptionSheet, Row } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useDayEventCounts, type AccessEventFilter } from '@/hooks/access/useAccessEvents';
 import { useDoors } from '@/hooks/access/useDoors';
-import { useDirectory } from '@/hooks/directory/useDirectory';
 import { useNow } from '@/hooks/useNow';
 import { toIsoDate } from '@/utils/dates';
 
@@ -27,7 +26,7 @@ export function AccessLogFilters({ filter, onChange }: FilterProps): ReactElemen
         <View style={styles.dateFilter}>
           <AccessLogDateFilter startDate={filter.startDate} endDate={filter.endDate} onChange={onChange} />
         </View>
-        <PersonFilter filter={filter} onChange={onChange} />
+        <PersonFilterButton selectedName={filter.person?.name} onChange={(person) => onChange({ person })} />
         <DoorFilter filter={filter} onChange={onChange} />
       </Row>
     </>
@@ -48,17 +47,6 @@ function ResultFilter({ filter, onChange }: FilterProps): ReactElement {
       ]}
       value={filter.result ?? 'all'}
       onChange={(tab) => onChange({ result: tab === 'all' ? undefined : tab })}
-    />
-  );
-}
-
-function PersonFilter({ filter: { personId }, onChange }: FilterProps): ReactElement {
-  const { t } = useTranslation();
-  const name = useDirectory().data?.people.find(({ id }) => id === personId)?.name ?? t('access.log.deactivatedPerson');
-  return (
-    <PersonFilterButton
-      selectedName={personId ? name : undefined}
-      onChange={(person) => onChange({ personId: person?.id })}
     />
   );
 }

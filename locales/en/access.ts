@@ -82,7 +82,6 @@ export const access: Translation<typeof source.access> = {
     title: 'Entry log',
     dayCounts: '{{allowedCount}} allowed · {{deniedCount}} denied',
     unknownPerson: 'Unknown person',
-    deactivatedPerson: 'Former staff',
     thisMonth: 'This month',
     lastMonth: 'Last month',
     chooseDay: 'Choose a day',

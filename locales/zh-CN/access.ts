@@ -76,7 +76,6 @@ export const access = {
     title: '通行记录',
     dayCounts: '放行 {{allowedCount}} 次 · 拒绝 {{deniedCount}} 次',
     unknownPerson: '未知人员',
-    deactivatedPerson: '已停用人员',
     thisMonth: '本月',
     lastMonth: '上月',
     chooseDay: '选择日期',
