@@ -25,6 +25,19 @@ test('a reader connects with the address that a new door shows', async ({ page, 
   await expect(getVisibleText(page, /^读卡器最近在线/)).toBeVisible();
 });
 
+test('a duplicate door name is reported in its field', async ({ page, openApp }) => {
+  await createDoor(manager, '地下车库', []);
+  await openApp(manager);
+  await pressButton(page, /^门禁授权/);
+  await pressButton(page, '添加门禁');
+
+  await page.getByRole('textbox', { name: '门禁名称' }).fill('地下车库');
+  await pressButton(page, '保存');
+
+  await expect(getVisibleText(page, '已有名为“地下车库”的门禁')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: '门禁名称' })).toBeFocused();
+});
+
 test('replacing a reader key shows a new key', async ({ page, openApp }) => {
   const door = await createDoor(manager, '机房', []);
   await openApp(manager);

@@ -19,10 +19,18 @@ test.beforeEach(async ({ server }) => {
   door = await createDoor(manager, `${holder.departmentName}办公室`, [holder]);
 });
 
-test('the QR code that the app draws opens the door', async ({ page, server, openApp }) => {
+test('the whole code is on screen one tap from Home', async ({ page, openApp }) => {
   await openApp(holder);
 
   await pressButton(page, '门禁通行 可通行 1 处');
+
+  await expect(page.getByRole('img', { name: '通行码' })).toBeInViewport({ ratio: 1 });
+});
+
+test('the QR code that the app draws opens the door', async ({ page, server, openApp }) => {
+  await openApp(holder);
+
+  await pressButton(page, /^门禁通行/);
 
   expect(await scanAtReader(getReaderUrl(server, door), await decodePassCode(page))).toBe('allowed');
 });

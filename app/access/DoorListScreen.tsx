@@ -67,8 +67,8 @@ export function DoorListScreen({ navigation }: StackScreenProps<'DoorList'>): Re
       {isFormOpen && (
         <DoorFormSheet
           title={t('access.doors.add')}
-          isSubmitting={mutation.isPending}
-          onSubmit={(fields) => mutation.mutate(fields, { onSuccess: showReaderKey })}
+          mutation={mutation}
+          onSuccess={showReaderKey}
           onClose={() => setIsFormOpen(false)}
         />
       )}

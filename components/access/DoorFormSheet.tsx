@@ -1,38 +1,43 @@
+import type { UseMutationResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormField, FormSheet } from '@/components/ui';
+import { createFormErrorHandler } from '@/services/api/formErrors';
 import { createFormResolver } from '@/services/api/formResolver';
 import type { DoorFields } from '@/services/api/generated';
 import { validateDoorFields } from '@/services/api/generated/validators.gen';
 
-interface DoorFormSheetProps {
+interface DoorFormSheetProps<Result> {
   title: string;
   initialName?: string;
-  isSubmitting: boolean;
-  onSubmit: (fields: DoorFields) => void;
+  mutation: UseMutationResult<Result, Error, DoorFields>;
+  onSuccess: (result: Result) => void;
   onClose: () => void;
 }
 
-export function DoorFormSheet({
+export function DoorFormSheet<Result>({
   title,
   initialName = '',
-  isSubmitting,
-  onSubmit,
+  mutation,
+  onSuccess,
   onClose,
-}: DoorFormSheetProps): ReactElement {
+}: DoorFormSheetProps<Result>): ReactElement {
   const { t } = useTranslation();
-  const { control, formState, handleSubmit } = useForm<DoorFields>({
+  const { control, formState, handleSubmit, setError } = useForm<DoorFields>({
     defaultValues: { name: initialName },
     resolver: createFormResolver(validateDoorFields),
   });
+  const onError = createFormErrorHandler(setError, { duplicate_door_name: 'name' });
+  const submitForm = handleSubmit((fields) => mutation.mutate(fields, { onSuccess, onError }));
+
   return (
     <FormSheet
       title={title}
       isDirty={formState.isDirty}
       onClose={onClose}
-      submitButton={{ label: t('common.save'), isLoading: isSubmitting, onPress: handleSubmit(onSubmit) }}
+      submitButton={{ label: t('common.save'), isLoading: mutation.isPending, onPress: submitForm }}
     >
       <FormField
         autoFocus

@@ -50,8 +50,8 @@ export function DoorSettingsCard({ door }: { door: DoorOverview }): ReactElement
         <DoorFormSheet
           title={t('access.doors.rename')}
           initialName={door.name}
-          isSubmitting={renameMutation.isPending}
-          onSubmit={(fields) => renameMutation.mutate(fields, { onSuccess: closeForm })}
+          mutation={renameMutation}
+          onSuccess={closeForm}
           onClose={closeForm}
         />
       )}

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { VehicleRequestCreate } from '@/services/api/generated';
 import { shiftIsoDate } from '@/utils/dates';
 
+import { test as base } from './fixtures';
 import { pickDateTime, pressButton } from './preview';
 import type { TestServer } from './testServer';
 import { matchStart, t } from './translations';
@@ -54,6 +55,10 @@ export async function createVehicleScenario(server: TestServer) {
 
   return { manager, requester, createAssignment, createRequest, createApprovedRequest, fetchRequest };
 }
+
+export const test = base.extend<{ scenario: Awaited<ReturnType<typeof createVehicleScenario>> }>({
+  scenario: async ({ server }, provide) => provide(await createVehicleScenario(server)),
+});
 
 /** From Home, open the list behind the tile `tileLabel`, then the request. */
 export async function openRequest(page: Page, tileLabel: string, { destination }: { destination: string }) {

@@ -15,11 +15,17 @@ export function useDoors(): UseQueryResult<DoorOverview[]> {
 }
 
 export function useCreateDoor(): UseMutationResult<DoorWithReaderKey, Error, DoorFields> {
-  return useMutation({ mutationFn: async (body) => (await createDoor({ body })).data });
+  return useMutation({
+    meta: { showsErrorInline: true },
+    mutationFn: async (body) => (await createDoor({ body })).data,
+  });
 }
 
 export function useRenameDoor(doorId: string): UseMutationResult<unknown, Error, DoorFields> {
-  return useMutation({ mutationFn: (body) => renameDoor({ path: { door_id: doorId }, body }) });
+  return useMutation({
+    meta: { showsErrorInline: true },
+    mutationFn: (body) => renameDoor({ path: { door_id: doorId }, body }),
+  });
 }
 
 export function useRotateReaderKey(doorId: string): UseMutationResult<DoorWithReaderKey, Error, void> {

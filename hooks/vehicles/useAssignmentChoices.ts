@@ -25,7 +25,7 @@ export function useAssignmentChoices(
       return t('vehicles.fleet.retired');
     }
     if (!hasEnoughSeats) {
-      return t('errors.insufficient_seats', { passengers: request.passengers });
+      return t('vehicles.assignment.tooFewSeats', { passengers: request.passengers });
     }
     return (
       conflict && t('vehicles.assignment.vehicles.conflict', { period: formatTimeRange(conflict, request.startAt) })

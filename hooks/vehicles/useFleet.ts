@@ -24,6 +24,7 @@ export function useFleet(): UseQueryResult<FleetResponse> {
 /** Update the vehicle with `vehicleId`, or add a new one. */
 export function useSaveVehicle(vehicleId: string | undefined): UseMutationResult<unknown, Error, VehicleCreate> {
   return useMutation({
+    meta: { showsErrorInline: true },
     mutationFn: (body) =>
       vehicleId ? updateVehicle({ path: { vehicle_id: vehicleId }, body }) : createVehicle({ body }),
     onSuccess: showSavedMessage,

@@ -94,6 +94,7 @@ export const vehicles: Translation<typeof source.vehicles> = {
   assignment: {
     vehicles: { title: 'Choose a car', availableCount: '{{count}} available', conflict: 'Booked {{period}}' },
     drivers: { title: 'Choose a driver', availableCount: '{{count}} available', conflict: 'Driving {{period}}' },
+    tooFewSeats: 'Needs {{passengers}} seats',
     approve: {
       submit: 'Approve',
       hint: 'Choose a car and a driver first',
@@ -186,7 +187,7 @@ export const vehicles: Translation<typeof source.vehicles> = {
 export const vehiclesErrors: Translation<typeof source.vehiclesErrors> = {
   vehicle_overlap: 'This car is already booked at that time. Choose another.',
   driver_overlap: 'This driver already has a trip at that time. Choose another.',
-  insufficient_seats: 'Too few seats: {{passengers}} needed',
+  insufficient_seats: 'Too few seats: a trip with this car needs {{passengers}}',
   vehicle_retired: 'This car is retired. Choose another.',
   driver_retired: 'This driver is retired. Choose another.',
   duplicate_plate: 'This plate is already in the list of cars',

@@ -75,6 +75,7 @@ export const vehicles = {
   assignment: {
     vehicles: { title: '选择车辆', availableCount: '{{count}} 辆可用', conflict: '{{period}} 已占用' },
     drivers: { title: '选择驾驶员', availableCount: '{{count}} 人可用', conflict: '{{period}} 有任务' },
+    tooFewSeats: '座位不足，需 {{passengers}} 座',
     approve: { submit: '同意并派车', hint: '请先选择车辆和驾驶员', done: '已派车，并通知用车人和驾驶员' },
     reassign: { submit: '确认改派', hint: '请选择其他车辆或驾驶员', done: '已改派，并通知用车人和驾驶员' },
   },
@@ -157,7 +158,7 @@ export const vehicles = {
 export const vehiclesErrors = {
   vehicle_overlap: '该车辆在此时段已有行程，请另选车辆',
   driver_overlap: '该驾驶员在此时段已有任务，请另选驾驶员',
-  insufficient_seats: '座位不足，需 {{passengers}} 座',
+  insufficient_seats: '座位不足，派给该车的行程需 {{passengers}} 座',
   vehicle_retired: '该车辆已停用，请另选车辆',
   driver_retired: '该驾驶员已停用，请另选驾驶员',
   duplicate_plate: '该车牌号已在车辆列表中',

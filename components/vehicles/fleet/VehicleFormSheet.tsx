@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormField, FormSheet, IntegerFormField } from '@/components/ui';
 import { useSaveVehicle } from '@/hooks/vehicles/useFleet';
+import { createFormErrorHandler } from '@/services/api/formErrors';
 import { createFormResolver } from '@/services/api/formResolver';
 import type { VehicleCreate, VehicleResponse } from '@/services/api/generated';
 import { validateVehicleCreate } from '@/services/api/generated/validators.gen';
@@ -18,12 +19,12 @@ export function VehicleFormSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const saveVehicle = useSaveVehicle(vehicle?.id);
-  const { control, handleSubmit, formState } = useForm<VehicleCreate>({
+  const { control, handleSubmit, setError, formState } = useForm<VehicleCreate>({
     resolver: createFormResolver(validateVehicleCreate),
     defaultValues: { plate: vehicle?.plate ?? '', seats: vehicle?.seats },
   });
-
-  const submitForm = handleSubmit((fields) => saveVehicle.mutate(fields, { onSuccess: onClose }));
+  const onError = createFormErrorHandler(setError, { duplicate_plate: 'plate', insufficient_seats: 'seats' });
+  const submitForm = handleSubmit((fields) => saveVehicle.mutate(fields, { onSuccess: onClose, onError }));
 
   return (
     <FormSheet
