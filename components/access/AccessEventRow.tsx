@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Badge, IconContainer, ListRow, Typography } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { AccessEventResponse } from '@/services/api/generated';
 
 const RESULT_BADGES = {
@@ -15,6 +16,7 @@ const RESULT_BADGES = {
 export function AccessEventRow({ event, onPress }: { event: AccessEventResponse; onPress?: () => void }): ReactElement {
   const { t } = useTranslation();
   const { formatTimeWithSeconds } = useDateFormatter();
+  const isNarrow = useIsNarrowScreen();
   return (
     <ListRow
       leading={event.personName ? <Avatar name={event.personName} /> : <IconContainer icon="help" tone="neutral" />}
@@ -25,7 +27,7 @@ export function AccessEventRow({ event, onPress }: { event: AccessEventResponse;
           {event.doorName}
           {event.reason && (
             <>
-              {' · '}
+              {isNarrow ? '\n' : ' · '}
               <Typography variant="bodySmall" color="error">
                 {t(`access.denialReasons.${event.reason}`)}
               </Typography>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PersonFilterButton } from '@/components/people/PersonFilterButton';
 import { ChipTabs, FilterButton, OptionSheet, Row } from '@/components/ui';
@@ -22,10 +22,8 @@ export function AccessLogFilters({ filter, onChange }: FilterProps): ReactElemen
   return (
     <>
       <ResultFilter filter={filter} onChange={onChange} />
-      <Row isJustified style={styles.buttons}>
-        <View style={styles.dateFilter}>
-          <AccessLogDateFilter startDate={filter.startDate} endDate={filter.endDate} onChange={onChange} />
-        </View>
+      <Row isJustified wraps style={styles.buttons}>
+        <AccessLogDateFilter startDate={filter.startDate} endDate={filter.endDate} onChange={onChange} />
         <PersonFilterButton selectedName={filter.person?.name} onChange={(person) => onChange({ person })} />
         <DoorFilter filter={filter} onChange={onChange} />
       </Row>
@@ -75,6 +73,5 @@ function DoorFilter({ filter: { doorId }, onChange }: FilterProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  buttons: { marginVertical: -spacing.md },
-  dateFilter: { flexShrink: 0 },
+  buttons: { marginVertical: -spacing.md, rowGap: 0 },
 });

@@ -36,12 +36,11 @@ export function DoorSettingsCard({ door }: { door: DoorOverview }): ReactElement
       <ListCard>
         <ListRow title={t('access.doors.name')} value={door.name} onPress={() => setIsRenaming(true)} />
         <ListRow
+          title={t('access.doors.lastHeartbeat')}
+          value={door.lastHeartbeatAt ? formatInstant(door.lastHeartbeatAt) : t('access.doors.noHeartbeat')}
+        />
+        <ListRow
           title={t('access.readerKey.rotate')}
-          subtitle={
-            door.lastHeartbeatAt
-              ? t('access.doors.lastHeartbeat', { time: formatInstant(door.lastHeartbeatAt) })
-              : t('access.doors.noHeartbeat')
-          }
           isDisabled={rotateMutation.isPending}
           onPress={confirmRotation}
         />
