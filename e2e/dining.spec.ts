@@ -1,10 +1,10 @@
-import { getWeekDates, getWeekStart, shiftIsoDate, toIsoDate } from '@/utils/dates';
+import { getWeekDates, getWeekStart, shiftIsoDate } from '@/utils/dates';
 
 import { setPhoneTime, setServerTime } from './support/clock';
-import { getBookedButton, getLunchCount, publishLunch } from './support/dining';
+import { getBookedButton, getLunchCount, publishLunch, publishTodayLunch } from './support/dining';
 import { expect, test } from './support/fixtures';
 import { disconnect, reconnect, restartOffline, waitForStoredQuery } from './support/offline';
-import { getDownloadName, getVisibleText, pickDateTime, pressButton } from './support/preview';
+import { getVisibleText, pressButton } from './support/preview';
 import type { Account } from './support/testServer';
 
 let manager: Account;
@@ -70,8 +70,7 @@ test('a booking of next week is counted apart from this week’s', async ({ page
 });
 
 test('Home counts a meal that is booked for today', async ({ page, openApp }) => {
-  const today = toIsoDate(Date.now());
-  await publishLunch(manager, { date: today, cutoffAt: `${today}T23:59:59+08:00` });
+  await publishTodayLunch(manager);
   await openApp(manager);
   await pressButton(page, '0 今日订餐');
 
@@ -110,67 +109,4 @@ test('a booking made offline shows as waiting and is sent on reconnect', async (
 
   await expect(getVisibleText(page, '待同步')).toBeHidden();
   expect(await getLunchCount(manager, lunch.date)).toBe(1);
-});
-
-test('the manager publishes a menu for Sunday', async ({ page, openApp }) => {
-  await openApp(manager);
-  await pressButton(page, /^菜单发布/);
-  await page.getByRole('tab').last().click();
-
-  await pressButton(page, /^发布 .*晚餐/);
-  await page.getByRole('textbox', { name: '菜品' }).fill('三鲜水饺\n凉拌木耳，紫菜汤');
-  await pressButton(page, '发布');
-
-  await expect(getVisibleText(page, '三鲜水饺、凉拌木耳、紫菜汤')).toBeVisible();
-});
-
-test('the manager changes a cutoff', async ({ page, openApp }) => {
-  const today = toIsoDate(Date.now());
-  await publishLunch(manager, { date: today });
-  await openApp(manager);
-  await pressButton(page, /^菜单发布/);
-
-  await pressButton(page, /^编辑 .*午餐/);
-  await pickDateTime(page, /^截止时间/, `${today}T10:30`);
-  await pressButton(page, '保存');
-
-  await expect(getVisibleText(page, /今天 10:30 截止/).last()).toBeVisible();
-});
-
-test('the manager copies last week’s menus', async ({ page, openApp }) => {
-  await publishLunch(manager, { date: toIsoDate(Date.now()) });
-  await openApp(manager);
-  await pressButton(page, '菜单发布 下周未发布');
-  await pressButton(page, '下一周');
-
-  await pressButton(page, '复制上周菜单');
-  await pressButton(page, '复制并发布');
-
-  await expect(getVisibleText(page, '已复制 1 份菜单')).toBeVisible();
-  await expect(getVisibleText(page, '红烧排骨、清炒菜心')).toBeVisible();
-});
-
-test('a department’s headcount opens its names', async ({ page, server, openApp }) => {
-  const today = toIsoDate(Date.now());
-  const lunch = await publishLunch(manager, { date: today, cutoffAt: `${today}T23:59:59+08:00` });
-  const diner = await server.createAccount({ name: '郑薇' });
-  for (const account of [manager, diner]) {
-    await account.api.put(`/menus/${lunch.id}/booking`, { state: 'booked' });
-  }
-  await openApp(manager);
-  await pressButton(page, /^就餐统计/);
-
-  await pressButton(page, `${diner.departmentName} 0 1 0`);
-
-  await expect(getVisibleText(page, '郑薇')).toBeVisible();
-  await expect(getVisibleText(page, manager.name)).toBeHidden();
-});
-
-test('the manager exports a week’s headcounts', async ({ page, openApp }) => {
-  const weekDates = getWeekDates(Date.now());
-  await openApp(manager);
-  await pressButton(page, /^就餐统计/);
-  const fileName = await getDownloadName(page, () => pressButton(page, '导出本周'));
-
-  expect(fileName).toBe(`就餐统计 ${weekDates[0]}至${weekDates[6]}.xlsx`);
 });

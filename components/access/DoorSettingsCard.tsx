@@ -39,11 +39,7 @@ export function DoorSettingsCard({ door }: { door: DoorOverview }): ReactElement
           title={t('access.doors.lastHeartbeat')}
           value={door.lastHeartbeatAt ? formatInstant(door.lastHeartbeatAt) : t('access.doors.noHeartbeat')}
         />
-        <ListRow
-          title={t('access.readerKey.rotate')}
-          isDisabled={rotateMutation.isPending}
-          onPress={confirmRotation}
-        />
+        <ListRow title={t('access.readerKey.rotate')} isDisabled={rotateMutation.isPending} onPress={confirmRotation} />
       </ListCard>
       {isRenaming && (
         <DoorFormSheet

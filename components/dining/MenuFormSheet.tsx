@@ -3,16 +3,18 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DateTimeRow, FormSheet, ListRow, TextField } from '@/components/ui';
+import { Banner, DateTimeRow, FormSheet, TextField } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { useDeleteMenu, useSaveMenu } from '@/hooks/dining/useMenuMutations';
+import { useSaveMenu } from '@/hooks/dining/useMenuMutations';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useNow } from '@/hooks/useNow';
 import { createFormResolver } from '@/services/api/formResolver';
 import type { Meal, MenuCreate, MenuResponse } from '@/services/api/generated';
 import { validateMenuCreate } from '@/services/api/generated/validators.gen';
-import { requestConfirmation } from '@/services/feedback';
 import { shiftIsoDate } from '@/utils/dates';
-import { parseDishNames } from '@/utils/dining/menus';
+import { isPastCutoff, parseDishNames } from '@/utils/dining/menus';
+
+import { DeleteMenuRow } from './DeleteMenuRow';
 
 /** One meal of one day, and its menu if it has one. */
 export interface MenuSlot {
@@ -32,6 +34,8 @@ export function MenuFormSheet({ date, meal, menu, onClose }: MenuSlot & { onClos
   const items = useController({ control, name: 'items' });
   const itemsError = items.fieldState.error;
   const cutoff = useController({ control, name: 'cutoffAt' });
+  const defaultCutoffAt = `${shiftIsoDate(date, -1)}T16:00:00+08:00`;
+  const isLocked = isPastCutoff({ cutoffAt: cutoff.field.value ?? defaultCutoffAt }, useNow());
   const [dishText, setDishText] = useState(items.field.value.join('\n'));
 
   function changeDishText(text: string): void {
@@ -64,39 +68,13 @@ export function MenuFormSheet({ date, meal, menu, onClose }: MenuSlot & { onClos
           label={t('dining.editor.cutoff')}
           placeholder={t('dining.editor.defaultCutoff')}
           value={cutoff.field.value}
-          suggestedValue={`${shiftIsoDate(date, -1)}T16:00:00+08:00`}
+          suggestedValue={defaultCutoffAt}
           onChange={cutoff.field.onChange}
         />
-        {menu && <DeleteMenuRow menuId={menu.id} onDeleted={onClose} />}
+        {isLocked && <Banner isFullWidth icon="lock-closed-outline" text={t('dining.editor.cutoffPassed')} />}
+        {menu && <DeleteMenuRow menu={menu} onDeleted={onClose} />}
       </View>
     </FormSheet>
-  );
-}
-
-function DeleteMenuRow({ menuId, onDeleted }: { menuId: string; onDeleted: () => void }): ReactElement {
-  const { t } = useTranslation();
-  const mutation = useDeleteMenu();
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('dining.editor.deleteTitle'),
-      message: t('dining.editor.deleteMessage'),
-      confirmLabel: t('dining.editor.deleteConfirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      mutation.mutate(menuId, { onSuccess: onDeleted });
-    }
-  }
-
-  return (
-    <ListRow
-      title={t('dining.editor.delete')}
-      titleColor="error"
-      hasChevron={false}
-      isDisabled={mutation.isPending}
-      onPress={confirmDeletion}
-    />
   );
 }
 

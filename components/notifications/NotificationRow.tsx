@@ -12,6 +12,7 @@ import { getSubjectType } from '@/utils/notifications/subjects';
 const SUBJECT_ICONS = {
   document: { icon: 'document-text-outline', tone: 'primary' },
   meeting: { icon: 'calendar-outline', tone: 'indigo' },
+  menu: { icon: 'restaurant-outline', tone: 'warning' },
   vehicleRequest: { icon: 'car-outline', tone: 'primary' },
 } as const;
 

@@ -29,6 +29,9 @@ test('menu editor', async ({ page, openDemo, captureScreen, captureQueryStates }
   await captureQueryStates('dining-editor');
   await pressButton(page, matchStart('common.edit'));
   await captureScreen('dining-editor-form');
+  await pressButton(page, matchStart('dining.editor.delete'));
+  await captureScreen('dining-editor-deletion');
+  await pressButton(page, t('common.cancel'));
   await pressButton(page, t('common.close'));
   await pressButton(page, t('dates.next.week'));
   await page.getByRole('tab').last().click();

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { MenuCreate, MenuResponse } from '@/services/api/generated';
-import { shiftIsoDate } from '@/utils/dates';
+import { shiftIsoDate, toIsoDate } from '@/utils/dates';
 
 import type { Account } from './testServer';
 
@@ -10,6 +10,12 @@ export async function publishLunch(manager: Account, fields: Partial<MenuCreate>
   const date = fields.date ?? shiftIsoDate(Date.now(), 1);
   const defaults = { date, meal: 'lunch', items: ['红烧排骨', '清炒菜心'], cutoffAt: `${date}T09:00:00+08:00` };
   return (await manager.api.post('/menus', { ...defaults, ...fields })).data;
+}
+
+/** Publish today's lunch, open until the end of the day. */
+export function publishTodayLunch(manager: Account): Promise<MenuResponse> {
+  const date = toIsoDate(Date.now());
+  return publishLunch(manager, { date, cutoffAt: `${date}T23:59:59+08:00` });
 }
 
 export async function getLunchCount(manager: Account, date: string): Promise<number> {

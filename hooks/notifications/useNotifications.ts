@@ -62,6 +62,8 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
         return pushScreen('DocumentDetail', { documentId: subjectId });
       case 'meeting':
         return pushScreen('MeetingDetail', { meetingId: subjectId });
+      case 'menu':
+        return pushScreen('Dining', undefined);
       case 'vehicleRequest':
         return pushScreen('VehicleRequestDetail', { requestId: subjectId });
     }

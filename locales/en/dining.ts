@@ -40,9 +40,11 @@ export const dining: Translation<typeof source.dining> = {
     dishTooLong: 'A dish name is too long. Put each dish on its own line',
     cutoff: 'Cutoff',
     defaultCutoff: '16:00 the day before',
+    cutoffPassed: 'The cutoff has passed. Set a later one to open booking.',
     delete: 'Remove menu',
+    dinerCount: '{{count}} booked',
     deleteTitle: 'Remove this menu?',
-    deleteMessage: 'Colleagues will no longer be able to book this meal.',
+    deleteMessage: 'All bookings of this meal are cancelled, and those who booked are notified. This cannot be undone.',
     deleteConfirm: 'Remove',
     deleted: 'Menu removed',
     copy: 'Copy last week’s menus',
@@ -83,7 +85,7 @@ export const dining: Translation<typeof source.dining> = {
 export const diningErrors: Translation<typeof source.diningErrors> = {
   cutoff_passed: 'The cutoff has passed. This meal can no longer be booked or cancelled',
   duplicate_menu: 'This meal already has a menu. Edit that one instead',
-  menu_has_bookings: 'This menu has bookings ({{bookingCount}}) and cannot be removed. You can change its dishes',
+  meal_served: 'A past meal cannot be removed, because the headcounts need its bookings',
 };
 
 export const diningActionNames: Translation<typeof source.diningActionNames> = { setMealBooking: 'Dining' };

@@ -34,6 +34,7 @@ export const notifications: Translation<typeof source.notifications> = {
     vehicle_cancelled: 'A trip was cancelled',
     driver_assigned: 'A new trip to drive',
     driver_unassigned: 'You no longer drive a trip',
+    meal_cancelled: 'Your meal was cancelled',
   },
 };
 

@@ -38,9 +38,11 @@ export const dining = {
     dishTooLong: '有一道菜的名称过长，请每行只填一道菜',
     cutoff: '截止时间',
     defaultCutoff: '前一天 16:00',
+    cutoffPassed: '截止时间已过。如需开放订餐，请将它改晚。',
     delete: '撤下菜单',
+    dinerCount: '已订 {{count}} 人',
     deleteTitle: '撤下这份菜单？',
-    deleteMessage: '撤下后，同事将不能预订这一餐。',
+    deleteMessage: '这一餐的订餐将全部取消，并通知已订的同事。撤下后不能恢复。',
     deleteConfirm: '撤下',
     deleted: '菜单已撤下',
     copy: '复制上周菜单',
@@ -78,7 +80,7 @@ export const dining = {
 export const diningErrors = {
   cutoff_passed: '已过截止时间，不能再订餐或取消',
   duplicate_menu: '这一餐已有菜单，请在原菜单上修改',
-  menu_has_bookings: '已有 {{bookingCount}} 人订餐，不能撤下，可修改菜品',
+  meal_served: '这一餐已过，订餐记录须留作统计，不能撤下',
 } satisfies Record<DiningErrorCode, string>;
 
 /** The name of each queued action. */

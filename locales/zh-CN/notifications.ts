@@ -33,6 +33,7 @@ export const notifications = {
     vehicle_cancelled: '用车已取消',
     driver_assigned: '您有新的出车任务',
     driver_unassigned: '您的出车任务已取消',
+    meal_cancelled: '食堂停餐，订餐已取消',
   } satisfies Record<NotificationKind, string>,
 };
 

@@ -1,11 +1,14 @@
 import type { NotificationKind } from '@/services/api/generated';
 
-type SubjectType = 'document' | 'meeting' | 'vehicleRequest';
+type SubjectType = 'document' | 'meeting' | 'menu' | 'vehicleRequest';
 
 /** Return the type of the record that a notification's `subjectId` refers to. */
 export function getSubjectType(kind: NotificationKind): SubjectType {
   if (kind.startsWith('document_')) {
     return 'document';
   }
-  return kind.startsWith('meeting_') ? 'meeting' : 'vehicleRequest';
+  if (kind.startsWith('meeting_')) {
+    return 'meeting';
+  }
+  return kind.startsWith('meal_') ? 'menu' : 'vehicleRequest';
 }

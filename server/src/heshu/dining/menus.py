@@ -3,7 +3,7 @@
 from datetime import date, datetime, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import case, exists, func, select
+from sqlalchemy import case, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,12 +14,15 @@ from heshu.dining.errors import DiningErrorCode
 from heshu.dining.models import BookingState, Meal, MealBooking, Menu
 from heshu.dining.schemas import MenuCreate, MenuUpdate, PersonalMenu
 from heshu.directory.models import Person
+from heshu.notifications.models import NotificationKind
+from heshu.notifications.recording import create_notification
 
 DEFAULT_CUTOFF_TIME = time(16)
 WEEK = timedelta(weeks=1)
 # Longer than a screen shows, so that a phone's cached list is still useful after days offline.
 LISTED_PERIOD = 4 * WEEK
 
+_MEAL_NAMES = {Meal.BREAKFAST: "早餐", Meal.LUNCH: "午餐", Meal.DINNER: "晚餐"}
 _MEAL_ORDER = case({meal.value: index for index, meal in enumerate(Meal)}, value=Menu.meal)
 
 
@@ -56,17 +59,25 @@ async def update_menu(db_session: AsyncSession, *, menu_id: UUID, changes: MenuU
     return menu
 
 
-async def delete_menu(db_session: AsyncSession, menu_id: UUID) -> None:
-    # The row lock waits for bookings in progress, so the count includes them.
+async def delete_menu(db_session: AsyncSession, *, menu_id: UUID, actor: Person, now: datetime) -> None:
+    """Delete a menu with its bookings, and notify the people who booked. A past day's bookings are kept as a record."""
+    # The row lock waits for bookings in progress, so `diner_ids` includes them.
     menu = await lock_entity(db_session, Menu, menu_id)
-    booking_count = await db_session.scalar(
-        select(func.count()).where(MealBooking.menu_id == menu_id, MealBooking.state == BookingState.BOOKED)
+    diner_ids = set(
+        await db_session.scalars(select(MealBooking.person_id).filter_by(menu_id=menu_id, state=BookingState.BOOKED))
     )
-    if booking_count:
+    if diner_ids and menu.date < get_local_date(now):
         raise ConflictError(
-            DiningErrorCode.MENU_HAS_BOOKINGS,
-            f"menu_id={menu_id} has booking_count={booking_count}",
-            {"bookingCount": booking_count},
+            DiningErrorCode.MEAL_SERVED, f"menu_id={menu_id} has bookings, and its date={menu.date} has passed"
+        )
+    for person_id in diner_ids - {actor.id}:
+        create_notification(
+            db_session,
+            person_id=person_id,
+            kind=NotificationKind.MEAL_CANCELLED,
+            subject_id=menu_id,
+            subject_title=f"{menu.date.month}月{menu.date.day}日{_MEAL_NAMES[menu.meal]}",
+            now=now,
         )
     await db_session.delete(menu)
 

@@ -28,6 +28,8 @@ class NotificationKind(StrEnum):
     VEHICLE_CANCELLED = auto()
     DRIVER_ASSIGNED = auto()
     DRIVER_UNASSIGNED = auto()
+    # The subject is a deleted Menu.
+    MEAL_CANCELLED = auto()
 
 
 class Notification(Entity):

@@ -58,8 +58,8 @@ async def update_menu(menu_id: UUID, body: MenuUpdate, db_session: DbSession, _a
 
 
 @router.delete("/menus/{menu_id}", status_code=HTTPStatus.NO_CONTENT)
-async def delete_menu(menu_id: UUID, db_session: DbSession, _actor: AffairsManager) -> None:
-    await menus.delete_menu(db_session, menu_id)
+async def delete_menu(menu_id: UUID, db_session: DbSession, actor: AffairsManager, now: Now) -> None:
+    await menus.delete_menu(db_session, menu_id=menu_id, actor=actor, now=now)
 
 
 @router.put("/menus/{menu_id}/booking")

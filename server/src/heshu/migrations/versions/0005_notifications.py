@@ -31,6 +31,7 @@ def upgrade() -> None:
                 "vehicle_cancelled",
                 "driver_assigned",
                 "driver_unassigned",
+                "meal_cancelled",
                 name="notificationkind",
                 native_enum=False,
                 length=40,
