@@ -30,14 +30,8 @@ async def create_department(
     await _set_name_and_parent(db_session, department=department, name=fields.name, parent_id=fields.parent_id)
     db_session.add(department)
     await update_tree_order(db_session)
-    record_audit_event(
-        db_session,
-        action=AuditAction.DEPARTMENT_CREATED,
-        actor=actor,
-        now=now,
-        subject_id=department.id,
-        subject_name=department.name,
-        after=await _get_audit_values(db_session, department),
+    await record_department_change(
+        db_session, action=AuditAction.DEPARTMENT_CREATED, department=department, before={}, actor=actor, now=now
     )
     return department
 
@@ -61,15 +55,8 @@ async def update_department(
     before = await _get_audit_values(db_session, department)
     await _set_name_and_parent(db_session, department=department, name=name, parent_id=parent_id)
     await update_tree_order(db_session)
-    record_audit_event(
-        db_session,
-        action=AuditAction.DEPARTMENT_UPDATED,
-        actor=actor,
-        now=now,
-        subject_id=department.id,
-        subject_name=department.name,
-        before=before,
-        after=await _get_audit_values(db_session, department),
+    await record_department_change(
+        db_session, action=AuditAction.DEPARTMENT_UPDATED, department=department, before=before, actor=actor, now=now
     )
     return department
 
@@ -127,6 +114,28 @@ async def update_tree_order(db_session: AsyncSession) -> None:
 
     for index, department in enumerate(iterate_subtree(None, depth=1)):
         department.tree_order = index
+
+
+async def record_department_change(
+    db_session: AsyncSession,
+    *,
+    action: AuditAction,
+    department: Department,
+    before: dict[str, object],
+    actor: Person | None,
+    now: datetime,
+) -> None:
+    """Audit the name and the parent of `department` where they differ from `before`."""
+    record_audit_event(
+        db_session,
+        action=action,
+        actor=actor,
+        now=now,
+        subject_id=department.id,
+        subject_name=department.name,
+        before=before,
+        after=await _get_audit_values(db_session, department),
+    )
 
 
 async def _set_name_and_parent(

@@ -1,3 +1,4 @@
+from heshu.audit.models import AuditEvent
 from tests.helpers import get_body
 from tests.personnel.roster.helpers import import_lines, preview_line, preview_lines
 
@@ -19,6 +20,13 @@ async def test_new_departments_follow_their_siblings_in_file_order(admin_client)
 
     departments = get_body(await admin_client.get("/directory"))["departments"]
     assert [department["name"] for department in departments] == ["综合办公室", "县水利局", "河道股", "县民政局"]
+
+
+async def test_new_sub_department_is_audited_with_its_new_parent(admin_client, fetch_rows):
+    await import_lines(admin_client, "司马玥,19900003003,县民政局/救助股")
+
+    [event] = await fetch_rows(AuditEvent, AuditEvent.subject_name == "救助股")
+    assert event.after == {"name": "救助股", "parentName": "县民政局"}
 
 
 async def test_unique_sub_department_is_found_without_its_parent(admin_client):

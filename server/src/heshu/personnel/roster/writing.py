@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.audit.models import AuditAction
 from heshu.audit.recording import record_audit_event
-from heshu.directory.departments import update_tree_order
+from heshu.directory.departments import record_department_change, update_tree_order
 from heshu.directory.locking import lock_people
 from heshu.directory.models import Department, Person, Role
 from heshu.directory.people import get_audit_values, record_person_change
@@ -66,16 +66,11 @@ async def _create_departments(
         department = Department(id=uuid4(), name=path[-1], parent_id=parent_id, sort_order=last_sort_orders[parent_id])
         db_session.add(department)
         departments_by_path[path] = department
-        record_audit_event(
-            db_session,
-            action=AuditAction.DEPARTMENT_CREATED,
-            actor=actor,
-            now=now,
-            subject_id=department.id,
-            subject_name=department.name,
-            after={"name": department.name, "parentName": parent.name if parent else ""},
-        )
     await update_tree_order(db_session)
+    for department in (departments_by_path[path] for path in new_paths):
+        await record_department_change(
+            db_session, action=AuditAction.DEPARTMENT_CREATED, department=department, before={}, actor=actor, now=now
+        )
     return departments_by_path
 
 
