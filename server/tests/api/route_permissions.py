@@ -22,6 +22,8 @@ INTEGRATION_ROUTES = parse_routes("""
     POST /sms/status
 """)
 
+ANY_ADMIN_ROUTES = parse_routes("GET /people/deactivated")
+
 OFFICE_ADMIN_ROUTES = parse_routes("""
     GET PATCH /agency/settings
     GET /audit-events
@@ -51,7 +53,6 @@ OFFICE_ADMIN_ROUTES = parse_routes("""
     GET /meetings/{meeting_id}/tally/export
     GET /meetings/{meeting_id}/tally/report
     POST /people
-    GET /people/deactivated
     POST /people/import
     POST /people/import/error-export
     POST /people/import/preview

@@ -50,10 +50,12 @@ async def get_auth_session(db_session: DbSession, credentials: BearerCredentials
 CurrentAuthSession = Annotated[AuthSession, Depends(get_auth_session)]
 
 
-def require_role(role: Role) -> Callable[[AuthSession], Awaitable[Person]]:
+def require_role(*roles: Role) -> Callable[[AuthSession], Awaitable[Person]]:
+    """Return a dependency that accepts a person with any of `roles`."""
+
     async def get_authorized_person(auth_session: CurrentAuthSession) -> Person:
-        if role not in auth_session.person.roles:
-            raise ForbiddenError(f"role={role} is required")
+        if not any(role in auth_session.person.roles for role in roles):
+            raise ForbiddenError(f"role={' or '.join(roles)} is required")
         return auth_session.person
 
     return get_authorized_person
@@ -62,3 +64,4 @@ def require_role(role: Role) -> Callable[[AuthSession], Awaitable[Person]]:
 CurrentPerson = Annotated[Person, Depends(require_role(Role.STAFF))]
 OfficeAdmin = Annotated[Person, Depends(require_role(Role.OFFICE_ADMIN))]
 AffairsManager = Annotated[Person, Depends(require_role(Role.AFFAIRS_MANAGER))]
+AnyAdmin = Annotated[Person, Depends(require_role(Role.OFFICE_ADMIN, Role.AFFAIRS_MANAGER))]

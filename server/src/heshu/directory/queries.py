@@ -43,10 +43,6 @@ async def list_active_people_with_role(db_session: AsyncSession, role: Role) -> 
     return list(await db_session.scalars(select_people().where(Person.active, Person.roles.contains([role]))))
 
 
-async def list_deactivated_people(db_session: AsyncSession) -> list[Person]:
-    return list(await db_session.scalars(select_people().where(~Person.active)))
-
-
 async def lock_active_people(db_session: AsyncSession, person_ids: Iterable[UUID]) -> list[Person]:
     """Return the people in the order of `person_ids`, each once, or raise if one is absent or deactivated.
 

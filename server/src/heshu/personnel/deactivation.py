@@ -13,10 +13,21 @@ from heshu.dining.staff_changes import cancel_future_bookings
 from heshu.directory import people
 from heshu.directory.errors import DirectoryErrorCode
 from heshu.directory.locking import lock_person
-from heshu.directory.models import Person
+from heshu.directory.models import Person, Role
+from heshu.directory.queries import select_people
+from heshu.directory.schemas import PersonResponse
 from heshu.documents.staff_changes import release_document_work
 from heshu.meetings.staff_changes import release_invitations, restore_invitations
 from heshu.vehicles.staff_changes import release_vehicle_work
+
+_REDACTED_VALUES: dict[str, object] = {"phone": None, "office_phone": "", "duties": "", "is_leader": False, "roles": []}
+
+
+async def list_deactivated_people(db_session: AsyncSession, *, actor: Person) -> list[PersonResponse]:
+    """Unless `actor` is an officeAdmin, redact what the entry log's person filter does not need."""
+    redacted_values = {} if Role.OFFICE_ADMIN in actor.roles else _REDACTED_VALUES
+    deactivated_people = await db_session.scalars(select_people().where(~Person.active))
+    return [PersonResponse.model_validate(person).model_copy(update=redacted_values) for person in deactivated_people]
 
 
 async def deactivate_person(db_session: AsyncSession, *, person_id: UUID, actor: Person, now: datetime) -> Person:

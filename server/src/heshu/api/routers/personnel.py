@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from heshu.api.dependencies import DbSession, Now, OfficeAdmin
+from heshu.api.dependencies import AnyAdmin, DbSession, Now, OfficeAdmin
 from heshu.directory import queries
 from heshu.directory.schemas import PersonResponse, PersonUpdate
 from heshu.personnel import deactivation, handover, updates
@@ -12,8 +12,8 @@ router = APIRouter(tags=["personnel"])
 
 
 @router.get("/people/deactivated")
-async def list_deactivated_people(db_session: DbSession, _actor: OfficeAdmin) -> list[PersonResponse]:
-    return [PersonResponse.model_validate(person) for person in await queries.list_deactivated_people(db_session)]
+async def list_deactivated_people(db_session: DbSession, actor: AnyAdmin) -> list[PersonResponse]:
+    return await deactivation.list_deactivated_people(db_session, actor=actor)
 
 
 @router.get("/people/{person_id}")

@@ -25,7 +25,17 @@ async def test_admin_lists_deactivated_people(admin_client, staff_client):
 
     people = get_body(await admin_client.get("/people/deactivated"))
 
-    assert [person["id"] for person in people] == [staff_client.person_id]
+    assert [person["phone"] for person in people] == [staff_client.person.phone]
+
+
+async def test_affairs_manager_lists_deactivated_people_without_contact_details(
+    admin_client, manager_client, create_person
+):
+    await deactivate_person(admin_client, await create_person(name="曾敏", office_phone="5550032", duties="报销审核"))
+
+    [person] = get_body(await manager_client.get("/people/deactivated"))
+
+    assert (person["name"], person["phone"], person["officePhone"], person["duties"]) == ("曾敏", None, "", "")
 
 
 async def test_repeated_deactivation_takes_effect_once(admin_client, staff_client, fetch_rows):
