@@ -1,7 +1,7 @@
 import { openHandover, openPersonEditor } from './support/directory';
 import { approveDocument, createRouting, getTrailRow, openDocument } from './support/documents';
 import { expect, test } from './support/fixtures';
-import { getVisibleText, pressButton, selectTab } from './support/preview';
+import { getVisibleText, pressButton, selectMenuAction, selectTab } from './support/preview';
 
 test('after a number is handed over in mid-routing, the successor signs and the trail shows both people', async ({
   page,
@@ -63,4 +63,19 @@ test('the confirmation says that a colleague who takes the number must sign in a
   await pressButton(page, '办理交接');
 
   await expect(page.getByRole('alertdialog')).toContainText(`${successor.name}须改用该号码重新登录`);
+});
+
+test("a new successor's duplicate number is reported beside its field", async ({ page, server, openApp }) => {
+  const [predecessor, holder] = [await server.createPerson(), await server.createPerson()];
+  await openApp(server.admin);
+  await openPersonEditor(page, predecessor.name);
+  await selectMenuAction(page, '岗位交接');
+  await selectTab(page, '新到人员');
+  await page.getByRole('textbox', { name: '接任人姓名' }).fill('高明远');
+  await page.getByRole('textbox', { name: '接任人手机号码' }).fill(holder.phone);
+
+  await pressButton(page, '办理交接');
+  await pressButton(page, '确认交接');
+
+  await expect(page.getByRole('alert')).toContainText(`该号码已由${holder.name}使用`);
 });

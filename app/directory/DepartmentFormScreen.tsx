@@ -7,10 +7,9 @@ import { BottomBar, Button, FormCard, FormField, Screen, ScrollContent } from '@
 import { useSaveDepartment } from '@/hooks/directory/useDepartmentAdmin';
 import { useDepartmentTree } from '@/hooks/directory/useDirectory';
 import { useCloseAfterSave } from '@/hooks/useCloseAfterSave';
-import { getErrorMessage, parseFailure } from '@/services/api/errors';
+import { createFormErrorHandler } from '@/services/api/formErrors';
 import { createFormResolver } from '@/services/api/formResolver';
 import { validateDepartmentCreate } from '@/services/api/generated/validators.gen';
-import { showError } from '@/services/feedback';
 import type { StackScreenProps } from '@/types/navigation';
 import { findDepartment } from '@/utils/directory/departmentTree';
 
@@ -25,14 +24,7 @@ export function DepartmentFormScreen({ route }: StackScreenProps<'DepartmentForm
     defaultValues: { name: department?.name ?? '', parentId },
   });
   const closeForm = useCloseAfterSave(formState.isDirty);
-
-  function showSaveError(error: unknown): void {
-    if (parseFailure(error).code === 'duplicate_department_name') {
-      setError('name', { message: getErrorMessage(error) });
-    } else {
-      showError(error);
-    }
-  }
+  const showSaveError = createFormErrorHandler(setError, { duplicate_department_name: 'name' });
 
   const submitForm = handleSubmit((values) =>
     saveDepartment.mutate(values, { onSuccess: () => closeForm(), onError: showSaveError }),

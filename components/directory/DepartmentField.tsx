@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ErrorText, Icon, Touchable, Typography } from '@/components/ui';
 import { radii, sizes, spacing } from '@/constants/theme';
@@ -23,11 +23,6 @@ export function DepartmentField({ label, errorMessage, ...pickerProps }: Departm
   const selectedLabel = findDepartment(useDepartmentTree(), pickerProps.value)?.path ?? pickerProps.nullOptionLabel;
   const text = selectedLabel ?? t('common.select');
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
-
   return (
     <View style={styles.field}>
       <Typography aria-hidden variant="bodySmall" isStrong>
@@ -35,7 +30,7 @@ export function DepartmentField({ label, errorMessage, ...pickerProps }: Departm
       </Typography>
       <Touchable
         aria-label={`${label} ${text}`}
-        onPress={openPicker}
+        onPress={() => setIsPickerOpen(true)}
         style={[
           styles.box,
           { backgroundColor: colors.surface, borderColor: colors.controlBorder },

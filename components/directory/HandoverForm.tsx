@@ -7,6 +7,7 @@ import { Badge, BottomBar, Button, ListCard, ScrollContent, Section } from '@/co
 import { useDirectory } from '@/hooks/directory/useDirectory';
 import { useCompleteHandover } from '@/hooks/directory/useHandover';
 import { useCloseAfterSave } from '@/hooks/useCloseAfterSave';
+import { createFormErrorHandler } from '@/services/api/formErrors';
 import { createFormResolver } from '@/services/api/formResolver';
 import type { HandoverPreview, HandoverRequest } from '@/services/api/generated';
 import { validateHandoverRequest } from '@/services/api/generated/validators.gen';
@@ -30,7 +31,7 @@ export function HandoverForm({ preview, initialName = '', initialPhone = '' }: H
   const { predecessor } = preview;
   const completeHandover = useCompleteHandover(predecessor.id);
   const [kind, setKind] = useState<SuccessorKind>(initialName ? 'new' : 'existing');
-  const { control, formState, handleSubmit } = useForm<HandoverRequest>({
+  const { control, formState, handleSubmit, setError } = useForm<HandoverRequest>({
     resolver: (values, context, options) => resolveRequest(clearHiddenFields(values, kind), context, options),
     defaultValues: {
       successorId: null,
@@ -43,6 +44,7 @@ export function HandoverForm({ preview, initialName = '', initialPhone = '' }: H
     },
   });
   const closeForm = useCloseAfterSave(formState.isDirty);
+  const showSaveError = createFormErrorHandler(setError, { duplicate_phone: 'successorPhone' });
   const successorId = useWatch({ control, name: 'successorId' });
   const existingSuccessor = useDirectory().data?.people.find(({ id }) => id === successorId);
 
@@ -60,7 +62,10 @@ export function HandoverForm({ preview, initialName = '', initialPhone = '' }: H
       confirmLabel: t('directory.handover.confirm'),
     });
     if (isConfirmed) {
-      completeHandover.mutate(request, { onSuccess: () => closeForm(t('directory.handover.done', names)) });
+      completeHandover.mutate(request, {
+        onSuccess: () => closeForm(t('directory.handover.done', names)),
+        onError: showSaveError,
+      });
     }
   });
 
@@ -71,7 +76,7 @@ export function HandoverForm({ preview, initialName = '', initialPhone = '' }: H
           <ListCard>
             <PersonRow
               person={predecessor}
-              trailing={!predecessor.active && <Badge label={t('directory.deactivated')} />}
+              {...(!predecessor.active && { badge: <Badge label={t('directory.deactivated')} /> })}
             />
           </ListCard>
         </Section>

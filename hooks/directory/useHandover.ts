@@ -8,5 +8,8 @@ export function useHandoverPreview(personId: string): UseQueryResult<HandoverPre
 }
 
 export function useCompleteHandover(personId: string): UseMutationResult<unknown, Error, HandoverRequest> {
-  return useMutation({ mutationFn: (body) => completeHandover({ path: { person_id: personId }, body }) });
+  return useMutation({
+    meta: { showsErrorInline: true },
+    mutationFn: (body) => completeHandover({ path: { person_id: personId }, body }),
+  });
 }

@@ -2,12 +2,11 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useCloseAfterSave } from '@/hooks/useCloseAfterSave';
-import { getFailureMessage, parseFailure } from '@/services/api/errors';
+import { parseFailure } from '@/services/api/errors';
+import { createFormErrorHandler } from '@/services/api/formErrors';
 import { createFormResolver } from '@/services/api/formResolver';
 import type { PersonCreate, PersonResponse } from '@/services/api/generated';
 import { validatePersonCreate } from '@/services/api/generated/validators.gen';
-import { showError } from '@/services/feedback';
-import { joinDetails } from '@/utils/text';
 
 interface PersonForm {
   form: UseFormReturn<PersonCreate>;
@@ -25,14 +24,15 @@ export function usePersonForm(person?: PersonResponse): PersonForm {
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
   const closeForm = useCloseAfterSave(form.formState.isDirty);
+  const showFormError = createFormErrorHandler(form.setError, { duplicate_phone: 'phone' });
 
   function showSaveError(error: unknown): void {
-    const failure = parseFailure(error);
-    if (failure.code === 'duplicate_phone') {
-      const message = joinDetails(getFailureMessage(failure), !failure.details?.active && t('directory.deactivated'));
+    const { code, details } = parseFailure(error);
+    if (code === 'duplicate_phone' && details?.active === false) {
+      const message = t('directory.personForm.deactivatedPhoneHolder', { name: details.name });
       form.setError('phone', { message }, { shouldFocus: true });
     } else {
-      showError(error);
+      showFormError(error);
     }
   }
 

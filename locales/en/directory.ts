@@ -10,7 +10,7 @@ export const directory: Translation<typeof source.directory> = {
   lastSynced: 'Last synced: {{time}}',
   offlineBanner: 'Offline. Using the directory saved on this phone.',
   syncFailedBanner: 'Could not sync. Using the directory saved on this phone.',
-  offlineFooter: 'You can still call. It syncs when you reconnect.',
+  offlineFooter: 'Calls still work. Syncing resumes online.',
   fields: {
     name: 'Name',
     phone: 'Mobile',
@@ -20,7 +20,7 @@ export const directory: Translation<typeof source.directory> = {
     duties: 'Duties',
   },
   search: {
-    placeholder: 'Name, pinyin, title or number',
+    placeholder: 'Name, title, duty or number',
     resultCount: '{{count}} found',
     emptyTitle: 'Nobody found',
     emptyMessage: 'Try pinyin initials, a department, a duty or the last four digits.',
@@ -50,6 +50,7 @@ export const directory: Translation<typeof source.directory> = {
   detail: {
     title: 'Person',
     departmentTitle: 'Department',
+    memberDuties: 'Titles and duties',
     call: 'Call',
     sms: 'SMS',
     copy: 'Copy',
@@ -61,6 +62,7 @@ export const directory: Translation<typeof source.directory> = {
     supportPhone: 'Help line',
     absentTitle: 'No longer in the directory',
     absentMessage: 'Search by title or duties to find their successor.',
+    openDirectory: 'Open the directory',
   },
   personAdmin: { title: 'People', activeCount: '{{count}} active', import: 'Import', export: 'Export' },
   personForm: {
@@ -68,16 +70,17 @@ export const directory: Translation<typeof source.directory> = {
     editTitle: 'Edit person',
     optional: 'Optional',
     phoneHint: 'For signing in and for meeting notices',
-    dutiesPlaceholder: 'Optional. Lets colleagues search by the job.',
+    dutiesPlaceholder: 'Optional. Helps colleagues find who handles what.',
     permissions: 'Status and roles',
     leaderHint: 'Tallied separately for meetings',
     roleHints: { officeAdmin: 'Directory and meeting notices', affairsManager: 'Vehicles, dining and doors' },
+    deactivatedPhoneHolder: 'This number belongs to {{name}}. Find them under Deactivated to reactivate or hand over.',
     deactivatedBanner: 'Deactivated. Reactivate or hand over under More actions.',
   },
   phoneChange: {
     title: 'Change the number?',
     message:
-      '{{name}} will be signed out everywhere and will sign in with {{phone}}. The old number gets an SMS that says so.',
+      '{{name}} will be signed out everywhere and will sign in with {{phone}}. The old number is notified by SMS.',
     confirm: 'Change',
   },
   nameChange: {
@@ -85,7 +88,7 @@ export const directory: Translation<typeof source.directory> = {
     correction: 'Yes, correct the name',
     correctionHint: 'Change “{{oldName}}” to “{{name}}”',
     successor: 'No, start a handover',
-    successorHint: '{{name}} takes over. Past signatures stay with {{oldName}}.',
+    successorHint: '{{name}} succeeds {{oldName}}. Past signatures stay as they are.',
   },
   account: {
     signOut: {
@@ -138,7 +141,7 @@ export const directory: Translation<typeof source.directory> = {
   },
   handover: {
     title: 'Handover',
-    hint: 'Pass open documents and meetings to a successor',
+    hint: 'Pass open work to a successor',
     predecessor: 'From',
     successor: 'To',
     kinds: { existing: 'Colleague', new: 'New arrival' },

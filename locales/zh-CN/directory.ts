@@ -17,10 +17,10 @@ export const directory = {
     duties: '负责工作',
   },
   search: {
-    placeholder: '搜索姓名、拼音、职务或号码',
+    placeholder: '姓名、拼音、职务、分工或号码',
     resultCount: '找到 {{count}} 人',
     emptyTitle: '没有找到相关人员',
-    emptyMessage: '试试拼音首字母、负责的工作或号码后四位',
+    emptyMessage: '试试拼音首字母、分工或号码尾号',
   },
   filters: {
     all: { tab: '全部', emptyTitle: '还没有人员', emptyMessage: '请联系办公室管理员录入' },
@@ -39,6 +39,7 @@ export const directory = {
   detail: {
     title: '人员详情',
     departmentTitle: '部门成员',
+    memberDuties: '职务与分工',
     call: '电话',
     sms: '短信',
     copy: '复制',
@@ -50,6 +51,7 @@ export const directory = {
     supportPhone: '服务电话',
     absentTitle: '此人已不在通讯录中',
     absentMessage: '可在通讯录中按职务或负责的工作查找接任的同事',
+    openDirectory: '打开通讯录',
   },
   personAdmin: { title: '人员管理', activeCount: '在职 {{count}} 人', import: '导入名单', export: '导出通讯录' },
   personForm: {
@@ -61,6 +63,7 @@ export const directory = {
     permissions: '身份与权限',
     leaderHint: '会议确认情况单独统计',
     roleHints: { officeAdmin: '维护通讯录，发送会议通知', affairsManager: '管理用车、订餐和门禁' },
+    deactivatedPhoneHolder: '该号码属于已停用的{{name}}，请在“已停用”中为其恢复在职或办理岗位交接',
     deactivatedBanner: '此人已停用，可在“更多操作”中恢复或交接',
   },
   phoneChange: {
