@@ -2,6 +2,8 @@ import { pickPerson } from './support/directory';
 import { expect, test } from './support/fixtures';
 import { getVisibleText, pressButton, selectTab } from './support/preview';
 
+const EVENT_ROW_PATTERN = /· \d\d:\d\d$/;
+
 test('a role change reads in plain language', async ({ page, server, openApp }) => {
   const admin = await server.createAccount({ roles: ['officeAdmin'] });
   const person = await server.createPerson();
@@ -23,5 +25,17 @@ test('the log is filtered by category and person', async ({ page, server, openAp
   await pressButton(page, '全部人员');
   await pickPerson(page, person.name);
 
-  await expect(page.getByRole('button', { name: /· \d\d:\d\d$/ })).toHaveText([new RegExp(`登录.*${person.name}`)]);
+  await expect(page.getByRole('button', { name: EVENT_ROW_PATTERN })).toHaveText([new RegExp(`登录.*${person.name}`)]);
+});
+
+test('the person filter offers a deactivated person', async ({ page, server, openApp }) => {
+  const person = await server.createPerson();
+  await server.admin.api.post(`/people/${person.id}/deactivate`);
+  await openApp(await server.createAccount({ roles: ['officeAdmin'] }));
+  await pressButton(page, /^操作日志/);
+
+  await pressButton(page, '全部人员');
+  await pickPerson(page, person.name);
+
+  await expect(page.getByRole('button', { name: EVENT_ROW_PATTERN })).toHaveText([/停用/, /添加人员/]);
 });

@@ -96,6 +96,22 @@ test('a new arrival finds a colleague by duties and calls the landline', async (
   expect(await getDeviceCalls(page, 'openUrl')).toEqual(['tel:0000-5550166']);
 });
 
+test("a new arrival reads each colleague's duties in the department's member list", async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const department = await server.createDepartment();
+  await server.createPerson({ departmentId: department.id, title: '科长', duties: '考勤、请销假' });
+  const newArrival = await server.createAccount({ departmentId: department.id });
+  await openApp(newArrival);
+  await openPersonDetail(page, newArrival.name);
+
+  await pressButton(page, /^部门/);
+
+  await expect(getVisibleText(page, '科长 · 考勤、请销假')).toBeVisible();
+});
+
 test('"Something wrong?" calls the help line', async ({ page, server, openApp }) => {
   await server.admin.api.patch('/agency/settings', { supportPhone: '0000-5550100' });
   const account = await server.createAccount();

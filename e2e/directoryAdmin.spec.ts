@@ -37,6 +37,41 @@ test('acceptance 2: a duplicate number blocks the save and names its holder', as
   expect((await fetchDirectory(server)).people.map(({ name }) => name)).not.toContain('钱多多');
 });
 
+test("a deactivated person's number is rejected with the next step", async ({ page, server, openApp }) => {
+  const holder = await server.createPerson();
+  await server.admin.api.post(`/people/${holder.id}/deactivate`);
+  await openApp(server.admin);
+  await fillNewPerson(page, { ...holder, name: '钱多多' });
+
+  await pressButton(page, '保存');
+
+  await expect(page.getByRole('alert')).toContainText(
+    `已停用的${holder.name}，请在“已停用”中为其恢复在职或办理岗位交接`,
+  );
+});
+
+test.describe('an empty installation', () => {
+  test.use({ hasOwnServer: true });
+
+  test('the first department is added from the person form, which keeps its input', async ({
+    page,
+    server,
+    openApp,
+  }) => {
+    await openApp(server.admin);
+    await pressButton(page, /^人员管理/);
+    await pressButton(page, '添加人员');
+    await page.getByRole('textbox', { name: '姓名' }).fill('欧阳晴');
+    await pressButton(page, '部门 请选择');
+
+    await pressButton(page, '添加部门');
+    await page.getByRole('textbox', { name: '部门名称' }).fill('综合科');
+    await saveForm(page);
+
+    await expect(page.getByRole('textbox', { name: '姓名' })).toHaveValue('欧阳晴');
+  });
+});
+
 test('an added person appears in the list', async ({ page, server, openApp }) => {
   const department = await server.createDepartment();
   await openApp(server.admin);

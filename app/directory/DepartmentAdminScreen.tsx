@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { DepartmentList } from '@/components/directory/DepartmentList';
 import { DepartmentMenu } from '@/components/directory/DepartmentMenu';
-import { FloatingActionButton, Screen, SearchField, SectionHeader, TextButton } from '@/components/ui';
+import { DepartmentSearchField } from '@/components/directory/DepartmentSearchField';
+import { FloatingActionButton, Screen, SectionHeader, TextButton } from '@/components/ui';
 import { useDeleteDepartment } from '@/hooks/directory/useDepartmentAdmin';
 import { useDepartmentTree } from '@/hooks/directory/useDirectory';
 import { requestConfirmation, showSuccess } from '@/services/feedback';
@@ -40,13 +41,7 @@ export function DepartmentAdminScreen({ navigation }: StackScreenProps<'Departme
   return (
     <Screen
       title={t('directory.departmentAdmin.title')}
-      toolbar={
-        <SearchField
-          placeholder={t('directory.departmentAdmin.search')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      }
+      toolbar={<DepartmentSearchField value={searchText} onChangeText={setSearchText} />}
     >
       <DepartmentList
         departments={[...nodesById.values()]}

@@ -6,7 +6,8 @@ import { SyncStatusRow } from '@/components/directory/SyncStatusRow';
 import { useContactRowProps } from '@/components/directory/useContactRowProps';
 import { NoPeopleState } from '@/components/people/NoPeopleState';
 import { PeopleList } from '@/components/people/PeopleList';
-import { Banner, QueryView, Screen, SearchField, Typography } from '@/components/ui';
+import { PeopleSearchField } from '@/components/people/PeopleSearchField';
+import { Banner, QueryView, Screen, Typography } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useDirectory } from '@/hooks/directory/useDirectory';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -37,9 +38,7 @@ export function DirectoryScreen(): ReactElement {
     <Screen
       kind="tab"
       title={t('tabs.directory')}
-      toolbar={
-        <SearchField placeholder={t('directory.search.placeholder')} value={searchText} onChangeText={setSearchText} />
-      }
+      toolbar={<PeopleSearchField value={searchText} onChangeText={setSearchText} />}
     >
       <QueryView query={query}>
         {({ departments, people }) => (

@@ -4,15 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { RosterButtons } from '@/components/directory/RosterButtons';
 import { NoPeopleState } from '@/components/people/NoPeopleState';
 import { PeopleList } from '@/components/people/PeopleList';
-import {
-  ChipTabs,
-  FloatingActionButton,
-  QueryView,
-  Screen,
-  SearchField,
-  SectionHeader,
-  type ListRowProps,
-} from '@/components/ui';
+import { PeopleSearchField } from '@/components/people/PeopleSearchField';
+import { ChipTabs, FloatingActionButton, QueryView, Screen, SectionHeader, type ListRowProps } from '@/components/ui';
 import { useDirectory } from '@/hooks/directory/useDirectory';
 import { useDeactivatedPeople } from '@/hooks/directory/usePersonAdmin';
 import type { PersonResponse } from '@/services/api/generated';
@@ -62,11 +55,7 @@ export function PersonAdminScreen({ navigation }: StackScreenProps<'PersonAdmin'
       title={t('directory.personAdmin.title')}
       toolbar={
         <>
-          <SearchField
-            placeholder={t('directory.search.placeholder')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
+          <PeopleSearchField value={searchText} onChangeText={setSearchText} />
           <ChipTabs
             options={TABS.map((value) => ({ value, label: t(`directory.filters.${value}.tab`) }))}
             value={tab}

@@ -53,6 +53,10 @@ export function PersonDetailScreen({ navigation, route }: StackScreenProps<'Pers
               icon="person-outline"
               title={t('directory.detail.absentTitle')}
               message={t('directory.detail.absentMessage')}
+              action={{
+                label: t('directory.detail.openDirectory'),
+                onPress: () => navigation.popTo('Tabs', { screen: 'Directory' }),
+              }}
             />
           )
         }

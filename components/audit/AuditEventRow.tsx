@@ -15,7 +15,10 @@ export function AuditEventRow({ event, onPress }: { event: AuditEventResponse; o
   const { t } = useTranslation();
   const { formatClockTime } = useDateFormatter();
   const { formatChange } = useChangeFormatter();
-  const changes = listFieldChanges(event);
+  // The title already has the name of a new subject.
+  const changes = listFieldChanges(event).filter(
+    ({ before, after }) => before !== undefined || after !== event.subjectName,
+  );
   return (
     <Touchable onPress={onPress} style={styles.row}>
       {event.actorName ? <Avatar name={event.actorName} /> : <IconContainer icon="terminal-outline" tone="neutral" />}

@@ -59,7 +59,6 @@ export function AccountMenu({ person }: { person: PersonResponse }): ReactElemen
   return (
     <>
       <Button
-        grow={1}
         variant="secondary"
         label={t('common.more')}
         isLoading={Object.values(mutations).some((mutation) => mutation.isPending)}

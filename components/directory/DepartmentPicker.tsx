@@ -3,20 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  ListCard,
-  ListRow,
-  ModalScreen,
-  SearchField,
-  SectionHeader,
-  SelectionMark,
-  type ListRowProps,
-} from '@/components/ui';
+import { ListCard, ListRow, ModalScreen, SectionHeader, SelectionMark, type ListRowProps } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useDepartmentTree } from '@/hooks/directory/useDirectory';
 import { getSubtree, type DepartmentNode } from '@/utils/directory/departmentTree';
 
 import { DepartmentList } from './DepartmentList';
+import { DepartmentSearchField } from './DepartmentSearchField';
 
 export interface DepartmentPickerProps {
   title: string;
@@ -56,22 +49,16 @@ export function DepartmentPicker({
     };
   }
 
-  function openDepartmentAdmin(): void {
+  function openDepartmentForm(): void {
     onClose();
-    navigation.navigate('DepartmentAdmin');
+    navigation.navigate('DepartmentForm', { parentId: null });
   }
 
   return (
     <ModalScreen
       title={title}
       onClose={onClose}
-      toolbar={
-        <SearchField
-          placeholder={t('directory.departmentAdmin.search')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      }
+      toolbar={<DepartmentSearchField value={searchText} onChangeText={setSearchText} />}
     >
       <DepartmentList
         departments={departments}
@@ -89,7 +76,7 @@ export function DepartmentPicker({
           </>
         }
         getRowProps={({ id }) => getOptionProps(id)}
-        onAdd={nullOptionLabel ? undefined : openDepartmentAdmin}
+        onAdd={nullOptionLabel ? undefined : openDepartmentForm}
       />
     </ModalScreen>
   );

@@ -59,7 +59,7 @@ export function PersonEditForm({ person }: { person: PersonResponse }): ReactEle
       </ScrollContent>
       <BottomBar>
         <AccountMenu person={person} />
-        <Button grow={2} label={t('common.save')} isLoading={updatePerson.isPending} onPress={submitForm} />
+        <Button grow={1} label={t('common.save')} isLoading={updatePerson.isPending} onPress={submitForm} />
       </BottomBar>
       {renamedValues && (
         <ActionSheet

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListCardSegment, VirtualList, type ListRowProps, type VirtualListProps } from '@/components/ui';
 import { dividerInsets, spacing } from '@/constants/theme';
 import { useCurrentPerson } from '@/hooks/auth/useCurrentPerson';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { PersonResponse } from '@/services/api/generated';
 import { getSubtree, type DepartmentNode, type DepartmentTree } from '@/utils/directory/departmentTree';
 import { buildDirectoryRows, type DirectoryRow } from '@/utils/directory/directoryRows';
@@ -35,6 +36,7 @@ export function GroupedPeopleList({
   ...listProps
 }: GroupedPeopleListProps): ReactElement {
   const ownDepartmentId = useCurrentPerson().departmentId;
+  const isNarrow = useIsNarrowScreen();
   const [isExpandedById, setIsExpandedById] = useState<Record<string, boolean>>({});
   const rows = useMemo(
     () =>
@@ -50,7 +52,7 @@ export function GroupedPeopleList({
   function renderRow(row: DirectoryRow): ReactElement {
     if (row.kind === 'person') {
       const { person } = row;
-      const subtitle = joinDetails(person.title, formatPhone(person.phone));
+      const subtitle = isNarrow && person.title ? person.title : joinDetails(person.title, formatPhone(person.phone));
       return <PersonRow person={person} subtitle={subtitle} {...getRowProps(person)} />;
     }
     return (

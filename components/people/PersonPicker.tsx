@@ -2,12 +2,12 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Badge,
   BottomBar,
   Button,
   ChipTabs,
   ModalScreen,
   QueryView,
-  SearchField,
   SectionHeader,
   TextButton,
   type ListRowProps,
@@ -20,6 +20,7 @@ import { getSubtreePeople, type DepartmentNode } from '@/utils/directory/departm
 import { DepartmentCheckbox } from './DepartmentCheckbox';
 import { NoPeopleState } from './NoPeopleState';
 import { PeopleList } from './PeopleList';
+import { PeopleSearchField } from './PeopleSearchField';
 
 // Aligns with the text of a row that starts with a selection mark and an avatar.
 const DIVIDER_INSET = 106;
@@ -35,6 +36,8 @@ interface PersonPickerProps {
   getDisabledReason?: (person: PersonResponse) => string | undefined;
   /** Adds a checkbox to each department, which covers its sub-departments, and a tab that lists only leaders. */
   allowsDepartments?: boolean;
+  /** Listed after the active people of their departments. */
+  deactivatedPeople?: PersonResponse[];
   header?: ReactElement;
   /** Receives the people in selection order, before `onClose` is called. */
   onConfirm: (people: PersonResponse[]) => void;
@@ -48,14 +51,19 @@ export function PersonPicker({
   initialPersonIds = [],
   getDisabledReason,
   allowsDepartments,
+  deactivatedPeople,
   header,
   onConfirm,
   onClose,
 }: PersonPickerProps): ReactElement {
   const { t } = useTranslation();
   const query = useDirectory();
-  const selection = usePersonSelection(query.data?.people, initialPersonIds);
-  const leaders = useMemo(() => query.data?.people.filter((person) => person.isLeader) ?? [], [query.data]);
+  const candidates = useMemo(
+    () => query.data?.people.concat(deactivatedPeople ?? []) ?? [],
+    [query.data, deactivatedPeople],
+  );
+  const leaders = useMemo(() => candidates.filter((person) => person.isLeader), [candidates]);
+  const selection = usePersonSelection(candidates, initialPersonIds);
   const [searchText, setSearchText] = useState('');
   const [tab, setTab] = useState<PickerTab>('all');
   const isMultiple = mode === 'multiple';
@@ -73,6 +81,7 @@ export function PersonPicker({
     return {
       selection: { role: isMultiple ? 'checkbox' : 'radio', isSelected: selection.isSelected(person) },
       onPress: () => (isMultiple ? selection.togglePeople([person]) : confirmPeople([person])),
+      ...(!person.active && { badge: <Badge label={t('directory.deactivated')} /> }),
       ...(disabledReason && { isDisabled: true, subtitle: disabledReason }),
     };
   }
@@ -104,11 +113,7 @@ export function PersonPicker({
       onClose={onClose}
       toolbar={
         <>
-          <SearchField
-            placeholder={t('directory.search.placeholder')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
+          <PeopleSearchField value={searchText} onChangeText={setSearchText} />
           {isMultiple && (
             <ChipTabs
               options={tabs.map((value) => ({ value, label: t(`directory.filters.${value}.tab`, { count }) }))}
@@ -120,11 +125,11 @@ export function PersonPicker({
       }
     >
       <QueryView query={query}>
-        {({ departments, people }) => (
+        {({ departments }) => (
           <PeopleList
             key={tab}
             departments={departments}
-            people={{ all: people, leaders, selected: selection.selectedPeople }[tab]}
+            people={{ all: candidates, leaders, selected: selection.selectedPeople }[tab]}
             searchText={searchText}
             isFlat={tab === 'selected'}
             dividerInset={DIVIDER_INSET}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Row, Typography, type ListRowProps } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { hasMatch, highlightPinyin, highlightText } from '@/utils/directory/highlights';
 import type { SearchEntry, SearchTerm } from '@/utils/directory/search';
 import { formatPhone } from '@/utils/phone';
@@ -26,8 +27,10 @@ export function SearchResultRow({
   terms,
   ...rowProps
 }: SearchResultRowProps): ReactElement {
+  const isNarrow = useIsNarrowScreen();
   const pinyinMatch = highlightPinyin(person, terms);
-  const showsPinyin = pinyinMatch !== null && person.namePinyin.length <= MAX_DISPLAYED_SYLLABLE_COUNT;
+  const pinyinFits = person.namePinyin.length <= MAX_DISPLAYED_SYLLABLE_COUNT && !(isNarrow && person.isLeader);
+  const showsPinyin = pinyinMatch !== null && pinyinFits;
   const matchedDetails = [person.duties, formatPhone(person.phone), person.officePhone].filter((detail) =>
     hasMatch(highlightText(detail, terms)),
   );
@@ -53,6 +56,6 @@ export function SearchResultRow({
 }
 
 const styles = StyleSheet.create({
-  // On a narrow screen the pinyin is truncated, and the name does not wrap.
+  // Long pinyin is truncated, so that the name does not wrap.
   remainingWidth: { flex: 1 },
 });

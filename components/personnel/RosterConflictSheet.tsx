@@ -57,9 +57,7 @@ export function RosterConflictSheet({
     >
       <PersonRow
         person={{ name: person.name }}
-        badge={
-          <Badge label={t(person.active ? 'personnel.conflicts.inDirectory' : 'personnel.conflicts.deactivated')} />
-        }
+        badge={<Badge label={t(person.active ? 'personnel.conflicts.inDirectory' : 'directory.deactivated')} />}
         subtitle={joinDetails(formatPhone(person.phone), person.departmentName, person.title)}
       />
       <PersonRow

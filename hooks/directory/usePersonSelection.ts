@@ -11,12 +11,9 @@ export interface PersonSelection {
 }
 
 /** A selection among `candidates`. An id of `initialPersonIds` that is not among them is ignored. */
-export function usePersonSelection(
-  candidates: PersonResponse[] | undefined,
-  initialPersonIds: readonly string[],
-): PersonSelection {
+export function usePersonSelection(candidates: PersonResponse[], initialPersonIds: readonly string[]): PersonSelection {
   const [selectedIds, setSelectedIds] = useState(() => new Set(initialPersonIds));
-  const peopleById = useMemo(() => new Map(candidates?.map((person) => [person.id, person])), [candidates]);
+  const peopleById = useMemo(() => new Map(candidates.map((person) => [person.id, person])), [candidates]);
   const selectedPeople = useMemo(
     () => [...selectedIds].flatMap((id) => peopleById.get(id) ?? []),
     [selectedIds, peopleById],

@@ -14,7 +14,7 @@ export const audit = {
     all: '全部',
     directory: '通讯录',
     auth: '登录',
-    sms: '短信通知',
+    sms: '短信',
     access: '门禁',
     export: '导出',
     system: '系统',

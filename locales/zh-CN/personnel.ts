@@ -81,7 +81,6 @@ export const personnel = {
   conflicts: {
     title: '是同一个人吗？',
     inDirectory: '通讯录',
-    deactivated: '已停用',
     inFile: '名单第 {{rowNumber}} 行',
     openHandover: '去办理交接',
     causes: {

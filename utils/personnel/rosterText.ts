@@ -28,7 +28,7 @@ export function formatRowError(t: TFunction, row: RosterRowPreview, rows: Roster
 }
 
 export function formatConflict(t: TFunction, { kind, person }: RosterConflict): string {
-  return t(`personnel.conflicts.causes.${kind}`, { name: person.name, phone: formatPhone(person.phone) });
+  return t(`personnel.conflicts.causes.${kind}`, { name: person.name });
 }
 
 /** Return the decision's key in `personnel.decisions`. A correction means something else for each kind of conflict. */
