@@ -1,4 +1,5 @@
 import { test } from './fixtures';
+import { searchPeople } from '../support/directory';
 import { getVisibleText, pressButton, selectTab } from '../support/preview';
 import { matchStart, t } from '../support/translations';
 
@@ -10,12 +11,29 @@ test('audit log', async ({ page, openDemo, captureScreen }) => {
 
   await pressButton(page, matchStart('audit.title'));
   await captureScreen('audit-log');
-  await pressButton(page, /^修改张伟的资料/);
+  await pressButton(page, matchStart('audit.actions.person_updated', { subject: row.name }));
   await captureScreen('audit-event');
-  await pressButton(page, '只看与张伟有关的记录');
-  await selectTab(page, t('directory.detail.sms'));
+  await pressButton(page, t('audit.showEntityEvents', { name: row.name }));
+  await selectTab(page, t('audit.categories.sms'));
   await getVisibleText(page, t('audit.emptyTitle')).waitFor();
   await captureScreen('audit-empty');
+  await pressButton(page, t('common.filters.allDates'));
+  await captureScreen('audit-date-filter');
+});
+
+test('person filter of a log', async ({ page, server, openDemo, captureScreen }) => {
+  const admin = await openDemo('officeAdmin');
+  const { id } = await server.createPerson({
+    name: '周厚德',
+    title: '副主任',
+    departmentId: admin?.departmentId ?? undefined,
+  });
+  await server.admin.api.post(`/people/${id}/deactivate`);
+
+  await pressButton(page, matchStart('audit.title'));
+  await pressButton(page, t('common.filters.allPeople'));
+  await searchPeople(page, '周');
+  await captureScreen('audit-person-filter');
 });
 
 test('audit log without data', async ({ page, openDemo, captureQueryStates }) => {

@@ -27,9 +27,9 @@ test('person detail', async ({ page, openDemo, captureScreen }) => {
   await openDemo('staff');
   await openPersonDetail(page, '周卫东');
   await captureScreen('directory-person');
-  await pressButton(page, /^信息有误/);
+  await pressButton(page, t('directory.detail.reportMistake'));
   await captureScreen('directory-person-help');
-  await pressButton(page, '关闭');
+  await pressButton(page, t('common.close'));
   await pressButton(page, matchStart('directory.fields.department'));
   await captureScreen('directory-department');
 });
@@ -40,7 +40,7 @@ test('people administration', async ({ page, openDemo, captureScreen }) => {
   await captureScreen('directory-admin-people');
   await selectTab(page, t('directory.filters.admins.tab'));
   await captureScreen('directory-admin-roles');
-  await selectTab(page, t('directory.deactivated'));
+  await selectTab(page, t('directory.filters.deactivated.tab'));
   await captureScreen('directory-admin-deactivated');
   await pressButton(page, t('directory.personForm.createTitle'));
   await page.getByRole('textbox', { name: t('directory.fields.phone') }).fill('1990000');
@@ -63,9 +63,43 @@ test('person editor', async ({ page, openDemo, captureScreen }) => {
   await page.getByRole('textbox', { name: t('directory.fields.name') }).fill('高明远');
   await pressButton(page, t('common.save'));
   await captureScreen('directory-admin-name-change');
-  await pressButton(page, /^换人了/);
+  await pressButton(page, matchStart('directory.nameChange.successor'));
   await getVisibleText(page, t('directory.handover.options')).waitFor();
   await captureScreen('directory-handover-new');
+});
+
+test('number change', async ({ page, openDemo, captureScreen }) => {
+  await openDemo('officeAdmin');
+  await openPersonEditor(page, '何建华');
+  await page.getByRole('textbox', { name: t('directory.fields.phone') }).fill('19900000010');
+  await pressButton(page, t('common.save'));
+  await page.getByRole('alertdialog').waitFor();
+  await captureScreen('directory-admin-phone-change');
+  await pressButton(page, t('directory.phoneChange.confirm'));
+  await getVisibleText(page, t('errors.duplicate_phone', { name: '周卫东' })).waitFor();
+  await captureScreen('directory-admin-duplicate-phone');
+  await selectMenuAction(page, t('directory.account.signOut.label'));
+  await captureScreen('directory-admin-sign-out');
+});
+
+test('deactivated person', async ({ page, server, openDemo, captureScreen }) => {
+  const admin = await openDemo('officeAdmin');
+  const { name } = await server.createPerson({
+    name: '钱守正',
+    title: '副主任',
+    departmentId: admin?.departmentId ?? undefined,
+  });
+  await openPersonDetail(page, name);
+  await pressButton(page, t('common.edit'));
+  await selectMenuAction(page, t('directory.account.deactivate.label'));
+  await pressButton(page, t('directory.account.deactivate.confirm'));
+  await getVisibleText(page, t('directory.account.deactivate.done', { name })).waitFor();
+  await captureScreen('directory-admin-person-deactivated');
+  await selectMenuAction(page, t('directory.account.reactivate.label'));
+  await captureScreen('directory-admin-reactivate');
+  await pressButton(page, t('common.cancel'));
+  await pressButton(page, t('common.close'));
+  await captureScreen('directory-person-absent');
 });
 
 test('handover', async ({ page, openDemo, captureScreen }) => {
@@ -86,7 +120,7 @@ test('department administration', async ({ page, openDemo, captureScreen }) => {
   await captureScreen('directory-admin-departments');
   await pressButton(page, t('directory.departmentAdmin.order'));
   await captureScreen('directory-admin-department-order');
-  await pressButton(page, '关闭');
+  await pressButton(page, t('common.close'));
   await pressButton(page, /^预算股/);
   await captureScreen('directory-admin-department-menu');
   await pressButton(page, t('directory.departmentAdmin.edit'));
@@ -94,26 +128,51 @@ test('department administration', async ({ page, openDemo, captureScreen }) => {
   await captureScreen('directory-admin-department-form');
   await pressButton(page, matchStart('directory.departmentAdmin.parent'));
   await captureScreen('directory-admin-department-picker');
+  await page.getByRole('dialog').getByRole('searchbox').fill('海关');
+  await captureScreen('directory-admin-department-search-empty');
+});
+
+test('department creation and deletion', async ({ page, openDemo, captureScreen }) => {
+  const nameField = page.getByRole('textbox', { name: t('directory.departmentAdmin.name') });
+  await openDemo('officeAdmin');
+  await openDepartmentMenu(page, '县教育局');
+  await pressButton(page, t('directory.departmentAdmin.edit'));
+  await nameField.fill('县财政局');
+  await pressButton(page, t('common.save'));
+  await getVisibleText(page, t('errors.duplicate_department_name', { name: '县财政局' })).waitFor();
+  await captureScreen('directory-admin-department-duplicate');
+
+  await openDemo('officeAdmin');
+  await openDepartmentMenu(page, '县教育局');
+  await pressButton(page, t('directory.departmentAdmin.addChild'));
+  await nameField.fill('督导室');
+  await pressButton(page, t('common.save'));
+  await pressButton(page, /督导室/);
+  await pressButton(page, t('common.delete'));
+  await captureScreen('directory-admin-department-delete');
+  await pressButton(page, t('common.delete'));
 });
 
 test('rank order', async ({ page, openDemo, captureScreen }) => {
   await openDemo('officeAdmin');
   await openDepartmentMenu(page, '县政府办公室');
   await pressButton(page, t('directory.departmentAdmin.orderPeople'));
-  await pressButton(page, '移动第 2 项');
+  await pressButton(page, t('common.reorder.handle', { position: 2 }));
   await captureScreen('directory-admin-rank-order');
 });
 
 test('person picker', async ({ page, openDemo, captureScreen }) => {
   await openDemo('staff');
   await openRoutingForm(page);
-  await selectTab(page, '传阅');
+  await selectTab(page, t('documents.modes.read'));
   await pressButton(page, t('documents.form.addRecipients'));
-  await page.getByRole('checkbox', { name: '选择县政府', exact: true }).click();
+  await page
+    .getByRole('checkbox', { name: t('directory.picker.selectDepartment', { name: '县政府' }), exact: true })
+    .click();
   await page.getByRole('checkbox', { name: '周卫东' }).click();
   await captureScreen('directory-picker-departments');
   await selectTab(page, t('directory.filters.leaders.tab'));
   await captureScreen('directory-picker-leaders');
-  await selectTab(page, '已选');
+  await selectTab(page, t('directory.filters.selected.tab', { count: 3 }));
   await captureScreen('directory-picker-selected');
 });

@@ -34,10 +34,10 @@ test('new installation', async ({ page, server, openApp, captureScreen }) => {
   await openApp(server.admin);
   await pressButton(page, matchStart('directory.departmentAdmin.title'));
   await captureScreen('directory-admin-departments-empty');
-  await pressButton(page, '返回');
+  await pressButton(page, t('common.back'));
   await pressButton(page, matchStart('directory.personAdmin.title'));
   await captureScreen('directory-admin-people-first-run');
-  await selectTab(page, t('directory.deactivated'));
+  await selectTab(page, t('directory.filters.deactivated.tab'));
   await captureScreen('directory-admin-deactivated-empty');
 });
 
@@ -69,15 +69,15 @@ test('longest text in a roster and in the audit log', async ({ page, server, ope
   await openApp(admin);
   await openRosterImport(page);
   await uploadRoster(page, [`${LONG_NAME.slice(1)},${admin.phone},${LONG_DEPARTMENT_NAME},${LONG_TITLE},是`]);
-  await getVisibleText(page, '有冲突 · 1 行').waitFor();
+  await getVisibleText(page, t('personnel.problems.conflict.hint')).waitFor();
   await captureScreen('long/roster-conflicts');
-  await pressButton(page, /该号码现在属于/);
+  await pressButton(page, matchStart('personnel.roster.row', { rowNumber: 2 }));
   await captureScreen('long/roster-conflict-decision');
 
   await openApp(admin);
   await pressButton(page, matchStart('audit.title'));
-  await pressButton(page, new RegExp(`^添加人员${LONG_NAME}`));
+  await pressButton(page, matchStart('audit.actions.person_created', { subject: LONG_NAME }));
   await captureScreen('long/audit-event');
-  await pressButton(page, `只看与${LONG_NAME}有关的记录`);
+  await pressButton(page, t('audit.showEntityEvents', { name: LONG_NAME }));
   await captureScreen('long/audit-log');
 });

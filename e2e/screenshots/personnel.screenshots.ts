@@ -24,15 +24,21 @@ test('roster import', async ({ page, openDemo, captureScreen }) => {
   await openDemo('officeAdmin');
   await openRosterImport(page);
   await uploadRoster(page, [], '通讯录');
-  await getVisibleText(page, '找不到表头').waitFor();
+  await getVisibleText(page, t('errors.roster_header_not_found')).waitFor();
   await captureScreen('roster-file-error');
 
   await uploadRoster(page, ROSTER_LINES);
-  await getVisibleText(page, '有错误 · 3 行').waitFor();
+  await getVisibleText(page, t('personnel.problems.error.hint')).waitFor();
   await captureScreen('roster-preview');
-  await pressButton(page, /^高雨晴等/);
+  await pressButton(page, matchStart('personnel.roster.severalPeople', { name: '高雨晴' }));
   await captureScreen('roster-added-people');
-  await pressButton(page, '关闭');
+  await pressButton(page, t('common.close'));
+  await pressButton(page, matchStart('personnel.roster.severalPeople', { name: '郑薇' }));
+  await captureScreen('roster-updated-people');
+  await pressButton(page, t('common.close'));
+  await pressButton(page, t('personnel.import.submit', { count: 5 }));
+  await captureScreen('roster-confirm');
+  await pressButton(page, t('common.cancel'));
   await pressButton(page, /王建平/);
   await captureScreen('roster-correction');
 });
@@ -44,7 +50,7 @@ test('roster conflicts', async ({ page, openDemo, captureScreen }) => {
   await captureScreen('roster-start');
 
   await uploadRoster(page, CONFLICT_LINES, '姓名,手机号,部门,职务,备注');
-  await getVisibleText(page, '有冲突 · 2 行').waitFor();
+  await getVisibleText(page, t('personnel.problems.conflict.hint')).waitFor();
   await captureScreen('roster-conflicts');
   await pressButton(page, /江海涛/);
   await captureScreen('roster-conflict-decision');
@@ -58,5 +64,8 @@ test('devices', async ({ page, server, captureScreen, captureQueryStates }) => {
   await openTab(page, t('tabs.profile'));
   await pressButton(page, matchStart('personnel.devices.title'));
   await captureScreen('devices');
+  await pressButton(page, matchStart('personnel.devices.signOutDevice'));
+  await captureScreen('devices-sign-out');
+  await pressButton(page, t('common.cancel'));
   await captureQueryStates('devices');
 });
