@@ -1,6 +1,7 @@
 """The production entry point of the web process."""
 
 import gc
+import tempfile
 
 from fastapi import FastAPI
 
@@ -17,7 +18,10 @@ GARBAGE_COLLECTION_THRESHOLD = 20_000
 
 def create_production_app() -> FastAPI:
     configure_logging()
-    app = create_app(create_app_context(Settings(), clock=SystemClock()))
+    settings = Settings()
+    # Otherwise `tempfile` permanently replaces a directory that is full at the first upload, or fails with ENOENT.
+    tempfile.tempdir = str(settings.tmpdir)
+    app = create_app(create_app_context(settings, clock=SystemClock()))
     app.add_middleware(RequestLogMiddleware)
     # Modules and routes live as long as the process, so later collections need not scan them.
     gc.freeze()

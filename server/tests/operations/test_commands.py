@@ -67,10 +67,13 @@ async def test_setting_that_is_not_json_stops_the_start():
     assert "Expected JSON" in get_cause(await run_command("serve", SMS_GATEWAY="http", SMS_HTTP_HEADERS="Key: 1"))
 
 
-async def test_absent_files_directory_stops_the_start(tmp_path):
-    result = await run_command("serve", FILES_DIRECTORY=str(tmp_path / "absent"))
+@pytest.mark.parametrize("name", ["FILES_DIRECTORY", "TMPDIR"])
+async def test_absent_directory_stops_the_start(tmp_path, name):
+    directory = str(tmp_path / "absent")
 
-    assert get_cause(result).endswith("is not a writable directory")
+    result = await run_command("serve", **{name: directory})
+
+    assert get_cause(result) == f"{name}={directory} is not a writable directory"
 
 
 async def test_unreachable_database_stops_the_start(tmp_path):

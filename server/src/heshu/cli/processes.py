@@ -8,7 +8,7 @@ import typer
 import uvicorn
 
 from heshu.cli.gateways import create_sms_gateway, load_gateway_settings
-from heshu.cli.startup import check_database, check_files_directory, get_database_revision, load_settings
+from heshu.cli.startup import check_database, check_writable_directory, get_database_revision, load_settings
 from heshu.cli.transaction import run_with_context
 from heshu.core.context import AppContext
 from heshu.core.logging import configure_logging, log_exception
@@ -37,7 +37,8 @@ def start_web_process(
     settings = load_settings(Settings)
     # Only the worker uses the gateway, but without one nobody could sign in.
     load_gateway_settings()
-    check_files_directory(settings)
+    check_writable_directory(settings.files_directory, setting_name="FILES_DIRECTORY")
+    check_writable_directory(settings.tmpdir, setting_name="TMPDIR")
     check_database(settings)
     uvicorn.run(
         "heshu.main:create_production_app",

@@ -1,6 +1,7 @@
 """Checks that stop a command with a one-line cause."""
 
 import os
+from pathlib import Path
 from typing import TypeVar
 
 from alembic.migration import MigrationContext
@@ -50,10 +51,10 @@ def check_database(settings: Settings) -> None:
         raise SystemExit(f"The database is at revision={revision}, expected {expected_revision}; run `heshu migrate`")
 
 
-def check_files_directory(settings: Settings) -> None:
-    """The directory is not created, because its absence can mean that a shared volume is not mounted."""
-    if not (settings.files_directory.is_dir() and os.access(settings.files_directory, os.W_OK)):
-        raise SystemExit(f"FILES_DIRECTORY={settings.files_directory} is not a writable directory")
+def check_writable_directory(directory: Path, *, setting_name: str) -> None:
+    """`directory` is not created, because its absence can mean that a volume is not mounted."""
+    if not (directory.is_dir() and os.access(directory, os.W_OK)):
+        raise SystemExit(f"{setting_name}={directory} is not a writable directory")
 
 
 def _list_revisions(settings: Settings) -> list[str]:

@@ -42,6 +42,8 @@ class Settings(EnvironmentSettings):
     database_url: Annotated[str, AfterValidator(check_database_url)] = Field(repr=False)
     database_pool_size: int = Field(default=10, ge=2)
     files_directory: Path
+    # Uploads over 1 MB are spooled here. The usual default, /tmp, can be in memory.
+    tmpdir: Path = Path("/var/tmp")
     secret_key: StrongSecret
     sms_webhook_secret: StrongSecret
     # The number of messages, or CMPP parts, that may await the gateway's response.
