@@ -66,3 +66,14 @@ def empty_settings(settings):
         with psycopg.connect(empty_settings.database_url) as connection:
             connection.execute("DROP SCHEMA public CASCADE; CREATE SCHEMA public")
         yield empty_settings
+
+
+@pytest.fixture
+async def web_process(deployment):
+    return await deployment.start_web_process()
+
+
+@pytest.fixture
+def client(deployment, web_process, admin_client):
+    """An administrator's client of the running `web_process`."""
+    return deployment.create_client(admin_client.headers)

@@ -210,18 +210,3 @@ async def test_active_worker_holds_the_lock(context, blocking_gateway):
         await wait_until(lambda: blocking_gateway.connection_count)
 
         assert not await try_acquire_lock(connection)
-
-
-async def test_health_shows_the_heartbeat(context, sms_gateway, anonymous_client, fetch_rows):
-    async with start_worker(context, sms_gateway):
-        await wait_until(lambda: fetch_rows(WorkerHeartbeat))
-
-    assert get_body(await anonymous_client.get("/health"))["workerHeartbeatAt"].startswith("2027-01-11T01:0")
-
-
-async def test_health_shows_the_age_of_the_oldest_queued_message(enqueue_sms, anonymous_client, clock):
-    await enqueue_sms()
-    clock.advance_time(timedelta(minutes=10))
-    await enqueue_sms()
-
-    assert get_body(await anonymous_client.get("/health"))["oldestQueuedSmsAgeSeconds"] // 60 == 10

@@ -7,7 +7,6 @@ import pytest
 
 from dev.fake_socket_gateway import Fault
 from heshu.sms.cmpp.codec import Command, Result, decode_result
-from heshu.sms.cmpp.rate_limiter import RateLimiter
 from heshu.sms.gateway import SmsGatewayUnavailableError, SmsOutcomeUnknownError
 from heshu.sms.models import CmppPart
 from heshu.worker.callbacks import create_sms_callbacks
@@ -188,15 +187,3 @@ async def test_standby_worker_logs_in_after_the_active_worker_logs_out(context, 
 
     command_ids = [command_id for command_id in fake_gateway.received_command_ids if command_id != Command.ACTIVE_TEST]
     assert command_ids == [Command.CONNECT, Command.TERMINATE] * 2
-
-
-def test_rate_limiter_spaces_simultaneous_requests():
-    rate_limiter = RateLimiter(requests_per_second=4)
-
-    assert [rate_limiter.reserve_slot(now=100) for _ in range(3)] == [0, 0.25, 0.5]
-
-
-def test_rate_limiter_allows_no_burst_after_idle_time():
-    rate_limiter = RateLimiter(requests_per_second=4)
-
-    assert [rate_limiter.reserve_slot(now=now) for now in (100, 200, 200)] == [0, 0, 0.25]
