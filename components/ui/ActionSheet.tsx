@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import type { ColorToken } from '@/constants/theme';
+
 import { BottomSheet } from './BottomSheet';
 import { Icon, type Glyph } from './Icon';
 import { ListRow } from './ListRow';
@@ -14,6 +16,13 @@ export interface SheetAction {
   isDestructive?: boolean;
   isDisabled?: boolean;
   onPress: () => void;
+}
+
+function getIconColor({ isDisabled, isDestructive }: SheetAction): ColorToken {
+  if (isDisabled) {
+    return 'textSecondary';
+  }
+  return isDestructive ? 'error' : 'primaryText';
 }
 
 /** A menu. It closes before the chosen action runs. */
@@ -39,7 +48,7 @@ export function ActionSheet({
           title={action.label}
           titleColor={action.isDestructive ? 'error' : undefined}
           subtitle={action.description}
-          leading={<Icon name={action.icon} size={22} color={action.isDestructive ? 'error' : 'primaryText'} />}
+          leading={<Icon name={action.icon} size={22} color={getIconColor(action)} />}
           hasChevron={false}
           isDisabled={action.isDisabled}
           onPress={() => selectAction(action)}
