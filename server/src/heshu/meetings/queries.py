@@ -72,7 +72,7 @@ def build_meeting_header(
 def build_list_item(meeting: Meeting, *, viewer: Person, now: datetime) -> MeetingListItem:
     header = build_meeting_header(meeting, viewer=viewer, invitation=meeting.own_invitation, now=now)
     return MeetingListItem(
-        **vars(header), invitation=meeting.own_invitation, unconfirmed_count=meeting.unconfirmed_count
+        **dict(header), invitation=meeting.own_invitation, unconfirmed_count=meeting.unconfirmed_count
     )
 
 
