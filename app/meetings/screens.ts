@@ -8,6 +8,7 @@ import { MeetingDetailScreen } from './MeetingDetailScreen';
 import { MeetingFormScreen } from './MeetingFormScreen';
 import { MeetingInviteesScreen } from './MeetingInviteesScreen';
 import { MeetingPreviewScreen } from './MeetingPreviewScreen';
+import { MeetingReportScreen } from './MeetingReportScreen';
 import { MeetingResponsesScreen } from './MeetingResponsesScreen';
 import { MeetingTallyListScreen } from './MeetingTallyListScreen';
 import { MeetingTallyScreen } from './MeetingTallyScreen';
@@ -21,6 +22,7 @@ export const meetingsScreens: ScreenRegistry<MeetingsRoutes> = {
   MeetingTallyList: MeetingTallyListScreen,
   MeetingTally: MeetingTallyScreen,
   MeetingResponses: MeetingResponsesScreen,
+  MeetingReport: MeetingReportScreen,
   InviteeGroupList: InviteeGroupListScreen,
   InviteeGroupForm: InviteeGroupFormScreen,
 };

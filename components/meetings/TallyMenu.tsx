@@ -8,15 +8,13 @@ import { useAddInvitees, useCancelMeeting } from '@/hooks/meetings/useMeetingCha
 import type { MeetingAction, MeetingTally } from '@/services/api/generated';
 import { listInvitations } from '@/utils/meetings/tally';
 
-import { AttendanceReportSheet } from './AttendanceReportSheet';
-
 export function TallyMenu({ tally }: { tally: MeetingTally }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: meetingId, allowedActions } = tally.meeting;
   const addInvitees = useAddInvitees(meetingId);
   const cancelMeeting = useCancelMeeting(meetingId);
-  const [openModal, setOpenModal] = useState<'menu' | 'report' | 'picker' | null>(null);
+  const [openModal, setOpenModal] = useState<'menu' | 'picker' | null>(null);
   const closeModal = (): void => setOpenModal(null);
   const invitedIds = new Set(listInvitations(tally).map((invitation) => invitation.personId));
   // A selection that failed or was not confirmed is offered again.
@@ -28,7 +26,11 @@ export function TallyMenu({ tally }: { tally: MeetingTally }): ReactElement {
       icon: 'reader-outline',
       onPress: () => navigation.navigate('MeetingDetail', { meetingId }, { pop: true }),
     },
-    { label: t('meetings.report.title'), icon: 'clipboard-outline', onPress: () => setOpenModal('report') },
+    {
+      label: t('meetings.report.title'),
+      icon: 'clipboard-outline',
+      onPress: () => navigation.navigate('MeetingReport', { meetingId }),
+    },
     {
       label: t('meetings.invitees.add'),
       icon: 'person-add-outline',
@@ -70,7 +72,6 @@ export function TallyMenu({ tally }: { tally: MeetingTally }): ReactElement {
           onClose={closeModal}
         />
       )}
-      {openModal === 'report' && <AttendanceReportSheet meetingId={meetingId} onClose={closeModal} />}
       {openModal === 'picker' && (
         <PersonPicker
           title={t('meetings.invitees.add')}

@@ -11,6 +11,7 @@ export type MeetingsRoutes = {
   MeetingTallyList: undefined;
   MeetingTally: { meetingId: string };
   MeetingResponses: { meetingId: string; group: ResponseGroup };
+  MeetingReport: { meetingId: string };
   InviteeGroupList: undefined;
   InviteeGroupForm: Partial<InviteeGroupResponse>;
 };
