@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CancellationBanner } from '@/components/meetings/CancellationBanner';
 import { MeetingInfoCard } from '@/components/meetings/MeetingInfoCard';
 import { MeetingLinks } from '@/components/meetings/MeetingLinks';
 import { ResponseButtons } from '@/components/meetings/ResponseButtons';
@@ -16,6 +17,7 @@ export function MeetingDetailScreen({ route }: StackScreenProps<'MeetingDetail'>
       <QueryView query={query}>
         {(meeting) => (
           <>
+            {meeting.state === 'cancelled' && <CancellationBanner />}
             <ScrollContent onRefresh={query.refetch}>
               <MeetingInfoCard meeting={meeting} />
               {meeting.content !== '' && (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CancellationBanner } from '@/components/meetings/CancellationBanner';
 import { InvitationList } from '@/components/meetings/InvitationList';
 import { ResponseGroupRows } from '@/components/meetings/ResponseGroupRows';
 import { TallyBar } from '@/components/meetings/TallyBar';
@@ -19,9 +20,7 @@ export function MeetingTallyScreen({ route }: StackScreenProps<'MeetingTally'>):
       <QueryView query={query}>
         {(tally) => (
           <>
-            {tally.meeting.state === 'cancelled' && (
-              <Banner isFullWidth tone="error" icon="close-circle-outline" text={t('errors.meeting_cancelled')} />
-            )}
+            {tally.meeting.state === 'cancelled' && <CancellationBanner />}
             {tally.isSmsStalled && (
               <Banner isFullWidth icon="alert-circle-outline" text={t('meetings.tally.smsStalled')} />
             )}

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { PersonPicker } from '@/components/people/PersonPicker';
 import { ErrorText } from '@/components/ui';
@@ -20,15 +19,14 @@ export function InviteeSelector({ personIds, errorMessage, onChange }: InviteeSe
   const selectedIds = new Set(personIds);
   const selectedPeople = useDirectory().data?.people.filter((person) => selectedIds.has(person.id)) ?? [];
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
-
   return (
     <>
-      <InviteeStrip title={t('meetings.invitees.title')} people={selectedPeople} onPress={openPicker} />
-      <ErrorText message={errorMessage} />
+      <InviteeStrip
+        title={t('meetings.invitees.title')}
+        people={selectedPeople}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      <ErrorText message={errorMessage && personIds.length === 0 ? t('errors.no_invitees') : errorMessage} />
       {isPickerOpen && (
         <PersonPicker
           title={t('meetings.invitees.title')}

@@ -30,9 +30,9 @@ export function MeetingRow({ meeting, badge, onPress }: MeetingRowProps): ReactE
         <Typography variant="bodyStrong" color={color} numberOfLines={2} style={isCancelled && styles.cancelled}>
           {meeting.title}
         </Typography>
-        <Row isJustified wraps gap={spacing.xs}>
+        <Row wraps gap={spacing.xs}>
           <IconText icon="location-outline">{meeting.place}</IconText>
-          {badge}
+          <View style={styles.badge}>{badge}</View>
         </Row>
       </View>
     </Touchable>
@@ -43,5 +43,6 @@ const styles = StyleSheet.create({
   row: { minHeight: 80, flexDirection: 'row', gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: 15 },
   time: { minWidth: TIME_COLUMN_WIDTH, flexShrink: 0, fontVariant: ['tabular-nums'] },
   details: { flex: 1, gap: spacing.xs },
+  badge: { marginLeft: 'auto' },
   cancelled: { textDecorationLine: 'line-through' },
 });

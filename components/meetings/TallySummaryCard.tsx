@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, ProgressBar, Row, Typography } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { spacing, type ColorToken } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { MeetingTally } from '@/services/api/generated';
 import { listInvitations } from '@/utils/meetings/tally';
 import { joinDetails } from '@/utils/text';
@@ -32,25 +33,44 @@ export function TallySummaryCard({ tally }: { tally: MeetingTally }): ReactEleme
           {joinDetails(formatInstant(meeting.startAt), meeting.place)}
         </Typography>
       </View>
-      <ProgressBar segments={[...segments]} />
-      <Row isJustified wraps>
-        {segments.map(({ status, value, color }) => (
-          <Row key={status} gap={spacing.sm}>
-            <Icon name="ellipse" size={10} color={color} />
-            <Typography variant="bodySmall" color="textSecondary">
-              {t(`meetings.tally.counts.${status}`)} <Typography variant="titleMedium">{value}</Typography>
-            </Typography>
-          </Row>
-        ))}
+      <Row gap={spacing.lg}>
+        <View style={styles.bar}>
+          <ProgressBar segments={[...segments]} />
+        </View>
         <Typography variant="bodySmall" color="textSecondary">
           {t('meetings.tally.total', { count: listInvitations(tally).length })}
         </Typography>
+      </Row>
+      <Row isJustified wraps>
+        {segments.map(({ status, value, color }) => (
+          <LegendItem key={status} label={t(`meetings.tally.counts.${status}`)} count={value} color={color} />
+        ))}
       </Row>
     </Card>
   );
 }
 
+function LegendItem({ label, count, color }: { label: string; count: number; color: ColorToken }): ReactElement {
+  const isNarrow = useIsNarrowScreen();
+  const labelText = (
+    <Typography variant="bodySmall" color="textSecondary">
+      {label}
+    </Typography>
+  );
+  return (
+    <View accessible>
+      <Row gap={spacing.xs}>
+        <Icon name="ellipse" size={10} color={color} />
+        {!isNarrow && labelText}
+        <Typography variant="titleMedium">{count}</Typography>
+      </Row>
+      {isNarrow && labelText}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, paddingBottom: spacing.lg },
-  heading: { gap: spacing.xxs, marginBottom: spacing.xs },
+  card: { gap: spacing.xs, paddingBottom: spacing.lg },
+  heading: { gap: spacing.xxs },
+  bar: { flex: 1 },
 });

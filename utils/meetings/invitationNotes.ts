@@ -48,7 +48,7 @@ export function formatDeclineDetails(
   { declineReason, substitute }: Omit<InvitationResponse, 'status'>,
   t: TFunction,
 ): string {
-  return joinDetails(declineReason, substitute && t('meetings.notes.substitute', { name: substitute }));
+  return [declineReason, substitute && t('meetings.notes.substitute', { name: substitute })].filter(Boolean).join('\n');
 }
 
 function getStatusNote(
