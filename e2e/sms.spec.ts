@@ -65,7 +65,7 @@ test('leaving edited settings asks first', async ({ page, server, openApp }) => 
   await pressButton(page, /单位设置/);
   await page.getByRole('radio', { name: '全部待办' }).click();
 
-  await pressButton(page, '返回');
+  await pressButton(page, '关闭');
 
   await expect(getVisibleText(page, '放弃已填写的内容？')).toBeVisible();
 });

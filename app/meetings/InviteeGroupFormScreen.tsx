@@ -7,6 +7,7 @@ import { InviteeSelector } from '@/components/meetings/InviteeSelector';
 import { BottomBar, Button, FormCard, FormField, Screen, ScrollContent } from '@/components/ui';
 import { useDeleteInviteeGroup, useSaveInviteeGroup } from '@/hooks/meetings/useInviteeGroups';
 import { useCloseAfterSave } from '@/hooks/useCloseAfterSave';
+import { createFormErrorHandler } from '@/services/api/formErrors';
 import { createFormResolver } from '@/services/api/formResolver';
 import { validateInviteeGroupFields } from '@/services/api/generated/validators.gen';
 import { requestConfirmation } from '@/services/feedback';
@@ -18,7 +19,7 @@ export function InviteeGroupFormScreen({ route }: StackScreenProps<'InviteeGroup
   const [groupId] = useState(() => existingId ?? randomUUID());
   const saveGroup = useSaveInviteeGroup(groupId);
   const deleteGroup = useDeleteInviteeGroup(groupId);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setError, formState } = useForm({
     resolver: createFormResolver(validateInviteeGroupFields),
     defaultValues: { name, personIds },
   });
@@ -36,7 +37,12 @@ export function InviteeGroupFormScreen({ route }: StackScreenProps<'InviteeGroup
     }
   }
 
-  const submitForm = handleSubmit((values) => saveGroup.mutate(values, { onSuccess: () => closeForm() }));
+  const submitForm = handleSubmit((values) =>
+    saveGroup.mutate(values, {
+      onSuccess: () => closeForm(),
+      onError: createFormErrorHandler(setError, { duplicate_group_name: 'name' }),
+    }),
+  );
 
   return (
     <Screen kind="form" title={t(existingId ? 'meetings.groups.edit' : 'meetings.groups.create')}>

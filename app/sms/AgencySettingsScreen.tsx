@@ -9,7 +9,7 @@ export function AgencySettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useAgencySettings();
   return (
-    <Screen title={t('sms.settings.title')}>
+    <Screen kind="form" title={t('sms.settings.title')}>
       <QueryView query={query}>{(settings) => <AgencySettingsForm settings={settings} />}</QueryView>
     </Screen>
   );

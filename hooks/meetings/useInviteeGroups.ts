@@ -13,7 +13,10 @@ export function useInviteeGroups(): UseQueryResult<InviteeGroupResponse[]> {
 }
 
 export function useSaveInviteeGroup(groupId: string): UseMutationResult<unknown, Error, InviteeGroupFields> {
-  return useMutation({ mutationFn: (body) => saveInviteeGroup({ path: { group_id: groupId }, body }) });
+  return useMutation({
+    mutationFn: (body) => saveInviteeGroup({ path: { group_id: groupId }, body }),
+    meta: { showsErrorInline: true },
+  });
 }
 
 export function useDeleteInviteeGroup(groupId: string): UseMutationResult<unknown, Error, void> {
