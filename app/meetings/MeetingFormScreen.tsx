@@ -11,8 +11,15 @@ const EMPTY_VALUES = { title: '', startAt: '', place: '', content: '', personIds
 export function MeetingFormScreen({ navigation, route: { params } }: StackScreenProps<'MeetingForm'>): ReactElement {
   const { t } = useTranslation();
   const isEditing = params?.mode === 'edit';
-  const showPreview = (meetingId: string): void =>
-    isEditing ? navigation.goBack() : navigation.replace('MeetingPreview', { meetingId });
+
+  function showPreview(meetingId: string): void {
+    // Going back from the preview then leads to the only tab that lists drafts.
+    if (!isEditing) {
+      navigation.popTo('Tabs', { screen: 'Meetings', params: { tab: 'created' } });
+    }
+    navigation.navigate('MeetingPreview', { meetingId }, { pop: true });
+  }
+
   return (
     <Screen kind="form" title={t(isEditing ? 'meetings.form.editTitle' : 'meetings.form.createTitle')}>
       {params ? (
