@@ -75,18 +75,6 @@ test('sending offline says that it needs a connection, and is not sent later', a
   expect(await getInvitations(server, meeting.id)).toMatchObject([{ sendCount: 0 }]);
 });
 
-test('editing a draft updates its SMS', async ({ page, server, openApp }) => {
-  const meeting = await createDraft(server, [await server.createPerson()]);
-  await openApp(server.admin);
-  await openDraft(page, meeting.title);
-
-  await pressButton(page, '编辑会议');
-  await page.getByLabel('会议地点').fill('大礼堂');
-  await pressButton(page, '下一步：预览短信');
-
-  await expect(getVisibleText(page, /在大礼堂召开/)).toBeVisible();
-});
-
 test('the tally exports as a workbook', async ({ page, server, openApp }) => {
   const meeting = await sendMeeting(server, [await server.createPerson()]);
   await openApp(server.admin);
@@ -152,17 +140,6 @@ test.describe('on a new installation', () => {
     await openTally(page, meeting.title);
 
     await expect(getVisibleText(page, /短信通道暂时不通/)).toBeVisible();
-  });
-
-  test('a deleted draft leaves the list', async ({ page, server, openApp }) => {
-    const meeting = await createDraft(server, []);
-    await openApp(server.admin);
-    await openDraft(page, meeting.title);
-
-    await pressButton(page, '删除草稿');
-    await pressButton(page, '删除');
-
-    await expect(getVisibleText(page, '您还没有发起过会议')).toBeVisible();
   });
 
   test('a 1,000-person tally mounts no more rows than a 100-person one', async ({ page, server, openApp }) => {

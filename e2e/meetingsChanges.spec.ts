@@ -56,23 +56,20 @@ test.describe('changing the place of a meeting with an edited SMS body', () => {
     await openTally(page, meeting.title);
     await selectMenuAction(page, '变更时间或地点');
     await page.getByLabel('会议地点').fill('大礼堂');
-  });
-
-  test('warns that an untouched body is replaced', async ({ page }) => {
-    await expect(getVisibleText(page, /不修改则换成自动生成的正文/)).toBeVisible();
-  });
-
-  test('replaces an untouched body', async ({ page, server }) => {
     await pressButton(page, '预览变更短信');
+  });
+
+  test('can switch to the generated body', async ({ page, server }) => {
+    await pressButton(page, '改用自动生成的正文');
     await pressButton(page, '发送');
 
     await expect.poll(async () => (await server.admin.api.get(meetingUrl)).data.smsBody).toContain('在大礼堂召开');
   });
 
-  test('keeps an updated body', async ({ page, server }) => {
-    await page.getByLabel('重发和增加人员时的短信正文').fill('请带材料到大礼堂开会。');
+  test('stores the corrected body', async ({ page, server }) => {
+    await page.getByRole('textbox', { name: '短信正文' }).fill('请带材料到大礼堂开会。');
 
-    await pressButton(page, '预览变更短信');
+    await pressButton(page, '使用这段正文');
     await pressButton(page, '发送');
 
     await expect.poll(async () => (await server.admin.api.get(meetingUrl)).data.smsBody).toBe('请带材料到大礼堂开会。');

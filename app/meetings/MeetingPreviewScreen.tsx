@@ -8,6 +8,7 @@ import { SendBar } from '@/components/meetings/SendBar';
 import { SmsBodySheet } from '@/components/meetings/SmsBodySheet';
 import { SmsTextCard } from '@/components/meetings/SmsTextCard';
 import { QueryView, Screen, ScrollContent, Section } from '@/components/ui';
+import { useSetSmsBody } from '@/hooks/meetings/useDraftMutations';
 import { useInvitees, useMeeting, useNoticePreview } from '@/hooks/meetings/useMeetings';
 import type { StackScreenProps } from '@/types/navigation';
 
@@ -17,7 +18,9 @@ export function MeetingPreviewScreen({ navigation, route }: StackScreenProps<'Me
   const previewQuery = useNoticePreview(meetingId);
   const meetingQuery = useMeeting(meetingId);
   const { data: invitees } = useInvitees(meetingId);
+  const setSmsBody = useSetSmsBody(meetingId);
   const [isEditingBody, setIsEditingBody] = useState(false);
+  const closeSheet = (): void => setIsEditingBody(false);
   const openForm = (): void => navigation.navigate('MeetingForm', { mode: 'edit', meetingId });
   const openInvitees = (): void => navigation.navigate('MeetingInvitees', { meetingId });
 
@@ -45,11 +48,16 @@ export function MeetingPreviewScreen({ navigation, route }: StackScreenProps<'Me
                 <SendBar
                   meetingId={meetingId}
                   preview={preview}
-                  onKeepDraft={() => navigation.popTo('Tabs', { screen: 'Meetings', params: { tab: 'created' } })}
+                  onKeepDraft={navigation.goBack}
                   onSent={() => navigation.replace('MeetingTally', { meetingId })}
                 />
                 {isEditingBody && (
-                  <SmsBodySheet meeting={meeting} preview={preview} onClose={() => setIsEditingBody(false)} />
+                  <SmsBodySheet
+                    meeting={meeting}
+                    isSaving={setSmsBody.isPending}
+                    onSave={(smsBody, onError) => setSmsBody.mutate({ smsBody }, { onSuccess: closeSheet, onError })}
+                    onClose={closeSheet}
+                  />
                 )}
               </>
             )}

@@ -1,49 +1,53 @@
-import { isEqual } from 'date-fns/isEqual';
-import type { ReactElement } from 'react';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, BottomBar, Button, FormCard, FormField, IconText, ScrollContent, Typography } from '@/components/ui';
+import { Banner, BottomBar, Button, FormCard, FormField, ScrollContent, Typography } from '@/components/ui';
 import { useAmendMeeting } from '@/hooks/meetings/useMeetingChanges';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { createFormErrorHandler } from '@/services/api/formErrors';
 import { createFormResolver } from '@/services/api/formResolver';
 import type { MeetingDetail } from '@/services/api/generated';
 import { validateMeetingAmendment } from '@/services/api/generated/validators.gen';
+import { findNoticeChanges } from '@/utils/meetings/noticeChanges';
 
+import { SmsBodySheet } from './SmsBodySheet';
 import { StartTimeField } from './StartTimeField';
 
 export function AmendmentForm({ meeting, onAmended }: { meeting: MeetingDetail; onAmended: () => void }): ReactElement {
   const { t } = useTranslation();
   const amendMeeting = useAmendMeeting(meeting.id);
-  const { control, handleSubmit, formState } = useForm({
+  const [isReviewingSmsBody, setIsReviewingSmsBody] = useState(false);
+  const { control, handleSubmit, setError } = useForm({
     resolver: createFormResolver(validateMeetingAmendment),
     // The form can open on a cached meeting. Untouched fields follow the refetched one.
-    values: { startAt: meeting.startAt, place: meeting.place, smsBody: meeting.smsBody },
+    values: { startAt: meeting.startAt, place: meeting.place },
     resetOptions: { keepDirtyValues: true },
   });
-  const { field: startAt } = useController({ control, name: 'startAt' });
-  const place = useWatch({ control, name: 'place' });
-  const hasNewTime = !isEqual(startAt.value ?? meeting.startAt, meeting.startAt);
-  const hasNewPlace = place?.trim() !== meeting.place;
-  const hasChanges = hasNewTime || hasNewPlace;
-  const hasNewSmsBody = Boolean(formState.dirtyFields.smsBody);
-  const { disableGuard } = useDiscardGuard(hasChanges || hasNewSmsBody);
+  const changes = findNoticeChanges(meeting, useWatch({ control }));
+  const { disableGuard } = useDiscardGuard(changes !== null);
 
-  const submitForm = handleSubmit((values) => {
+  function sendAmendment(smsBody: string | null, onError: (error: unknown) => void): void {
     // Untouched fields are omitted, so that they cannot revert another administrator's amendment.
-    const amendment = {
-      startAt: hasNewTime ? values.startAt : undefined,
-      place: hasNewPlace ? values.place : undefined,
-      smsBody: hasNewSmsBody ? values.smsBody : undefined,
-    };
+    const amendment = { ...changes, smsBody };
     amendMeeting.mutate(amendment, {
+      onError,
       onSuccess(isApplied) {
         if (isApplied) {
+          setIsReviewingSmsBody(false);
           disableGuard();
           onAmended();
         }
       },
     });
+  }
+
+  const submitForm = handleSubmit(() => {
+    if (meeting.hasCustomSmsBody) {
+      setIsReviewingSmsBody(true);
+    } else {
+      sendAmendment(null, createFormErrorHandler(setError, { meeting_time_in_past: 'startAt' }));
+    }
   });
 
   return (
@@ -55,31 +59,36 @@ export function AmendmentForm({ meeting, onAmended }: { meeting: MeetingDetail; 
           </Typography>
           <FormField control={control} name="place" label={t('meetings.form.place')} />
         </FormCard>
-        <StartTimeField value={startAt.value} onChange={startAt.onChange} />
-        <Banner
-          tone={hasNewTime ? 'warning' : 'primary'}
-          text={t(hasNewTime ? 'meetings.amendment.resetsResponses' : 'meetings.amendment.keepsResponses')}
+        <Controller
+          control={control}
+          name="startAt"
+          render={({ field, fieldState }) => (
+            <StartTimeField value={field.value} errorMessage={fieldState.error?.message} onChange={field.onChange} />
+          )}
         />
-        {meeting.hasCustomSmsBody && (
-          <FormCard>
-            <FormField control={control} name="smsBody" label={t('meetings.amendment.smsBody')} multiline />
-            {!hasNewSmsBody && (
-              <IconText icon="alert-circle-outline" color="warning">
-                {t('meetings.amendment.resetsSmsBody')}
-              </IconText>
-            )}
-          </FormCard>
-        )}
+        <Banner
+          tone={changes?.startAt ? 'warning' : 'primary'}
+          text={t(changes?.startAt ? 'meetings.amendment.resetsResponses' : 'meetings.amendment.keepsResponses')}
+        />
       </ScrollContent>
-      <BottomBar hint={t(hasChanges ? 'meetings.amendment.hint' : 'meetings.amendment.unchanged')}>
+      <BottomBar hint={t(changes ? 'meetings.amendment.hint' : 'meetings.amendment.unchanged')}>
         <Button
           grow={1}
           label={t('meetings.amendment.submit')}
-          isDisabled={!hasChanges}
+          isDisabled={!changes}
           isLoading={amendMeeting.isPending}
           onPress={submitForm}
         />
       </BottomBar>
+      {isReviewingSmsBody && changes && (
+        <SmsBodySheet
+          meeting={meeting}
+          changes={changes}
+          isSaving={amendMeeting.isPending}
+          onSave={sendAmendment}
+          onClose={() => setIsReviewingSmsBody(false)}
+        />
+      )}
     </>
   );
 }

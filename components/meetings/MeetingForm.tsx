@@ -1,51 +1,65 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, BottomBar, Button, FormCard, FormField, ScrollContent } from '@/components/ui';
+import { BottomBar, Button, FormCard, FormField, ScrollContent } from '@/components/ui';
 import { useSaveDraft } from '@/hooks/meetings/useDraftMutations';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { createFormErrorHandler } from '@/services/api/formErrors';
 import { createFormResolver } from '@/services/api/formResolver';
-import type { MeetingDetail, MeetingUpdate } from '@/services/api/generated';
+import type { MeetingDetail, MeetingFields } from '@/services/api/generated';
 import { maxLengths } from '@/services/api/generated/limits.gen';
-import { validateMeetingUpdate } from '@/services/api/generated/validators.gen';
+import { validateMeetingFields } from '@/services/api/generated/validators.gen';
+import { findNoticeChanges, type NoticeChanges } from '@/utils/meetings/noticeChanges';
 
 import { InviteeGroupChips } from './InviteeGroupChips';
 import { InviteeSelector } from './InviteeSelector';
+import { SmsBodySheet } from './SmsBodySheet';
 import { StartTimeField } from './StartTimeField';
 
 interface MeetingFormProps {
   /** The draft to update. Without it, the form creates one. */
   draft?: MeetingDetail;
-  values: MeetingUpdate;
+  values: MeetingFields;
   onSaved: (meetingId: string) => void;
 }
 
 export function MeetingForm({ draft, values, onSaved }: MeetingFormProps): ReactElement {
   const { t } = useTranslation();
   const saveDraft = useSaveDraft(draft?.id);
-  const { control, handleSubmit, formState } = useForm<MeetingUpdate>({
-    resolver: createFormResolver(validateMeetingUpdate),
+  const [changesToReview, setChangesToReview] = useState<NoticeChanges | null>(null);
+  const { control, handleSubmit, getValues, setError, formState } = useForm<MeetingFields>({
+    resolver: createFormResolver(validateMeetingFields),
     // The form can open on a cached meeting. Untouched fields follow the refetched one.
     values,
     resetOptions: { keepDirtyValues: true },
   });
-  const { isDirty, dirtyFields } = formState;
-  const { disableGuard } = useDiscardGuard(isDirty);
-  const resetsSmsBody = draft?.hasCustomSmsBody && (dirtyFields.title || dirtyFields.startAt || dirtyFields.place);
+  const { disableGuard } = useDiscardGuard(formState.isDirty);
 
-  const submitForm = handleSubmit((fields) =>
+  function saveForm(smsBody: string | null, onError: (error: unknown) => void): void {
+    const fields = { ...getValues(), smsBody };
     saveDraft.mutate(fields, {
+      onError,
       onSuccess(meeting) {
+        setChangesToReview(null);
         disableGuard();
         onSaved(meeting.id);
       },
-    }),
-  );
+    });
+  }
+
+  const submitForm = handleSubmit((fields) => {
+    const customSmsBody = draft?.hasCustomSmsBody ? draft.smsBody : null;
+    const changes = draft && findNoticeChanges(draft, fields);
+    if (customSmsBody && changes) {
+      setChangesToReview(changes);
+    } else {
+      saveForm(customSmsBody, createFormErrorHandler(setError, { meeting_time_in_past: 'startAt' }));
+    }
+  });
 
   return (
     <>
-      {resetsSmsBody && <Banner isFullWidth text={t('meetings.form.resetsSmsBody')} />}
       <ScrollContent>
         <FormCard>
           <FormField
@@ -89,13 +103,22 @@ export function MeetingForm({ draft, values, onSaved }: MeetingFormProps): React
             placeholder={t('meetings.form.contentPlaceholder')}
             hint={t('meetings.form.contentHint')}
             multiline
-            characterLimit={maxLengths.MeetingUpdate.content}
+            characterLimit={maxLengths.MeetingFields.content}
           />
         </FormCard>
       </ScrollContent>
       <BottomBar>
         <Button grow={1} label={t('meetings.form.submit')} isLoading={saveDraft.isPending} onPress={submitForm} />
       </BottomBar>
+      {draft && changesToReview && (
+        <SmsBodySheet
+          meeting={draft}
+          changes={changesToReview}
+          isSaving={saveDraft.isPending}
+          onSave={saveForm}
+          onClose={() => setChangesToReview(null)}
+        />
+      )}
     </>
   );
 }

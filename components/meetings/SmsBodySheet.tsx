@@ -2,59 +2,67 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormField, FormSheet, TextButton } from '@/components/ui';
-import { useSetSmsBody } from '@/hooks/meetings/useDraftMutations';
-import { getErrorMessage } from '@/services/api/errors';
+import { Banner, FormField, FormSheet, TextButton } from '@/components/ui';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { createFormErrorHandler } from '@/services/api/formErrors';
 import { createFormResolver } from '@/services/api/formResolver';
-import type { MeetingDetail, SmsBodyUpdate, SmsPreview } from '@/services/api/generated';
+import type { MeetingDetail } from '@/services/api/generated';
 import { validateSmsBodyUpdate } from '@/services/api/generated/validators.gen';
+import type { NoticeChanges } from '@/utils/meetings/noticeChanges';
+import { joinDetails } from '@/utils/text';
 
 interface SmsBodySheetProps {
   meeting: MeetingDetail;
-  preview: SmsPreview;
+  /** Unsaved changes that the body may contradict. They are shown above it. */
+  changes?: NoticeChanges;
+  isSaving: boolean;
+  /** A null `smsBody` selects the generated body. */
+  onSave: (smsBody: string | null, onError: (error: unknown) => void) => void;
   onClose: () => void;
 }
 
-export function SmsBodySheet({ meeting, preview, onClose }: SmsBodySheetProps): ReactElement {
+export function SmsBodySheet({ meeting, changes, isSaving, onSave, onClose }: SmsBodySheetProps): ReactElement {
   const { t } = useTranslation();
-  const setSmsBody = useSetSmsBody(meeting.id);
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: createFormResolver(validateSmsBodyUpdate),
     defaultValues: { smsBody: meeting.smsBody },
   });
   const editedBody = useWatch({ control, name: 'smsBody' }) ?? '';
   // `length` counts UTF-16 code units, as the server does.
-  const characterCount = preview.characterCount - meeting.smsBody.length + editedBody.trim().length;
-
-  function saveBody(values: SmsBodyUpdate): void {
-    setSmsBody.mutate(values, {
-      onSuccess: onClose,
-      onError: (error) => setError('smsBody', { message: getErrorMessage(error) }),
-    });
-  }
+  const characterCount = meeting.smsText.length - meeting.smsBody.length + editedBody.trim().length;
+  const saveBody = (smsBody: string | null): void =>
+    onSave(smsBody, createFormErrorHandler(setError, { sms_too_long: 'smsBody' }));
 
   return (
     <FormSheet
-      title={t('meetings.preview.body')}
+      title={t(changes ? 'meetings.smsBody.reviewTitle' : 'meetings.smsBody.title')}
       isDirty={formState.isDirty}
-      submitButton={{ label: t('common.save'), isLoading: setSmsBody.isPending, onPress: handleSubmit(saveBody) }}
+      submitButton={{
+        label: t(changes ? 'meetings.smsBody.useCustom' : 'common.save'),
+        isLoading: isSaving,
+        onPress: handleSubmit(({ smsBody }) => saveBody(smsBody)),
+      }}
       onClose={onClose}
     >
+      {changes && <ChangesBanner changes={changes} />}
       <FormField
         control={control}
         name="smsBody"
-        label={t('meetings.preview.body')}
+        label={t('meetings.smsBody.title')}
         isLabelHidden
         multiline
-        hint={t('meetings.preview.bodyHint', { count: characterCount })}
+        hint={t('meetings.smsBody.hint', { count: characterCount })}
       />
       {meeting.hasCustomSmsBody && (
-        <TextButton
-          icon="refresh"
-          label={t('meetings.preview.restoreBody')}
-          onPress={() => saveBody({ smsBody: null })}
-        />
+        <TextButton icon="refresh" label={t('meetings.smsBody.useGenerated')} onPress={() => saveBody(null)} />
       )}
     </FormSheet>
   );
+}
+
+function ChangesBanner({ changes: { title, startAt, place } }: { changes: NoticeChanges }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDayWithWeekdayAndTime } = useDateFormatter();
+  const changes = joinDetails(title, startAt && formatDayWithWeekdayAndTime(startAt), place);
+  return <Banner text={t('meetings.smsBody.reviewMessage', { changes })} />;
 }

@@ -1,16 +1,17 @@
 import { maxLengths } from '@/services/api/generated/limits.gen';
+import { shiftIsoDate } from '@/utils/dates';
 
 import { test } from './fixtures';
 import { buildSmsBody, createDraft, openDraft, openTally, sendMeeting, sendSmsReply } from '../support/meetings';
-import { getVisibleText, openTab, pressButton, selectMenuAction } from '../support/preview';
+import { getVisibleText, openTab, pickDateTime, pressButton, selectMenuAction } from '../support/preview';
 import type { TestServer } from '../support/testServer';
-import { t } from '../support/translations';
+import { matchStart, t } from '../support/translations';
 
-const { DepartmentCreate, InvitationResponse, MeetingCreate, PersonCreate } = maxLengths;
+const { DepartmentCreate, InvitationResponse, MeetingFields, PersonCreate } = maxLengths;
 const LONGEST_FIELDS = {
-  title: ''.padEnd(MeetingCreate.title, '全县安全生产工作部署会'),
-  place: ''.padEnd(MeetingCreate.place, '县政府三楼第一会议室'),
-  smsBody: buildSmsBody(MeetingCreate.smsBody),
+  title: ''.padEnd(MeetingFields.title, '全县安全生产工作部署会'),
+  place: ''.padEnd(MeetingFields.place, '县政府三楼第一会议室'),
+  smsBody: buildSmsBody(MeetingFields.smsBody),
 };
 
 test.use({ hasOwnServer: true });
@@ -51,6 +52,11 @@ test('the longest draft, without invitees', async ({ page, server, openApp, capt
   await openApp(server.admin);
   await openDraft(page, meeting.title);
   await captureScreen('meetings-longest-preview');
+  await pressButton(page, t('meetings.preview.editBody'));
+  await page.getByRole('textbox').fill(`${meeting.smsBody}。`);
+  await pressButton(page, t('common.save'));
+  await getVisibleText(page, matchStart('errors.sms_too_long')).waitFor();
+  await captureScreen('meetings-sms-body-error');
 });
 
 test('the longest texts for an invitee', async ({ page, server, openApp, captureScreen }) => {
@@ -69,19 +75,34 @@ test('the longest texts in a tally', async ({ page, server, openApp, captureScre
   await openApp(server.admin);
   await openTally(page, meeting.title);
   await captureScreen('meetings-longest-tally');
-  await pressButton(page, /^请假/);
+  await pressButton(page, matchStart('meetings.tally.groups.declined'));
   await captureScreen('meetings-longest-responses');
-  await pressButton(page, /^呼叫/);
+  await pressButton(page, matchStart('common.callPerson'));
   await captureScreen('meetings-longest-call');
-  await pressButton(page, '关闭');
-  await pressButton(page, '返回');
-  await pressButton(page, '参加 暂无');
+  await pressButton(page, t('common.close'));
+  await pressButton(page, t('common.back'));
+  await pressButton(page, matchStart('meetings.tally.groups.confirmed'));
   await captureScreen('meetings-responses-empty');
-  await pressButton(page, '返回');
+  await pressButton(page, t('common.back'));
   await selectMenuAction(page, t('meetings.amendment.action'));
   await page.getByLabel(t('meetings.form.place')).fill('大礼堂');
+  await pickDateTime(page, matchStart('meetings.form.startAt'), `${shiftIsoDate(meeting.startAt, 1)}T15:00`);
   await captureScreen('meetings-longest-amendment');
   await pressButton(page, t('meetings.amendment.submit'));
+  await captureScreen('meetings-sms-body-review');
+  await pressButton(page, t('meetings.smsBody.useCustom'));
   await page.getByRole('alertdialog').waitFor();
   await captureScreen('meetings-longest-amendment-cost');
+});
+
+test('a tally whose notices wait for the gateway', async ({ page, server, openApp, captureScreen }) => {
+  const meeting = await createDraft(server, [await server.createPerson()]);
+  await server.api.put('/dev/sms/behavior', { isUnreachable: true });
+  await server.admin.api.post(`/meetings/${meeting.id}/send`);
+  await openApp(server.admin);
+  await openTally(page, meeting.title);
+  await getVisibleText(page, t('meetings.tally.smsStalled')).waitFor();
+  await captureScreen('meetings-tally-stalled');
+  await pressButton(page, t('meetings.resend.button'));
+  await captureScreen('meetings-resend-excluded');
 });

@@ -6,9 +6,9 @@ import { test } from './fixtures';
 import { sendMeeting } from '../support/meetings';
 import { getVisibleText, pressButton } from '../support/preview';
 import { getSmsSummary } from '../support/sms';
-import { t } from '../support/translations';
+import { matchStart, t } from '../support/translations';
 
-const { AgencySettingsUpdate, MeetingCreate } = maxLengths;
+const { AgencySettingsUpdate, MeetingFields } = maxLengths;
 
 test.use({ hasOwnServer: true });
 
@@ -18,13 +18,13 @@ test('the longest settings and meeting title', async ({ page, server, openApp, c
     smsSignature: ''.padEnd(AgencySettingsUpdate.smsSignature, '云溪县政府办'),
     smsUnitPrice: '9.9999',
   });
-  const title = ''.padEnd(MeetingCreate.title, '全县安全生产工作部署会');
+  const title = ''.padEnd(MeetingFields.title, '全县安全生产工作部署会');
   await sendMeeting(server, [await server.createPerson()], { title });
   await openApp(server.admin);
-  await pressButton(page, /短信用量/);
+  await pressButton(page, matchStart('sms.usage.title'));
   await getVisibleText(page, t('sms.kinds.sign_in_code')).scrollIntoViewIfNeeded();
   await captureScreen('sms-usage-longest');
-  await pressButton(page, /短信单价/);
+  await pressButton(page, matchStart('sms.usage.unitPrice'));
   await captureScreen('sms-settings-longest');
 });
 
@@ -34,6 +34,6 @@ test('a gateway that rejects every message', async ({ page, server, openApp, cap
   await sendMeeting(server, invitees);
   await expect.poll(() => getSmsSummary(server)).toMatchObject({ isGatewayFailing: true });
   await openApp(server.admin);
-  await getVisibleText(page, '短信接连发送失败').waitFor();
+  await getVisibleText(page, t('sms.outage.gatewayFailing')).waitFor();
   await captureScreen('sms-gateway-failing');
 });

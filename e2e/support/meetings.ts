@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { InvitationDetail, MeetingCreate, MeetingDetail, MeetingTally } from '@/services/api/generated';
+import type { InvitationDetail, MeetingFields, MeetingDetail, MeetingTally } from '@/services/api/generated';
 import { listInvitations } from '@/utils/meetings/tally';
 
 import { getFutureInstant } from './clock';
@@ -18,7 +18,7 @@ export function buildSmsBody(characterCount: number): string {
 }
 
 /** Each meeting starts before the previous one, so that it is among the mounted rows of a shared server's list. */
-export async function createDraft(server: TestServer, people: { id: string }[], fields: Partial<MeetingCreate> = {}) {
+export async function createDraft(server: TestServer, people: { id: string }[], fields: Partial<MeetingFields> = {}) {
   meetingCount += 1;
   const { data } = await server.admin.api.post<MeetingDetail>('/meetings', {
     title: `第${meetingCount}次工作例会`,
@@ -32,7 +32,7 @@ export async function createDraft(server: TestServer, people: { id: string }[], 
 }
 
 /** Resolves once the gateway has accepted or rejected every notice. */
-export async function sendMeeting(server: TestServer, people: { id: string }[], fields?: Partial<MeetingCreate>) {
+export async function sendMeeting(server: TestServer, people: { id: string }[], fields?: Partial<MeetingFields>) {
   const meeting = await createDraft(server, people, fields);
   await server.admin.api.post(`/meetings/${meeting.id}/send`);
   await waitForOutbox(server, meeting.id);

@@ -7,12 +7,12 @@ import {
   setMeetingSmsBody,
   updateMeeting,
   type MeetingDetail,
-  type MeetingUpdate,
+  type MeetingFields,
   type SmsBodyUpdate,
 } from '@/services/api/generated';
 
 /** Update the draft with `draftId`, or create one. */
-export function useSaveDraft(draftId: string | undefined): UseMutationResult<MeetingDetail, Error, MeetingUpdate> {
+export function useSaveDraft(draftId: string | undefined): UseMutationResult<MeetingDetail, Error, MeetingFields> {
   return useMutation({
     async mutationFn(body) {
       const { data } = await (draftId
@@ -20,6 +20,7 @@ export function useSaveDraft(draftId: string | undefined): UseMutationResult<Mee
         : createMeeting({ body }));
       return data;
     },
+    meta: { showsErrorInline: true },
   });
 }
 

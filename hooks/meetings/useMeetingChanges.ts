@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type MutationMeta, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -21,6 +21,7 @@ interface CostedChangeOptions<Body> {
   name: 'amend' | 'addInvitees' | 'cancel';
   fetchPreview(body: Body): Promise<{ data: SmsPreview }>;
   applyChange(body: Body): Promise<unknown>;
+  meta?: MutationMeta;
 }
 
 export function useAmendMeeting(meetingId: string): CostedChange<MeetingAmendment> {
@@ -29,6 +30,7 @@ export function useAmendMeeting(meetingId: string): CostedChange<MeetingAmendmen
     name: 'amend',
     fetchPreview: (body) => previewMeetingAmendment({ path, body }),
     applyChange: (body) => amendMeeting({ path, body }),
+    meta: { showsErrorInline: true },
   });
 }
 
@@ -51,9 +53,15 @@ export function useCancelMeeting(meetingId: string): CostedChange<void> {
 }
 
 /** Show the SMS that a change sends, with its cost, and apply the change once the user confirms. */
-function useCostedChange<Body>({ name, fetchPreview, applyChange }: CostedChangeOptions<Body>): CostedChange<Body> {
+function useCostedChange<Body>({
+  name,
+  fetchPreview,
+  applyChange,
+  meta,
+}: CostedChangeOptions<Body>): CostedChange<Body> {
   const { t } = useTranslation();
   return useMutation({
+    meta,
     async mutationFn(body) {
       const { data: preview } = await fetchPreview(body);
       const isConfirmed = await requestConfirmation({

@@ -33,7 +33,7 @@ export const meetings: Translation<typeof source.meetings> = {
   badges: {
     draft: 'Draft',
     cancelled: 'Cancelled',
-    unconfirmed: 'Unconfirmed',
+    unconfirmed: 'To confirm',
     needsReconfirmation: 'Changed',
     confirmed: 'Attending',
     declined: 'Declined',
@@ -74,7 +74,6 @@ export const meetings: Translation<typeof source.meetings> = {
     placePlaceholder: 'Building and room',
     contentPlaceholder: 'Optional: agenda and requirements',
     contentHint: 'Shown in the app, not in the SMS',
-    resetsSmsBody: 'The title, time or place has changed. Saving replaces your edited SMS with a generated one.',
     submit: 'Next: preview SMS',
   },
   invitees: {
@@ -109,9 +108,6 @@ export const meetings: Translation<typeof source.meetings> = {
     segmentRule: 'Over 70 characters: 67 per segment',
     savingHint: '{{count}} characters fewer would save a segment',
     savingHint_one: '1 character fewer would save a segment',
-    body: 'SMS text',
-    bodyHint: '{{count}} characters with the signature and reply hint',
-    restoreBody: 'Restore the generated text',
     recipients: 'Recipients',
     cost: 'Cost',
     stats: {
@@ -122,7 +118,15 @@ export const meetings: Translation<typeof source.meetings> = {
     estimatedCost: 'Estimated cost',
     costFormula: '{{segmentCount}} × {{recipientCount}} × ¥{{unitPrice}}',
     costSummary:
-      'Recipients: {{recipientCount}}. Segments each: {{segmentCount}}.\nEstimated cost: ¥{{estimatedCost}}. An SMS cannot be recalled.',
+      'Recipients: {{recipientCount}}\nSegments each: {{segmentCount}}\nEstimated cost: ¥{{estimatedCost}}\nAn SMS cannot be recalled.',
+  },
+  smsBody: {
+    title: 'SMS text',
+    hint: '{{count}} characters with the signature and reply hint',
+    reviewTitle: 'Check the SMS text',
+    reviewMessage: 'Edited text does not update itself. Check it against your changes:\n{{changes}}',
+    useCustom: 'Use this text',
+    useGenerated: 'Use generated text instead',
   },
   draft: {
     keep: 'Save draft',
@@ -144,7 +148,7 @@ export const meetings: Translation<typeof source.meetings> = {
     estimate: 'Resends to {{count}} people for about ¥{{cost}}',
     estimate_one: 'Resends to 1 person for about ¥{{cost}}',
     title: 'Resend the notice?',
-    noRecipients: 'Nobody can be texted again now',
+    noRecipients: 'Nobody to resend to',
     confirm: 'Resend',
     done: 'Resent to {{count}} people',
     done_one: 'Resent to 1 person',
@@ -156,11 +160,9 @@ export const meetings: Translation<typeof source.meetings> = {
   },
   amendment: {
     action: 'Change time or place',
-    title: 'Change',
+    title: 'Change meeting',
     resetsResponses: 'A new time clears all answers, and invitees confirm again.',
     keepsResponses: 'A new place alone keeps the answers. The tally marks who has not answered since.',
-    smsBody: 'SMS text for resends and added invitees',
-    resetsSmsBody: 'Update the time and place in your edited text. If you leave it, a generated text replaces it.',
     unchanged: 'Change the time or the place first',
     hint: 'Every invitee is texted. This is not a resend.',
     submit: 'Preview the change notice',
@@ -169,7 +171,7 @@ export const meetings: Translation<typeof source.meetings> = {
     amend: { title: 'Send the change notice?', confirm: 'Send', done: 'Meeting changed. Sending the notice.' },
     addInvitees: { title: 'Notify the added invitees?', confirm: 'Send', done: 'Invitees added. Sending the notice.' },
     cancel: {
-      title: 'Cancel, and text everyone who has not declined?',
+      title: 'Cancel the meeting and notify by SMS?',
       confirm: 'Cancel meeting',
       done: 'Sending the cancellation',
     },
@@ -207,8 +209,8 @@ export const meetings: Translation<typeof source.meetings> = {
     unansweredCall: 'Call not answered: {{time}}',
   },
   call: {
-    title: 'Record the answer of {{name}}',
-    results: { confirmed: 'Attends', declined: 'Declines', unanswered: 'No answer' },
+    title: 'Record {{name}}’s answer',
+    results: { confirmed: 'Attending', declined: 'Declined', unanswered: 'No answer' },
     submit: 'Record',
     recorded: 'Recorded',
   },

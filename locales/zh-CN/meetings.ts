@@ -61,7 +61,6 @@ export const meetings = {
     placePlaceholder: '如：县政府三楼第一会议室',
     contentPlaceholder: '选填，议程和参会要求',
     contentHint: '在应用内显示，不计入短信',
-    resetsSmsBody: '名称、时间或地点已修改，保存后将重新生成短信，替换您编辑过的正文',
     submit: '下一步：预览短信',
   },
   invitees: {
@@ -94,9 +93,6 @@ export const meetings = {
     editBody: '修改',
     segmentRule: '超过 70 字时，按每条 67 字计费',
     savingHint: '再精简 {{count}} 字，每人可少发 1 条',
-    body: '短信正文',
-    bodyHint: '加上签名和回复提示，共 {{count}} 字',
-    restoreBody: '恢复自动生成的正文',
     recipients: '接收人',
     cost: '费用确认',
     stats: {
@@ -107,6 +103,14 @@ export const meetings = {
     estimatedCost: '预计费用',
     costFormula: '{{segmentCount}} 条 × {{recipientCount}} 人 × ¥{{unitPrice}}',
     costSummary: '{{segmentCount}} 条 × {{recipientCount}} 人，预计费用 ¥{{estimatedCost}}。\n短信发出后无法撤回。',
+  },
+  smsBody: {
+    title: '短信正文',
+    hint: '加上签名和回复提示，共 {{count}} 字',
+    reviewTitle: '核对短信正文',
+    reviewMessage: '编辑过的正文不会自动更新，请按新的会议信息核对：\n{{changes}}',
+    useCustom: '使用这段正文',
+    useGenerated: '改用自动生成的正文',
   },
   draft: {
     keep: '存草稿',
@@ -141,8 +145,6 @@ export const meetings = {
     title: '变更会议',
     resetsResponses: '时间变更后，已有答复全部清空，参会人员需重新确认',
     keepsResponses: '只变更地点时保留已有答复，统计中会标出变更后未回复的人',
-    smsBody: '重发和增加人员时的短信正文',
-    resetsSmsBody: '这是您编辑过的正文，请改好其中的时间和地点；不修改则换成自动生成的正文',
     unchanged: '请先修改时间或地点',
     hint: '变更短信发给全部参会人员，不计入重发次数',
     submit: '预览变更短信',
@@ -150,7 +152,7 @@ export const meetings = {
   changes: {
     amend: { title: '发送变更通知？', confirm: '发送', done: '会议已变更，通知正在发送' },
     addInvitees: { title: '通知新增的参会人员？', confirm: '发送', done: '已增加，通知正在发送' },
-    cancel: { title: '取消会议并通知未请假的人员？', confirm: '取消会议', done: '取消通知正在发送' },
+    cancel: { title: '取消会议并短信通知？', confirm: '取消会议', done: '取消通知正在发送' },
   },
   tally: {
     title: '参会统计',

@@ -53,13 +53,20 @@ async def test_update_replaces_the_invitees(admin_client, invitee, create_person
     assert await get_invitee_names(admin_client, meeting_url) == [other_person.name]
 
 
-@pytest.mark.parametrize(("field", "is_kept"), [("content", True), ("place", False), ("title", False)])
-async def test_custom_sms_body_is_kept_only_while_its_facts_are_unchanged(admin_client, field, is_kept):
+async def test_update_with_a_new_place_stores_the_given_sms_body(admin_client):
     meeting_url = await create_draft(admin_client, smsBody="请准时参会。")
 
-    meeting = get_body(await admin_client.put(meeting_url, json=MEETING_FIELDS | {field: "新内容"}))
+    response = await admin_client.put(meeting_url, json=MEETING_FIELDS | {"place": "大礼堂", "smsBody": "请准时参会。"})
 
-    assert (meeting["smsBody"] == "请准时参会。") is is_kept
+    assert get_body(response)["smsBody"] == "请准时参会。"
+
+
+async def test_update_without_an_sms_body_generates_it(admin_client):
+    meeting_url = await create_draft(admin_client, smsBody="请到第一会议室开会。")
+
+    response = await admin_client.put(meeting_url, json=MEETING_FIELDS | {"place": "大礼堂"})
+
+    assert get_body(response)["smsBody"] == "定于1月12日（周二）上午9:00在大礼堂召开安全生产部署会。"
 
 
 async def test_deleted_draft_no_longer_exists(admin_client, invitee):

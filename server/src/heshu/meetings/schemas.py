@@ -49,15 +49,12 @@ class InviteeSelection(ApiModel):
     department_ids: list[UUID] = Field(default_factory=list, max_length=500)
 
 
-class MeetingUpdate(InviteeSelection):
+class MeetingFields(InviteeSelection):
     title: Annotated[str, Field(min_length=1, max_length=100)]
     start_at: InputInstant
     place: Place
     content: Annotated[str, Field(max_length=2000)] = ""
-
-
-class MeetingCreate(MeetingUpdate):
-    sms_body: SmsBody | None = None
+    sms_body: SmsBody | None = Field(default=None, description="Null generates it from the title, time and place.")
 
 
 class SmsBodyUpdate(ApiModel):

@@ -20,12 +20,11 @@ from heshu.meetings.schemas import (
     InviteeGroupResponse,
     InviteeSelection,
     MeetingAmendment,
-    MeetingCreate,
     MeetingDetail,
+    MeetingFields,
     MeetingPage,
     MeetingTab,
     MeetingTally,
-    MeetingUpdate,
     ResendResult,
     SmsBodyUpdate,
     SmsPreview,
@@ -47,7 +46,7 @@ async def list_meetings(
 
 
 @router.post("/meetings", status_code=HTTPStatus.CREATED)
-async def create_meeting(body: MeetingCreate, db_session: DbSession, actor: OfficeAdmin, now: Now) -> MeetingDetail:
+async def create_meeting(body: MeetingFields, db_session: DbSession, actor: OfficeAdmin, now: Now) -> MeetingDetail:
     meeting = await drafts.create_draft(db_session, fields=body, actor=actor, now=now)
     return await build_meeting_detail(db_session, meeting=meeting, viewer=actor, now=now)
 
@@ -60,7 +59,7 @@ async def get_meeting(meeting_id: UUID, db_session: DbSession, actor: CurrentPer
 
 @router.put("/meetings/{meeting_id}")
 async def update_meeting(
-    meeting_id: UUID, body: MeetingUpdate, db_session: DbSession, actor: OfficeAdmin, now: Now
+    meeting_id: UUID, body: MeetingFields, db_session: DbSession, actor: OfficeAdmin, now: Now
 ) -> MeetingDetail:
     meeting = await drafts.update_draft(db_session, meeting_id=meeting_id, fields=body, now=now)
     return await build_meeting_detail(db_session, meeting=meeting, viewer=actor, now=now)
