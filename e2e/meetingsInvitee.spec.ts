@@ -5,15 +5,22 @@ import { disconnect, reconnect } from './support/offline';
 import { getDeviceCalls, getVisibleText, pressButton } from './support/preview';
 import type { Account } from './support/testServer';
 
-test('one tap on Home confirms the next meeting', async ({ page, server, openApp }) => {
-  const invitee = await server.createAccount();
-  await sendMeeting(server, [invitee]);
-  await openApp(invitee);
+for (const [label, status] of [
+  ['参加', 'confirmed'],
+  ['请假', 'declined'],
+] as const) {
+  test(`the next meeting is ${status} with one tap from Home on a small phone`, async ({ page, server, openApp }) => {
+    const invitee = await server.createAccount();
+    const meeting = await sendMeeting(server, [invitee]);
+    await page.setViewportSize({ width: 320, height: 640 });
+    await openApp(invitee);
+    await expect(page.getByRole('button', { name: label, exact: true })).toBeInViewport({ ratio: 1 });
 
-  await pressButton(page, '参加');
+    await pressButton(page, label);
 
-  await expect(getVisibleText(page, '已确认参加')).toBeVisible();
-});
+    await expect.poll(() => getInvitations(server, meeting.id)).toMatchObject([{ status }]);
+  });
+}
 
 test('a decline with a reason and a substitute reaches the tally', async ({ page, server, openApp }) => {
   const invitee = await server.createAccount();

@@ -2,11 +2,11 @@ import { expect } from '@playwright/test';
 
 import { test } from './fixtures';
 import { getVisibleText, pressButton } from '../support/preview';
-import { t } from '../support/translations';
+import { matchStart, t } from '../support/translations';
 
 test('SMS usage', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
   await openDemo('officeAdmin');
-  await pressButton(page, /短信用量/);
+  await pressButton(page, matchStart('sms.usage.title'));
   await getVisibleText(page, t('sms.usage.chartUnit')).hover();
   await captureScreen('sms-usage');
   await page.mouse.wheel(0, 4000);
@@ -22,12 +22,12 @@ test('SMS usage', async ({ page, openDemo, captureScreen, captureQueryStates }) 
 
 test('agency settings', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
   await openDemo('officeAdmin');
-  await pressButton(page, /单位设置/);
+  await pressButton(page, matchStart('sms.settings.title'));
   await captureScreen('sms-settings');
   await captureQueryStates('sms-settings');
-  await page.getByLabel(t('sms.usage.unitPrice')).fill('6分');
+  await page.getByLabel(t('sms.settings.unitPrice')).fill('6分');
   await pressButton(page, t('common.save'));
-  await getVisibleText(page, '计入短信用量').scrollIntoViewIfNeeded();
+  await getVisibleText(page, t('sms.fallback.hint')).scrollIntoViewIfNeeded();
   await captureScreen('sms-settings-error');
 });
 
