@@ -38,7 +38,7 @@ export function BottomSheet({ title, onClose, hasRows, footer, children }: Botto
         />
         <View style={[styles.sheet, { paddingBottom: bottom + spacing.lg, backgroundColor: colors.surface }]}>
           <Row isJustified style={styles.header}>
-            <Typography role="heading" variant="titleMedium">
+            <Typography role="heading" variant="titleMedium" style={styles.title}>
               {title}
             </Typography>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -61,7 +61,9 @@ export function BottomSheet({ title, onClose, hasRows, footer, children }: Botto
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sheet: { flexShrink: 1, borderTopLeftRadius: radii.bottomSheet, borderTopRightRadius: radii.bottomSheet },
-  header: { paddingTop: spacing.md, paddingLeft: spacing.xl, paddingRight: spacing.sm },
+  header: { alignItems: 'flex-start', paddingTop: spacing.md, paddingLeft: spacing.xl, paddingRight: spacing.sm },
+  // Centres the first line on the close button.
+  title: { paddingVertical: 10 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.xl },
   footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
 });

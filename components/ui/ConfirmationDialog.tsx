@@ -47,21 +47,19 @@ export function ConfirmationDialog({
             {message}
           </Typography>
         </ScrollView>
-        <Row gap={spacing.lg}>
+        <Row gap={spacing.lg} style={styles.buttons}>
           {cancelLabel !== null && (
-            <Button
-              grow={1}
-              variant="secondary"
-              label={cancelLabel ?? t('common.cancel')}
-              onPress={() => respond(false)}
-            />
+            <View style={styles.button}>
+              <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={() => respond(false)} />
+            </View>
           )}
-          <Button
-            grow={1}
-            variant={isDestructive ? 'destructiveFilled' : 'primary'}
-            label={confirmLabel}
-            onPress={() => respond(true)}
-          />
+          <View style={styles.button}>
+            <Button
+              variant={isDestructive ? 'destructiveFilled' : 'primary'}
+              label={confirmLabel}
+              onPress={() => respond(true)}
+            />
+          </View>
         </Row>
       </Card>
     </View>
@@ -79,4 +77,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.bottomSheet,
   },
   message: { flexGrow: 0, marginBottom: spacing.lg },
+  // Each button takes half of the row. With a longer label they stack, the confirm button on top.
+  buttons: { flexWrap: 'wrap-reverse' },
+  button: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
 });
