@@ -29,7 +29,9 @@ export function ShortcutTile({
       <Card style={[styles.card, !isNarrowScreen && styles.horizontalCard]}>
         <IconContainer icon={icon} tone={tone} />
         <View style={styles.text}>
-          <Typography variant="bodyStrong">{label}</Typography>
+          <Typography variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit>
+            {label}
+          </Typography>
           <Typography variant="caption" color={statusColor}>
             {status}
           </Typography>

@@ -31,18 +31,18 @@ export function NotificationRow({ notification, isUnread, onPress }: Notificatio
     <Touchable onPress={onPress} style={styles.row}>
       <IconContainer {...SUBJECT_ICONS[subjectType]} />
       <View style={styles.text}>
-        <Row gap={spacing.sm} wraps>
-          <Typography isStrong={isUnread}>{t(`notifications.kinds.${notification.kind}`)}</Typography>
-          {subjectType === 'document' && notification.isUrgent && (
-            <Badge label={t('notifications.urgent')} tone="errorFilled" />
-          )}
-        </Row>
+        <Typography isStrong={isUnread}>{t(`notifications.kinds.${notification.kind}`)}</Typography>
         <Typography variant="bodySmall" color={isUnread ? 'textPrimary' : 'textSecondary'} numberOfLines={2}>
           {notification.subjectTitle}
         </Typography>
-        <Typography variant="caption" color="textSecondary">
-          {formatInstant(notification.createdAt)}
-        </Typography>
+        <Row>
+          {subjectType === 'document' && notification.isUrgent && (
+            <Badge label={t('notifications.urgent')} tone="errorFilled" />
+          )}
+          <Typography variant="caption" color="textSecondary">
+            {formatInstant(notification.createdAt)}
+          </Typography>
+        </Row>
       </View>
       {isUnread && (
         <View

@@ -39,7 +39,11 @@ export function QueuedActionCard({ action }: { action: QueuedAction }): ReactEle
       <Typography variant="bodyStrong" numberOfLines={3}>
         {action.subject}
       </Typography>
-      {action.attachment && <IconText icon="attach-outline">{action.attachment.name}</IconText>}
+      {action.attachment && (
+        <IconText icon="attach-outline" numberOfLines={1}>
+          {action.attachment.name}
+        </IconText>
+      )}
       <ErrorText message={action.failure && getFailureMessage(action.failure)} />
       <Row isJustified>
         <IconText icon="time-outline">{formatInstant(action.createdAt)}</IconText>

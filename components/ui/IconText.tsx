@@ -12,6 +12,7 @@ interface IconTextProps {
   color?: ColorToken;
   variant?: 'bodySmall' | 'caption';
   isStrong?: boolean;
+  numberOfLines?: number;
   children: ReactNode;
 }
 
@@ -20,6 +21,7 @@ export function IconText({
   color = 'textSecondary',
   variant = 'bodySmall',
   isStrong,
+  numberOfLines,
   children,
 }: IconTextProps): ReactElement {
   const firstLineHeight = typography[variant].lineHeight * useWindowDimensions().fontScale;
@@ -28,7 +30,7 @@ export function IconText({
       <View style={[styles.icon, { height: firstLineHeight }]}>
         <Icon name={icon} size={16} color={color} />
       </View>
-      <Typography variant={variant} color={color} isStrong={isStrong}>
+      <Typography variant={variant} color={color} isStrong={isStrong} numberOfLines={numberOfLines}>
         {children}
       </Typography>
     </Row>

@@ -96,7 +96,10 @@ test('error boundary', async ({ page, server, openDemo, captureScreen }) => {
     console.error = () => undefined;
     window.reportError = () => undefined;
   });
-  await page.route(`${server.url}/home`, (route) => route.fulfill({ json: { vehicles: {} } }));
+  await page.route(`${server.url}/home`, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), directory: null } });
+  });
   await openDemo('staff');
   await getVisibleText(page, t('offline.crash.title')).waitFor();
   await captureScreen('error-boundary');

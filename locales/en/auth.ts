@@ -7,9 +7,9 @@ export const auth: Translation<typeof source.auth> = {
   agencyTagline: '{{agencyName}} · Internal office app',
   phoneLabel: 'Phone number',
   phonePlaceholder: '11-digit number',
-  phoneHint: 'Sign in with your number in the directory. No password needed.',
+  phoneHint: 'Use your number in the staff directory',
   requestCode: 'Get code',
-  securityNotice: 'Internal use only. No classified information.',
+  securityNotice: 'Internal use only. No classified data.',
   supportPhone: 'Help line {{phone}}',
   connectionNeeded: 'Connection needed',
   codeTitle: 'Enter the code',
@@ -29,7 +29,7 @@ export const auth: Translation<typeof source.auth> = {
 
 export const authErrors: Translation<typeof source.authErrors> = {
   not_registered: 'Not registered. Contact your office administrator',
-  invalid_code: 'The code is wrong or has expired. Attempts left: {{remainingAttemptCount}}.',
+  invalid_code: 'Wrong or expired code. Tries left: {{remainingAttemptCount}}',
   phone_locked: 'This number is locked after too many wrong codes. Try again in {{waitTime}}.',
   code_recently_sent: 'A code was just sent. Try again in {{waitTime}}.',
   code_limit_reached: 'The limit is 5 codes an hour and 10 a day. Try again in {{waitTime}}.',

@@ -11,12 +11,12 @@ export const home: Translation<typeof source.home> = {
   officeAdministration: 'Office administration',
   generalAffairs: 'General affairs',
   setup: {
-    title: 'Finish set-up so colleagues can sign in',
+    title: 'Set up your agency',
     done: 'Done',
     start: 'Add',
-    admin: { title: 'Create an administrator', description: 'Keeps the directory and sends notices' },
-    departments: { title: 'Add departments', description: 'The directory is grouped by them' },
-    people: { title: 'Add people', description: 'One by one, or from a staff list' },
-    affairsManager: { title: 'Name an affairs manager', description: 'Runs vehicles, dining and doors' },
+    admin: { title: 'Create an admin', description: 'Keeps the directory' },
+    departments: { title: 'Add departments', description: 'They group people' },
+    people: { title: 'Add people', description: 'Singly or from a file' },
+    affairsManager: { title: 'Pick an affairs manager', description: 'For cars, meals and doors' },
   },
 };

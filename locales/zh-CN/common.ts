@@ -23,7 +23,7 @@ export const common = {
   online: '在线',
   offline: '离线',
   offlineTitle: '当前离线',
-  offlineMessage: '本机没有保存这些内容，联网后会自动加载',
+  offlineMessage: '本机没有保存这些内容，联网后自动加载',
   waitingToSync: '待同步',
   discardTitle: '放弃已填写的内容？',
   discardMessage: '离开后，刚才的修改不会保存。',

@@ -5,9 +5,9 @@ export const offline = {
     sentWhenOnline: '联网后自动提交',
     actionCount: '{{count}} 项',
     rejectedCount: '{{count}} 项未能提交',
-    offlineHint: '以下操作已保存在本机，联网后按顺序自动提交',
+    offlineHint: '已保存在本机，联网后按顺序自动提交',
     emptyTitle: '没有待同步的操作',
-    emptyMessage: '离线时的已阅、会议答复、订餐和用车申请会保存在这里，联网后自动提交',
+    emptyMessage: '离线时的已阅、答复、订餐等操作会保存在这里，联网后自动提交',
     rejected: '未能提交',
     rejection: '{{actionName}}未成功：{{reason}}',
     uploading: '上传中 {{percent}}%',
@@ -16,9 +16,9 @@ export const offline = {
   },
   signOut: {
     title: '退出登录？',
-    message: '本机保存的通讯录、公文和通行码将被清除。',
+    message: '将清除本机的通讯录、公文和通行码。',
     waitingTitle: '还有 {{count}} 项操作未同步',
-    waitingMessage: '现在退出，这些操作将被删除，不会提交。建议联网同步后再退出。',
+    waitingMessage: '现在退出会删除这些操作，不再提交。建议先联网同步。',
     discardAndSignOut: '仍要退出',
   },
   download: {
