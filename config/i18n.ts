@@ -21,5 +21,7 @@ void i18n.use(initReactI18next).init({
   resources: { 'zh-CN': { translation: zhCN }, en: { translation: en } },
   lng: 'zh-CN',
   initAsync: false,
+  // A Chinese measure word can have an empty English text.
+  returnEmptyString: true,
   interpolation: { escapeValue: false },
 });

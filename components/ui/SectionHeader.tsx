@@ -49,5 +49,5 @@ export function SectionHeader({
 
 const styles = StyleSheet.create({
   header: { minHeight: 40 },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingVertical: spacing.md },
 });
