@@ -101,6 +101,16 @@ test('a tap that launches the app opens its meeting', async ({ page, server, ope
   await expect(getVisibleText(page, content)).toBeVisible();
 });
 
+test('a tap whose subject no longer exists says so and offers no retry', async ({ page, openApp }) => {
+  await openApp(account);
+  await getVisibleText(page, '常用功能').waitFor();
+
+  await page.evaluate(() => window.tapNotification!({ kind: 'meeting_sent', subjectId: crypto.randomUUID() }));
+
+  await expect(getVisibleText(page, '内容不存在，或您已无权查看')).toBeVisible();
+  await expect(page.getByRole('button', { name: '重试' })).toBeHidden();
+});
+
 test('approving a document cancels its reminder', async ({ page, server, openApp }) => {
   const { title, steps } = await createRouting(server.admin, [account], { dueAt: getFutureInstant(1) });
   await openApp(account);
