@@ -1,8 +1,10 @@
 import asyncio
 import re
+from uuid import uuid4
 
 import psycopg
 import pytest
+from sqlalchemy import make_url
 from typer.testing import CliRunner
 
 from dev.fake_socket_gateway import Fault
@@ -25,6 +27,16 @@ def set_environment(monkeypatch, environment):
 async def worker(context):
     async with start_worker(context, create_sms_gateway(load_gateway_settings(), context)):
         yield
+
+
+@pytest.fixture
+def ascii_database_url(settings):
+    """SQL_ASCII is the default encoding of a server that was installed in the C locale."""
+    database_name = f"heshu_test_{uuid4().hex}"
+    with psycopg.connect(settings.database_url, autocommit=True) as connection:
+        connection.execute(f"CREATE DATABASE {database_name} ENCODING 'SQL_ASCII' LOCALE 'C' TEMPLATE template0")
+        yield make_url(settings.database_url).set(database=database_name).render_as_string(hide_password=False)
+        connection.execute(f"DROP DATABASE {database_name} WITH (FORCE)")
 
 
 async def run_command(*arguments, **environment):
@@ -80,6 +92,26 @@ async def test_unreachable_database_stops_the_start(tmp_path):
     result = await run_command("migrate", DATABASE_URL=f"postgresql:///heshu?host={tmp_path}")
 
     assert get_cause(result).startswith("Cannot connect to DATABASE_URL")
+
+
+async def test_unknown_connection_option_stops_the_start():
+    result = await run_command("migrate", DATABASE_URL="postgresql:///heshu?ssl=true")
+
+    assert get_cause(result) == 'Cannot connect to DATABASE_URL: invalid connection option "ssl"'
+
+
+async def test_database_in_another_encoding_is_not_migrated(ascii_database_url):
+    result = await run_command("migrate", DATABASE_URL=ascii_database_url)
+
+    assert get_cause(result) == "The database has encoding=SQL_ASCII, expected UTF8"
+
+
+async def test_rejected_migration_names_the_cause(empty_settings):
+    result = await run_command(
+        "migrate", DATABASE_URL=empty_settings.database_url, PGOPTIONS="-c default_transaction_read_only=on"
+    )
+
+    assert get_cause(result) == "Cannot migrate the database: cannot execute CREATE TABLE in a read-only transaction"
 
 
 @pytest.mark.parametrize("command", ["serve", "worker"])

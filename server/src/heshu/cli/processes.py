@@ -8,7 +8,13 @@ import typer
 import uvicorn
 
 from heshu.cli.gateways import create_sms_gateway, load_gateway_settings
-from heshu.cli.startup import check_database, check_writable_directory, get_database_revision, load_settings
+from heshu.cli.startup import (
+    check_database,
+    check_writable_directory,
+    exit_on_database_error,
+    get_database_revision,
+    load_settings,
+)
 from heshu.cli.transaction import run_with_context
 from heshu.core.context import AppContext
 from heshu.core.logging import configure_logging, log_exception
@@ -24,7 +30,8 @@ def apply_migrations() -> None:
     """Create or upgrade the tables of the database."""
     settings = load_settings(Settings)
     previous_revision = get_database_revision(settings)
-    migrate_database(settings.database_url)
+    with exit_on_database_error("Cannot migrate the database"):
+        migrate_database(settings.database_url)
     typer.echo(f"The database is at revision={get_database_revision(settings)}, previously {previous_revision}.")
 
 

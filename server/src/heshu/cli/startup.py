@@ -1,6 +1,8 @@
 """Checks that stop a command with a one-line cause."""
 
 import os
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
 from typing import TypeVar
 
@@ -8,14 +10,17 @@ from alembic.migration import MigrationContext
 from alembic.script import ScriptDirectory
 from pydantic import ValidationError
 from pydantic_settings import SettingsError
-from sqlalchemy import NullPool, create_engine
-from sqlalchemy.exc import OperationalError
+from sqlalchemy import NullPool, create_engine, text
+from sqlalchemy.exc import DBAPIError
 
 from heshu.core.database import get_driver_url
 from heshu.core.settings import EnvironmentSettings, Settings
 from heshu.migrations.runner import create_alembic_config
 
 SettingsT = TypeVar("SettingsT", bound=EnvironmentSettings)
+
+# Without `client_encoding`, a database in SQL_ASCII returns bytes, and SQLAlchemy fails before the encoding check.
+_CONNECT_ARGUMENTS = {"connect_timeout": 5, "client_encoding": "UTF8"}
 
 
 def load_settings(settings_class: type[SettingsT]) -> SettingsT:
@@ -29,16 +34,22 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
         raise SystemExit(f"Invalid settings. Expected JSON: {error}") from None
 
 
-def get_database_revision(settings: Settings) -> str | None:
-    """Return the database's revision, which this version of the server must know."""
-    engine = create_engine(
-        get_driver_url(settings.database_url), poolclass=NullPool, connect_args={"connect_timeout": 5}
-    )
+@contextmanager
+def exit_on_database_error(message: str) -> Iterator[None]:
     try:
-        with engine.connect() as connection:
-            revision = MigrationContext.configure(connection).get_current_revision()
-    except OperationalError as error:
-        raise SystemExit(f"Cannot connect to DATABASE_URL: {str(error.orig).splitlines()[0]}") from None
+        yield
+    except DBAPIError as error:
+        raise SystemExit(f"{message}: {str(error.orig).splitlines()[0]}") from None
+
+
+def get_database_revision(settings: Settings) -> str | None:
+    """Return the database's revision. Exit if this version of the server cannot use the database."""
+    engine = create_engine(get_driver_url(settings.database_url), poolclass=NullPool, connect_args=_CONNECT_ARGUMENTS)
+    with exit_on_database_error("Cannot connect to DATABASE_URL"), engine.connect() as connection:
+        encoding = connection.scalar(text("SHOW server_encoding"))
+        revision = MigrationContext.configure(connection).get_current_revision()
+    if encoding != "UTF8":
+        raise SystemExit(f"The database has encoding={encoding}, expected UTF8")
     if revision and revision not in _list_revisions(settings):
         raise SystemExit(f"The database is at revision={revision}, which needs a newer version of heshu")
     return revision
