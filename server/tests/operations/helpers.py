@@ -1,6 +1,10 @@
 from datetime import UTC, datetime, timedelta
 
+from sqlalchemy import select
+
 from dev.scans import create_scan
+from heshu.notifications.sms_fallback import FALLBACK_DELAY, enqueue_fallback_sms
+from heshu.sms.models import SmsLog
 from tests.documents.helpers import post_document
 from tests.helpers import get_body
 from tests.meetings.helpers import send_meeting
@@ -22,6 +26,13 @@ async def check_sent_scans(client):
         if page["nextCursor"] is None:
             return results
         parameters["cursor"] = page["nextCursor"]
+
+
+async def run_fallback_job(context):
+    """Run the job once every notification is due, and return the phone of each message in the outbox."""
+    async with context.db_session_factory.begin() as db_session:
+        await enqueue_fallback_sms(db_session, now=context.clock.get_time() + FALLBACK_DELAY)
+        return list(await db_session.scalars(select(SmsLog.phone)))
 
 
 async def send_upcoming_meeting(admin_client, **fields):

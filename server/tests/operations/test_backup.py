@@ -2,11 +2,22 @@ import asyncio
 import shutil
 import subprocess
 
+import pytest
+
+from heshu.core.context import create_app_context
+from tests.documents.helpers import create_routing
 from tests.meetings.helpers import get_tally
 from tests.operations.deployment import get_environment
-from tests.operations.helpers import check_sent_scans, send_upcoming_meeting
+from tests.operations.helpers import check_sent_scans, run_fallback_job, send_upcoming_meeting
 from tests.operations.upload_load import UploadLoad
 from tests.sms.helpers import wait_until
+
+
+@pytest.fixture
+async def restored_context(empty_settings, clock):
+    context = create_app_context(empty_settings, clock=clock)
+    yield context
+    await context.engine.dispose()
 
 
 def copy_installation(source_settings, target_settings, dump_path):
@@ -51,3 +62,15 @@ async def test_restored_database_sends_only_the_sms_queued_after_the_restore(
     [restored_invitation] = (await get_tally(client, restored_meeting_url))["unconfirmedStaff"]
     assert restored_invitation["smsStatus"] == "failed"
     assert [message.phone for message in fake_gateway.messages] == [staff_client.person.phone]
+
+
+async def test_restored_database_reminds_only_of_tasks_created_after_the_restore(
+    settings, restored_context, deployment, admin_client, manager_client, staff_client, tmp_path
+):
+    await create_routing(admin_client, [manager_client], urgency="urgent")
+    await asyncio.to_thread(copy_installation, settings, restored_context.settings, tmp_path / "heshu.dump")
+    deployment.environment |= get_environment(restored_context.settings)
+    await deployment.start_web_process()
+    await create_routing(deployment.create_client(admin_client.headers), [staff_client], urgency="urgent")
+
+    assert await run_fallback_job(restored_context) == [staff_client.person.phone]

@@ -13,7 +13,7 @@ from heshu.cli.app import app as cli_app
 from heshu.cli.gateways import create_sms_gateway, load_gateway_settings
 from tests.documents.helpers import create_routing
 from tests.meetings.helpers import get_tally
-from tests.operations.helpers import send_upcoming_meeting
+from tests.operations.helpers import run_fallback_job, send_upcoming_meeting
 from tests.sms.helpers import PHONE, start_worker
 
 
@@ -176,6 +176,14 @@ async def test_fail_queued_sms_leaves_a_notice_failed_and_unsent(admin_client, s
 
     [invitation] = (await get_tally(admin_client, meeting_url))["unconfirmedStaff"]
     assert (invitation["smsStatus"], sms_gateway.messages) == ("failed", [])
+
+
+async def test_fail_queued_sms_cancels_a_pending_reminder(context, admin_client, staff_client):
+    await create_routing(admin_client, [staff_client], urgency="urgent")
+
+    await run_command("fail-queued-sms")
+
+    assert await run_fallback_job(context) == []
 
 
 @pytest.mark.usefixtures("worker")

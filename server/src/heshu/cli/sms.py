@@ -5,12 +5,14 @@ from datetime import timedelta
 from typing import Annotated
 
 import typer
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.audit.models import AuditAction
 from heshu.audit.recording import record_audit_event
 from heshu.cli.options import PhoneOption
 from heshu.cli.transaction import run_in_transaction, run_with_context
 from heshu.core.context import AppContext
+from heshu.notifications.sms_fallback import cancel_fallback_sms
 from heshu.sms import outbox
 from heshu.sms.models import SmsKind, SmsLog, SmsStatus
 
@@ -24,7 +26,12 @@ POLL_INTERVAL_SECONDS = 0.2
 
 def fail_queued_sms() -> None:
     """Fail every queued SMS. Run it after restoring a disk snapshot, whose queued messages may have been sent."""
-    failed_count = run_in_transaction(lambda db_session, _context: outbox.fail_queued_sms(db_session))
+
+    async def discard_pending_sms(db_session: AsyncSession, context: AppContext) -> int:
+        await cancel_fallback_sms(db_session, now=context.clock.get_time())
+        return await outbox.fail_queued_sms(db_session)
+
+    failed_count = run_in_transaction(discard_pending_sms)
     typer.echo(f"Marked {failed_count} queued SMS as failed. Meeting notices can be retried from their tally.")
 
 

@@ -6,6 +6,7 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from heshu.core.database import Entity
+from heshu.sms.models import CURRENT_DATABASE_ID
 
 
 class NotificationKind(StrEnum):
@@ -57,3 +58,5 @@ class Notification(Entity):
     read_at: Mapped[datetime | None]
     # Set when the worker has decided whether an SMS follows, so that it decides once.
     fallback_checked_at: Mapped[datetime | None]
+    # The database in which the notification was created. No other sends its SMS, because that one may already have.
+    database_id: Mapped[str] = mapped_column(server_default=CURRENT_DATABASE_ID)

@@ -2,14 +2,14 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import select, update
+from sqlalchemy import and_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.agency.models import SmsFallbackScope
 from heshu.agency.settings import get_agency_settings
 from heshu.directory.models import Person
 from heshu.notifications.models import Notification, NotificationKind
-from heshu.sms.models import SmsKind
+from heshu.sms.models import CURRENT_DATABASE_ID, SmsKind
 from heshu.sms.outbox import SmsRecipient, enqueue_sms
 
 FALLBACK_DELAY = timedelta(minutes=20)
@@ -29,6 +29,10 @@ TASK_KINDS = frozenset(
     }
 )
 
+_AWAITS_FALLBACK = and_(
+    Notification.fetched_at.is_(None), Notification.read_at.is_(None), Notification.fallback_checked_at.is_(None)
+)
+
 
 async def enqueue_fallback_sms(db_session: AsyncSession, *, now: datetime) -> None:
     """Queue one SMS for each person with notifications that stayed unfetched and unread for `FALLBACK_DELAY`."""
@@ -36,10 +40,9 @@ async def enqueue_fallback_sms(db_session: AsyncSession, *, now: datetime) -> No
     due_notifications = await db_session.scalars(
         update(Notification)
         .where(
-            Notification.fetched_at.is_(None),
-            Notification.read_at.is_(None),
-            Notification.fallback_checked_at.is_(None),
+            _AWAITS_FALLBACK,
             Notification.created_at <= now - FALLBACK_DELAY,
+            Notification.database_id == CURRENT_DATABASE_ID,
         )
         .values(fallback_checked_at=now)
         .returning(Notification)
@@ -57,6 +60,11 @@ async def enqueue_fallback_sms(db_session: AsyncSession, *, now: datetime) -> No
         expires_at=now + FALLBACK_SMS_LIFETIME,
         now=now,
     )
+
+
+async def cancel_fallback_sms(db_session: AsyncSession, *, now: datetime) -> None:
+    """Prevent the SMS of every existing notification."""
+    await db_session.execute(update(Notification).where(_AWAITS_FALLBACK).values(fallback_checked_at=now))
 
 
 def _is_in_scope(notification: Notification, scope: SmsFallbackScope) -> bool:

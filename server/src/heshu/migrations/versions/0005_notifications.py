@@ -45,6 +45,12 @@ def upgrade() -> None:
         sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("fallback_checked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "database_id",
+            sa.Text(),
+            server_default=sa.text("(pg_control_system()).system_identifier || '/' || 'sms_logs'::regclass::oid"),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(["person_id"], ["people.id"], name=op.f("fk_notifications_person_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
