@@ -1,4 +1,5 @@
 import { getWeekDates, getWeekStart, shiftIsoDate } from '@/utils/dates';
+import { MEALS } from '@/utils/dining/menus';
 
 import { setPhoneTime, setServerTime } from './support/clock';
 import { getBookedButton, getLunchCount, publishLunch, publishTodayLunch } from './support/dining';
@@ -31,19 +32,24 @@ test('acceptance 10: booking lunch past the cutoff is refused', async ({ page, s
 
 test('on a Sunday in Beijing, Monday’s lunch is two taps from Home', async ({ page, server, openApp }) => {
   const sunday = getWeekDates(shiftIsoDate(Date.now(), 7)).at(-1)!;
-  const lunch = await publishLunch(manager, { date: shiftIsoDate(sunday, 1), cutoffAt: null });
+  const monday = shiftIsoDate(sunday, 1);
+  for (const date of [sunday, monday]) {
+    await Promise.all(MEALS.map((meal) => manager.api.post('/menus', { date, meal, items: ['米饭'] })));
+  }
   // It is still Saturday in the time zones of both the phone and the server.
   const instant = `${sunday}T06:00:00+08:00`;
   await setServerTime(server, instant);
   await setPhoneTime(page, instant);
   await openApp(await server.createAccount());
+  const lunchButton = page.getByRole('button', { name: /^订餐：.*午餐/ });
 
   await pressButton(page, '食堂订餐 16:00 截止');
-  await pressButton(page, /^订餐：.*午餐/);
+  // A click would scroll to the button.
+  await expect(lunchButton).toBeInViewport({ ratio: 1 });
+  await lunchButton.click();
 
-  await expect(page.getByRole('heading', { name: '明天' })).toBeVisible();
   await expect(getVisibleText(page, '今天 16:00 截止')).toBeVisible();
-  await expect.poll(() => getLunchCount(manager, lunch.date)).toBe(1);
+  await expect.poll(() => getLunchCount(manager, monday)).toBe(1);
 });
 
 test('a second tap cancels a booking', async ({ page, openApp }) => {

@@ -9,7 +9,7 @@ import { useMenus } from '@/hooks/dining/useMenus';
 import { useSelectedDate } from '@/hooks/dining/useSelectedDate';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { requestConfirmation } from '@/services/feedback';
-import { getWeekDates } from '@/utils/dates';
+import { getWeekDates, getWeekStart, shiftIsoDate } from '@/utils/dates';
 import { MEALS } from '@/utils/dining/menus';
 
 export function MenuEditorScreen(): ReactElement {
@@ -67,11 +67,15 @@ function CopyPreviousWeekButton({ date }: { date: string }): ReactElement {
   const { t } = useTranslation();
   const { formatDay } = useDateFormatter();
   const mutation = useCopyPreviousWeek();
+  const monday = getWeekStart(date);
 
   async function confirmCopy(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('dining.editor.copyTitle'),
-      message: t('dining.editor.copyMessage', { day: formatDay(date) }),
+      message: t('dining.editor.copyMessage', {
+        firstDay: formatDay(monday),
+        lastDay: formatDay(shiftIsoDate(monday, 6)),
+      }),
       confirmLabel: t('dining.editor.copyConfirm'),
     });
     if (isConfirmed) {

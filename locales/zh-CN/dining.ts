@@ -47,7 +47,7 @@ export const dining = {
     deleted: '菜单已撤下',
     copy: '复制上周菜单',
     copyTitle: '复制上周菜单？',
-    copyMessage: '将按前一周的菜品和截止时间，发布{{day}}所在一周的菜单。已发布的餐次和已过去的日期不变。',
+    copyMessage: '将按前一周的菜品和截止时间，发布{{firstDay}}至{{lastDay}}的菜单。已发布的餐次和已过去的日期不变。',
     copyConfirm: '复制并发布',
     copied: '已复制 {{count}} 份菜单',
     nothingCopied: '上周没有可复制的菜单，或对应餐次已发布',
