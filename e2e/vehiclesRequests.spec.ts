@@ -13,6 +13,7 @@ test('an offline request is shown as waiting, and is sent on reconnection', asyn
   await fillRequestForm(page);
   await pressButton(page, '提交申请');
   await expect(card).toContainText('待同步');
+  await expect(card).not.toContainText('待审批');
   await reconnect(page);
 
   await expect(card).not.toContainText('待同步');
@@ -46,6 +47,19 @@ test('an end before the start is reported in the form', async ({ page, openApp, 
   await pressButton(page, '提交申请');
 
   await expect(getVisibleText(page, '须晚于出发时间')).toBeVisible();
+});
+
+test('missing times are reported while their rows are scrolled out of view', async ({ page, openApp, scenario }) => {
+  await page.setViewportSize({ width: 320, height: 400 });
+  await openApp(scenario.requester);
+  await pressButton(page, /^公务用车/);
+  await pressButton(page, '申请用车');
+  await page.getByLabel('目的地').fill('柳湾乡');
+  await page.getByLabel('用车事由').fill('重点项目现场调研');
+
+  await pressButton(page, '提交申请');
+
+  await expect(getVisibleText(page, '请检查出发时间和返回时间')).toBeInViewport();
 });
 
 test('a repeated request keeps its text and requires new times', async ({ page, openApp, scenario }) => {

@@ -34,6 +34,9 @@ export function VehicleRequestFormScreen({ navigation, route }: StackScreenProps
     defaultValues: { ...DEFAULT_VALUES, ...route.params?.initialValues },
   });
   const { disableGuard } = useDiscardGuard(formState.isDirty);
+  // The period's rows cannot take the focus, so their errors may be scrolled out of view.
+  const periodHint = (formState.errors.startAt ?? formState.errors.endAt) && t('vehicles.form.periodHint');
+  const offlineHint = isOnline ? undefined : t('vehicles.form.offlineHint');
 
   const submitForm = handleSubmit(async (fields) => {
     const periodError = findPeriodError(fields, now);
@@ -79,7 +82,7 @@ export function VehicleRequestFormScreen({ navigation, route }: StackScreenProps
           />
         </FormCard>
       </ScrollContent>
-      <BottomBar hint={isOnline ? undefined : t('vehicles.form.offlineHint')}>
+      <BottomBar hint={periodHint ?? offlineHint}>
         <Button label={t('vehicles.form.submit')} grow={1} isLoading={formState.isSubmitting} onPress={submitForm} />
       </BottomBar>
     </Screen>

@@ -21,6 +21,10 @@ const STATUS_TONES: Record<RequestStatus, Tone> = {
 export function RequestStatusBadge({ request }: { request: DisplayedRequest }): ReactElement {
   const { t } = useTranslation();
   const status = getRequestStatus(request, useNow());
+  // No manager has received an unsent request, so it is not shown as pending.
+  if (request.isWaiting && status === 'pending') {
+    return <WaitingBadge />;
+  }
   return (
     <Row gap={spacing.xs}>
       {request.isWaiting && <WaitingBadge />}

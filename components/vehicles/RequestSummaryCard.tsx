@@ -5,33 +5,19 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Card, Divider, IconText, Row, Typography } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { usePeriodFormatter } from '@/hooks/vehicles/usePeriodFormatter';
 import type { DisplayedRequest } from '@/services/vehicles/waitingOverlay';
 import { getDayOffset } from '@/utils/dates';
-import { joinDetails } from '@/utils/text';
 import type { Period } from '@/utils/vehicles/period';
 
 import { RequestStatusBadge } from './RequestStatusBadge';
 
 export function RequestSummaryCard({ request }: { request: DisplayedRequest }): ReactElement {
   const { t } = useTranslation();
-  const { formatInstant } = useDateFormatter();
-  const { requester } = request;
   return (
     <Card style={styles.card}>
-      <Row gap={spacing.lg} wraps>
-        <Avatar name={requester.name} />
-        <View style={styles.identity}>
-          <Typography variant="bodyStrong">{requester.name}</Typography>
-          <Typography variant="caption" color="textSecondary">
-            {joinDetails(
-              requester.departmentName,
-              t('vehicles.detail.submittedAt', { time: formatInstant(request.createdAt) }),
-            )}
-          </Typography>
-        </View>
-        <RequestStatusBadge request={request} />
-      </Row>
+      <SummaryHeader request={request} />
       <Divider />
       <View style={styles.fields}>
         <PeriodSummary period={request} />
@@ -55,13 +41,43 @@ export function RequestSummaryCard({ request }: { request: DisplayedRequest }): 
   );
 }
 
-/** One line for a period within a day, and a line for each bound of a longer one. */
+function SummaryHeader({ request }: { request: DisplayedRequest }): ReactElement {
+  const { t } = useTranslation();
+  const { formatInstant } = useDateFormatter();
+  const { requester } = request;
+  return (
+    <Row gap={spacing.lg}>
+      <Avatar name={requester.name} />
+      <View style={styles.identity}>
+        <Row isJustified wraps style={styles.headerLine}>
+          <Typography variant="bodyStrong">{requester.name}</Typography>
+          <RequestStatusBadge request={request} />
+        </Row>
+        <Row isJustified wraps style={styles.headerLine}>
+          <Typography variant="caption" color="textSecondary">
+            {requester.departmentName}
+          </Typography>
+          <Typography variant="caption" color="textSecondary">
+            {t('vehicles.detail.submittedAt', { time: formatInstant(request.createdAt) })}
+          </Typography>
+        </Row>
+      </View>
+    </Row>
+  );
+}
+
+/** One field for a period within a day, and a field for each bound of a longer one. */
 function PeriodSummary({ period }: { period: Period }): ReactElement {
   const { t } = useTranslation();
-  const { formatDayWithWeekdayAndTime } = useDateFormatter();
-  const { formatPeriod } = usePeriodFormatter();
+  const { formatDayWithWeekday, formatDayWithWeekdayAndTime } = useDateFormatter();
+  const { formatPeriod, formatTimeRange } = usePeriodFormatter();
+  const isNarrow = useIsNarrowScreen();
   if (getDayOffset(period.endAt, period.startAt) === 0) {
-    return <SummaryField label={t('vehicles.detail.period')} value={formatPeriod(period)} isStrong />;
+    // A narrow screen would otherwise break the line inside the time range.
+    const value = isNarrow
+      ? `${formatDayWithWeekday(period.startAt)}\n${formatTimeRange(period, period.startAt)}`
+      : formatPeriod(period);
+    return <SummaryField label={t('vehicles.detail.period')} value={value} isStrong />;
   }
   return (
     <>
@@ -86,7 +102,8 @@ function SummaryField({ label, value, isStrong }: { label: string; value: string
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg, paddingVertical: spacing.lg },
-  identity: { flex: 1, minWidth: 96 },
+  identity: { flex: 1, gap: spacing.xxs },
+  headerLine: { rowGap: 0 },
   fields: { gap: spacing.xs },
   field: { alignItems: 'baseline' },
   label: { minWidth: 56, flexShrink: 0 },

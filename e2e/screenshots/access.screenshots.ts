@@ -26,7 +26,7 @@ test('doors and grants', async ({ page, openDemo, captureScreen, captureQuerySta
   await pressButton(page, matchStart('access.doors.name'));
   await page.getByRole('textbox', { name: t('access.doors.name') }).fill('机关食堂');
   await pressButton(page, t('common.save'));
-  await getVisibleText(page, matchStart('errors.duplicate_door_name')).last().waitFor();
+  await getVisibleText(page, matchStart('errors.duplicate_door_name')).waitFor();
   await captureScreen('access-door-form-duplicate');
   await page.getByRole('textbox', { name: t('access.doors.name') }).fill('档案室');
   await pressButton(page, t('common.close'));

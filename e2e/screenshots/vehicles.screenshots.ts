@@ -89,10 +89,12 @@ test('fleet', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
   await page.getByLabel(t('vehicles.fleet.vehicles.plate')).fill('溪A0012');
   await page.getByLabel(t('vehicles.fleet.vehicles.seats')).fill('4');
   await pressButton(page, t('common.save'));
-  await getVisibleText(page, t('errors.duplicate_plate')).last().waitFor();
+  await getVisibleText(page, t('errors.duplicate_plate')).waitFor();
   await captureScreen('vehicles-fleet-vehicle-form');
   await page.getByLabel(t('vehicles.fleet.vehicles.plate')).fill('溪A·0021');
   await pressButton(page, t('common.save'));
+  await getVisibleText(page, t('common.saved')).waitFor();
+  await captureScreen('vehicles-fleet-saved');
   await selectTab(page, t('vehicles.fleet.drivers.title'));
   await pressButton(page, /^马长顺/);
   await captureScreen('vehicles-fleet-menu');

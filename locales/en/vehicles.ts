@@ -2,8 +2,8 @@ import type * as source from '@/locales/zh-CN/vehicles';
 import type { Translation } from '@/types/translation';
 
 export const vehicles: Translation<typeof source.vehicles> = {
-  seatCount: '{{count}} seats',
-  seatCount_one: '{{count}} seat',
+  seatCount: '{{count}}\u00a0seats',
+  seatCount_one: '{{count}}\u00a0seat',
   vehicleCount: '{{count}} cars',
   vehicleCount_one: '{{count}} car',
   requestCount: '{{count}} trips',
@@ -47,9 +47,9 @@ export const vehicles: Translation<typeof source.vehicles> = {
   },
   form: {
     title: 'Request a car',
-    startAt: 'Leave',
+    startAt: 'Departure',
     endAt: 'Return',
-    pickupLocation: 'Pickup place',
+    pickupLocation: 'Pickup point',
     pickupLocationPlaceholder: 'Optional, e.g. east gate',
     destination: 'Destination',
     destinationPlaceholder: 'Town, unit or address',
@@ -59,21 +59,22 @@ export const vehicles: Translation<typeof source.vehicles> = {
     purposePlaceholder: 'Recorded in the usage register',
     submit: 'Submit request',
     offlineHint: 'You are offline. It will be sent when you reconnect.',
+    periodHint: 'Check the departure and return times',
     periodErrors: {
-      endBeforeStart: 'Must be after you leave',
+      endBeforeStart: 'Must be after departure',
       ended: 'This time has passed',
       tooLong: 'A trip lasts at most {{days}} days',
     },
   },
   detail: {
     title: 'Trip',
-    submittedAt: '{{time}}',
+    submittedAt: 'Filed: {{time}}',
     period: 'Time',
-    startAt: 'Leave',
+    startAt: 'Depart',
     endAt: 'Return',
     pickupLocation: 'From',
     destination: 'To',
-    passengers: 'Party',
+    passengers: 'Group',
     purpose: 'Purpose',
     unsent: 'Saved on this phone. It will be sent when you reconnect.',
     pending: 'You will be notified when the manager decides',
@@ -135,7 +136,7 @@ export const vehicles: Translation<typeof source.vehicles> = {
   correction: { action: 'Correct mileage', done: 'Mileage corrected' },
   calendar: {
     title: 'Car calendar',
-    hour: '{{hour}}h',
+    hour: '{{hour}}',
     selectedRequest: 'Selected trip',
     next: 'Next',
     legend: { selected: 'Selected', approved: 'Approved', completed: 'Completed', now: 'Now {{time}}' },

@@ -49,6 +49,7 @@ export const vehicles = {
     purposePlaceholder: '将记入用车台账',
     submit: '提交申请',
     offlineHint: '当前离线，申请将在联网后自动提交',
+    periodHint: '请检查出发时间和返回时间',
     periodErrors: { endBeforeStart: '须晚于出发时间', ended: '该时间已过', tooLong: '单次用车最长 {{days}} 天' },
   },
   detail: {

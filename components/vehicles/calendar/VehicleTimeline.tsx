@@ -15,6 +15,9 @@ import { getAxisPercent, getDayBlocks, type TimelineAxis } from '@/utils/vehicle
 
 import { BLOCK_COLORS } from './blockColors';
 
+// A narrower block cannot fit one character of its label on a 320-point screen.
+const MIN_LABELLED_WIDTH_PERCENT = 7;
+
 interface VehicleTimelineProps {
   schedule: VehicleSchedule;
   date: string;
@@ -44,6 +47,8 @@ export function VehicleTimeline({
         {getDayBlocks(schedule.requests, date).map(({ request, startHour, endHour }) => {
           const stateVariant = request.state === 'completed' ? 'completed' : 'approved';
           const tokens = BLOCK_COLORS[request.id === selectedId ? 'selected' : stateVariant];
+          const startPercent = getAxisPercent(startHour, axis);
+          const widthPercent = getAxisPercent(endHour, axis) - startPercent;
           return (
             <Touchable
               key={request.id}
@@ -52,8 +57,8 @@ export function VehicleTimeline({
               style={[
                 styles.block,
                 {
-                  left: `${getAxisPercent(startHour, axis)}%`,
-                  right: `${100 - getAxisPercent(endHour, axis)}%`,
+                  left: `${startPercent}%`,
+                  width: `${widthPercent}%`,
                   backgroundColor: colors[tokens.fill],
                   borderColor: colors[tokens.border],
                 },
@@ -67,7 +72,7 @@ export function VehicleTimeline({
                 numberOfLines={2}
                 maxFontSizeMultiplier={1.15}
               >
-                {request.destination}
+                {widthPercent >= MIN_LABELLED_WIDTH_PERCENT && request.destination}
               </Typography>
             </Touchable>
           );
