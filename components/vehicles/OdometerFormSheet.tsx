@@ -38,7 +38,7 @@ export function OdometerFormSheet({
 
   const submitForm = handleSubmit(async (readings) => {
     if (!hasDistance) {
-      setError('endOdometerKm', { message: t('vehicles.completion.endBelowStart') });
+      setError('endOdometerKm', { message: t('vehicles.completion.endBelowStart') }, { shouldFocus: true });
       return;
     }
     await onSubmit(readings);

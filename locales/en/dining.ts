@@ -27,7 +27,7 @@ export const dining: Translation<typeof source.dining> = {
   tiles: {
     closesToday: 'Book by {{time}}',
     nothingOpen: 'Nothing to book',
-    nextWeekPublished: 'Next week is out',
+    nextWeekPublished: 'Next week ready',
     nextWeekMissing: 'None next week',
     lunchCount: '{{count}} for lunch',
   },

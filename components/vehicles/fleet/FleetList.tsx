@@ -103,7 +103,7 @@ function FleetRow({ item, onPress }: { item: FleetItem; onPress: () => void }): 
       title={item.name}
       isTitleStrong={item.isActive}
       subtitle={item.subtitle}
-      trailing={
+      badge={
         item.isActive ? (
           count > 0 && <Badge label={t('vehicles.fleet.reservationCount', { count })} tone="primary" />
         ) : (
