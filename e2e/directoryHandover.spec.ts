@@ -65,6 +65,16 @@ test('the confirmation says that a colleague who takes the number must sign in a
   await expect(page.getByRole('alertdialog')).toContainText(`${successor.name}须改用该号码重新登录`);
 });
 
+test("the confirmation says that a colleague's own position is replaced", async ({ page, server, openApp }) => {
+  const [predecessor, successor] = [await server.createPerson(), await server.createPerson()];
+  await openApp(server.admin);
+  await openHandover(page, predecessor.name, successor.name);
+
+  await pressButton(page, '办理交接');
+
+  await expect(page.getByRole('alertdialog')).toContainText(`${successor.name}原有的部门、职务和负责工作将被替换`);
+});
+
 test("a new successor's duplicate number is reported beside its field", async ({ page, server, openApp }) => {
   const [predecessor, holder] = [await server.createPerson(), await server.createPerson()];
   await openApp(server.admin);

@@ -53,6 +53,7 @@ export function HandoverForm({ preview, initialName = '', initialPhone = '' }: H
     const consequences = [
       t(request.transferPhone ? 'directory.handover.consequenceWithPhone' : 'directory.handover.consequence', names),
       request.transferPhone && request.successorId && t('directory.handover.successorPhoneChange', names),
+      request.transferPosition && request.successorId && t('directory.handover.positionChange', names),
       request.transferRoles && t('directory.handover.rolesChange'),
       request.transferGrants && t('directory.handover.grantsChange'),
     ];

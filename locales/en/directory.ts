@@ -135,7 +135,7 @@ export const directory: Translation<typeof source.directory> = {
     deleteConsequence: 'This cannot be undone. Past signatures are not affected.',
     deleted: 'Department deleted',
     emptyTitle: 'No departments yet',
-    emptyMessage: 'Add one before adding people. Importing a roster creates them too.',
+    emptyMessage: 'Add one, or import a roster to create them.',
     noMatchTitle: 'No department found',
     noMatchMessage: 'Try another part of its name.',
   },
@@ -171,9 +171,10 @@ export const directory: Translation<typeof source.directory> = {
     consequenceWithPhone:
       '{{predecessor}} is deactivated and signed out. The number and the open work move to {{successor}}, who gets the meeting notices by SMS. This cannot be undone.',
     successorPhoneChange: '{{successor}} must sign in again with that number.',
+    positionChange: 'The current department, title and duties of {{successor}} are replaced.',
     rolesChange: 'The admin roles move too.',
     grantsChange: 'The door access moves too.',
-    confirm: 'Confirm',
+    confirm: 'Hand over',
     done: 'Handed over to {{successor}}',
   },
 };

@@ -155,6 +155,7 @@ export const directory = {
     consequenceWithPhone:
       '{{predecessor}}将被停用并退出登录。号码和未办工作将移交给{{successor}}，会议通知会重新发送短信。此操作无法撤销。',
     successorPhoneChange: '{{successor}}须改用该号码重新登录。',
+    positionChange: '{{successor}}原有的部门、职务和负责工作将被替换。',
     rolesChange: '管理角色一并移交。',
     grantsChange: '门禁授权一并移交。',
     confirm: '确认交接',
