@@ -169,6 +169,17 @@ test('a deactivated person is reactivated from their own tab', async ({ page, se
   expect((await fetchDirectory(server)).people.map(({ id }) => id)).toContain(person.id);
 });
 
+test('a department search counts only its results', async ({ page, server, openApp }) => {
+  await server.createDepartment('县档案馆');
+  await server.createDepartment();
+  await openApp(server.admin);
+  await pressButton(page, /^部门管理/);
+
+  await page.getByRole('searchbox', { name: '搜索部门' }).fill('档案');
+
+  await expect(getVisibleText(page, /^1 个部门$/)).toBeVisible();
+});
+
 test('a sub-department is added under its parent', async ({ page, server, openApp }) => {
   const parent = await server.createDepartment();
   await openApp(server.admin);

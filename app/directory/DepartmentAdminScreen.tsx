@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DepartmentList } from '@/components/directory/DepartmentList';
 import { DepartmentMenu } from '@/components/directory/DepartmentMenu';
 import { DepartmentSearchField } from '@/components/directory/DepartmentSearchField';
-import { FloatingActionButton, Screen, SectionHeader, TextButton } from '@/components/ui';
+import { FloatingActionButton, Screen, TextButton } from '@/components/ui';
 import { useDeleteDepartment } from '@/hooks/directory/useDepartmentAdmin';
 import { useDepartmentTree } from '@/hooks/directory/useDirectory';
 import { requestConfirmation, showSuccess } from '@/services/feedback';
@@ -46,9 +46,7 @@ export function DepartmentAdminScreen({ navigation }: StackScreenProps<'Departme
       <DepartmentList
         departments={[...nodesById.values()]}
         searchText={searchText}
-        header={
-          <SectionHeader title={t('directory.departmentCount', { count: nodesById.size })} trailing={orderButton} />
-        }
+        action={orderButton}
         getRowProps={(department) => ({
           value: t('common.personCount', { count: getSubtreePeople(department).length }),
           onPress: () => setMenuDepartment(department),

@@ -42,7 +42,7 @@ export function PersonAdminScreen({ navigation }: StackScreenProps<'PersonAdmin'
         renderHeader={({ length: count }, isSearching) => (
           <>
             {tab === 'active' && !isSearching && <RosterButtons />}
-            <SectionHeader title={t('directory.totalCount', { count })} />
+            {count > 0 && <SectionHeader title={t('directory.totalCount', { count })} />}
           </>
         )}
         emptyState={<NoPeopleState filter={tab === 'deactivated' ? tab : 'all'} />}

@@ -1,22 +1,19 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DepartmentIndent } from '@/components/people/DepartmentIndent';
-import {
-  EmptyState,
-  ListRow,
-  QueryView,
-  VirtualListCard,
-  type ListRowProps,
-  type VirtualListProps,
-} from '@/components/ui';
+import { EmptyState, ListRow, QueryView, SectionHeader, VirtualListCard, type ListRowProps } from '@/components/ui';
 import { useDirectory } from '@/hooks/directory/useDirectory';
 import type { DepartmentNode } from '@/utils/directory/departmentTree';
 
-interface DepartmentListProps extends Pick<VirtualListProps<DepartmentNode>, 'header'> {
+interface DepartmentListProps {
   /** In depth-first order. */
   departments: DepartmentNode[];
   searchText: string;
+  /** Above the count of the listed departments. */
+  header?: ReactNode;
+  /** Beside that count. */
+  action?: ReactNode;
   getRowProps: (department: DepartmentNode) => Partial<ListRowProps>;
   /** Offered when there are no departments. */
   onAdd?: () => void;
@@ -27,6 +24,7 @@ export function DepartmentList({
   departments,
   searchText,
   header,
+  action,
   getRowProps,
   onAdd,
 }: DepartmentListProps): ReactElement {
@@ -54,7 +52,14 @@ export function DepartmentList({
         <VirtualListCard
           items={matches}
           query={query}
-          header={header}
+          header={
+            <>
+              {header}
+              {matches.length > 0 && (
+                <SectionHeader title={t('directory.departmentCount', { count: matches.length })} trailing={action} />
+              )}
+            </>
+          }
           emptyState={emptyState}
           keyExtractor={(department) => department.id}
           renderRow={(department) => (

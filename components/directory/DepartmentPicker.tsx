@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ListCard, ListRow, ModalScreen, SectionHeader, SelectionMark, type ListRowProps } from '@/components/ui';
+import { ListCard, ListRow, ModalScreen, SelectionMark, type ListRowProps } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useDepartmentTree } from '@/hooks/directory/useDirectory';
 import { getSubtree, type DepartmentNode } from '@/utils/directory/departmentTree';
@@ -30,7 +29,6 @@ export function DepartmentPicker({
   onChange,
   onClose,
 }: DepartmentPickerProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { nodesById } = useDepartmentTree();
   const [searchText, setSearchText] = useState('');
@@ -64,16 +62,13 @@ export function DepartmentPicker({
         departments={departments}
         searchText={searchText}
         header={
-          <>
-            {nullOptionLabel !== undefined && (
-              <View style={styles.nullOption}>
-                <ListCard>
-                  <ListRow title={nullOptionLabel} {...getOptionProps(null)} />
-                </ListCard>
-              </View>
-            )}
-            <SectionHeader title={t('directory.departmentCount', { count: departments.length })} />
-          </>
+          nullOptionLabel !== undefined && (
+            <View style={styles.nullOption}>
+              <ListCard>
+                <ListRow title={nullOptionLabel} {...getOptionProps(null)} />
+              </ListCard>
+            </View>
+          )
         }
         getRowProps={({ id }) => getOptionProps(id)}
         onAdd={nullOptionLabel ? undefined : openDepartmentForm}
