@@ -147,10 +147,13 @@ test('department creation and deletion', async ({ page, openDemo, captureScreen 
   await pressButton(page, t('directory.departmentAdmin.addChild'));
   await nameField.fill('督导室');
   await pressButton(page, t('common.save'));
+  await getVisibleText(page, t('common.saved')).waitFor();
+  await captureScreen('directory-admin-department-saved');
   await pressButton(page, /督导室/);
   await pressButton(page, t('common.delete'));
   await captureScreen('directory-admin-department-delete');
   await pressButton(page, t('common.delete'));
+  await getVisibleText(page, t('directory.departmentAdmin.deleted')).waitFor();
 });
 
 test('rank order', async ({ page, openDemo, captureScreen }) => {

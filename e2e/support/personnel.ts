@@ -6,7 +6,7 @@ import { matchStart, t } from './translations';
 /** Navigate from an officeAdmin's Home. */
 export async function openRosterImport(page: Page) {
   await pressButton(page, matchStart('directory.personAdmin.title'));
-  await pressButton(page, t('personnel.roster.title'));
+  await pressButton(page, t('directory.personAdmin.import'));
 }
 
 export async function uploadRoster(page: Page, lines: string[], header = '姓名,手机号,部门,职务,是否领导') {
