@@ -7,6 +7,7 @@ import { ListCard, ListRow, Typography, type ListRowProps } from '@/components/u
 import { usePhoneActions } from '@/hooks/usePhoneActions';
 import type { PersonResponse } from '@/services/api/generated';
 import type { DepartmentNode } from '@/utils/directory/departmentTree';
+import { findFirstNumber } from '@/utils/directory/officePhone';
 import { formatPhone } from '@/utils/phone';
 
 interface PersonDetailCardProps {
@@ -22,7 +23,13 @@ export function PersonDetailCard({ person, department }: PersonDetailCardProps):
       {person.phone !== null && (
         <PhoneRow label={t('directory.fields.phone')} phone={person.phone} text={formatPhone(person.phone)} />
       )}
-      {person.officePhone !== '' && <PhoneRow label={t('directory.fields.officePhone')} phone={person.officePhone} />}
+      {person.officePhone !== '' && (
+        <PhoneRow
+          label={t('directory.fields.officePhone')}
+          phone={findFirstNumber(person.officePhone)}
+          text={person.officePhone}
+        />
+      )}
       {department && (
         <LabeledRow
           label={t('directory.fields.department')}
@@ -36,8 +43,11 @@ export function PersonDetailCard({ person, department }: PersonDetailCardProps):
   );
 }
 
-function PhoneRow({ label, phone, text = phone }: { label: string; phone: string; text?: string }): ReactElement {
+function PhoneRow({ label, phone, text }: { label: string; phone: string | undefined; text: string }): ReactElement {
   const { callPhone } = usePhoneActions();
+  if (!phone) {
+    return <LabeledRow label={label} title={text} />;
+  }
   return (
     <LabeledRow
       label={label}
