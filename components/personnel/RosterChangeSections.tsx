@@ -8,8 +8,7 @@ import { spacing } from '@/constants/theme';
 import { useChangeFormatter } from '@/hooks/audit/useChangeFormatter';
 import type { RosterFilePreview, RosterRowPreview } from '@/services/api/generated';
 import { filterRows } from '@/utils/personnel/rosterRows';
-import { formatDepartmentPath } from '@/utils/personnel/rosterText';
-import { formatPhone } from '@/utils/phone';
+import { formatDepartmentPath, formatPersonDetails } from '@/utils/personnel/rosterText';
 import { joinDetails } from '@/utils/text';
 
 import { SummarySection } from './SummarySection';
@@ -48,10 +47,10 @@ function PeopleSection({ action, rows }: { action: 'add' | 'update'; rows: Roste
     return null;
   }
 
-  function describeRow({ changes, departmentPath, title, phone }: RosterRowPreview): string {
+  function describeRow(row: RosterRowPreview): string {
     return action === 'update'
-      ? changes.map(formatChange).join('\n')
-      : joinDetails(formatPhone(phone), formatDepartmentPath(departmentPath), title);
+      ? row.changes.map(formatChange).join('\n')
+      : formatPersonDetails(row, formatDepartmentPath(row.departmentPath));
   }
 
   const { name } = firstRow;

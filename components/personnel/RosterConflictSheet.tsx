@@ -5,9 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { PersonRow } from '@/components/people/PersonRow';
 import { Badge, BottomSheet, Button, Divider, RadioRow } from '@/components/ui';
 import type { RosterConflict, RosterRow, RosterRowPreview } from '@/services/api/generated';
-import { formatDepartmentPath, getDecisionKey, type ConflictDecision } from '@/utils/personnel/rosterText';
-import { formatPhone } from '@/utils/phone';
-import { joinDetails } from '@/utils/text';
+import {
+  formatDepartmentPath,
+  formatPersonDetails,
+  getDecisionKey,
+  type ConflictDecision,
+} from '@/utils/personnel/rosterText';
 
 interface RosterConflictSheetProps {
   row: RosterRowPreview;
@@ -58,12 +61,12 @@ export function RosterConflictSheet({
       <PersonRow
         person={{ name: person.name }}
         badge={<Badge label={t(person.active ? 'personnel.conflicts.inDirectory' : 'directory.deactivated')} />}
-        subtitle={joinDetails(formatPhone(person.phone), person.departmentName, person.title)}
+        subtitle={formatPersonDetails(person, person.departmentName)}
       />
       <PersonRow
         person={{ name: row.name }}
         badge={<Badge tone="warning" label={t('personnel.conflicts.inFile', { rowNumber: row.rowNumber })} />}
-        subtitle={joinDetails(formatPhone(row.phone), formatDepartmentPath(row.departmentPath), row.title)}
+        subtitle={formatPersonDetails(row, formatDepartmentPath(row.departmentPath))}
       />
       <Divider />
       {decisions.map((option) => {

@@ -60,7 +60,7 @@ export const audit: Translation<typeof source.audit> = {
     successorName: 'Successor',
     name: 'Name',
     entityName: 'Name',
-    phone: 'Mobile number',
+    phone: 'Mobile',
     departmentName: 'Department',
     parentName: 'Parent',
     title: 'Title',

@@ -79,7 +79,7 @@ export const personnel: Translation<typeof source.personnel> = {
     corrupted_name: 'The name has a “?”. A rare character may have been lost.',
     name_too_long: 'The name is too long',
     missing_phone: 'The mobile number is missing',
-    invalid_phone: 'The number must have 11 digits and start with 1',
+    invalid_phone: 'Needs 11 digits, starting with 1',
     phone_in_scientific_notation: 'The number lost digits to scientific notation',
     duplicate_phone: '{{location}} has the same number',
     missing_department: 'The department is missing. Every row needs one.',
@@ -102,7 +102,7 @@ export const personnel: Translation<typeof source.personnel> = {
     openHandover: 'Open handover',
     causes: {
       name_differs: 'This number belongs to {{name}}',
-      phone_differs: 'The department has this name with another number',
+      phone_differs: 'Same name and department, different number',
       person_inactive: 'This number belongs to {{name}}, who is deactivated',
     },
   },

@@ -2,11 +2,20 @@ import type { TFunction } from 'i18next';
 
 import type { RosterConflict, RosterConflictKind, RosterResolution, RosterRowPreview } from '@/services/api/generated';
 import { formatPhone } from '@/utils/phone';
+import { joinDetails } from '@/utils/text';
 
 export type ConflictDecision = RosterResolution | 'handover' | 'skip';
 
 export function formatDepartmentPath(path: string[] | null): string {
   return path?.join('/') ?? '';
+}
+
+/** Return the number on one line, and the department and the title on the next. */
+export function formatPersonDetails(
+  { phone, title }: { phone: string | null; title: string | null },
+  department: string,
+): string {
+  return `${formatPhone(phone)}\n${joinDetails(department, title)}`.trim();
 }
 
 /** Group a value that has only digits. Any other value, such as `1.99E+10`, is shown as written. */
