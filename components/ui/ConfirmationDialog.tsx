@@ -42,7 +42,7 @@ export function ConfirmationDialog({
         <Typography role="heading" variant="titleMedium" isCentered>
           {title}
         </Typography>
-        <ScrollView alwaysBounceVertical={false} style={styles.message}>
+        <ScrollView tabIndex={0} alwaysBounceVertical={false} style={styles.message}>
           <Typography variant="controlLabel" color="textSecondary" isCentered selectable>
             {message}
           </Typography>
