@@ -3,7 +3,7 @@ import type { Translation } from '@/types/translation';
 
 export const meetings: Translation<typeof source.meetings> = {
   clauseSeparator: '; ',
-  namesAndOthers: '{{names}} and {{otherCount}} more',
+  namesAndOthers: '{{names}} +{{otherCount}}',
   home: {
     nextMeeting: 'Next meeting',
     meetings: 'Meetings',
@@ -42,7 +42,7 @@ export const meetings: Translation<typeof source.meetings> = {
     allResponded: 'All answered',
   },
   detail: {
-    title: 'Meeting',
+    title: 'Meeting details',
     sentAt: 'Sent: {{time}}',
     amendedAt: 'Changed: {{time}}',
     reconfirm: 'The meeting has changed. Answer again.',
@@ -56,7 +56,7 @@ export const meetings: Translation<typeof source.meetings> = {
     declineButton: { unconfirmed: 'Decline', confirmed: 'Decline', declined: 'Give reason' },
     confirmed: 'Confirmed',
     submitted: 'Answer submitted',
-    savedOffline: 'Answer saved. It is sent when you reconnect.',
+    savedOffline: 'Answer saved. It will be sent when you reconnect.',
     declineDetails: 'Reason for declining',
     reason: 'Reason',
     reasonPlaceholder: 'Optional',
@@ -68,7 +68,7 @@ export const meetings: Translation<typeof source.meetings> = {
     editTitle: 'Edit meeting',
     copy: 'Copy to a new meeting',
     title: 'Title',
-    titlePlaceholder: 'Workplace safety briefing',
+    titlePlaceholder: 'e.g. Workplace safety briefing',
     startAt: 'Time',
     place: 'Place',
     placePlaceholder: 'Building and room',
@@ -78,7 +78,7 @@ export const meetings: Translation<typeof source.meetings> = {
   },
   invitees: {
     title: 'Invitees',
-    select: 'Select people or departments',
+    select: 'Select invitees',
     leaderCount: '{{count}} leaders',
     leaderCount_one: '1 leader',
     add: 'Add invitees',
@@ -93,9 +93,9 @@ export const meetings: Translation<typeof source.meetings> = {
     edit: 'Edit group',
     saveSelection: 'Save selection as a group',
     name: 'Group name',
-    namePlaceholder: 'Safety committee',
-    sharedHint: 'All office administrators share these groups',
-    deleteTitle: 'Delete the group “{{name}}”?',
+    namePlaceholder: 'e.g. Safety committee',
+    sharedHint: 'Shared by all administrators',
+    deleteTitle: 'Delete “{{name}}”?',
     deleteMessage: 'This cannot be undone. Existing meetings are not affected.',
     deleted: 'Group deleted',
     emptyTitle: 'No saved groups',
@@ -106,8 +106,8 @@ export const meetings: Translation<typeof source.meetings> = {
     smsHeading: 'Invitees will receive',
     editBody: 'Edit',
     segmentRule: 'Over 70 characters: 67 per segment',
-    savingHint: '{{count}} characters fewer would save a segment',
-    savingHint_one: '1 character fewer would save a segment',
+    savingHint: 'Cut {{count}} characters to save a segment',
+    savingHint_one: 'Cut 1 character to save a segment',
     recipients: 'Recipients',
     cost: 'Cost',
     stats: {
@@ -137,7 +137,7 @@ export const meetings: Translation<typeof source.meetings> = {
     deleted: 'Draft deleted',
   },
   send: {
-    hint: 'An SMS cannot be recalled. Replies are tallied automatically.',
+    hint: 'A sent SMS cannot be recalled',
     button: 'Send · ¥{{cost}}',
     title: 'Send the meeting notice?',
     confirm: 'Send',
@@ -171,7 +171,7 @@ export const meetings: Translation<typeof source.meetings> = {
     amend: { title: 'Send the change notice?', confirm: 'Send', done: 'Meeting changed. Sending the notice.' },
     addInvitees: { title: 'Notify the added invitees?', confirm: 'Send', done: 'Invitees added. Sending the notice.' },
     cancel: {
-      title: 'Cancel the meeting and notify by SMS?',
+      title: 'Cancel and notify by SMS?',
       confirm: 'Cancel meeting',
       done: 'Sending the cancellation',
     },
