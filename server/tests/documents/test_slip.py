@@ -7,16 +7,24 @@ from fontTools.pens.ttGlyphPen import TTGlyphPen
 from pypdf import PdfReader
 from pypdfium2 import PdfDocument
 
+from heshu.documents.slip_content import SlipContent, SlipEntry
+from heshu.documents.slip_pdf import render_slip
 from tests.documents.helpers import PDF_CONTENT, create_routing, post_step_action, put_delegation
+from tests.helpers import get_body
 
 
 async def get_slip(client, document):
     return (await client.get(f"/documents/{document['id']}/slip")).content
 
 
+def extract_page_texts(slip):
+    """Return the text as PDFium, Android's PDF engine, reads it."""
+    return [page.get_textpage().get_text_bounded() for page in PdfDocument(slip)]
+
+
 def extract_text(slip):
-    """Return the text as PDFium, Android's PDF engine, reads it. Whitespace depends on wrapping and is removed."""
-    return "".join("".join(page.get_textpage().get_text_bounded().split()) for page in PdfDocument(slip))
+    """Whitespace depends on wrapping and is removed."""
+    return "".join("".join(extract_page_texts(slip)).split())
 
 
 def write_single_glyph_font(font_path, character):
@@ -100,3 +108,22 @@ async def test_long_comments_continue_over_several_pages(sign_routing, sender_cl
 
     assert len(PdfDocument(slip)) > 1
     assert extract_text(slip).count(phrase[0]) == 300
+
+
+async def test_long_agency_name_does_not_split_the_heading(sign_routing, sender_client, admin_client):
+    agency_name = "积石山保安族东乡族撒拉族自治县人民政府"
+    get_body(await admin_client.patch("/agency/settings", json={"name": agency_name}))
+
+    [page_text] = extract_page_texts(await get_slip(sender_client, sign_routing))
+
+    assert page_text.split()[:2] == [agency_name, "公文处理单"]
+
+
+def test_no_page_starts_with_a_signature():
+    entries = [SlipEntry("周卫东", comment="阅\n" * line_count, signature="签名") for line_count in range(1, 40)]
+    content = SlipContent("公文处理单", values_by_label={"标题": "通知"}, entries=entries, footer="编号")
+
+    page_texts = extract_page_texts(render_slip(content, extra_font_path=None))
+
+    assert len(page_texts) > 1
+    assert not any(text.startswith("签名") for text in page_texts)

@@ -77,7 +77,7 @@ def build_slip_content(document: Document, *, agency_name: str, now: datetime) -
     author = PersonSnapshot(document.author_name, document.author_title, document.author_department_name)
     purge_note = f"（已于{_format_instant(file.purged_at)}清除）" if file.purged_at else ""
     return SlipContent(
-        heading=f"{agency_name}公文处理单",
+        heading=f"{agency_name}\n公文处理单".strip(),
         values_by_label={
             "标题": document.title,
             "文号": document.reference_number or "无",

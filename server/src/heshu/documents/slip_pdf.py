@@ -62,17 +62,17 @@ class _SlipPdf(FPDF):
         line_height: float = _LINE_HEIGHT,
         align: Align = Align.L,
         color: tuple[int, int, int] = _BLACK,
+        keep_with_next: bool = False,
     ) -> None:
+        """With `keep_with_next`, the last line is on the same page as the first line of the next paragraph."""
         self.set_font_size(font_size)
         self.set_text_color(*color)
-        self.multi_cell(
-            w=0,
-            h=line_height,
-            text="\n".join(self._wrap_paragraph(line, self.epw - 2 * self.c_margin) for line in text.splitlines()),
-            align=align,
-            new_x=XPos.LMARGIN,
-            new_y=YPos.NEXT,
-        )
+        wrapped_text = "\n".join(self._wrap_paragraph(line, self.epw - 2 * self.c_margin) for line in text.splitlines())
+        lines = wrapped_text.split("\n")
+        for line_number, line in enumerate(lines, start=1):
+            if keep_with_next and line_number == len(lines):
+                self._reserve_height(line_height + _LINE_HEIGHT)
+            self.cell(w=0, h=line_height, text=line, align=align, new_x=XPos.LMARGIN, new_y=YPos.NEXT)
 
     def write_fields(self, values_by_label: dict[str, str]) -> None:
         self.set_font_size(10.5)
@@ -89,12 +89,11 @@ class _SlipPdf(FPDF):
                 row.cell(self._wrap_paragraph(paragraph, value_width - 2 * _CELL_PADDING), align=Align.L)
 
     def write_entry(self, entry: SlipEntry) -> None:
-        if self.will_page_break(_MIN_ENTRY_HEIGHT):
-            self.add_page()
+        self._reserve_height(_MIN_ENTRY_HEIGHT)
         self.ln(_GAP)
-        self.write_paragraph(entry.heading, font_size=10.5)
+        self.write_paragraph(entry.heading, font_size=10.5, keep_with_next=True)
         if entry.comment:
-            self.write_paragraph(entry.comment, font_size=12)
+            self.write_paragraph(entry.comment, font_size=12, keep_with_next=True)
         if entry.signature:
             self.write_paragraph(entry.signature, font_size=10.5, align=Align.R)
         self.draw_divider()
@@ -102,6 +101,10 @@ class _SlipPdf(FPDF):
     def draw_divider(self) -> None:
         self.ln(_GAP)
         self.line(self.l_margin, self.y, self.w - self.r_margin, self.y)
+
+    def _reserve_height(self, height: float) -> None:
+        if self.will_page_break(height):
+            self.add_page()
 
     def _wrap_paragraph(self, paragraph: str, max_width: float) -> str:
         printable_text = replace_missing_characters(paragraph, self._font_paths)
