@@ -67,12 +67,14 @@ async def test_deleting_a_draft_deletes_its_file(draft, sender_client, settings)
     assert len(previous_files - list_stored_files(settings)) == 1
 
 
-async def test_sent_document_cannot_be_edited_or_deleted(sign_routing, sender_client):
+async def test_sent_document_cannot_be_edited(sign_routing, sender_client):
     assert get_error(await put_draft(sender_client, sign_routing["id"])) == (409, "document_not_draft")
-    assert get_error(await sender_client.delete(f"/documents/{sign_routing['id']}/draft")) == (
-        409,
-        "document_not_draft",
-    )
+
+
+async def test_sent_document_cannot_be_deleted(sign_routing, sender_client):
+    response = await sender_client.delete(f"/documents/{sign_routing['id']}/draft")
+
+    assert get_error(response) == (409, "document_not_draft")
 
 
 async def test_file_of_another_persons_draft_cannot_be_reused(draft, staff_client, admin_client):

@@ -27,10 +27,9 @@ async def test_second_reminder_within_an_hour_is_rejected(sign_routing, sender_c
     await post_document_action(sender_client, sign_routing, "remind")
     clock.advance_time(timedelta(minutes=59))
 
-    assert get_error(await post_document_action(sender_client, sign_routing, "remind")) == (
-        429,
-        "reminder_rate_limited",
-    )
+    response = await post_document_action(sender_client, sign_routing, "remind")
+
+    assert get_error(response) == (429, "reminder_rate_limited")
 
 
 async def test_reminder_is_allowed_again_after_an_hour(sign_routing, sender_client, recipient_clients, clock):
