@@ -16,6 +16,8 @@ export const PDF_FILE = {
   buffer: readFileSync(path.join(__dirname, 'notice.pdf')) as Buffer,
 };
 
+export const DAMAGED_FILE = { ...PDF_FILE, buffer: PDF_FILE.buffer.subarray(0, 200) };
+
 export const IMAGE_FILE = {
   name: '照片.png',
   mimeType: 'image/png',
@@ -47,6 +49,10 @@ export async function openDocument(page: Page, title: string, tabLabel?: string)
     await selectTab(page, tabLabel);
   }
   await page.getByRole('button', { name: title }).first().click();
+}
+
+export async function waitForPdf(page: Page) {
+  await getVisibleText(page, matchStart('documents.viewer.page', { pageNumber: 1 })).waitFor();
 }
 
 export async function openRoutingForm(page: Page) {
