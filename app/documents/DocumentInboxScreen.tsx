@@ -17,12 +17,18 @@ export function DocumentInboxScreen({ navigation, route }: TabScreenProps<'Docum
   const { t } = useTranslation();
   const summaryQuery = useHomeSummary();
   const summary = summaryQuery.data?.documents;
-  const [defaultTab] = useState(() => getDefaultTab(summary));
+  const [tab, setTab] = useState(route.params?.tab ?? getDefaultTab(summary));
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
-  const tab = route.params?.tab ?? defaultTab;
-  const selectTab = (value: InboxTab): void => navigation.setParams({ tab: value });
   useRefetchOnFocus(summaryQuery.refetch);
+
+  // Each link to a tab passes new params. An earlier search would hide the documents that the link leads to.
+  const [appliedParams, setAppliedParams] = useState(route.params);
+  if (route.params && route.params !== appliedParams) {
+    setAppliedParams(route.params);
+    setTab(route.params.tab);
+    setSearchText('');
+  }
 
   const counts: Partial<Record<InboxTab, number>> = {
     toRead: summary?.pendingReadCount,
@@ -38,11 +44,11 @@ export function DocumentInboxScreen({ navigation, route }: TabScreenProps<'Docum
       toolbar={
         <>
           <SearchField placeholder={t('documents.inbox.search')} value={searchText} onChangeText={setSearchText} />
-          <ChipTabs options={tabOptions} value={tab} onChange={selectTab} />
+          <ChipTabs options={tabOptions} value={tab} onChange={setTab} />
         </>
       }
     >
-      <InboxList key={tab} tab={tab} search={search} onSelectTab={selectTab} />
+      <InboxList key={tab} tab={tab} search={search} onSelectTab={setTab} />
       <FloatingActionButton label={t('documents.form.title')} onPress={() => navigation.navigate('DocumentForm')} />
     </Screen>
   );
