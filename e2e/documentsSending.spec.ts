@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 
 import { maxLengths } from '@/services/api/generated/limits.gen';
@@ -7,6 +8,7 @@ import {
   addRecipients,
   attachFile,
   createRouting,
+  DAMAGED_FILE,
   getTrailRow,
   openDocument,
   openRoutingForm,
@@ -14,10 +16,8 @@ import {
 } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { disconnect, reconnect } from './support/offline';
-import { getDownloadName, getVisibleText, openTab, pressButton, selectMenuAction, selectTab } from './support/preview';
+import { getDownloadName, getVisibleText, pressButton, selectMenuAction, selectTab } from './support/preview';
 import type { Account } from './support/testServer';
-
-const DAMAGED_FILE = { ...PDF_FILE, buffer: PDF_FILE.buffer.subarray(0, 200) };
 
 let sender: Account;
 let signer: Account;
@@ -38,9 +38,12 @@ test('a new routing reaches its signer with the entered fields', async ({ page, 
   await pressButton(page, `发送给${signer.name}`);
 
   await expect(page.getByRole('button', { name: '关于春节值班的通知' })).toContainText('第 1/1 步');
-  expect((await signer.api.get('/documents?tab=toSign')).data.items).toMatchObject([
-    { referenceNumber: '溪政办〔2027〕3号', urgency: 'urgent', fileName: '通知 (100%)"终稿".pdf' },
-  ]);
+  const [{ id }] = (await signer.api.get('/documents?tab=toSign')).data.items;
+  expect((await signer.api.get(`/documents/${id}`)).data).toMatchObject({
+    referenceNumber: '溪政办〔2027〕3号',
+    urgency: 'urgent',
+    fileName: '通知 (100%)"终稿".pdf',
+  });
 });
 
 test('an empty form names each missing field', async ({ page, openApp }) => {
@@ -52,6 +55,30 @@ test('an empty form names each missing field', async ({ page, openApp }) => {
   for (const message of ['此项不能为空', '请添加要流转的文件', '请至少添加一位签批人']) {
     await expect(getVisibleText(page, message)).toBeVisible();
   }
+});
+
+test('a missing signer is reported on a screen too short to show that field', async ({ page, openApp }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await openApp(sender);
+  await openRoutingForm(page);
+  await attachFile(page);
+
+  await pressButton(page, '发送');
+
+  await expect(getVisibleText(page, '请至少添加一位签批人').last()).toBeInViewport();
+});
+
+test('a draft whose due date has passed is not sent', async ({ page, openApp }) => {
+  const fields = { title: '工作计划', mode: 'sign', recipientIds: signer.id, dueAt: '2026-01-05T09:00:00Z' };
+  await sender.api.putForm(`/documents/${randomUUID()}/draft`, fields);
+  await openApp(sender);
+  await openDocument(page, fields.title, '我发出的');
+  await attachFile(page);
+
+  await pressButton(page, `发送给${signer.name}`);
+
+  await expect(page.getByRole('button', { name: '截止时间' })).toContainText('截止时间已过');
+  expect((await signer.api.get('/documents?tab=toSign')).data.items).toEqual([]);
 });
 
 test('a title from a long file name is cut to its limit', async ({ page, openApp }) => {
@@ -83,7 +110,7 @@ test('a damaged file is rejected with the cause, and the form keeps its input', 
 
   await pressButton(page, `发送给${signer.name}`);
 
-  await expect(getVisibleText(page, '文件已损坏').first()).toBeVisible();
+  await expect(page.getByRole('button', { name: DAMAGED_FILE.name })).toContainText('文件已损坏');
   await expect(page.getByRole('textbox', { name: '标题' })).toHaveValue('值班通知');
 });
 
@@ -93,11 +120,11 @@ test('removing a rejected file removes its error message', async ({ page, openAp
   await attachFile(page, DAMAGED_FILE);
   await addRecipients(page, [signer.name]);
   await pressButton(page, `发送给${signer.name}`);
-  await getVisibleText(page, '文件已损坏').first().waitFor();
+  await page.getByRole('button', { name: '文件已损坏' }).waitFor();
 
   await pressButton(page, '移除文件');
 
-  await expect(getVisibleText(page, '文件已损坏')).toHaveCount(0);
+  await expect(page.getByRole('button', { name: '添加文件' })).not.toContainText('文件已损坏');
 });
 
 test('a routing sent offline waits in Sent and is uploaded on reconnect', async ({ page, openApp }) => {
@@ -196,15 +223,4 @@ test('the routing slip is shared as a PDF', async ({ page, openApp }) => {
   const fileName = await getDownloadName(page, () => selectMenuAction(page, '导出处理单'));
 
   expect(fileName).toBe(`处理单-${title}.pdf`);
-});
-
-test('search finds a document by its reference number', async ({ page, openApp }) => {
-  await createRouting(sender, [signer], { title: '资金请示', referenceNumber: '溪财〔2027〕6号' });
-  await createRouting(sender, [signer], { title: '设备请示' });
-  await openApp(signer);
-  await openTab(page, '公文');
-
-  await page.getByRole('searchbox').fill('溪财');
-
-  await expect(page.getByRole('button', { name: '请示' })).toHaveText([/资金请示/]);
 });

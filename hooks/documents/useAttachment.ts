@@ -1,12 +1,21 @@
 import { useState } from 'react';
 
 import { useServices } from '@/hooks/useServices';
-import { getErrorMessage, getFailureMessage } from '@/services/api/errors';
+import { getErrorMessage, getFailureMessage, type Failure } from '@/services/api/errors';
 import type { DocumentDetail } from '@/services/api/generated';
 import type { FilePicker, LocalFile } from '@/services/device/types';
 
 // The server enforces this limit too. Checking it here saves an upload that cannot succeed.
 const MAX_FILE_BYTES = 20 * 1024 * 1024;
+
+const FILE_ERROR_CODES: Failure['code'][] = [
+  'file_too_large',
+  'image_too_large',
+  'unsupported_file_type',
+  'file_damaged',
+  'file_password_protected',
+  'file_purged',
+];
 
 const PICK_FUNCTIONS = {
   files: (picker: FilePicker) => picker.pickDocument(['application/pdf', 'image/jpeg', 'image/png']),
@@ -32,6 +41,8 @@ export interface AttachmentField {
   /** Resolve to the accepted file, or to null if the user cancelled or the file was rejected. */
   pickFile(origin: FileOrigin): Promise<LocalFile | null>;
   removeFile(): void;
+  /** Show `failure` as `errorMessage` if the file caused it. */
+  showFailure(failure: Failure): void;
 }
 
 function getStoredAttachment(source: DocumentDetail | undefined): Attachment | null {
@@ -48,6 +59,12 @@ export function useAttachment(source: DocumentDetail | undefined): AttachmentFie
   const [attachment, setAttachment] = useState(initialAttachment);
   const [errorMessage, setErrorMessage] = useState<string>();
 
+  function showFailure(failure: Failure): void {
+    if (FILE_ERROR_CODES.includes(failure.code)) {
+      setErrorMessage(getFailureMessage(failure));
+    }
+  }
+
   async function pickFile(origin: FileOrigin): Promise<LocalFile | null> {
     setErrorMessage(undefined);
     const localFile = await PICK_FUNCTIONS[origin](filePicker).catch((error: unknown) => {
@@ -59,18 +76,17 @@ export function useAttachment(source: DocumentDetail | undefined): AttachmentFie
     }
     const { name, sizeBytes, mimeType } = localFile;
     if (sizeBytes > MAX_FILE_BYTES) {
-      setErrorMessage(getFailureMessage({ code: 'file_too_large' }));
+      showFailure({ code: 'file_too_large' });
       return null;
     }
     setAttachment({ name, sizeBytes, isImage: mimeType.startsWith('image/'), localFile });
     return localFile;
   }
 
-  return {
-    attachment,
-    isDirty: attachment !== initialAttachment,
-    errorMessage,
-    pickFile,
-    removeFile: () => setAttachment(null),
-  };
+  function removeFile(): void {
+    setErrorMessage(undefined);
+    setAttachment(null);
+  }
+
+  return { attachment, isDirty: attachment !== initialAttachment, errorMessage, pickFile, removeFile, showFailure };
 }

@@ -8,18 +8,16 @@ import { useAttachment, type AttachmentField } from '@/hooks/documents/useAttach
 import { useDeleteDraft, useSaveDraft } from '@/hooks/documents/useDraftMutations';
 import { useSendDocument } from '@/hooks/documents/useSendDocument';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { createFormResolver } from '@/services/api/formResolver';
 import type { DocumentCreate, DocumentDetail } from '@/services/api/generated';
-import { validateDocumentCreate } from '@/services/api/generated/validators.gen';
+import { resolveRoutingForm } from '@/services/documents/routingFormResolver';
 import type { DocumentUpload } from '@/services/documents/upload';
-import { requestConfirmation } from '@/services/feedback';
+import { requestConfirmation, showErrorMessage } from '@/services/feedback';
 import { getInitialValues } from '@/utils/documents/formValues';
 
 export interface RoutingFormState {
   form: UseFormReturn<DocumentCreate>;
   attachmentField: AttachmentField;
   uploadProgress: number | null;
-  rejectionMessage: string | undefined;
   submitRouting(): Promise<void>;
   submitDraft(): Promise<void>;
   confirmDraftDeletion(): Promise<void>;
@@ -31,9 +29,9 @@ export function useRoutingForm(source: DocumentDetail | undefined): RoutingFormS
   const navigation = useNavigation();
   const [documentId] = useState(() => (source?.state === 'draft' ? source.id : randomUUID()));
   const [defaultValues] = useState(() => getInitialValues(source, Date.now()));
-  const form = useForm({ resolver: createFormResolver(validateDocumentCreate), defaultValues });
+  const form = useForm({ resolver: resolveRoutingForm, defaultValues });
   const attachmentField = useAttachment(source);
-  const sender = useSendDocument();
+  const sender = useSendDocument(attachmentField.showFailure);
   const draftSaver = useSaveDraft();
   const deleteDraft = useDeleteDraft(documentId);
   // While the routing is being sent it is in the action queue, so leaving the form loses nothing.
@@ -54,11 +52,22 @@ export function useRoutingForm(source: DocumentDetail | undefined): RoutingFormS
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Documents', params: { tab: 'sent' } }));
   }
 
-  const submitRouting = form.handleSubmit((values) => {
-    if (attachment) {
-      sender.sendDocument(buildUpload(values), openSentTab);
-    }
-  });
+  // Only a text field scrolls into view when it is invalid, so any other error is repeated in a toast.
+  const submitRouting = form.handleSubmit(
+    (values) => {
+      if (attachment) {
+        sender.sendDocument(buildUpload(values), openSentTab);
+      } else {
+        showErrorMessage(t('documents.form.fileRequired'));
+      }
+    },
+    ({ title, referenceNumber, dueAt, recipientIds }) => {
+      const message = (dueAt ?? recipientIds)?.message;
+      if (message && !title && !referenceNumber) {
+        showErrorMessage(message);
+      }
+    },
+  );
 
   async function submitDraft(): Promise<void> {
     if (await form.trigger(['title', 'referenceNumber'], { shouldFocus: true })) {
@@ -82,7 +91,6 @@ export function useRoutingForm(source: DocumentDetail | undefined): RoutingFormS
     form,
     attachmentField,
     uploadProgress: sender.uploadProgress ?? draftSaver.uploadProgress,
-    rejectionMessage: sender.submittedFile === attachment?.localFile ? sender.rejectionMessage : undefined,
     submitRouting,
     submitDraft,
     confirmDraftDeletion,

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useUploadProgress } from '@/hooks/offline/useActionQueue';
 import { useServices } from '@/hooks/useServices';
-import { getFailureMessage } from '@/services/api/errors';
-import type { LocalFile } from '@/services/device/types';
+import type { Failure } from '@/services/api/errors';
 import type { DocumentUpload } from '@/services/documents/upload';
 import { showInfo, showSuccess } from '@/services/feedback';
 import type { QueuedAction } from '@/services/offline/actionQueue';
@@ -14,13 +13,10 @@ interface DocumentSender {
   sendDocument(upload: DocumentUpload, onAccepted: () => void): void;
   /** From 0 to 1 while the document is being sent; otherwise null. */
   uploadProgress: number | null;
-  rejectionMessage: string | undefined;
-  /** The picked file of the latest attempt. */
-  submittedFile: LocalFile | undefined;
 }
 
 /** Send a routing through the action queue, and follow its first attempt for as long as the form is open. */
-export function useSendDocument(): DocumentSender {
+export function useSendDocument(onRejected: (failure: Failure) => void): DocumentSender {
   const { t } = useTranslation();
   const { actionQueue } = useServices();
   const [actionId, setActionId] = useState('');
@@ -39,7 +35,7 @@ export function useSendDocument(): DocumentSender {
     return actionQueue.store.getState().actions.find((action) => action.id === id);
   }
 
-  const { mutate, isPending, variables, data: remainingAction } = useMutation({ mutationFn: attemptSend });
+  const { mutate, isPending } = useMutation({ mutationFn: attemptSend });
 
   function sendDocument(upload: DocumentUpload, onAccepted: () => void): void {
     // This callback does not run once the form is closed, so a later rejection stays in the queue with its file.
@@ -47,6 +43,7 @@ export function useSendDocument(): DocumentSender {
       onSuccess(action) {
         if (action?.failure) {
           void actionQueue.removeActions([action.id]);
+          onRejected(action.failure);
           return;
         }
         if (action) {
@@ -59,10 +56,5 @@ export function useSendDocument(): DocumentSender {
     });
   }
 
-  return {
-    sendDocument,
-    uploadProgress: isPending ? uploadProgress : null,
-    rejectionMessage: remainingAction?.failure && getFailureMessage(remainingAction.failure),
-    submittedFile: variables?.file,
-  };
+  return { sendDocument, uploadProgress: isPending ? uploadProgress : null };
 }

@@ -1,5 +1,7 @@
 import type { DocumentCreate, DocumentDetail } from '@/services/api/generated';
 
+import { hasElapsed } from './dueDates';
+
 /** Return the form's initial values: empty, a draft's, or those of a document to resubmit. */
 export function getInitialValues(source: DocumentDetail | undefined, now: number): DocumentCreate {
   if (!source) {
@@ -7,7 +9,6 @@ export function getInitialValues(source: DocumentDetail | undefined, now: number
   }
   const { title, referenceNumber, mode, urgency, dueAt } = source;
   const isDraft = source.state === 'draft';
-  const hasElapsedDueDate = dueAt !== null && Date.parse(dueAt) < now;
   // A step skipped for any other reason was replaced or dismissed.
   const recipientSteps = source.steps.filter(
     ({ isRequired, skipReason }) => isRequired && (skipReason === null || skipReason === 'cancellation'),
@@ -17,7 +18,7 @@ export function getInitialValues(source: DocumentDetail | undefined, now: number
     referenceNumber,
     mode,
     urgency,
-    dueAt: hasElapsedDueDate && !isDraft ? null : dueAt,
+    dueAt: hasElapsed(dueAt, now) && !isDraft ? null : dueAt,
     recipientIds: [...new Set(recipientSteps.map(({ personId }) => personId))],
     previousDocumentId: isDraft ? source.previousDocumentId : source.id,
   };

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { ActionSheet, IconButton, IconContainer, ListRow, type Glyph, type ListRowProps } from '@/components/ui';
 import type { Attachment, FileOrigin } from '@/hooks/documents/useAttachment';
@@ -27,11 +26,6 @@ export function AttachmentRow({ attachment, errorMessage, onPick, onRemove }: At
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hint = joinDetails(attachment && formatFileSize(attachment.sizeBytes), t('documents.form.sizeLimit'));
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
-
   function getRowProps(): ListRowProps {
     if (!attachment) {
       const leading = <IconContainer icon="attach" tone="primary" />;
@@ -54,7 +48,7 @@ export function AttachmentRow({ attachment, errorMessage, onPick, onRemove }: At
         {...getRowProps()}
         subtitle={errorMessage ?? hint}
         subtitleColor={errorMessage ? 'error' : undefined}
-        onPress={openSheet}
+        onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <ActionSheet

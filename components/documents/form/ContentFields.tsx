@@ -39,6 +39,7 @@ export function ContentFields({
       <FormField
         control={control}
         name="referenceNumber"
+        multiline
         component={TextRow}
         label={t('documents.form.referenceLabel')}
         placeholder={t('documents.form.referencePlaceholder')}

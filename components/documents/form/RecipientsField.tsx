@@ -6,27 +6,27 @@ import { PersonPicker } from '@/components/people/PersonPicker';
 import { Icon, ListCard, ListRow, ReorderableList, Section } from '@/components/ui';
 import { useDirectory } from '@/hooks/directory/useDirectory';
 import type { DocumentCreate, StepAction } from '@/services/api/generated';
+import { MAX_SIGNER_COUNT } from '@/services/documents/routingFormResolver';
 
 import { RecipientRow } from './RecipientRow';
 
 // Whole departments can be readers. The picker's virtualized list shows the rest.
-const MAX_VISIBLE_READER_COUNT = 10;
+const MAX_VISIBLE_ROW_COUNT = 10;
 
-export function RecipientsField({
-  control,
-  mode,
-}: {
+interface RecipientsFieldProps {
   control: Control<DocumentCreate>;
   mode: StepAction;
-}): ReactElement {
+}
+
+export function RecipientsField({ control, mode }: RecipientsFieldProps): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'recipientIds' });
   const { value: personIds, onChange: setPersonIds } = field;
   const people = useDirectory().data?.people;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const hiddenReaderCount = mode === 'read' ? personIds.length - MAX_VISIBLE_READER_COUNT : 0;
-  const errorMessage =
-    fieldState.error?.type === 'minItems' ? t(`documents.form.recipientsRequired.${mode}`) : fieldState.error?.message;
+  // A change of mode can turn hundreds of readers into signers, and draggable rows are not virtualized.
+  const isReorderable = mode === 'sign' && personIds.length <= MAX_SIGNER_COUNT;
+  const hiddenRowCount = isReorderable ? 0 : personIds.length - MAX_VISIBLE_ROW_COUNT;
 
   function renderRow(personId: string, index: number, handle?: ReactElement): ReactElement {
     return (
@@ -46,7 +46,7 @@ export function RecipientsField({
       trailing={t(`documents.form.recipientsHint.${mode}`)}
     >
       <ListCard>
-        {people && mode === 'sign' && personIds.length > 0 && (
+        {people && isReorderable && personIds.length > 0 && (
           <ReorderableList
             items={personIds}
             keyExtractor={(id) => id}
@@ -54,12 +54,10 @@ export function RecipientsField({
             onReorder={setPersonIds}
           />
         )}
-        {people &&
-          mode === 'read' &&
-          personIds.slice(0, MAX_VISIBLE_READER_COUNT).map((id, index) => renderRow(id, index))}
-        {hiddenReaderCount > 0 && (
+        {people && !isReorderable && personIds.slice(0, MAX_VISIBLE_ROW_COUNT).map((id, index) => renderRow(id, index))}
+        {hiddenRowCount > 0 && (
           <ListRow
-            title={t('documents.form.moreReaders', { count: hiddenReaderCount })}
+            title={t('documents.form.moreReaders', { count: hiddenRowCount })}
             titleColor="textSecondary"
             onPress={() => setIsPickerOpen(true)}
           />
@@ -68,7 +66,7 @@ export function RecipientsField({
           leading={<Icon name="add-circle-outline" size={26} color="primaryText" />}
           title={t('documents.form.addRecipients')}
           titleColor="primaryText"
-          subtitle={errorMessage}
+          subtitle={fieldState.error?.message}
           subtitleColor="error"
           hasChevron={false}
           onPress={() => setIsPickerOpen(true)}
@@ -80,7 +78,7 @@ export function RecipientsField({
           mode="multiple"
           initialPersonIds={personIds}
           allowsDepartments={mode === 'read'}
-          onConfirm={(people) => setPersonIds(people.map(({ id }) => id))}
+          onConfirm={(recipients) => setPersonIds(recipients.map(({ id }) => id))}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { UploadProgress } from '@/components/documents/UploadProgress';
-import { Banner, BottomBar, Button, IconButton, IconText, Screen, ScrollContent } from '@/components/ui';
+import { BottomBar, Button, IconButton, IconText, Screen, ScrollContent } from '@/components/ui';
 import { useDirectory } from '@/hooks/directory/useDirectory';
 import { useRoutingForm } from '@/hooks/documents/useRoutingForm';
 import type { DocumentDetail } from '@/services/api/generated';
@@ -20,7 +20,7 @@ export function RoutingForm(props: { source?: DocumentDetail }): ReactElement {
   const { t } = useTranslation();
   // Sending a draft changes its state before the form closes.
   const [source] = useState(props.source);
-  const { form, attachmentField, uploadProgress, rejectionMessage, submitRouting, submitDraft, confirmDraftDeletion } =
+  const { form, attachmentField, uploadProgress, submitRouting, submitDraft, confirmDraftDeletion } =
     useRoutingForm(source);
   const { control } = form;
   const [mode, recipientIds] = useWatch({ control, name: ['mode', 'recipientIds'] });
@@ -55,7 +55,6 @@ export function RoutingForm(props: { source?: DocumentDetail }): ReactElement {
       }
       toolbar={isUploading && <UploadProgress fraction={uploadProgress} />}
     >
-      {rejectionMessage && <Banner isFullWidth tone="error" icon="alert-circle-outline" text={rejectionMessage} />}
       <ScrollContent>
         <ContentFields form={form} attachmentField={attachmentField} />
         <RoutingOptions control={control} />

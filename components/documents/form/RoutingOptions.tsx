@@ -18,7 +18,7 @@ export function RoutingOptions({ control }: { control: Control<DocumentCreate> }
   const now = useNow();
   const { field: mode } = useController({ control, name: 'mode' });
   const { field: urgency } = useController({ control, name: 'urgency' });
-  const { field: dueAt } = useController({ control, name: 'dueAt' });
+  const { field: dueAt, fieldState: dueAtState } = useController({ control, name: 'dueAt' });
   return (
     <ListCard>
       <LabelledControl label={t('documents.form.mode')}>
@@ -42,6 +42,7 @@ export function RoutingOptions({ control }: { control: Control<DocumentCreate> }
         value={dueAt.value}
         suggestedValue={getInstantAtHour(shiftIsoDate(now, 1), SUGGESTED_DUE_HOUR)}
         minimumDate={new Date(now)}
+        errorMessage={dueAtState.error?.message}
         onChange={dueAt.onChange}
         onClear={() => dueAt.onChange(null)}
       />

@@ -1,0 +1,3 @@
+export function hasElapsed(dueAt: string | null | undefined, now: number): boolean {
+  return typeof dueAt === 'string' && Date.parse(dueAt) < now;
+}
