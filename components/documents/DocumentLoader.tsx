@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, QueryView, Screen, type ScreenProps } from '@/components/ui';
 import { useDocumentDetail } from '@/hooks/documents/useDocumentQueries';
-import { parseFailure } from '@/services/api/errors';
+import { isAccessDenied } from '@/services/api/errors';
 import type { DocumentDetail } from '@/services/api/generated';
 
 interface DocumentLoaderProps extends Pick<ScreenProps, 'title' | 'kind'> {
@@ -16,11 +16,12 @@ interface DocumentLoaderProps extends Pick<ScreenProps, 'title' | 'kind'> {
 export function DocumentLoader({ documentId, children, ...screenProps }: DocumentLoaderProps): ReactElement {
   const { t } = useTranslation();
   const query = useDocumentDetail(documentId);
-  if (parseFailure(query.error).code === 'not_found') {
+  if (isAccessDenied(query.error)) {
     return (
       <Screen {...screenProps}>
         <EmptyState
           icon="lock-closed-outline"
+          iconColor="textSecondary"
           title={t('documents.detail.unavailableTitle')}
           message={t('documents.detail.unavailableMessage')}
         />

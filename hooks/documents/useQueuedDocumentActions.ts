@@ -37,8 +37,12 @@ export function useQueuedDocumentActions({ id: documentId, title: subject }: Doc
 }
 
 /** Return the ids of the documents that are marked read on the phone but not yet on the server. */
-export function useWaitingReadIds(): string[] {
+export function useLocallyReadDocumentIds(): string[] {
   return useWaitingActions('markStepRead').map(({ payload }) => payload.documentId);
+}
+
+export function useIsReadWaiting(documentId: string): boolean {
+  return useLocallyReadDocumentIds().includes(documentId);
 }
 
 /** Return the ids of the people to whom the document is forwarded on the phone but not yet on the server. */

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { BottomBar, Button } from '@/components/ui';
 import { useCurrentPerson } from '@/hooks/auth/useCurrentPerson';
 import { useNextDocument } from '@/hooks/documents/useNextDocument';
-import { useQueuedDocumentActions, useWaitingReadIds } from '@/hooks/documents/useQueuedDocumentActions';
+import { useQueuedDocumentActions, useIsReadWaiting } from '@/hooks/documents/useQueuedDocumentActions';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { DocumentDetail } from '@/services/api/generated';
 import { findActionableStep } from '@/utils/documents/steps';
 
@@ -16,11 +17,12 @@ import { ForwardButton } from './ForwardButton';
 export function DocumentActionBar({ document }: { document: DocumentDetail }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { formatInstant } = useDateFormatter();
   const personId = useCurrentPerson().id;
   const { markRead } = useQueuedDocumentActions(document);
-  const isReadWaiting = useWaitingReadIds().includes(document.id);
+  const isReadWaiting = useIsReadWaiting(document.id);
   const step = findActionableStep(document);
-  const ownStep = step ?? document.steps.find(({ actorId }) => actorId === personId);
+  const ownStep = step ?? document.steps.findLast(({ actorId }) => actorId === personId);
   const nextDocument = useNextDocument(document.id, ownStep?.action);
   const canForward = document.allowedActions.includes('forward');
 
@@ -49,7 +51,10 @@ export function DocumentActionBar({ document }: { document: DocumentDetail }): R
     if (step && step.personId !== personId) {
       return t('documents.detail.signingFor', { name: step.assignee.name });
     }
-    return isReadWaiting ? t('documents.markRead.waiting') : undefined;
+    if (isReadWaiting) {
+      return t('documents.markRead.waiting');
+    }
+    return ownStep?.actedAt ? t('documents.detail.actedAt', { time: formatInstant(ownStep.actedAt) }) : undefined;
   }
 
   const mainAction = renderMainAction();

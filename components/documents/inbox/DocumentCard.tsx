@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { DocumentStatusBadge, UrgencyBadge } from '@/components/documents/DocumentBadges';
+import { DueDate } from '@/components/documents/DueDate';
 import { Card, IconText, Row, Touchable, Typography, WaitingBadge } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { useDueLabel } from '@/hooks/documents/useDueLabel';
-import { useWaitingReadIds } from '@/hooks/documents/useQueuedDocumentActions';
+import { useIsReadWaiting } from '@/hooks/documents/useQueuedDocumentActions';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useNow } from '@/hooks/useNow';
 import type { DocumentResponse, InboxTab } from '@/services/api/generated';
 import { getDayOffset } from '@/utils/dates';
@@ -23,8 +24,9 @@ interface DocumentCardProps {
 export function DocumentCard({ document, tab }: DocumentCardProps): ReactElement {
   const navigation = useNavigation();
   const { formatClockTime, formatDay } = useDateFormatter();
+  const isNarrow = useIsNarrowScreen();
   const now = useNow();
-  const isReadWaiting = useWaitingReadIds().includes(document.id);
+  const isReadWaiting = useIsReadWaiting(document.id);
   const { id, state, createdAt, referenceNumber } = document;
 
   function openDocument(): void {
@@ -41,7 +43,8 @@ export function DocumentCard({ document, tab }: DocumentCardProps): ReactElement
         <Typography variant="titleMedium" numberOfLines={3}>
           {document.title}
         </Typography>
-        <Row isJustified>
+        <Row>
+          {isNarrow && <UrgencyBadge urgency={document.urgency} />}
           <Typography variant="bodySmall" color="textSecondary" numberOfLines={1}>
             {joinDetails(document.authorName, document.authorDepartmentName)}
           </Typography>
@@ -50,13 +53,13 @@ export function DocumentCard({ document, tab }: DocumentCardProps): ReactElement
           </Typography>
         </Row>
         {referenceNumber !== '' && (
-          <Typography variant="caption" color="textSecondary">
+          <Typography variant="caption" color="textSecondary" numberOfLines={1}>
             {referenceNumber}
           </Typography>
         )}
-        <Row isJustified wraps style={styles.status}>
+        <Row isJustified style={styles.status}>
           <Row style={styles.deadline}>
-            <UrgencyBadge urgency={document.urgency} />
+            {!isNarrow && <UrgencyBadge urgency={document.urgency} />}
             <DueDateOrMode document={document} tab={tab} />
           </Row>
           {isReadWaiting ? <WaitingBadge /> : <DocumentStatusBadge document={document} />}
@@ -68,24 +71,15 @@ export function DocumentCard({ document, tab }: DocumentCardProps): ReactElement
 
 function DueDateOrMode({ document: { dueAt, state, mode }, tab }: DocumentCardProps): ReactElement {
   const { t } = useTranslation();
-  const dueLabel = useDueLabel(state === 'routing' || isTaskTab(tab) ? dueAt : null);
-  if (!dueLabel) {
-    return (
-      <IconText icon={mode === 'sign' ? 'create-outline' : 'eye-outline'}>{t(`documents.modes.${mode}`)}</IconText>
-    );
+  if (dueAt && (state === 'routing' || isTaskTab(tab))) {
+    return <DueDate dueAt={dueAt} />;
   }
-  return dueLabel.isOverdue ? (
-    <IconText icon="alert-circle-outline" color="error">
-      {dueLabel.text}
-    </IconText>
-  ) : (
-    <IconText icon="time-outline">{dueLabel.text}</IconText>
-  );
+  return <IconText icon={mode === 'sign' ? 'create-outline' : 'eye-outline'}>{t(`documents.modes.${mode}`)}</IconText>;
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingVertical: 14 },
-  time: { flexShrink: 0 },
+  time: { flexShrink: 0, marginLeft: 'auto' },
   status: { marginTop: spacing.sm },
   deadline: { flexShrink: 1 },
 });

@@ -23,7 +23,7 @@ export function ReassignmentButtons({ document, step }: ReassignmentButtonsProps
     const isConfirmed = await requestConfirmation({
       title: t('documents.dismiss.question'),
       message: t('documents.dismiss.consequence', { name: step.assignee.name }),
-      confirmLabel: t('common.confirm'),
+      confirmLabel: t('documents.dismiss.label'),
     });
     if (isConfirmed) {
       dismissStep.mutate();

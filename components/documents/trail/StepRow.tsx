@@ -5,11 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Typography, WaitingBadge, type Glyph } from '@/components/ui';
 import { radii, spacing, type Tone } from '@/constants/theme';
 import { useCurrentPerson } from '@/hooks/auth/useCurrentPerson';
-import { useDueLabel } from '@/hooks/documents/useDueLabel';
-import { useWaitingReadIds } from '@/hooks/documents/useQueuedDocumentActions';
+import { useIsReadWaiting } from '@/hooks/documents/useQueuedDocumentActions';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useNow } from '@/hooks/useNow';
 import { useTheme } from '@/hooks/useTheme';
 import type { DocumentDetail, RouteStepResponse, StepState } from '@/services/api/generated';
+import { getDayOffset } from '@/utils/dates';
+import { hasElapsed } from '@/utils/documents/dueDates';
 import { joinDetails } from '@/utils/text';
 
 import { ReassignmentButtons } from './ReassignmentButtons';
@@ -50,10 +52,12 @@ function getMarker({ document, step }: StepRowProps): { content: number | Glyph;
 export function StepRow({ document, step }: StepRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatInstant } = useDateFormatter();
+  const { formatClockTime, formatDay, formatInstant } = useDateFormatter();
   const currentPerson = useCurrentPerson();
-  const dueLabel = useDueLabel(step.state === 'pending' ? document.dueAt : null);
-  const isReadWaiting = useWaitingReadIds().includes(document.id) && step.id === document.actionableStepId;
+  const now = useNow();
+  const dueAt = step.state === 'pending' ? document.dueAt : null;
+  const isOverdue = hasElapsed(dueAt, now);
+  const isReadWaiting = useIsReadWaiting(document.id) && step.id === document.actionableStepId;
   const { name, title, departmentName } = step.actor ?? step.assignee;
 
   function getName(): string {
@@ -67,10 +71,13 @@ export function StepRow({ document, step }: StepRowProps): ReactElement {
     if (step.actedAt) {
       return formatInstant(step.actedAt);
     }
-    if (dueLabel?.isOverdue) {
+    if (isOverdue) {
       return t('documents.trail.overdue');
     }
-    return step.action === 'sign' ? dueLabel?.text : undefined;
+    if (!dueAt || step.action === 'read') {
+      return undefined;
+    }
+    return t('documents.dueAt', { time: getDayOffset(dueAt, now) === 0 ? formatClockTime(dueAt) : formatDay(dueAt) });
   }
 
   return (
@@ -80,7 +87,7 @@ export function StepRow({ document, step }: StepRowProps): ReactElement {
       name={getName()}
       badge={isReadWaiting ? <WaitingBadge /> : <StepBadge step={step} />}
       time={getTime()}
-      timeColor={dueLabel?.isOverdue ? 'error' : undefined}
+      timeColor={isOverdue ? 'error' : undefined}
       details={joinDetails(
         departmentName,
         title,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Row, StepMarker, Typography } from '@/components/ui';
 import { radii, spacing, type ColorToken } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useTheme } from '@/hooks/useTheme';
 
 interface TrailRowProps {
@@ -30,7 +31,13 @@ export function TrailRow({
   children,
 }: TrailRowProps): ReactElement {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowScreen();
   const lineColor = marker.tone === 'success' ? colors.success : colors.buttonBorder;
+  const timeLabel = time !== undefined && (
+    <Typography variant="caption" color={timeColor}>
+      {time}
+    </Typography>
+  );
   return (
     <View
       role="group"
@@ -47,15 +54,14 @@ export function TrailRow({
             <Typography variant="bodyStrong">{name}</Typography>
             {badge}
           </Row>
-          <Typography variant="caption" color={timeColor}>
-            {time}
-          </Typography>
+          {!isNarrow && timeLabel}
         </Row>
         {details !== '' && (
           <Typography variant="caption" color="textSecondary">
             {details}
           </Typography>
         )}
+        {isNarrow && timeLabel}
         {children}
       </View>
     </View>

@@ -5,8 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState, IconText, QueryView, Row, Typography } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useDocumentFile } from '@/hooks/documents/useDocumentQueries';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useServices';
 import type { DocumentDetail, FileType } from '@/services/api/generated';
+import { deleteDocumentFiles } from '@/services/offline/documentFiles';
 import { joinDetails } from '@/utils/text';
 
 import { Watermark } from './Watermark';
@@ -15,23 +17,46 @@ import { ZoomableImage } from './ZoomableImage';
 export function FileViewer({ document }: { document: DocumentDetail }): ReactElement {
   const { t } = useTranslation();
   const query = useDocumentFile(document);
-  const { fileType } = document;
+  const { cachedFiles } = useServices();
+  const isOnline = useIsOnline();
+  const { fileType, title } = document;
+
+  async function reloadFile(): Promise<void> {
+    // The cached copy may be damaged. It is kept offline, where it cannot be replaced.
+    if (isOnline) {
+      await deleteDocumentFiles(cachedFiles, (documentId) => documentId === document.id);
+    }
+    await query.refetch();
+  }
+
   if (!fileType) {
     const cause = document.purgedAt ? 'purged' : 'restricted';
     return (
       <EmptyState
         icon="lock-closed-outline"
+        iconColor="textSecondary"
         title={t(`documents.viewer.${cause}Title`)}
         message={t(`documents.viewer.${cause}Message`)}
       />
     );
   }
   return (
-    <QueryView query={query}>{(uri) => <FileContent uri={uri} fileType={fileType} title={document.title} />}</QueryView>
+    <QueryView query={query}>
+      {(uri) => (
+        <FileContent key={query.dataUpdatedAt} uri={uri} fileType={fileType} title={title} onRetry={reloadFile} />
+      )}
+    </QueryView>
   );
 }
 
-function FileContent({ uri, fileType, title }: { uri: string; fileType: FileType; title: string }): ReactElement {
+interface FileContentProps {
+  uri: string;
+  fileType: FileType;
+  title: string;
+  onRetry: () => void;
+}
+
+function FileContent({ uri, fileType, title, onRetry }: FileContentProps): ReactElement {
   const { t } = useTranslation();
   const { PdfRenderer } = useServices();
   const [position, setPosition] = useState<{ pageNumber: number; pageCount: number }>();
@@ -45,7 +70,7 @@ function FileContent({ uri, fileType, title }: { uri: string; fileType: FileType
         iconColor="error"
         title={t('documents.viewer.failedTitle')}
         message={t('documents.viewer.failedMessage')}
-        action={{ label: t('common.retry'), icon: 'refresh', onPress: () => setHasFailed(false) }}
+        action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
       />
     );
   }
