@@ -51,6 +51,7 @@ async def test_second_page_continues_the_first(sender_client, staff_client):
         ("班", ["值班通知"]),
         ("班值", []),
         ("gdp", ["GDP增长5%的报告"]),
+        ("ＧＤＰ增长５％", ["GDP增长5%的报告"]),
     ],
 )
 @pytest.mark.parametrize("tab", ["toSign", "sent"])
@@ -63,6 +64,18 @@ async def test_search_matches_title_reference_number_and_sender(
     rows = await list_tab(sender_client if tab == "sent" else staff_client, tab, search=search)
 
     assert sorted(row["title"] for row in rows) == sorted(expected_titles)
+
+
+async def test_half_width_search_matches_a_full_width_title(sender_client, staff_client):
+    document = await create_routing(sender_client, [staff_client], title="２０２７年ＣＰＩ")
+
+    assert await list_tab_ids(sender_client, "sent", search="2027年cpi") == [document["id"]]
+
+
+async def test_title_that_normalization_expands_is_accepted(sender_client, staff_client):
+    document = await create_routing(sender_client, [staff_client], title="ﷺ" * 120)
+
+    assert await list_tab_ids(sender_client, "sent", search="ﷺ") == [document["id"]]
 
 
 async def test_home_counts_pending_and_overdue_tasks(sender_client, staff_client):

@@ -81,7 +81,9 @@ async def record_actor(
     step.actor = create_snapshot(actor)
     step.person_snapshot = create_snapshot(step.person)
     for person_id in {step.person_id, actor.id}:
-        await db_session.merge(DoneEntry(person_id=person_id, document_id=document.id, acted_at=now))
+        await db_session.merge(
+            DoneEntry(person_id=person_id, document_id=document.id, acted_at=now, search_text=document.search_text)
+        )
     holder_ids = await list_step_holder_ids(db_session, document=document, step=step, now=now)
     await resolve_notifications(db_session, subject_id=document.id, person_ids=holder_ids, now=now)
 

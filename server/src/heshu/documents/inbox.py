@@ -5,30 +5,23 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, bindparam, func, literal, select, union
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, bindparam, func, literal, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from heshu.core.database import force_custom_plans, get_schema_columns
+from heshu.core.database import get_schema_columns
 from heshu.core.pagination import PagedQuery
 from heshu.directory.models import Person
 from heshu.documents.models import Document, DocumentFile, DoneEntry, StepAction
 from heshu.documents.permissions import ACTIONABLE_STEPS, CAN_OPEN, CAN_REASSIGN, get_viewer_parameters
 from heshu.documents.responses import FILE_COLUMNS, build_visible_fields
 from heshu.documents.schemas import DocumentPage, DocumentResponse, InboxTab
-from heshu.documents.search import build_history_search_condition, build_task_search_condition, get_search_parameters
-
-_HISTORY_TABS = (InboxTab.SENT, InboxTab.DONE)
+from heshu.documents.search import VISIBLE_SEARCH_TEXT, split_terms
 
 # Later than any `InputInstant`, so a document without a due date sorts last.
 _MAX_DUE_AT = datetime(2100, 1, 1, tzinfo=UTC)
 _TASK_ORDER = (func.coalesce(Document.due_at, _MAX_DUE_AT), Document.created_at, Document.id)
 
-_SORT_COLUMNS: dict[InboxTab, tuple[SQLColumnExpression[Any], ...]] = {
-    InboxTab.TO_READ: _TASK_ORDER,
-    InboxTab.TO_SIGN: _TASK_ORDER,
-    InboxTab.SENT: (Document.created_at, Document.id),
-    InboxTab.DONE: (DoneEntry.acted_at, DoneEntry.document_id),
-}
+_ROWS = select(*get_schema_columns(Document, DocumentResponse), *FILE_COLUMNS).outerjoin_from(Document, DocumentFile)
 
 # The rows of the viewer's To read and To sign tabs. A reassignment is listed in To sign.
 TASKS = union(
@@ -40,9 +33,7 @@ TASKS = union(
 async def list_documents(
     db_session: AsyncSession, *, tab: InboxTab, search_text: str, cursor: str | None, actor: Person, now: datetime
 ) -> DocumentPage:
-    search_parameters = get_search_parameters(search_text)
-    if search_parameters and tab in _HISTORY_TABS:
-        await force_custom_plans(db_session)
+    search_parameters = {f"term_{index}": term for index, term in enumerate(split_terms(search_text))}
     rows, next_cursor = await _build_list_query(tab, term_count=len(search_parameters)).fetch_page(
         db_session, cursor=cursor, parameters=get_viewer_parameters(actor, now) | search_parameters
     )
@@ -54,20 +45,31 @@ async def list_documents(
 @cache
 def _build_list_query(tab: InboxTab, *, term_count: int) -> PagedQuery:
     """The route's limit on the length of `search` bounds `term_count`, and so the cache."""
-    is_history = tab in _HISTORY_TABS
-    condition = build_history_search_condition(term_count) if is_history else build_task_search_condition(term_count)
-    return PagedQuery(_select_tab(tab).where(condition), sort_columns=_SORT_COLUMNS[tab], descending=is_history)
+    terms = [bindparam(f"term_{index}", type_=Text) for index in range(term_count)]
 
+    def build_conditions(searched_text: SQLColumnExpression[str]) -> list[ColumnElement[bool]]:
+        return [func.strpos(searched_text, term) > 0 for term in terms]
 
-def _select_tab(tab: InboxTab) -> Select[*tuple[Any, ...]]:
-    columns = get_schema_columns(Document, DocumentResponse)
-    statement = select(*columns, *FILE_COLUMNS).outerjoin_from(Document, DocumentFile)
     if tab is InboxTab.SENT:
-        return statement.where(Document.sender_id == bindparam("viewer_id"))
+        sent_ids = select(Document.id).where(Document.sender_id == bindparam("viewer_id"))
+        return PagedQuery(
+            sent_ids.where(*build_conditions(Document.search_text)),
+            sort_columns=(Document.created_at, Document.id),
+            descending=True,
+            row_statement=_ROWS,
+        )
     if tab is InboxTab.DONE:
-        return statement.join(DoneEntry).where(DoneEntry.person_id == bindparam("viewer_id"))
+        done_rows = _ROWS.join(DoneEntry).where(DoneEntry.person_id == bindparam("viewer_id"))
+        return PagedQuery(
+            done_rows.where(*build_conditions(DoneEntry.search_text)),
+            sort_columns=(DoneEntry.acted_at, DoneEntry.document_id),
+            descending=True,
+        )
     action = StepAction.SIGN if tab is InboxTab.TO_SIGN else StepAction.READ
-    return statement.join(TASKS, TASKS.c.document_id == Document.id).where(TASKS.c.action == action)
+    task_rows = _ROWS.join(TASKS, TASKS.c.document_id == Document.id).where(TASKS.c.action == action)
+    return PagedQuery(
+        task_rows.where(*build_conditions(VISIBLE_SEARCH_TEXT)), sort_columns=_TASK_ORDER, descending=False
+    )
 
 
 async def _get_restricted_ids(

@@ -6,16 +6,11 @@ from uuid import UUID
 
 from sqlalchemy import (
     CheckConstraint,
-    ColumnElement,
     ForeignKey,
     Index,
-    SQLColumnExpression,
     Text,
-    func,
-    literal_column,
     text,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.orderinglist import ordering_list
 from sqlalchemy.orm import Composite, Mapped, composite, mapped_column, relationship
 
@@ -159,7 +154,7 @@ class Document(Entity):
     __tablename__ = "documents"
     __table_args__ = (
         CheckConstraint("file_id IS NOT NULL OR state = 'draft'", name="sent_requires_file"),
-        Index(None, "sender_id", "created_at", "id"),
+        Index(None, "sender_id", "created_at", "id", postgresql_include=["search_text"]),
         Index(None, "sender_id", postgresql_where=text("needs_reassignment")),
     )
 
@@ -177,6 +172,8 @@ class Document(Entity):
     author_name: Mapped[str]
     author_title: Mapped[str]
     author_department_name: Mapped[str]
+    # The result of `build_search_text`.
+    search_text: Mapped[str]
     # When the document was sent, or when the draft was last saved.
     created_at: Mapped[datetime]
     reminded_at: Mapped[datetime | None]
@@ -202,32 +199,17 @@ class Document(Entity):
         return person_id in (self.sender_id, self.author_id)
 
 
-def build_searched_text(reference_number: SQLColumnExpression[str]) -> ColumnElement[str]:
-    searched_text: SQLColumnExpression[str] = Document.title
-    for column in (reference_number, Document.author_name):
-        # Unlike `+`, `op` parenthesizes as PostgreSQL does, so Alembic recognizes the index on this expression.
-        searched_text = searched_text.op("||")(literal_column("' '")).op("||")(column)
-    return func.lower(searched_text)
-
-
-def build_bigrams(value: ColumnElement[str]) -> ColumnElement[Any]:
-    """List the pairs of adjacent characters. Most Chinese words are too short for trigrams."""
-    return func.list_bigrams(value, type_=ARRAY(Text))
-
-
-SEARCH_BIGRAMS = build_bigrams(build_searched_text(Document.reference_number))
-Index("ix_documents_search_bigrams", SEARCH_BIGRAMS, postgresql_using="gin", postgresql_with={"fastupdate": "off"})
-
-
 class DoneEntry(Base):
     """A row of a person's Done tab: a document on which they acted, or on which their delegate acted for them."""
 
     __tablename__ = "done_entries"
-    __table_args__ = (Index(None, "person_id", "acted_at", "document_id"),)
+    __table_args__ = (Index(None, "person_id", "acted_at", "document_id", postgresql_include=["search_text"]),)
 
     person_id: Mapped[UUID] = mapped_column(ForeignKey("people.id"), primary_key=True)
     document_id: Mapped[UUID] = mapped_column(ForeignKey("documents.id"), primary_key=True)
     acted_at: Mapped[datetime]
+    # A copy of the document's, which is constant once it is sent. A search then reads only the index.
+    search_text: Mapped[str]
 
 
 class Delegation(Base):

@@ -17,6 +17,7 @@ from heshu.documents.loading import load_document, lock_documents, lock_own_docu
 from heshu.documents.models import Document, DocumentState, StepOrigin
 from heshu.documents.routing import advance_routing
 from heshu.documents.schemas import DocumentCreate, DocumentDraft
+from heshu.documents.search import build_search_text
 from heshu.documents.steps import check_step_count, create_step
 
 RESUBMITTABLE_STATES = (DocumentState.RETURNED, DocumentState.WITHDRAWN)
@@ -103,6 +104,9 @@ async def _write_draft(
     draft.author_name = actor.name
     draft.author_title = actor.title
     draft.author_department_name = actor.department_name
+    draft.search_text = build_search_text(
+        title=fields.title, author_name=actor.name, reference_number=fields.reference_number
+    )
     draft.created_at = now
     for recipient in recipients:
         draft.steps.append(create_step(recipient, action=fields.mode, origin=StepOrigin.SUBMISSION, added_by=actor))

@@ -60,6 +60,7 @@ def upgrade() -> None:
         sa.Column("author_name", sa.Text(), nullable=False),
         sa.Column("author_title", sa.Text(), nullable=False),
         sa.Column("author_department_name", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("step_count", sa.Integer(), nullable=False),
@@ -75,15 +76,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_documents")),
         sa.UniqueConstraint("previous_document_id", name=op.f("uq_documents_previous_document_id")),
     )
-    op.execute(
-        """
-        CREATE FUNCTION list_bigrams(value text) RETURNS text[] IMMUTABLE STRICT PARALLEL SAFE
-        RETURN ARRAY(SELECT substr(value, start, 2) FROM generate_series(1, length(value) - 1) AS start);
-
-        CREATE INDEX ix_documents_search_bigrams ON documents
-        USING gin (list_bigrams(lower(title || ' ' || reference_number || ' ' || author_name))) WITH (fastupdate = off);
-        """
-    )
     op.create_index(op.f("ix_documents_file_id"), "documents", ["file_id"], unique=False)
     op.create_index(
         op.f("ix_documents_sender_id"),
@@ -93,13 +85,17 @@ def upgrade() -> None:
         postgresql_where=sa.text("needs_reassignment"),
     )
     op.create_index(
-        op.f("ix_documents_sender_id_created_at_id"), "documents", ["sender_id", "created_at", "id"], unique=False
+        op.f("ix_documents_sender_id_created_at_id"),
+        "documents",
+        ["sender_id", "created_at", "id"],
+        postgresql_include=["search_text"],
     )
     op.create_table(
         "done_entries",
         sa.Column("person_id", sa.Uuid(), nullable=False),
         sa.Column("document_id", sa.Uuid(), nullable=False),
         sa.Column("acted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
         sa.ForeignKeyConstraint(["document_id"], ["documents.id"], name=op.f("fk_done_entries_document_id")),
         sa.ForeignKeyConstraint(["person_id"], ["people.id"], name=op.f("fk_done_entries_person_id")),
         sa.PrimaryKeyConstraint("person_id", "document_id", name=op.f("pk_done_entries")),
@@ -108,7 +104,7 @@ def upgrade() -> None:
         op.f("ix_done_entries_person_id_acted_at_document_id"),
         "done_entries",
         ["person_id", "acted_at", "document_id"],
-        unique=False,
+        postgresql_include=["search_text"],
     )
     op.create_table(
         "route_steps",
