@@ -72,7 +72,7 @@ test("the confirmation says that a colleague's own position is replaced", async 
 
   await pressButton(page, '办理交接');
 
-  await expect(page.getByRole('alertdialog')).toContainText(`${successor.name}原有的部门、职务和负责工作将被替换`);
+  await expect(page.getByRole('alertdialog')).toContainText(`${successor.name}原有的部门、职务和分工将被替换`);
 });
 
 test("a new successor's duplicate number is reported beside its field", async ({ page, server, openApp }) => {

@@ -50,7 +50,7 @@ export const directory = {
     contactAdmin: '联系管理员',
     supportPhone: '服务电话',
     absentTitle: '此人已不在通讯录中',
-    absentMessage: '可在通讯录中按职务或负责的工作查找接任的同事',
+    absentMessage: '可按职务或分工查找接任的同事',
     openDirectory: '打开通讯录',
   },
   personAdmin: { title: '人员管理', activeCount: '在职 {{count}} 人', import: '导入名单', export: '导出通讯录' },
@@ -155,7 +155,7 @@ export const directory = {
     consequenceWithPhone:
       '{{predecessor}}将被停用并退出登录。号码和未办工作将移交给{{successor}}，会议通知会重新发送短信。此操作无法撤销。',
     successorPhoneChange: '{{successor}}须改用该号码重新登录。',
-    positionChange: '{{successor}}原有的部门、职务和负责工作将被替换。',
+    positionChange: '{{successor}}原有的部门、职务和分工将被替换。',
     rolesChange: '管理角色一并移交。',
     grantsChange: '门禁授权一并移交。',
     confirm: '确认交接',
