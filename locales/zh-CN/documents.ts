@@ -193,7 +193,7 @@ export const documents = {
   },
   reassign: {
     label: '改派',
-    notice: '有办理人已离岗，改派后公文才能办结',
+    notice: '有办理人已离岗，改派后才能办结',
     question: '改派给{{name}}？',
     consequence: '这一步改由{{name}}办理，改派后不能收回。',
     done: '改派成功',
@@ -214,7 +214,7 @@ export const documents = {
     label: '撤回',
     description: '有人办理之前可以撤回',
     question: '撤回这份公文？',
-    consequence: '接收人将无法再查看。您可以修改后重新发起。',
+    consequence: '接收人将无法查看，您可修改后重发。',
     done: '公文已撤回',
   },
   exportSlip: { label: '导出处理单', description: 'A4 版式，供打印归档', inProgress: '正在生成处理单' },
