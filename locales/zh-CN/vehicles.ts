@@ -117,7 +117,7 @@ export const vehicles = {
   fleet: {
     title: '车队管理',
     retire: '停用',
-    retireDescription: '不再参与派车，历史记录保留，可随时恢复',
+    retireDescription: '不再参与派车，记录保留，可随时恢复',
     retired: '已停用',
     reinstate: '恢复使用',
     reservationCount: '已排 {{count}} 趟',
