@@ -98,13 +98,15 @@ def build_enum_literal(member: StrEnum) -> ColumnElement[str]:
 
 
 class DictBundle(Bundle[Any]):
-    """Selects columns as one nested dict, for a nested schema."""
+    """Selects columns as one nested dict, for a nested schema. It is None if the first column is null."""
 
     def create_row_processor(
         self, query: Select[*tuple[Any, ...]], procs: Sequence[Callable[[Row[Any]], Any]], labels: Sequence[str]
-    ) -> Callable[[Row[Any]], dict[str, Any]]:
+    ) -> Callable[[Row[Any]], dict[str, Any] | None]:
         getters = list(zip(labels, procs, strict=True))
-        return lambda row: {label: get_value(row) for label, get_value in getters}
+        return lambda row: (
+            {label: get_value(row) for label, get_value in getters} if procs[0](row) is not None else None
+        )
 
 
 def get_schema_columns(model: type[Base], schema: type[BaseModel]) -> list[ColumnElement[Any]]:

@@ -2,7 +2,7 @@
 
 from datetime import UTC, date, datetime
 from decimal import ROUND_HALF_UP, Decimal
-from typing import Annotated, Self
+from typing import Annotated
 
 from pydantic import AwareDatetime, BaseModel, ConfigDict, Field, PlainSerializer
 from pydantic.alias_generators import to_camel
@@ -17,11 +17,6 @@ class ApiModel(BaseModel):
         str_strip_whitespace=True,
         json_schema_serialization_defaults_required=True,
     )
-
-    @classmethod
-    def from_record(cls, record: object) -> Self:
-        """Twice as fast as `model_validate`, which first looks up each field's absent camelCase attribute."""
-        return cls.model_validate(record, by_alias=False, by_name=True)
 
 
 def format_money(amount: Decimal) -> str:

@@ -7,13 +7,20 @@ from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
+from heshu.core.database import DictBundle, get_schema_columns
 from heshu.core.errors import ConflictError, NotFoundError
 from heshu.directory.errors import DirectoryErrorCode
 from heshu.directory.models import Department, Person, Role
+from heshu.directory.schemas import PersonSummary
 
 # Both require an outer join from Person to Department.
 RANK_ORDER = (Department.tree_order, Person.sort_order, Person.id)
 DEPARTMENT_NAME = func.coalesce(Department.name, "").label("department_name")
+
+
+def bundle_person_summary(name: str) -> DictBundle:
+    """Select a `PersonSummary` as the column `name`. The statement must outer join `Person.department`."""
+    return DictBundle(name, *get_schema_columns(Person, PersonSummary), DEPARTMENT_NAME)
 
 
 def select_people() -> Select[Person]:

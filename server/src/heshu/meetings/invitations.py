@@ -2,28 +2,18 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select, true
+from sqlalchemy import bindparam, func, literal_column, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from heshu.core.database import DictBundle, fetch_all
+from heshu.core.database import build_enum_literal, fetch_all, get_schema_columns
 from heshu.core.errors import NotFoundError
 from heshu.directory.models import Person
-from heshu.directory.queries import DEPARTMENT_NAME, RANK_ORDER
+from heshu.directory.queries import RANK_ORDER, bundle_person_summary
 from heshu.meetings.models import Invitation, SmsReply
 from heshu.meetings.schemas import InvitationDetail
 from heshu.sms.models import SmsKind, SmsLog, SmsStatus
 
-_PERSON_SUMMARY = DictBundle(
-    "person",
-    Person.id,
-    Person.name,
-    Person.phone,
-    Person.title,
-    Person.is_leader,
-    Person.active,
-    DEPARTMENT_NAME,
-)
-_IS_NOT_FAILED = SmsLog.status != SmsStatus.FAILED
+_IS_NOT_FAILED = SmsLog.status != build_enum_literal(SmsStatus.FAILED)
 # The window aggregates cover all of the invitation's messages, so that one index scan also yields the totals.
 _LATEST_SMS = (
     select(
@@ -35,7 +25,7 @@ _LATEST_SMS = (
     )
     .where(SmsLog.invitation_id == Invitation.id)
     .order_by(SmsLog.created_at.desc())
-    .limit(1)
+    .limit(literal_column("1"))
     .lateral()
 )
 _UNRECOGNIZED_REPLIES = (
@@ -46,8 +36,8 @@ _UNRECOGNIZED_REPLIES = (
 )
 _INVITATION_DETAILS = (
     select(
-        *Invitation.__table__.columns,
-        _PERSON_SUMMARY,
+        *get_schema_columns(Invitation, InvitationDetail),
+        bundle_person_summary("person"),
         _LATEST_SMS.c.kind.label("sms_kind"),
         _LATEST_SMS.c.status.label("sms_status"),
         _LATEST_SMS.c.failure_reason.label("sms_failure_reason"),

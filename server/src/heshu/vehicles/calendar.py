@@ -6,8 +6,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.core.clock import get_day_start, get_week_start
 from heshu.directory.models import Person
+from heshu.vehicles.lists import group_requests_by_vehicle
 from heshu.vehicles.permissions import build_request_response
-from heshu.vehicles.queries import build_overlap_condition, group_requests_by_vehicle
+from heshu.vehicles.queries import build_overlap_condition
 from heshu.vehicles.schemas import VehicleSchedule
 
 

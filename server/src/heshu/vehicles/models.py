@@ -105,9 +105,3 @@ class VehicleRequest(Entity):
     def driver_person_id(self) -> UUID | None:
         """Requires `driver` to be loaded."""
         return self.driver.person_id if self.driver else None
-
-    @property
-    def distance_km(self) -> int | None:
-        if self.start_odometer_km is None or self.end_odometer_km is None:
-            return None
-        return self.end_odometer_km - self.start_odometer_km

@@ -1,6 +1,7 @@
 """Who may see a request, and who may do what with it in which state."""
 
 from datetime import datetime
+from typing import Any
 
 from heshu.core.errors import ApiError, ConflictError, ForbiddenError
 from heshu.directory.models import Person, Role
@@ -8,6 +9,8 @@ from heshu.vehicles.errors import VehicleErrorCode
 from heshu.vehicles.models import OPEN_STATES, VehicleRequest, VehicleRequestState
 from heshu.vehicles.schemas import VehicleRequestAction as Action
 from heshu.vehicles.schemas import VehicleRequestResponse
+
+_Request = VehicleRequest | VehicleRequestResponse
 
 _REQUIRED_STATES = {
     Action.APPROVE: (VehicleRequestState.PENDING,),
@@ -37,18 +40,20 @@ def check_action(request: VehicleRequest, action: Action, *, actor: Person, now:
         raise error
 
 
-def build_request_response(request: VehicleRequest, *, actor: Person, now: datetime) -> VehicleRequestResponse:
+def build_request_response(
+    request: _Request | dict[str, Any], *, actor: Person, now: datetime
+) -> VehicleRequestResponse:
     """Return `request` with the actions that `actor` may take."""
-    response = VehicleRequestResponse.from_record(request)
+    response = VehicleRequestResponse.model_validate(request)
     response.allowed_actions = [
         action
         for action, states in _REQUIRED_STATES.items()
-        if request.state in states and _find_action_error(request, action, actor=actor, now=now) is None
+        if response.state in states and _find_action_error(response, action, actor=actor, now=now) is None
     ]
     return response
 
 
-def _find_action_error(request: VehicleRequest, action: Action, *, actor: Person, now: datetime) -> ApiError | None:
+def _find_action_error(request: _Request, action: Action, *, actor: Person, now: datetime) -> ApiError | None:
     """Return the error for an `action` that the state allows, but `actor` or `now` does not."""
     if not _is_authorized(request, action, actor=actor):
         return ForbiddenError(f"action={action} is not permitted to the caller")
@@ -61,10 +66,10 @@ def _find_action_error(request: VehicleRequest, action: Action, *, actor: Person
     return None
 
 
-def _is_authorized(request: VehicleRequest, action: Action, *, actor: Person) -> bool:
+def _is_authorized(request: _Request, action: Action, *, actor: Person) -> bool:
     if action is Action.CANCEL:
         # A manager rejects a pending request instead, which requires a reason.
         return actor.id == request.requester_id or (is_manager(actor) and request.state is VehicleRequestState.APPROVED)
     if action is Action.COMPLETE:
-        return actor.id == request.driver_person_id or is_manager(actor)
+        return is_manager(actor) or (request.driver is not None and actor.id == request.driver.person_id)
     return is_manager(actor)

@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import Annotated, Self
 from uuid import UUID, uuid4
 
-from pydantic import Field, model_validator
+from pydantic import Field, computed_field, model_validator
 
 from heshu.core.pagination import Page
 from heshu.core.schemas import ApiModel, InputInstant
@@ -162,8 +162,14 @@ class VehicleRequestResponse(ApiModel):
     completed_at: datetime | None
     start_odometer_km: int | None
     end_odometer_km: int | None
-    distance_km: int | None
     allowed_actions: list[VehicleRequestAction] = Field(default_factory=list)
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def distance_km(self) -> int | None:
+        if self.start_odometer_km is None or self.end_odometer_km is None:
+            return None
+        return self.end_odometer_km - self.start_odometer_km
 
 
 class VehicleRequestPage(Page[VehicleRequestResponse]):

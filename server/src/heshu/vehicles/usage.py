@@ -9,9 +9,9 @@ from heshu.audit.recording import record_audit_event
 from heshu.core.clock import get_month_range, parse_month
 from heshu.core.spreadsheets import Cell, Sheet, build_workbook
 from heshu.directory.models import Person
+from heshu.vehicles.lists import group_requests_by_vehicle
 from heshu.vehicles.models import Vehicle, VehicleRequest
-from heshu.vehicles.queries import group_requests_by_vehicle
-from heshu.vehicles.schemas import VehicleUsage, VehicleUsageTotal
+from heshu.vehicles.schemas import VehicleRequestResponse, VehicleUsage, VehicleUsageTotal
 
 _REGISTER_COLUMN_WIDTHS = {
     "车牌号": 14,
@@ -59,14 +59,14 @@ async def export_usage(db_session: AsyncSession, *, month: str, actor: Person, n
 
 async def _fetch_register(
     db_session: AsyncSession, *, month: str, now: datetime
-) -> dict[Vehicle, list[VehicleRequest]]:
+) -> dict[Vehicle, list[VehicleRequestResponse]]:
     month_start, month_end = get_month_range(parse_month(month))
     return await group_requests_by_vehicle(
         db_session, VehicleRequest.start_at >= month_start, VehicleRequest.start_at < min(month_end, now)
     )
 
 
-def _compute_totals(register: dict[Vehicle, list[VehicleRequest]]) -> list[VehicleUsageTotal]:
+def _compute_totals(register: dict[Vehicle, list[VehicleRequestResponse]]) -> list[VehicleUsageTotal]:
     return [
         VehicleUsageTotal(
             vehicle=vehicle,
@@ -78,7 +78,7 @@ def _compute_totals(register: dict[Vehicle, list[VehicleRequest]]) -> list[Vehic
     ]
 
 
-def _build_row(vehicle: Vehicle, request: VehicleRequest) -> list[Cell]:
+def _build_row(vehicle: Vehicle, request: VehicleRequestResponse) -> list[Cell]:
     return [
         vehicle.plate,
         request.start_at,

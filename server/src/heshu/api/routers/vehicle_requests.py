@@ -5,7 +5,7 @@ from fastapi import APIRouter
 
 from heshu.api.dependencies import AffairsManager, CurrentPerson, DbSession, Now
 from heshu.core.pagination import Cursor
-from heshu.vehicles import availability, completion, queries, requests, review
+from heshu.vehicles import availability, completion, lists, queries, requests, review
 from heshu.vehicles.permissions import build_request_response
 from heshu.vehicles.schemas import (
     AssignmentOptions,
@@ -40,12 +40,7 @@ async def list_vehicle_requests(
     tab: VehicleRequestTab = VehicleRequestTab.OPEN,
     cursor: Cursor | None = None,
 ) -> VehicleRequestPage:
-    items, next_cursor = await queries.list_requests(
-        db_session, scope=scope, tab=tab, cursor=cursor, actor=actor, now=now
-    )
-    return VehicleRequestPage(
-        items=[build_request_response(request, actor=actor, now=now) for request in items], next_cursor=next_cursor
-    )
+    return await lists.list_requests(db_session, scope=scope, tab=tab, cursor=cursor, actor=actor, now=now)
 
 
 @router.get("/vehicle-requests/{request_id}")
