@@ -97,6 +97,18 @@ test('an empty form marks name, number and department as required', async ({ pag
   await expect(getVisibleText(page, '此项不能为空')).toHaveCount(3);
 });
 
+test('a missing department is repeated in a toast', async ({ page, server, openApp }) => {
+  await openApp(server.admin);
+  await pressButton(page, /^人员管理/);
+  await pressButton(page, '添加人员');
+  await page.getByRole('textbox', { name: '姓名' }).fill('钱多多');
+  await page.getByRole('textbox', { name: '手机号码' }).fill('19900009999');
+
+  await pressButton(page, '保存');
+
+  await expect(page.getByRole('status')).toContainText('请选择部门');
+});
+
 test("an edit keeps another administrator's change to a different field", async ({ page, server, openApp }) => {
   const person = await server.createPerson();
   await openApp(server.admin);

@@ -4,6 +4,18 @@ import { expect, test } from './support/fixtures';
 import { createDraft, fillMeetingForm, openDraft } from './support/meetings';
 import { getVisibleText, pickDateTime, pressButton } from './support/preview';
 
+test('a missing time is repeated in a toast', async ({ page, server, openApp }) => {
+  await openApp(server.admin);
+  await pressButton(page, /^会议统计/);
+  await pressButton(page, '新建会议');
+  await page.getByLabel('会议名称').fill('抗旱调度会');
+  await page.getByLabel('会议地点').fill('大礼堂');
+
+  await pressButton(page, '下一步：预览短信');
+
+  await expect(page.getByRole('status')).toContainText('请选择开始时间');
+});
+
 test.describe('editing a draft', () => {
   test.beforeEach(async ({ page, server, openApp }) => {
     const meeting = await createDraft(server, [await server.createPerson()]);
@@ -24,6 +36,13 @@ test.describe('editing a draft', () => {
     await pressButton(page, '下一步：预览短信');
 
     await expect(page.getByRole('button', { name: /^开始时间 开始时间须晚于现在/ })).toBeVisible();
+  });
+
+  test('repeats the rejection of a past time in a toast', async ({ page }) => {
+    await pickDateTime(page, /^开始时间/, '2020-01-06T09:00');
+    await pressButton(page, '下一步：预览短信');
+
+    await expect(page.getByRole('status')).toContainText('开始时间须晚于现在');
   });
 
   test('explains a duplicate group name at its field', async ({ page, server }) => {

@@ -9,8 +9,8 @@ import { usePersonForm } from '@/hooks/directory/usePersonForm';
 export function PersonCreateScreen(): ReactElement {
   const { t } = useTranslation();
   const createPerson = useCreatePerson();
-  const { form, saveCallbacks } = usePersonForm();
-  const submitForm = form.handleSubmit((values) => createPerson.mutate(values, saveCallbacks));
+  const { form, handleSubmit, saveCallbacks } = usePersonForm();
+  const submitForm = handleSubmit((values) => createPerson.mutate(values, saveCallbacks));
   return (
     <Screen kind="form" title={t('directory.personForm.createTitle')}>
       <ScrollContent>

@@ -16,7 +16,7 @@ export function PersonEditForm({ person }: { person: PersonResponse }): ReactEle
   const { t } = useTranslation();
   const navigation = useNavigation();
   const updatePerson = useUpdatePerson(person.id);
-  const { form, saveCallbacks } = usePersonForm(person);
+  const { form, handleSubmit, saveCallbacks } = usePersonForm(person);
   const { dirtyFields } = form.formState;
   // Submitted values with a new name, which wait for the user to say whether it is the same person.
   const [renamedValues, setRenamedValues] = useState<PersonCreate | null>(null);
@@ -47,7 +47,7 @@ export function PersonEditForm({ person }: { person: PersonResponse }): ReactEle
     navigation.navigate('Handover', { personId: person.id, successorName: name, successorPhone });
   }
 
-  const submitForm = form.handleSubmit((values) =>
+  const submitForm = handleSubmit((values) =>
     values.name === person.name ? saveChanges(values) : setRenamedValues(values),
   );
 

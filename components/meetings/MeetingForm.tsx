@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { BottomBar, Button, FormCard, FormField, ScrollContent } from '@/components/ui';
 import { useSaveDraft } from '@/hooks/meetings/useDraftMutations';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { createFormErrorHandler } from '@/services/api/formErrors';
+import { getErrorMessage, parseFailure } from '@/services/api/errors';
+import { showPickerError } from '@/services/api/formErrors';
 import { createFormResolver } from '@/services/api/formResolver';
 import type { MeetingDetail, MeetingFields } from '@/services/api/generated';
 import { maxLengths } from '@/services/api/generated/limits.gen';
 import { validateMeetingFields } from '@/services/api/generated/validators.gen';
+import { showError } from '@/services/feedback';
 import { findNoticeChanges, type NoticeChanges } from '@/utils/meetings/noticeChanges';
 
 import { InviteeGroupChips } from './InviteeGroupChips';
@@ -48,15 +50,27 @@ export function MeetingForm({ draft, values, onSaved }: MeetingFormProps): React
     });
   }
 
-  const submitForm = handleSubmit((fields) => {
+  /** The toast is shown for a past time too, because its row can be scrolled out of view. */
+  function showSaveError(error: unknown): void {
+    if (parseFailure(error).code === 'meeting_time_in_past') {
+      setError('startAt', { message: getErrorMessage(error) });
+    }
+    showError(error);
+  }
+
+  function submitFields(fields: MeetingFields): void {
     const customSmsBody = draft?.hasCustomSmsBody ? draft.smsBody : null;
     const changes = draft && findNoticeChanges(draft, fields);
     if (customSmsBody && changes) {
       setChangesToReview(changes);
     } else {
-      saveForm(customSmsBody, createFormErrorHandler(setError, { meeting_time_in_past: 'startAt' }));
+      saveForm(customSmsBody, showSaveError);
     }
-  });
+  }
+
+  const submitForm = handleSubmit(submitFields, (errors) =>
+    showPickerError(errors, { startAt: t('meetings.form.startAtRequired') }),
+  );
 
   return (
     <>

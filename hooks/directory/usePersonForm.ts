@@ -1,15 +1,16 @@
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm, type SubmitHandler, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useCloseAfterSave } from '@/hooks/useCloseAfterSave';
 import { parseFailure } from '@/services/api/errors';
-import { createFormErrorHandler } from '@/services/api/formErrors';
+import { createFormErrorHandler, showPickerError } from '@/services/api/formErrors';
 import { createFormResolver } from '@/services/api/formResolver';
 import type { PersonCreate, PersonResponse } from '@/services/api/generated';
 import { validatePersonCreate } from '@/services/api/generated/validators.gen';
 
 interface PersonForm {
   form: UseFormReturn<PersonCreate>;
+  handleSubmit: (onValid: SubmitHandler<PersonCreate>) => () => Promise<unknown>;
   /** The callbacks for the `mutate` call that saves the form. */
   saveCallbacks: { onSuccess: () => void; onError: (error: unknown) => void };
 }
@@ -36,7 +37,14 @@ export function usePersonForm(person?: PersonResponse): PersonForm {
     }
   }
 
-  return { form, saveCallbacks: { onSuccess: () => closeForm(), onError: showSaveError } };
+  return {
+    form,
+    handleSubmit: (onValid) =>
+      form.handleSubmit(onValid, (errors) =>
+        showPickerError(errors, { departmentId: t('directory.personForm.departmentRequired') }),
+      ),
+    saveCallbacks: { onSuccess: () => closeForm(), onError: showSaveError },
+  };
 }
 
 function getFormValues(person: PersonResponse | undefined): PersonCreate {

@@ -8,6 +8,7 @@ import { useAttachment, type AttachmentField } from '@/hooks/documents/useAttach
 import { useDeleteDraft, useSaveDraft } from '@/hooks/documents/useDraftMutations';
 import { useSendDocument } from '@/hooks/documents/useSendDocument';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { showPickerError } from '@/services/api/formErrors';
 import type { DocumentCreate, DocumentDetail } from '@/services/api/generated';
 import { resolveRoutingForm } from '@/services/documents/routingFormResolver';
 import type { DocumentUpload } from '@/services/documents/upload';
@@ -52,7 +53,6 @@ export function useRoutingForm(source: DocumentDetail | undefined): RoutingFormS
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Documents', params: { tab: 'sent' } }));
   }
 
-  // Only a text field scrolls into view when it is invalid, so any other error is repeated in a toast.
   const submitRouting = form.handleSubmit(
     (values) => {
       if (attachment) {
@@ -61,12 +61,7 @@ export function useRoutingForm(source: DocumentDetail | undefined): RoutingFormS
         showErrorMessage(t('documents.form.fileRequired'));
       }
     },
-    ({ title, referenceNumber, dueAt, recipientIds }) => {
-      const message = (dueAt ?? recipientIds)?.message;
-      if (message && !title && !referenceNumber) {
-        showErrorMessage(message);
-      }
-    },
+    (errors) => showPickerError(errors, { dueAt: errors.dueAt?.message, recipientIds: errors.recipientIds?.message }),
   );
 
   async function submitDraft(): Promise<void> {

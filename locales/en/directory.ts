@@ -70,6 +70,7 @@ export const directory: Translation<typeof source.directory> = {
     editTitle: 'Edit person',
     optional: 'Optional',
     phoneHint: 'For signing in and for meeting notices',
+    departmentRequired: 'Choose a department',
     dutiesPlaceholder: 'Optional. Helps colleagues find who handles what.',
     permissions: 'Status and roles',
     leaderHint: 'Tallied separately for meetings',

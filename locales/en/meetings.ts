@@ -70,6 +70,7 @@ export const meetings: Translation<typeof source.meetings> = {
     title: 'Title',
     titlePlaceholder: 'e.g. Workplace safety briefing',
     startAt: 'Time',
+    startAtRequired: 'Choose the meeting’s time',
     place: 'Place',
     placePlaceholder: 'Building and room',
     contentPlaceholder: 'Optional: agenda and requirements',

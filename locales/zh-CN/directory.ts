@@ -59,6 +59,7 @@ export const directory = {
     editTitle: '编辑人员',
     optional: '选填',
     phoneHint: '用于登录和接收会议短信',
+    departmentRequired: '请选择部门',
     dutiesPlaceholder: '选填，如“收发文、印章管理”，方便同事按事找人',
     permissions: '身份与权限',
     leaderHint: '会议确认情况单独统计',

@@ -57,6 +57,7 @@ export const meetings = {
     title: '会议名称',
     titlePlaceholder: '如：全县安全生产工作部署会',
     startAt: '开始时间',
+    startAtRequired: '请选择开始时间',
     place: '会议地点',
     placePlaceholder: '如：县政府三楼第一会议室',
     contentPlaceholder: '选填，议程和参会要求',
