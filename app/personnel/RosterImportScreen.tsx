@@ -9,6 +9,7 @@ import { RosterPreviewList } from '@/components/personnel/RosterPreviewList';
 import { RosterSummaryCard } from '@/components/personnel/RosterSummaryCard';
 import { Banner, Screen } from '@/components/ui';
 import { useRosterPreview } from '@/hooks/personnel/useRosterPreview';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCloseAfterSave } from '@/hooks/useCloseAfterSave';
 import { confirmDiscard } from '@/hooks/useDiscardGuard';
 import type { RosterRow } from '@/services/api/generated';
@@ -21,6 +22,7 @@ export function RosterImportScreen(): ReactElement {
   const [openRowIndex, setOpenRowIndex] = useState<number | null>(null);
   const openRow = openRowIndex === null ? undefined : roster?.rows[openRowIndex];
   const closeRow = (): void => setOpenRowIndex(null);
+  useAnnouncement(fileErrorMessage);
 
   async function replaceFile(): Promise<void> {
     if (!roster?.hasEdits || (await confirmDiscard())) {

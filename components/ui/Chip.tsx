@@ -25,6 +25,8 @@ export function Chip({ label, isSelected, onPress, onLayout, role = 'button' }: 
     <Touchable
       role={role}
       aria-selected={role === 'tab' ? isSelected : undefined}
+      // ARIA has no selected state for a button, but VoiceOver and TalkBack do.
+      accessibilityState={{ selected: isSelected }}
       onPress={() => onPress()}
       onLayout={onLayout}
       style={styles.touchTarget}

@@ -1,16 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { IconText } from './IconText';
 
 export function ErrorText({ message }: { message: string | undefined }): ReactElement | null {
-  // iOS has no live regions.
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
-
+  useAnnouncement(message);
   if (!message) {
     return null;
   }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, IconButton, IconContainer, ListRow, type Glyph, type ListRowProps } from '@/components/ui';
 import type { Attachment, FileOrigin } from '@/hooks/documents/useAttachment';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { truncateMiddle } from '@/utils/documents/truncation';
 import { formatFileSize, joinDetails } from '@/utils/text';
 
@@ -25,6 +26,7 @@ export function AttachmentRow({ attachment, errorMessage, onPick, onRemove }: At
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hint = joinDetails(attachment && formatFileSize(attachment.sizeBytes), t('documents.form.sizeLimit'));
+  useAnnouncement(errorMessage);
 
   function getRowProps(): ListRowProps {
     if (!attachment) {
