@@ -1,8 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/hooks/useServices';
-import { requestConfirmation, showSuccess } from '@/services/feedback';
+import { copyText } from '@/services/clipboard';
+import { requestConfirmation } from '@/services/feedback';
 
 interface PhoneActions {
   /** Resolves to whether the dialer opened. */
@@ -15,10 +15,7 @@ export function usePhoneActions(): PhoneActions {
   const { t } = useTranslation();
   const { openUrl } = useServices();
 
-  async function copyPhone(phone: string): Promise<void> {
-    await setStringAsync(phone);
-    showSuccess(t('common.phoneCopied'));
-  }
+  const copyPhone = (phone: string): Promise<void> => copyText(phone, t('common.phoneCopied'));
 
   async function openPhoneUrl(scheme: 'tel' | 'sms', phone: string): Promise<boolean> {
     try {

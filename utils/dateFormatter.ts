@@ -28,6 +28,8 @@ export interface DateFormatter {
   formatDayWithWeekdayAndTime(input: DateInput): string;
   /** 今天, 明天 or 昨天; null for any other day. */
   getRelativeDayName(input: DateInput): string | null;
+  /** 今天, or 1月15日 */
+  formatRelativeDay(input: DateInput): string;
   /** 今天 15:00, or 1月15日 15:00 */
   formatInstant(input: DateInput): string;
 }
@@ -56,8 +58,8 @@ export function createDateFormatter(t: TFunction, language: string): DateFormatt
       const key = (['yesterday', 'today', 'tomorrow'] as const)[getDayOffset(input, Date.now()) + 1];
       return key ? t(`dates.${key}`) : null;
     },
-    formatInstant: (input) =>
-      `${formatter.getRelativeDayName(input) ?? formatter.formatDay(input)} ${formatter.formatClockTime(input)}`,
+    formatRelativeDay: (input) => formatter.getRelativeDayName(input) ?? formatter.formatDay(input),
+    formatInstant: (input) => `${formatter.formatRelativeDay(input)} ${formatter.formatClockTime(input)}`,
   };
   return formatter;
 }

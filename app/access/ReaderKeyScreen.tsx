@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Banner, BottomBar, Button, Card, Screen, ScrollContent, Section, Typography } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
-import { showSuccess } from '@/services/feedback';
+import { copyText } from '@/services/clipboard';
 import type { StackScreenProps } from '@/types/navigation';
 
 export function ReaderKeyScreen({ navigation, route }: StackScreenProps<'ReaderKey'>): ReactElement {
@@ -34,11 +33,6 @@ export function ReaderKeyScreen({ navigation, route }: StackScreenProps<'ReaderK
 function CredentialSection({ kind, value }: { kind: 'address' | 'key'; value: string }): ReactElement {
   const { t } = useTranslation();
 
-  async function copyValue(): Promise<void> {
-    await setStringAsync(value);
-    showSuccess(t('access.readerKey.copied'));
-  }
-
   return (
     <Section title={t(`access.readerKey.${kind}.title`)}>
       <Card style={styles.card}>
@@ -53,7 +47,7 @@ function CredentialSection({ kind, value }: { kind: 'address' | 'key'; value: st
           variant="tonal"
           icon="copy-outline"
           label={t(`access.readerKey.${kind}.copy`)}
-          onPress={copyValue}
+          onPress={() => copyText(value, t('access.readerKey.copied'))}
         />
       </Card>
     </Section>

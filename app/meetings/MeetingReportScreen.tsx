@@ -1,20 +1,14 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomBar, Button, Card, QueryView, Screen, ScrollContent, Typography } from '@/components/ui';
 import { useAttendanceReport } from '@/hooks/meetings/useMeetings';
-import { showSuccess } from '@/services/feedback';
+import { copyText } from '@/services/clipboard';
 import type { StackScreenProps } from '@/types/navigation';
 
 export function MeetingReportScreen({ route }: StackScreenProps<'MeetingReport'>): ReactElement {
   const { t } = useTranslation();
   const query = useAttendanceReport(route.params.meetingId);
-
-  async function copyText(text: string): Promise<void> {
-    await setStringAsync(text);
-    showSuccess(t('meetings.report.copied'));
-  }
 
   return (
     <Screen title={t('meetings.report.title')}>
@@ -27,7 +21,12 @@ export function MeetingReportScreen({ route }: StackScreenProps<'MeetingReport'>
               </Card>
             </ScrollContent>
             <BottomBar>
-              <Button grow={1} icon="copy-outline" label={t('meetings.report.copy')} onPress={() => copyText(text)} />
+              <Button
+                grow={1}
+                icon="copy-outline"
+                label={t('meetings.report.copy')}
+                onPress={() => copyText(text, t('meetings.report.copied'))}
+              />
             </BottomBar>
           </>
         )}

@@ -38,7 +38,6 @@ interface PersonPickerProps {
   allowsDepartments?: boolean;
   /** Listed after the active people of their departments. */
   deactivatedPeople?: PersonResponse[];
-  header?: ReactElement;
   /** Receives the people in selection order, before `onClose` is called. */
   onConfirm: (people: PersonResponse[]) => void;
   onClose: () => void;
@@ -52,7 +51,6 @@ export function PersonPicker({
   getDisabledReason,
   allowsDepartments,
   deactivatedPeople,
-  header,
   onConfirm,
   onClose,
 }: PersonPickerProps): ReactElement {
@@ -99,12 +97,7 @@ export function PersonPicker({
         onPress={() => selection.togglePeople(people)}
       />
     );
-    return (
-      <>
-        {header}
-        <SectionHeader title={t('common.personCount', { count: listedPeople.length })} trailing={selectAllButton} />
-      </>
-    );
+    return <SectionHeader title={t('common.personCount', { count: listedPeople.length })} trailing={selectAllButton} />;
   }
 
   return (

@@ -10,7 +10,7 @@ import { requestConfirmation, showSuccess } from '@/services/feedback';
 /** The current device has no button: it signs out from the Me tab, which checks for queued actions first. */
 export function DeviceRow({ authSession }: { authSession: AuthSessionResponse }): ReactElement {
   const { t } = useTranslation();
-  const { formatInstant, formatDay, getRelativeDayName } = useDateFormatter();
+  const { formatInstant, formatRelativeDay } = useDateFormatter();
   const revokeAuthSession = useRevokeAuthSession();
   const { id, isCurrent, createdAt, lastUsedAt } = authSession;
   const name = authSession.deviceName || t('personnel.devices.unnamed');
@@ -35,7 +35,7 @@ export function DeviceRow({ authSession }: { authSession: AuthSessionResponse })
       subtitle={t('personnel.devices.usage', {
         signInTime: formatInstant(createdAt),
         // The server records use at most once a day.
-        lastUsedDay: getRelativeDayName(lastUsedAt) ?? formatDay(lastUsedAt),
+        lastUsedDay: formatRelativeDay(lastUsedAt),
       })}
       actions={
         !isCurrent && (

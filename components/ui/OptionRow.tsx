@@ -8,9 +8,8 @@ import type { OptionProps } from './options';
 /** A row that shows the selected option and opens an `OptionSheet`. */
 export function OptionRow<Value extends string>({
   icon,
-  subtitle,
   ...sheetProps
-}: OptionProps<Value> & { title: string; subtitle?: string; icon?: Glyph }): ReactElement {
+}: OptionProps<Value> & { title: string; icon?: Glyph }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { title, options, value } = sheetProps;
   return (
@@ -18,7 +17,6 @@ export function OptionRow<Value extends string>({
       <ListRow
         icon={icon}
         title={title}
-        subtitle={subtitle}
         value={options.find((option) => option.value === value)?.label}
         onPress={() => setIsSheetOpen(true)}
       />

@@ -19,7 +19,7 @@ export interface VirtualListProps<Item> extends Pick<
     refetch: Refetch;
     hasNextPage?: boolean;
     isFetchNextPageError?: boolean;
-    fetchNextPage?: (options?: { cancelRefetch: boolean }) => unknown;
+    fetchNextPage?: () => unknown;
   };
   header?: ReactElement;
   /** Shown after the last page. */

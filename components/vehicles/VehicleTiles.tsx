@@ -9,12 +9,12 @@ import type { VehiclesSummary } from '@/services/api/generated';
 export function VehicleTiles({ summary }: { summary: VehiclesSummary }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDay, getRelativeDayName } = useDateFormatter();
+  const { formatRelativeDay } = useDateFormatter();
   const { nextStartAt, pendingCount, isDriver, assignedCount } = summary;
 
   function getRequesterStatus(): string {
     if (nextStartAt) {
-      return t('vehicles.tiles.approvedFor', { day: getRelativeDayName(nextStartAt) ?? formatDay(nextStartAt) });
+      return t('vehicles.tiles.approvedFor', { day: formatRelativeDay(nextStartAt) });
     }
     return pendingCount > 0 ? t('vehicles.tiles.pendingCount', { count: pendingCount }) : t('vehicles.form.title');
   }

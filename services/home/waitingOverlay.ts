@@ -21,6 +21,7 @@ import { flattenPages } from '@/services/api/paging';
 import type { MenuList } from '@/services/dining/queries';
 import { selectWaitingActions, type OverlaidActions } from '@/services/offline/actionQueue';
 import { toIsoDate } from '@/utils/dates';
+import { hasElapsed } from '@/utils/documents/dueDates';
 
 type CountedRequest = Pick<VehicleRequestResponse, 'id' | 'state' | 'startAt'>;
 
@@ -47,7 +48,7 @@ function overlayDocuments(documents: DocumentsSummary, { queue, queryClient }: O
     queryClient,
     listDocumentsInfiniteQueryKey({ query: { tab: 'toRead' } }),
   );
-  const overdue = toRead.filter(({ dueAt }) => dueAt && Date.parse(dueAt) < Date.now());
+  const overdue = toRead.filter(({ dueAt }) => hasElapsed(dueAt, Date.now()));
   return {
     ...documents,
     pendingReadCount: countUnresolved(documents.pendingReadCount, toRead, readIds),

@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListCard, ListRow, SectionHeader, Typography } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { DocumentDetail } from '@/services/api/generated';
-import { showSuccess } from '@/services/feedback';
+import { copyText } from '@/services/clipboard';
 import { formatFileSize, joinDetails } from '@/utils/text';
 
 export function DocumentFacts({ document }: { document: DocumentDetail }): ReactElement {
@@ -16,11 +15,6 @@ export function DocumentFacts({ document }: { document: DocumentDetail }): React
   const { previousDocumentId, nextDocumentId, referenceNumber, fileName, sizeBytes } = document;
   const openDocument = (documentId: string): void =>
     navigation.dispatch(StackActions.push('DocumentDetail', { documentId }));
-
-  async function copyDocumentId(): Promise<void> {
-    await setStringAsync(document.id);
-    showSuccess(t('documents.facts.idCopied'));
-  }
 
   return (
     <>
@@ -50,7 +44,7 @@ export function DocumentFacts({ document }: { document: DocumentDetail }): React
           titleColor="primaryText"
           subtitle={t('documents.facts.copyIdHint')}
           hasChevron={false}
-          onPress={copyDocumentId}
+          onPress={() => copyText(document.id, t('documents.facts.idCopied'))}
         />
       </ListCard>
     </>
