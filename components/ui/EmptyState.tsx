@@ -39,7 +39,14 @@ export function EmptyState({ icon, iconColor = 'primaryText', title, message, ac
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs, padding: spacing.xxxl },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xxxl,
+  },
   circle: {
     width: 72,
     height: 72,
