@@ -34,8 +34,10 @@ test('person detail', async ({ page, openDemo, captureScreen }) => {
   await captureScreen('directory-department');
 });
 
-test('people administration', async ({ page, openDemo, captureScreen }) => {
-  await openDemo('officeAdmin');
+test('people administration', async ({ page, server, openDemo, captureScreen }) => {
+  const admin = await openDemo('officeAdmin');
+  const { id } = await server.createPerson({ name: '周厚德', departmentId: admin?.departmentId ?? undefined });
+  await server.admin.api.post(`/people/${id}/deactivate`);
   await pressButton(page, matchStart('directory.personAdmin.title'));
   await captureScreen('directory-admin-people');
   await selectTab(page, t('directory.filters.admins.tab'));
