@@ -19,8 +19,12 @@ export function RosterSummaryCard({ roster, isReadingFile, onReplaceFile }: Rost
   const { file, rows, ignoredSheets, filledDepartmentCount } = roster;
   const counts = countRows(rows);
   const stats: ComponentProps<typeof StatRow>['stats'] = [
-    { value: counts.add, label: t('personnel.actions.add'), color: 'success' },
-    { value: counts.update, label: t('personnel.actions.update'), color: 'primaryText' },
+    { value: counts.add, label: t('personnel.actions.add'), color: counts.add > 0 ? 'success' : 'textSecondary' },
+    {
+      value: counts.update,
+      label: t('personnel.actions.update'),
+      color: counts.update > 0 ? 'primaryText' : 'textSecondary',
+    },
     { value: counts.error, label: t('personnel.actions.error'), color: counts.error > 0 ? 'error' : 'textSecondary' },
   ];
   if (counts.conflict > 0) {
