@@ -8,12 +8,10 @@ import { useEnqueueAction } from '@/hooks/offline/useActionQueue';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
-import { showPickerError } from '@/services/api/formErrors';
 import { createFormResolver } from '@/services/api/formResolver';
 import type { VehicleRequestCreate } from '@/services/api/generated';
 import { maxLengths } from '@/services/api/generated/limits.gen';
 import { validateVehicleRequestCreate } from '@/services/api/generated/validators.gen';
-import { showErrorMessage } from '@/services/feedback';
 import type { StackScreenProps } from '@/types/navigation';
 import { findPeriodError, MAX_REQUEST_DAYS } from '@/utils/vehicles/period';
 
@@ -36,23 +34,21 @@ export function VehicleRequestFormScreen({ navigation, route }: StackScreenProps
     defaultValues: { ...DEFAULT_VALUES, ...route.params?.initialValues },
   });
   const { disableGuard } = useDiscardGuard(formState.isDirty);
-  const periodMessage = t('vehicles.form.periodHint');
+  // The period's rows cannot take the focus, so their errors may be scrolled out of view.
+  // They are the first rows, so the toast of `showPickerError` would cover them.
+  const periodHint = (formState.errors.startAt ?? formState.errors.endAt) && t('vehicles.form.periodHint');
+  const offlineHint = isOnline ? undefined : t('vehicles.form.offlineHint');
 
-  async function submitRequest(fields: VehicleRequestCreate): Promise<void> {
+  const submitForm = handleSubmit(async (fields) => {
     const periodError = findPeriodError(fields, now);
     if (periodError) {
       setError('endAt', { message: t(`vehicles.form.periodErrors.${periodError}`, { days: MAX_REQUEST_DAYS }) });
-      showErrorMessage(periodMessage);
       return;
     }
     await enqueueAction({ type: 'createVehicleRequest', payload: fields, subject: fields.destination });
     disableGuard();
     navigation.popTo('VehicleRequests', { tab: 'open' });
-  }
-
-  const submitForm = handleSubmit(submitRequest, (errors) =>
-    showPickerError(errors, { startAt: periodMessage, endAt: periodMessage }),
-  );
+  });
 
   return (
     <Screen kind="form" title={t('vehicles.form.title')}>
@@ -87,7 +83,7 @@ export function VehicleRequestFormScreen({ navigation, route }: StackScreenProps
           />
         </FormCard>
       </ScrollContent>
-      <BottomBar hint={isOnline ? undefined : t('vehicles.form.offlineHint')}>
+      <BottomBar hint={periodHint ?? offlineHint}>
         <Button label={t('vehicles.form.submit')} grow={1} isLoading={formState.isSubmitting} onPress={submitForm} />
       </BottomBar>
     </Screen>
