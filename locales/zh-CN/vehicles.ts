@@ -1,7 +1,7 @@
 import type { VehicleErrorCode } from '@/services/api/generated';
 
 export const vehicles = {
-  seatCount: '{{count}} 座',
+  seatCount: '{{count}}\u00a0座',
   vehicleCount: '{{count}} 辆车',
   requestCount: '{{count}} 趟',
   distance: '{{distanceKm}} 公里',
