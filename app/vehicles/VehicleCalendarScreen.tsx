@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { QueryView, Screen, WeekStrip } from '@/components/ui';
 import { DaySchedule } from '@/components/vehicles/calendar/DaySchedule';
 import { FleetEmptyState } from '@/components/vehicles/fleet/FleetEmptyState';
+import { VehicleFormSheet } from '@/components/vehicles/fleet/VehicleFormSheet';
 import { useVehicleSchedules } from '@/hooks/vehicles/useVehicleSchedules';
-import type { StackScreenProps } from '@/types/navigation';
 import { getWeekDates, toIsoDate } from '@/utils/dates';
 import { getDayBlocks } from '@/utils/vehicles/timeline';
 
-export function VehicleCalendarScreen({ navigation }: StackScreenProps<'VehicleCalendar'>): ReactElement {
+export function VehicleCalendarScreen(): ReactElement {
   const { t } = useTranslation();
   const [date, setDate] = useState(() => toIsoDate(Date.now()));
+  const [isAdding, setIsAdding] = useState(false);
   const query = useVehicleSchedules(date);
   const weekRequests = query.data?.flatMap((schedule) => schedule.requests) ?? [];
   const bookedDates = getWeekDates(date).filter((weekDate) => getDayBlocks(weekRequests, weekDate).length > 0);
@@ -25,10 +26,11 @@ export function VehicleCalendarScreen({ navigation }: StackScreenProps<'VehicleC
           schedules.length > 0 ? (
             <DaySchedule date={date} schedules={schedules} onRefresh={query.refetch} />
           ) : (
-            <FleetEmptyState kind="vehicles" onAdd={() => navigation.navigate('Fleet')} />
+            <FleetEmptyState kind="vehicles" onAdd={() => setIsAdding(true)} />
           )
         }
       </QueryView>
+      {isAdding && <VehicleFormSheet onClose={() => setIsAdding(false)} />}
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,6 +7,9 @@ import { sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { AssignmentChoice } from '@/hooks/vehicles/useAssignmentChoices';
 import type { FleetTab } from '@/types/navigation/vehicles';
+
+import { NewDriverPicker } from './fleet/NewDriverPicker';
+import { VehicleFormSheet } from './fleet/VehicleFormSheet';
 
 interface AssignmentChoiceListProps {
   kind: FleetTab;
@@ -18,7 +20,8 @@ interface AssignmentChoiceListProps {
 
 export function AssignmentChoiceList({ kind, choices, selectedId, onSelect }: AssignmentChoiceListProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const [isAdding, setIsAdding] = useState(false);
+  const AdditionModal = kind === 'vehicles' ? VehicleFormSheet : NewDriverPicker;
   const availableCount = choices.filter((choice) => !choice.disabledReason).length;
   return (
     <Section
@@ -39,10 +42,11 @@ export function AssignmentChoiceList({ kind, choices, selectedId, onSelect }: As
             icon="add-circle-outline"
             title={t(`vehicles.fleet.${kind}.add`)}
             titleColor="primaryText"
-            onPress={() => navigation.navigate('Fleet', { tab: kind })}
+            onPress={() => setIsAdding(true)}
           />
         )}
       </ListCard>
+      {isAdding && <AdditionModal onClose={() => setIsAdding(false)} />}
     </Section>
   );
 }

@@ -1,23 +1,19 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { PersonPicker } from '@/components/people/PersonPicker';
 import { Avatar } from '@/components/ui';
 import type { Refetch } from '@/components/ui/useRefreshControl';
-import { useCreateDriver, useUpdateDriver } from '@/hooks/vehicles/useFleet';
+import { useUpdateDriver } from '@/hooks/vehicles/useFleet';
 import type { DriverResponse, FleetResponse } from '@/services/api/generated';
 import { formatPhone } from '@/utils/phone';
 
 import { DriverFormSheet } from './DriverFormSheet';
 import { FleetList, type FleetItem } from './FleetList';
+import { NewDriverPicker } from './NewDriverPicker';
 
 export function DriverList({ fleet, onRefresh }: { fleet: FleetResponse; onRefresh: Refetch }): ReactElement {
-  const { t } = useTranslation();
-  const createDriver = useCreateDriver();
   const updateDriver = useUpdateDriver();
   const [isAdding, setIsAdding] = useState(false);
   const [editedDriver, setEditedDriver] = useState<DriverResponse | null>(null);
-  const driverPersonIds = new Set(fleet.drivers.map((driver) => driver.personId));
 
   const items = fleet.drivers.map((driver): FleetItem => ({
     id: driver.id,
@@ -33,15 +29,7 @@ export function DriverList({ fleet, onRefresh }: { fleet: FleetResponse; onRefre
   return (
     <>
       <FleetList kind="drivers" items={items} onAdd={() => setIsAdding(true)} onRefresh={onRefresh} />
-      {isAdding && (
-        <PersonPicker
-          title={t('vehicles.fleet.drivers.add')}
-          mode="single"
-          getDisabledReason={(person) => (driverPersonIds.has(person.id) ? t('errors.duplicate_driver') : undefined)}
-          onConfirm={([person]) => person && createDriver.mutate(person.id)}
-          onClose={() => setIsAdding(false)}
-        />
-      )}
+      {isAdding && <NewDriverPicker onClose={() => setIsAdding(false)} />}
       {editedDriver && <DriverFormSheet driver={editedDriver} onClose={() => setEditedDriver(null)} />}
     </>
   );
