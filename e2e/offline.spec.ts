@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createDoor, decodePassCode, getReaderUrl, scanAtReader } from './support/access';
 import { getFutureInstant } from './support/clock';
-import { publishLunch } from './support/dining';
+import { getLunchCount, publishLunch } from './support/dining';
 import {
   addRecipients,
   attachFile,
@@ -203,6 +203,61 @@ test('a rejected action shows its reason until it is deleted', async ({ page, se
   await getVisibleText(page, '删除这项操作？').waitFor();
   await pressButton(page, '删除');
   await expect(getVisibleText(page, '没有待同步的操作')).toBeVisible();
+});
+
+test('answering again replaces an answer that was rejected as outdated', async ({ page, server, openApp }) => {
+  const meeting = await sendMeeting(server, [account]);
+  await openApp(account);
+  await attendOffline(page);
+  await server.admin.api.post(`/meetings/${meeting.id}/amend`, { startAt: getFutureInstant(2) });
+  await openActionQueue(page);
+  await reconnect(page);
+
+  await pressButton(page, '重新答复');
+  await getVisibleText(page, /\d 变更$/).waitFor();
+  await pressButton(page, '参加');
+  await pressButton(page, '返回');
+
+  await expect(getVisibleText(page, '没有待同步的操作')).toBeVisible();
+  expect(await getInvitations(server, meeting.id)).toMatchObject([{ status: 'confirmed' }]);
+});
+
+test('a rejected answer to a cancelled meeting can only be deleted', async ({ page, server, openApp }) => {
+  const meeting = await sendMeeting(server, [account]);
+  await openApp(account);
+  await attendOffline(page);
+  await server.admin.api.post(`/meetings/${meeting.id}/cancel`);
+  await openActionQueue(page);
+
+  await reconnect(page);
+
+  await expect(page.getByRole('alert')).toContainText('会议已取消');
+  await expect(page.getByRole('button', { name: /重试|重新答复|删除/ })).toHaveText(['删除']);
+});
+
+test.describe('in a new installation', () => {
+  test.use({ hasOwnServer: true });
+
+  test('Retry books a rejected meal after its cutoff is postponed', async ({ page, server, openApp }) => {
+    const manager = await server.createAccount({ roles: ['affairsManager'] });
+    const menu = await publishLunch(manager);
+    await openApp(account);
+    await pressButton(page, /^食堂订餐/);
+    await getVisibleText(page, '红烧排骨、清炒菜心').waitFor();
+    await disconnect(page);
+    await pressButton(page, /^订餐：/);
+    await pressButton(page, '返回');
+    await openActionQueue(page);
+    await manager.api.patch(`/menus/${menu.id}`, { cutoffAt: getFutureInstant(-1) });
+    await reconnect(page);
+    await getVisibleText(page, '未能提交').waitFor();
+    await manager.api.patch(`/menus/${menu.id}`, { cutoffAt: menu.cutoffAt });
+
+    await pressButton(page, '重试');
+
+    await expect(getVisibleText(page, '没有待同步的操作')).toBeVisible();
+    expect(await getLunchCount(manager, menu.date)).toBe(1);
+  });
 });
 
 test('a rejection is announced on any screen and counted on the Me tab', async ({ page, server, openApp }) => {

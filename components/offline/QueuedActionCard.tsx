@@ -11,6 +11,8 @@ import { getFailureMessage } from '@/services/api/errors';
 import { requestConfirmation } from '@/services/feedback';
 import type { QueuedAction } from '@/services/offline/actionQueue';
 
+import { RecoveryButton } from './RecoveryButton';
+
 export function QueuedActionCard({ action }: { action: QueuedAction }): ReactElement {
   const { t } = useTranslation();
   const { formatInstant } = useDateFormatter();
@@ -48,9 +50,7 @@ export function QueuedActionCard({ action }: { action: QueuedAction }): ReactEle
       <Row isJustified>
         <IconText icon="time-outline">{formatInstant(action.createdAt)}</IconText>
         <Row gap={spacing.lg}>
-          {action.failure && (
-            <TextButton label={t('common.retry')} onPress={() => actionQueue.retryAction(action.id)} />
-          )}
+          {action.failure && <RecoveryButton action={action} code={action.failure.code} />}
           <TextButton label={t('common.delete')} onPress={discardAction} />
         </Row>
       </Row>

@@ -1,8 +1,9 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useEnqueueAction, useWaitingActions } from '@/hooks/offline/useActionQueue';
+import { useEnqueueAction, useRejectedActions, useWaitingActions } from '@/hooks/offline/useActionQueue';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useServices } from '@/hooks/useServices';
 import type { InvitationResponse, InvitationSummary, MeetingDetail, MeetingListItem } from '@/services/api/generated';
 import { showSuccess } from '@/services/feedback';
 
@@ -32,23 +33,30 @@ export function useOwnInvitation(meeting: MeetingWithInvitation): (InvitationSum
   };
 }
 
+/** A new response replaces the meeting's rejected responses in the action queue. */
 export function useRespondToMeeting(
   meeting: MeetingWithInvitation,
 ): UseMutationResult<unknown, Error, InvitationResponse> {
   const { t } = useTranslation();
   const enqueueAction = useEnqueueAction();
+  const { actionQueue } = useServices();
+  const rejectedActions = useRejectedActions('respondToMeeting').filter(
+    ({ payload }) => payload.meetingId === meeting.id,
+  );
   const isOnline = useIsOnline();
   const responseId = useOwnInvitation(meeting)?.responseId ?? null;
   const precondition = { startAt: meeting.startAt, place: meeting.place, responseId };
   return useMutation({
     // The queue refetches once it has sent the action.
     meta: { isReadOnly: true },
-    mutationFn: (response) =>
-      enqueueAction({
+    async mutationFn(response) {
+      await enqueueAction({
         type: 'respondToMeeting',
         subject: meeting.title,
         payload: { ...response, meetingId: meeting.id, precondition },
-      }),
+      });
+      await actionQueue.removeActions(rejectedActions.map(({ id }) => id));
+    },
     onSuccess: () => showSuccess(t(isOnline ? 'meetings.response.submitted' : 'meetings.response.savedOffline')),
   });
 }

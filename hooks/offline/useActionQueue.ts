@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useServices } from '@/hooks/useServices';
 import { showError } from '@/services/feedback';
 import {
+  hasActionType,
   selectWaitingActions,
   type ActionQueue,
   type OverlaidActions,
@@ -24,6 +25,12 @@ export function useEnqueueAction(): ActionQueue['enqueueAction'] {
 /** Return the waiting and the rejected actions, oldest first. */
 export function useQueuedActions(): QueuedAction[] {
   return useStore(useServices().actionQueue.store, ({ actions }) => actions);
+}
+
+export function useRejectedActions<Type extends ActionType>(type: Type): QueuedAction<Type>[] {
+  return useQueuedActions()
+    .filter((action) => hasActionType(action, type))
+    .filter(({ failure }) => failure);
 }
 
 export function useRejectedActionCount(): number {

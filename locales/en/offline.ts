@@ -13,6 +13,7 @@ export const offline: Translation<typeof source.offline> = {
     emptyMessage: 'Read marks, meeting answers, meal bookings and vehicle requests wait here while you are offline.',
     rejected: 'Not accepted',
     rejection: '“{{actionName}}” failed. {{reason}}',
+    respondAgain: 'Answer again',
     uploading: 'Uploading {{percent}}%',
     discardTitle: 'Delete this action?',
     discardMessage: 'It will not be sent. If it has already reached the server, it stays in effect.',

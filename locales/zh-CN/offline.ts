@@ -10,6 +10,7 @@ export const offline = {
     emptyMessage: '离线时的已阅、答复、订餐等操作会保存在这里，联网后自动提交',
     rejected: '未能提交',
     rejection: '{{actionName}}未成功：{{reason}}',
+    respondAgain: '重新答复',
     uploading: '上传中 {{percent}}%',
     discardTitle: '删除这项操作？',
     discardMessage: '删除后不会再提交。已送达服务器的操作不受影响。',

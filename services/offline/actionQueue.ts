@@ -51,6 +51,10 @@ function excludeActions(actions: QueuedAction[], excludedActions: QueuedAction[]
   return actions.filter((action) => !excludedActions.some(({ id }) => id === action.id));
 }
 
+export function hasActionType<Type extends ActionType>(action: QueuedAction, type: Type): action is QueuedAction<Type> {
+  return action.type === type;
+}
+
 /** Return the actions of one type whose effect the cached server data does not show yet, oldest first. */
 export function selectWaitingActions<Type extends ActionType>(
   { actions, deliveredActions }: OverlaidActions,
@@ -58,9 +62,9 @@ export function selectWaitingActions<Type extends ActionType>(
 ): QueuedAction<Type>[] {
   // An action is in both lists while its removal is being stored.
   const undeliveredActions = excludeActions(actions, deliveredActions);
-  return [...deliveredActions, ...undeliveredActions].filter(
-    (action): action is QueuedAction<Type> => action.type === type && !action.failure,
-  );
+  return [...deliveredActions, ...undeliveredActions]
+    .filter((action) => hasActionType(action, type))
+    .filter(({ failure }) => !failure);
 }
 
 /** The message names the action, because a rejection can arrive long after it and on any screen. */
