@@ -185,6 +185,22 @@ test('a withdrawn document is resubmitted with its fields and links to the earli
   await expect(getTrailRow(page, signer.name)).toContainText('未办理');
 });
 
+test('sending a draft that was opened from its earlier routing is confirmed', async ({ page, openApp }) => {
+  const { id, title } = await createRouting(sender, [signer]);
+  await sender.api.post(`/documents/${id}/withdraw`);
+  await openApp(sender);
+  await openDocument(page, title, '我发出的');
+  await pressButton(page, '修改后重新发起');
+  await pressButton(page, '存草稿');
+  await pressButton(page, /已撤回$/);
+  await pressButton(page, '查看重新发起的流转');
+
+  await pressButton(page, `发送给${signer.name}`);
+
+  await expect(getVisibleText(page, '公文已发出')).toBeVisible();
+  await expect(page.getByRole('button', { name: /第 1\/1 步$/ })).toBeVisible();
+});
+
 test('the sender sees who has read, and can remind once an hour', async ({ page, server, openApp }) => {
   const reader = await server.createPerson();
   const { title, steps } = await createRouting(sender, [signer, reader], { mode: 'read' });
