@@ -84,6 +84,18 @@ test('the tally exports as a workbook', async ({ page, server, openApp }) => {
   expect(fileName).toBe(`参会统计-${meeting.title}.xlsx`);
 });
 
+test('a full stop separates an edited body from the reply hint', async ({ page, server, openApp }) => {
+  const { title } = await createDraft(server, []);
+  await openApp(server.admin);
+  await openDraft(page, title);
+  await pressButton(page, '修改');
+
+  await page.getByRole('textbox', { name: '短信正文' }).fill('请准时到会');
+  await pressButton(page, '保存');
+
+  await expect(getVisibleText(page, '【合署】请准时到会。参加请回复1，请假回复2。')).toBeVisible();
+});
+
 test.describe('on a new installation', () => {
   test.use({ hasOwnServer: true });
 

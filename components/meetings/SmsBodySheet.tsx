@@ -9,6 +9,7 @@ import { createFormResolver } from '@/services/api/formResolver';
 import type { MeetingDetail } from '@/services/api/generated';
 import { validateSmsBodyUpdate } from '@/services/api/generated/validators.gen';
 import type { NoticeChanges } from '@/utils/meetings/noticeChanges';
+import { normalizeSmsBody } from '@/utils/meetings/smsBody';
 import { joinDetails } from '@/utils/text';
 
 interface SmsBodySheetProps {
@@ -27,9 +28,9 @@ export function SmsBodySheet({ meeting, changes, isSaving, onSave, onClose }: Sm
     resolver: createFormResolver(validateSmsBodyUpdate),
     defaultValues: { smsBody: meeting.smsBody },
   });
-  const editedBody = useWatch({ control, name: 'smsBody' }) ?? '';
+  const editedBody = normalizeSmsBody(useWatch({ control, name: 'smsBody' }) ?? '');
   // `length` counts UTF-16 code units, as the server does.
-  const characterCount = meeting.smsText.length - meeting.smsBody.length + editedBody.trim().length;
+  const characterCount = meeting.smsText.length - meeting.smsBody.length + editedBody.length;
   const saveBody = (smsBody: string | null): void =>
     onSave(smsBody, createFormErrorHandler(setError, { sms_too_long: 'smsBody' }));
 
@@ -40,7 +41,7 @@ export function SmsBodySheet({ meeting, changes, isSaving, onSave, onClose }: Sm
       submitButton={{
         label: t(changes ? 'meetings.smsBody.useCustom' : 'common.save'),
         isLoading: isSaving,
-        onPress: handleSubmit(({ smsBody }) => saveBody(smsBody)),
+        onPress: handleSubmit(() => saveBody(editedBody)),
       }}
       onClose={onClose}
     >

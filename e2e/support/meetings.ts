@@ -14,7 +14,7 @@ let meetingCount = 0;
 
 /** Return a body that makes the whole SMS `characterCount` characters long. */
 export function buildSmsBody(characterCount: number): string {
-  return ''.padEnd(characterCount - SIGNATURE_AND_REPLY_HINT.length, '请携带汇报材料准时参会。');
+  return '。'.padStart(characterCount - SIGNATURE_AND_REPLY_HINT.length, '请携带汇报材料准时参会。');
 }
 
 /** Each meeting starts before the previous one, so that it is among the mounted rows of a shared server's list. */
