@@ -30,6 +30,14 @@ test('acceptance 10: booking lunch past the cutoff is refused', async ({ page, s
   expect(await getLunchCount(manager, lunch.date)).toBe(0);
 });
 
+test('Home shows only the date of a cutoff after tomorrow', async ({ page, openApp }) => {
+  await publishLunch(manager, { date: shiftIsoDate(Date.now(), 3) });
+
+  await openApp(manager);
+
+  await expect(page.getByRole('button', { name: /^食堂订餐 .*\d+月\d+日截止$/ })).toBeVisible();
+});
+
 test('on a Sunday in Beijing, Monday’s lunch is two taps from Home', async ({ page, server, openApp }) => {
   const sunday = getWeekDates(shiftIsoDate(Date.now(), 7)).at(-1)!;
   const monday = shiftIsoDate(sunday, 1);

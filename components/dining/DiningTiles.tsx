@@ -11,13 +11,19 @@ import { getDayOffset } from '@/utils/dates';
 export function DiningTile({ summary: { nextCutoffAt } }: { summary: DiningSummary }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatClockTime, formatInstant } = useDateFormatter();
+  const { formatClockTime, formatDay, formatInstant } = useDateFormatter();
   const now = useNow();
 
   function formatCutoff(cutoffAt: string): string {
-    return getDayOffset(cutoffAt, now) === 0
-      ? t('dining.tiles.closesToday', { time: formatClockTime(cutoffAt) })
-      : t('dining.closesAt', { time: formatInstant(cutoffAt) });
+    switch (getDayOffset(cutoffAt, now)) {
+      case 0:
+        return t('dining.tiles.closesToday', { time: formatClockTime(cutoffAt) });
+      case 1:
+        return t('dining.closesAt', { time: formatInstant(cutoffAt) });
+      default:
+        // A date with a time does not fit on the tile's line.
+        return t('dining.tiles.closesOn', { day: formatDay(cutoffAt) });
+    }
   }
 
   return (

@@ -26,6 +26,7 @@ export const dining: Translation<typeof source.dining> = {
   emptyMessage: 'You can book here once the general-affairs manager publishes a menu.',
   tiles: {
     closesToday: 'Book by {{time}}',
+    closesOn: 'Book by {{day}}',
     nothingOpen: 'Nothing to book',
     nextWeekPublished: 'Next week ready',
     nextWeekMissing: 'None next week',

@@ -24,6 +24,7 @@ export const dining = {
   emptyMessage: '后勤管理员发布菜单后，即可在这里订餐',
   tiles: {
     closesToday: '{{time}} 截止',
+    closesOn: '{{day}}截止',
     nothingOpen: '暂无可订餐次',
     nextWeekPublished: '下周已发布',
     nextWeekMissing: '下周未发布',
