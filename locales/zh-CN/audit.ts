@@ -2,7 +2,7 @@ import type { AuditAction, AuditCategory, AuditField, SmsFallbackScope } from '@
 
 export const audit = {
   title: '操作日志',
-  tileStatus: '登录、变更与导出',
+  tileStatus: '登录与变更',
   emptyTitle: '没有符合条件的记录',
   emptyMessage: '换一个类别、人员或日期再试',
   actor: '操作人',
