@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 
 import { maxLengths } from '@/services/api/generated/limits.gen';
 
-import { pickPerson } from './support/directory';
+import { pickPerson, searchPeople } from './support/directory';
 import {
   addRecipients,
   attachFile,
@@ -24,6 +24,19 @@ let signer: Account;
 
 test.beforeEach(async ({ server }) => {
   [sender, signer] = await Promise.all([server.createAccount(), server.createAccount()]);
+});
+
+test('closing the person picker asks before it discards a selection', async ({ page, openApp }) => {
+  await openApp(sender);
+  await openRoutingForm(page);
+  await pressButton(page, /^从通讯录添加/);
+  await searchPeople(page, signer.name);
+  await page.getByRole('checkbox', { name: signer.name }).click();
+
+  await pressButton(page, '关闭');
+  await pressButton(page, '继续填写');
+
+  await expect(page.getByRole('checkbox', { name: signer.name })).toBeChecked();
 });
 
 test('a new routing reaches its signer with the entered fields', async ({ page, openApp }) => {
@@ -201,7 +214,7 @@ test('sending a draft that was opened from its earlier routing is confirmed', as
   await expect(page.getByRole('button', { name: /第 1\/1 步$/ })).toBeVisible();
 });
 
-test('the sender sees who has read, and can remind once an hour', async ({ page, server, openApp }) => {
+test('the sender sees who has read', async ({ page, server, openApp }) => {
   const reader = await server.createPerson();
   const { title, steps } = await createRouting(sender, [signer, reader], { mode: 'read' });
   await signer.api.post(`/route-steps/${steps[0]?.id}/read`);
@@ -209,6 +222,12 @@ test('the sender sees who has read, and can remind once an hour', async ({ page,
   await openDocument(page, title, '我发出的');
   await expect(getTrailRow(page, signer.name)).toContainText('已阅');
   await expect(getTrailRow(page, reader.name)).toContainText('未阅');
+});
+
+test('the sender can remind once an hour', async ({ page, openApp }) => {
+  const { title } = await createRouting(sender, [signer]);
+  await openApp(sender);
+  await openDocument(page, title, '我发出的');
 
   await selectMenuAction(page, '催办');
   await expect(getVisibleText(page, '已提醒当前办理人')).toBeVisible();

@@ -17,8 +17,13 @@ export interface MealCountRowProps {
 
 export function MealCountRow({ label, counts, kind, onPress }: MealCountRowProps): ReactElement {
   const { t } = useTranslation();
+  const countLabels = MEALS.map((meal) => `${t(`dining.meals.${meal}`)} ${counts[meal]}`);
   return (
-    <Touchable accessibilityHint={t('dining.counts.rowHint')} onPress={onPress}>
+    <Touchable
+      aria-label={[label, ...countLabels].join(t('common.listSeparator'))}
+      accessibilityHint={t('dining.counts.rowHint')}
+      onPress={onPress}
+    >
       <Row gap={0} style={styles.row}>
         <Row gap={spacing.xs} style={styles.labelCell}>
           <Typography color={kind === 'collapsed' ? 'primaryText' : 'textPrimary'} isStrong={kind === 'total'}>

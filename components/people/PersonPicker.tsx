@@ -14,6 +14,7 @@ import {
 } from '@/components/ui';
 import { useDirectory } from '@/hooks/directory/useDirectory';
 import { usePersonSelection } from '@/hooks/directory/usePersonSelection';
+import { confirmDiscard } from '@/hooks/useDiscardGuard';
 import type { PersonResponse } from '@/services/api/generated';
 import { getSubtreePeople, type DepartmentNode } from '@/utils/directory/departmentTree';
 
@@ -74,6 +75,12 @@ export function PersonPicker({
     onClose();
   }
 
+  async function requestClose(): Promise<void> {
+    if (!selection.isDirty || (await confirmDiscard())) {
+      onClose();
+    }
+  }
+
   function getRowProps(person: PersonResponse): Partial<ListRowProps> {
     const disabledReason = getDisabledReason?.(person);
     return {
@@ -103,7 +110,7 @@ export function PersonPicker({
   return (
     <ModalScreen
       title={title}
-      onClose={onClose}
+      onClose={requestClose}
       toolbar={
         <>
           <PeopleSearchField value={searchText} onChangeText={setSearchText} />

@@ -5,6 +5,8 @@ import type { PersonResponse } from '@/services/api/generated';
 export interface PersonSelection {
   /** In selection order. */
   selectedPeople: PersonResponse[];
+  /** Whether the selection differs from `initialPersonIds`. */
+  isDirty: boolean;
   isSelected: (person: PersonResponse) => boolean;
   /** Deselect `people` if all of them are selected; otherwise select the rest. */
   togglePeople: (people: PersonResponse[]) => void;
@@ -18,6 +20,7 @@ export function usePersonSelection(candidates: PersonResponse[], initialPersonId
     () => [...selectedIds].flatMap((id) => peopleById.get(id) ?? []),
     [selectedIds, peopleById],
   );
+  const isDirty = selectedIds.size !== initialPersonIds.length || initialPersonIds.some((id) => !selectedIds.has(id));
   const isSelected = (person: PersonResponse): boolean => selectedIds.has(person.id);
 
   function togglePeople(people: PersonResponse[]): void {
@@ -30,5 +33,5 @@ export function usePersonSelection(candidates: PersonResponse[], initialPersonId
     setSelectedIds(nextIds);
   }
 
-  return { selectedPeople, isSelected, togglePeople };
+  return { selectedPeople, isDirty, isSelected, togglePeople };
 }
