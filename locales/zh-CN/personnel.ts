@@ -25,7 +25,7 @@ export const personnel = {
     },
     departments: { title: '部门自动创建', description: '下级部门写成“县财政局/预算股”' },
     order: { title: '行的先后即人员排序', description: '同一部门内，写在前面的排在前面' },
-    existingPeople: { title: '名单以外的人员不受影响', description: '导入不会停用任何人，也不会授予角色' },
+    existingPeople: { title: '名单以外的人员不受影响', description: '导入不会停用人员，也不授予角色' },
     export: { title: '导出现有通讯录', description: '可作为模板，修改后再导入' },
     hint: '选择后先预览，确认前不会改动通讯录',
     pickFile: '选择文件',
