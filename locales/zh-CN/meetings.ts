@@ -14,7 +14,7 @@ export const meetings = {
   list: {
     upcoming: { tab: '即将召开', emptyTitle: '没有即将召开的会议', emptyMessage: '有新会议时，您会收到短信和通知' },
     unconfirmed: { tab: '待确认', emptyTitle: '没有待确认的会议', emptyMessage: '已答复的会议在“即将召开”中查看' },
-    created: { tab: '我发起的', emptyTitle: '您还没有发起过会议', emptyMessage: '点右下角的“+”，用短信通知参会人员' },
+    created: { tab: '我发起的', emptyTitle: '您还没有发起过会议', emptyMessage: '点右下角的“+”发送会议通知' },
     past: { tab: '已结束', emptyTitle: '没有已结束的会议', emptyMessage: '开过的会议会保留在这里' },
   },
   badges: {
@@ -179,8 +179,8 @@ export const meetings = {
   smsStatus: { none: '未发短信', queued: '排队中', sent: '已发出', delivered: '已送达', failed: '短信发送失败' },
   channel: { app: '应用内答复', sms: '短信回复', phone: '电话答复（{{name}}登记）' },
   notes: {
-    sendCount: '已发 {{sendCount}}/{{maxSendCount}} 次',
-    limitReached: '已发 {{sendCount}}/{{maxSendCount}} 次，请电话联系',
+    sendCount: '已发 {{sendCount}}/{{maxSendCount}}\u00a0次',
+    limitReached: '已发 {{sendCount}}/{{maxSendCount}}\u00a0次，请电话联系',
     outcomeUnknown: '短信发送失败，也可能已发出',
     reply: '回复：{{text}}',
     substitute: '由{{name}}代会',

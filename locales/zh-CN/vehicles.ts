@@ -30,7 +30,7 @@ export const vehicles = {
   tabs: { open: '当前行程', pending: '待审批', approved: '已派车', closed: '已结束' },
   emptyTitles: { open: '暂无行程', pending: '没有待审批的申请', approved: '没有已派车的行程', closed: '暂无历史行程' },
   emptyMessages: {
-    requester: '需要公务出行时，点右下角的“+”申请用车',
+    requester: '点右下角的“+”申请用车',
     driver: '有新的出车任务时，您会收到通知',
     manager: '同事提交用车申请后，您会收到通知',
     closed: '已完成、驳回、取消或过期的行程会保留在这里',
@@ -140,7 +140,7 @@ export const vehicles = {
       empty: '尚未添加驾驶员',
       emptyMessage: '从通讯录中选择，其首页会出现“我的出车”',
       note: '备注',
-      noteHint: '派车时显示，如准驾车型。姓名和号码以通讯录为准。',
+      noteHint: '派车时显示，如准驾车型。姓名和号码同通讯录。',
     },
   },
   usage: {
