@@ -25,7 +25,7 @@ export function InviteeGroupListScreen({ navigation }: StackScreenProps<'Invitee
           <VirtualListCard
             items={groups}
             query={query}
-            header={<SectionHeader title={t('meetings.groups.sharedHint')} />}
+            header={groups.length > 0 ? <SectionHeader title={t('meetings.groups.sharedHint')} /> : undefined}
             dividerInset={dividerInsets.avatar}
             keyExtractor={(group) => group.id}
             renderRow={(group) => (
