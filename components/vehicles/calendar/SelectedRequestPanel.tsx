@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, ListCard, SectionHeader, TextButton, Touchable, Typography } from '@/components/ui';
 import { ContactRow } from '@/components/vehicles/ContactRow';
 import { spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
 import { usePeriodFormatter } from '@/hooks/vehicles/usePeriodFormatter';
 import type { VehicleRequestResponse } from '@/services/api/generated';
 import { joinDetails } from '@/utils/text';
@@ -25,11 +26,16 @@ export function SelectedRequestPanel({
   onSelect,
 }: SelectedRequestPanelProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const navigation = useNavigation();
   const { formatTimeRange } = usePeriodFormatter();
   const nextRequest = dayRequests[(dayRequests.indexOf(request) + 1) % dayRequests.length] ?? request;
   return (
-    <ScrollView style={styles.panel} contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+    <ScrollView
+      style={[styles.panel, { borderColor: colors.border }]}
+      contentContainerStyle={styles.content}
+      alwaysBounceVertical={false}
+    >
       <SectionHeader
         title={t('vehicles.calendar.selectedRequest')}
         subtitle={request.vehicle?.plate}
@@ -66,7 +72,7 @@ export function SelectedRequestPanel({
 
 const styles = StyleSheet.create({
   // With large system text, an unbounded panel would leave no space for the timelines.
-  panel: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
+  panel: { flexGrow: 0, flexShrink: 0, maxHeight: '50%', borderTopWidth: 1 },
   content: { paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
   row: {
     flexDirection: 'row',
