@@ -51,7 +51,7 @@ export const dining: Translation<typeof source.dining> = {
     copy: 'Copy last week’s menus',
     copyTitle: 'Copy last week’s menus?',
     copyMessage:
-      '{{firstDay}} to {{lastDay}} gets the dishes and cutoffs of the week before. Past days and published meals stay as they are.',
+      'This publishes the previous week’s dishes and cutoffs for {{firstDay}} to {{lastDay}}. Past days and published meals do not change.',
     copyConfirm: 'Copy',
     copied: '{{count}} menus copied',
     copied_one: '1 menu copied',
