@@ -45,11 +45,11 @@ export function MealCountHeader(): ReactElement {
   const { t } = useTranslation();
   return (
     <Row gap={0} style={styles.row}>
-      <Typography variant="bodySmall" color="textSecondary" style={styles.labelCell}>
+      <Typography variant="caption" color="textSecondary" style={styles.labelCell}>
         {t('dining.counts.department')}
       </Typography>
       {MEALS.map((meal) => (
-        <Typography key={meal} variant="bodySmall" color="textSecondary" style={styles.countCell}>
+        <Typography key={meal} variant="caption" color="textSecondary" style={styles.countCell}>
           {t(`dining.mealAbbreviations.${meal}`)}
         </Typography>
       ))}
@@ -60,5 +60,5 @@ export function MealCountHeader(): ReactElement {
 const styles = StyleSheet.create({
   row: { minHeight: sizes.minTouchTarget, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
   labelCell: { flex: 1 },
-  countCell: { minWidth: 50, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  countCell: { minWidth: 48, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
