@@ -5,9 +5,9 @@ export const sms: Translation<typeof source.sms> = {
   amount: '¥{{amount}}',
   outage: {
     stalled:
-      'SMS has stopped. Notices and sign-in codes are waiting. Contact whoever runs the server, and phone anything urgent.',
+      'SMS has stopped. Notices and sign-in codes are waiting. Contact the system operator. Call if it is urgent.',
     gatewayFailing:
-      'SMS keeps failing, and the account may be out of credit. Contact whoever runs the server, then retry from the tally.',
+      'SMS keeps failing, and the account may be out of credit. Contact the system operator, then retry from the tally.',
   },
   kinds: {
     sign_in_code: 'Sign-in codes',
@@ -49,9 +49,9 @@ export const sms: Translation<typeof source.sms> = {
     supportPhoneHint: 'Shown at sign-in and in person details, for help and corrections',
     smsSection: 'SMS',
     signature: 'Signature',
-    signatureHint: 'Every SMS starts with【{{signature}}】. Use the name registered with your carrier',
+    signatureHint: 'Every SMS starts with【{{signature}}】. Use the name registered with your carrier.',
     unitPrice: 'Unit price (¥ per segment)',
-    unitPriceHint: 'Applies to new messages. Past costs stay the same',
+    unitPriceHint: 'Applies to new messages. Past costs stay the same.',
     unitPriceError: 'Enter an amount below 10 with up to 4 decimals, such as 0.06',
   },
   fallback: {
