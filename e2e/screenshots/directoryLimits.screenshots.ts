@@ -41,12 +41,8 @@ test('new installation', async ({ page, server, openApp, captureScreen }) => {
   await captureScreen('directory-admin-deactivated-empty');
 });
 
-test('longest text on Home, Me and the directory', async ({ page, server, openApp, captureScreen }) => {
+test('longest text in the directory', async ({ page, server, openApp, captureScreen }) => {
   await openApp(await createLongTextAdmin(server));
-  await getVisibleText(page, t('home.shortcuts')).waitFor();
-  await captureScreen('long/home');
-  await openTab(page, t('tabs.profile'));
-  await captureScreen('long/profile');
   await openTab(page, t('tabs.directory'));
   await captureScreen('long/directory-list');
   await searchPeople(page, 'rehe');

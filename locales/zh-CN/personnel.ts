@@ -40,7 +40,7 @@ export const personnel = {
     sheetRow: '“{{sheetName}}”第 {{rowNumber}} 行',
     unnamed: '（无姓名）',
     severalPeople: '{{name}}等 {{count}} 人',
-    inDepartments: '分属 {{count}} 个部门',
+    inDepartments: '涉及 {{count}} 个部门',
     unchanged: '{{count}} 人的资料没有变化',
     ignoredColumns: '不导入的列：{{names}}',
     filledDepartments: '有 {{count}} 行未填部门，已沿用上一行的部门，请核对',
