@@ -153,6 +153,8 @@ describe('after a forced sign-out, a queued routing', () => {
     await phone.signIn(account);
     await phone.services.synchronize();
 
-    expect((await account.api.get('/documents?tab=sent')).data.items).toMatchObject([{ fileName: '值班通知.pdf' }]);
+    const { items } = (await account.api.get('/documents?tab=sent')).data;
+    expect(items).toHaveLength(1);
+    expect((await account.api.get(`/documents/${items[0].id}`)).data.fileName).toBe('值班通知.pdf');
   });
 });
