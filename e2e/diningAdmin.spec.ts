@@ -101,7 +101,7 @@ test('a department’s headcount opens its names', async ({ page, server, openAp
   await openApp(manager);
   await pressButton(page, /^就餐统计/);
 
-  await pressButton(page, `${diner.departmentName}、早餐 0、午餐 1、晚餐 0`);
+  await pressButton(page, `${diner.departmentName} 0 1 0`);
 
   await expect(getVisibleText(page, '郑薇')).toBeVisible();
   await expect(getVisibleText(page, manager.name)).toBeHidden();

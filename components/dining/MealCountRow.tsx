@@ -20,8 +20,7 @@ export function MealCountRow({ label, counts, kind, onPress }: MealCountRowProps
   const countLabels = MEALS.map((meal) => `${t(`dining.meals.${meal}`)} ${counts[meal]}`);
   return (
     <Touchable
-      aria-label={[label, ...countLabels].join(t('common.listSeparator'))}
-      accessibilityHint={t('dining.counts.rowHint')}
+      accessibilityHint={[...countLabels, t('dining.counts.rowHint')].join(t('common.listSeparator'))}
       onPress={onPress}
     >
       <Row gap={0} style={styles.row}>
