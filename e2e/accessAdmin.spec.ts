@@ -50,29 +50,25 @@ test('replacing a reader key shows a new key', async ({ page, openApp }) => {
   await expect(getVisibleText(page, /^[0-9a-f]{32}$/)).not.toHaveText(door.readerKey);
 });
 
-test.describe('in a new installation', () => {
-  test.use({ hasOwnServer: true });
+test('the manager grants a door to a department’s people at once', async ({ page, server, openApp }) => {
+  const department = await server.createDepartment('县档案局');
+  const subdepartment = await server.createDepartment('保管股', department.id);
+  await server.createPerson({ departmentId: department.id });
+  await server.createPerson({ departmentId: subdepartment.id });
+  await createDoor(manager, '档案室', []);
+  await openApp(manager);
+  await pressButton(page, /^门禁授权/);
+  await pressButton(page, /^档案室/);
 
-  test('the manager grants a door to a department’s people at once', async ({ page, server, openApp }) => {
-    const department = await server.createDepartment('县档案局');
-    const subdepartment = await server.createDepartment('保管股', department.id);
-    await server.createPerson({ departmentId: department.id });
-    await server.createPerson({ departmentId: subdepartment.id });
-    await createDoor(manager, '档案室', []);
-    await openApp(manager);
-    await pressButton(page, /^门禁授权/);
-    await pressButton(page, /^档案室/);
+  await pressButton(page, '添加授权');
+  await page
+    .getByRole('checkbox', { name: /县档案局/ })
+    .first()
+    .click();
+  await pressButton(page, /^确定（/);
 
-    await pressButton(page, '添加授权');
-    await page
-      .getByRole('checkbox', { name: /县档案局/ })
-      .first()
-      .click();
-    await pressButton(page, /^确定（/);
-
-    await expect(getVisibleText(page, '已为 2 人授权')).toBeVisible();
-    await expect(page.getByRole('button', { name: /^撤销.*的授权$/ })).toHaveCount(2);
-  });
+  await expect(getVisibleText(page, '已为 2 人授权')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^撤销.*的授权$/ })).toHaveCount(2);
 });
 
 test('the manager revokes one person’s grant', async ({ page, server, openApp }) => {
@@ -90,8 +86,6 @@ test('the manager revokes one person’s grant', async ({ page, server, openApp 
 });
 
 test.describe('entry log', () => {
-  test.use({ hasOwnServer: true });
-
   test.beforeEach(async ({ page, server, openApp }) => {
     await scanAtReader(getReaderUrl(server, await createDoor(manager, '东门', [])), 'unreadable');
     await createDoor(manager, '西门', []);

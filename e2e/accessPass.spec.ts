@@ -71,8 +71,6 @@ test('an entry of a deactivated person filters the log by that person', async ({
 });
 
 test.describe('as time passes', () => {
-  test.use({ hasOwnServer: true });
-
   test('acceptance 12: a code older than 2 minutes is denied and logged', async ({ page, server, openApp }) => {
     await openApp(holder);
     await pressButton(page, /^门禁通行/);

@@ -53,8 +53,6 @@ test('a second request within a minute continues with the first code', async ({ 
 });
 
 test.describe('rate limits', () => {
-  test.use({ hasOwnServer: true });
-
   test('a locked number shows the remaining time', async ({ page, server, openApp }) => {
     const { phone } = await server.createPerson();
     await openApp();

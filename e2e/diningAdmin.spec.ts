@@ -7,8 +7,6 @@ import type { Account } from './support/testServer';
 
 let manager: Account;
 
-test.use({ hasOwnServer: true });
-
 test.beforeEach(async ({ server }) => {
   manager = await server.createAccount({ roles: ['affairsManager'] });
 });

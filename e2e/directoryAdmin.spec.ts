@@ -50,26 +50,18 @@ test("a deactivated person's number is rejected with the next step", async ({ pa
   );
 });
 
-test.describe('an empty installation', () => {
-  test.use({ hasOwnServer: true });
+test('the first department is added from the person form, which keeps its input', async ({ page, server, openApp }) => {
+  await openApp(server.admin);
+  await pressButton(page, /^人员管理/);
+  await pressButton(page, '添加人员');
+  await page.getByRole('textbox', { name: '姓名' }).fill('欧阳晴');
+  await pressButton(page, '部门 请选择');
 
-  test('the first department is added from the person form, which keeps its input', async ({
-    page,
-    server,
-    openApp,
-  }) => {
-    await openApp(server.admin);
-    await pressButton(page, /^人员管理/);
-    await pressButton(page, '添加人员');
-    await page.getByRole('textbox', { name: '姓名' }).fill('欧阳晴');
-    await pressButton(page, '部门 请选择');
+  await pressButton(page, '添加部门');
+  await page.getByRole('textbox', { name: '部门名称' }).fill('综合科');
+  await saveForm(page);
 
-    await pressButton(page, '添加部门');
-    await page.getByRole('textbox', { name: '部门名称' }).fill('综合科');
-    await saveForm(page);
-
-    await expect(page.getByRole('textbox', { name: '姓名' })).toHaveValue('欧阳晴');
-  });
+  await expect(page.getByRole('textbox', { name: '姓名' })).toHaveValue('欧阳晴');
 });
 
 test('an added person appears in the list', async ({ page, server, openApp }) => {

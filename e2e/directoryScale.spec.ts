@@ -6,8 +6,6 @@ import { expect, test } from './support/fixtures';
 import { getVisibleText, openTab, pressButton } from './support/preview';
 import type { TestServer } from './support/testServer';
 
-test.use({ hasOwnServer: true });
-
 async function importPeople(server: TestServer, personCount: number) {
   const rows = Array.from({ length: personCount }, (_, index) => ({
     name: `职员${index}`,

@@ -19,8 +19,6 @@ const DRIVER = { name: '马长顺', phone: '19900000071' };
 const NEW_ARRIVAL_NAME = '高明远';
 const PLATE = '溪A·0012';
 
-test.use({ hasOwnServer: true });
-
 async function signInOnNewPhone(browser: Browser, server: TestServer, { phone }: { phone: string }) {
   const page = await browser.newPage();
   await openPreview(page, server);

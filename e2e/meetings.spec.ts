@@ -96,89 +96,85 @@ test('a full stop separates an edited body from the reply hint', async ({ page, 
   await expect(getVisibleText(page, '【合署】请准时到会。参加请回复1，请假回复2。')).toBeVisible();
 });
 
-test.describe('on a new installation', () => {
-  test.use({ hasOwnServer: true });
+test('acceptance 5: 80 characters to 10 invitees are 2 segments and cost 1.20', async ({ page, server, openApp }) => {
+  const department = await server.createDepartment();
+  for (let index = 0; index < 10; index++) {
+    await server.createPerson({ departmentId: department.id });
+  }
+  await openApp(server.admin);
+  await fillMeetingForm(page, { title: '安全生产部署会', place: '第一会议室' });
+  await pressButton(page, '选择人员或部门');
+  await page.getByRole('checkbox', { name: `选择${department.name}` }).click();
+  await pressButton(page, '确定（10 人）');
+  await pressButton(page, '下一步：预览短信');
 
-  test('acceptance 5: 80 characters to 10 invitees are 2 segments and cost 1.20', async ({ page, server, openApp }) => {
-    const department = await server.createDepartment();
-    for (let index = 0; index < 10; index++) {
-      await server.createPerson({ departmentId: department.id });
-    }
-    await openApp(server.admin);
-    await fillMeetingForm(page, { title: '安全生产部署会', place: '第一会议室' });
-    await pressButton(page, '选择人员或部门');
-    await page.getByRole('checkbox', { name: `选择${department.name}` }).click();
-    await pressButton(page, '确定（10 人）');
-    await pressButton(page, '下一步：预览短信');
+  await pressButton(page, '修改');
+  await page.getByRole('textbox', { name: '短信正文' }).fill(buildSmsBody(80));
+  await pressButton(page, '保存');
 
-    await pressButton(page, '修改');
-    await page.getByRole('textbox', { name: '短信正文' }).fill(buildSmsBody(80));
-    await pressButton(page, '保存');
+  await expect(page.getByRole('group', { name: '短信字数 80' })).toBeVisible();
+  await expect(page.getByRole('group', { name: '每人计费 2' })).toBeVisible();
+  await expect(page.getByRole('button', { name: '确认发送 · ¥1.20' })).toBeVisible();
+});
 
-    await expect(page.getByRole('group', { name: '短信字数 80' })).toBeVisible();
-    await expect(page.getByRole('group', { name: '每人计费 2' })).toBeVisible();
-    await expect(page.getByRole('button', { name: '确认发送 · ¥1.20' })).toBeVisible();
-  });
-
-  test('acceptance 8: Resend excludes and names an invitee with 3 sends', async ({ page, server, openApp }) => {
-    const limitedInvitee = await server.createPerson();
-    const addedInvitee = await server.createPerson();
-    const meeting = await sendMeeting(server, [limitedInvitee]);
-    for (let resendCount = 0; resendCount < 2; resendCount++) {
-      await server.advanceClock(61);
-      await server.admin.api.post(`/meetings/${meeting.id}/resend`);
-      await waitForOutbox(server, meeting.id);
-    }
-    await server.admin.api.post(`/meetings/${meeting.id}/invitees`, { personIds: [addedInvitee.id] });
-    await waitForOutbox(server, meeting.id);
+test('acceptance 8: Resend excludes and names an invitee with 3 sends', async ({ page, server, openApp }) => {
+  const limitedInvitee = await server.createPerson();
+  const addedInvitee = await server.createPerson();
+  const meeting = await sendMeeting(server, [limitedInvitee]);
+  for (let resendCount = 0; resendCount < 2; resendCount++) {
     await server.advanceClock(61);
-    await openApp(server.admin);
-    await openTally(page, meeting.title);
+    await server.admin.api.post(`/meetings/${meeting.id}/resend`);
+    await waitForOutbox(server, meeting.id);
+  }
+  await server.admin.api.post(`/meetings/${meeting.id}/invitees`, { personIds: [addedInvitee.id] });
+  await waitForOutbox(server, meeting.id);
+  await server.advanceClock(61);
+  await openApp(server.admin);
+  await openTally(page, meeting.title);
 
-    await pressButton(page, '重发给未确认人员');
-    await pressButton(page, '重发');
+  await pressButton(page, '重发给未确认人员');
+  await pressButton(page, '重发');
 
-    await expect(getVisibleText(page, `已重发 1 人；${limitedInvitee.name}已达 3 次上限`)).toBeVisible();
-    await expect.poll(() => server.getSmsTexts(addedInvitee.phone)).toHaveLength(2);
-    expect(await server.getSmsTexts(limitedInvitee.phone)).toHaveLength(3);
-  });
+  await expect(getVisibleText(page, `已重发 1 人；${limitedInvitee.name}已达 3 次上限`)).toBeVisible();
+  await expect.poll(() => server.getSmsTexts(addedInvitee.phone)).toHaveLength(2);
+  expect(await server.getSmsTexts(limitedInvitee.phone)).toHaveLength(3);
+});
 
-  test('the tally says that notices wait for an unreachable gateway', async ({ page, server, openApp }) => {
-    const meeting = await createDraft(server, [await server.createPerson()]);
-    await server.api.put('/dev/sms/behavior', { isUnreachable: true });
+test('the tally says that notices wait for an unreachable gateway', async ({ page, server, openApp }) => {
+  const meeting = await createDraft(server, [await server.createPerson()]);
+  await server.api.put('/dev/sms/behavior', { isUnreachable: true });
+  await server.admin.api.post(`/meetings/${meeting.id}/send`);
+  await openApp(server.admin);
+
+  await openTally(page, meeting.title);
+
+  await expect(getVisibleText(page, /短信通道暂时不通/)).toBeVisible();
+});
+
+test('a 1,000-person tally mounts no more rows than a 100-person one', async ({ page, server, openApp }) => {
+  const rows = Array.from({ length: 1000 }, (_, index) => ({
+    rowNumber: index + 1,
+    action: 'add',
+    name: `职员${index}`,
+    phone: server.generatePhone(),
+    departmentPath: ['县直单位'],
+  }));
+  await server.admin.api.post('/people/import', { rows });
+  const { people } = (await server.admin.api.get('/directory')).data;
+
+  async function countMountedRows(inviteeCount: number) {
+    const meeting = await createDraft(server, people.slice(0, inviteeCount));
     await server.admin.api.post(`/meetings/${meeting.id}/send`);
     await openApp(server.admin);
-
     await openTally(page, meeting.title);
+    // The list has finished measuring its rows by the time of the next refresh.
+    await page.waitForResponse(/\/tally$/);
+    return page.getByRole('button', { name: /^呼叫/ }).count();
+  }
 
-    await expect(getVisibleText(page, /短信通道暂时不通/)).toBeVisible();
-  });
+  const smallRowCount = await countMountedRows(100);
+  const largeRowCount = await countMountedRows(1000);
 
-  test('a 1,000-person tally mounts no more rows than a 100-person one', async ({ page, server, openApp }) => {
-    const rows = Array.from({ length: 1000 }, (_, index) => ({
-      rowNumber: index + 1,
-      action: 'add',
-      name: `职员${index}`,
-      phone: server.generatePhone(),
-      departmentPath: ['县直单位'],
-    }));
-    await server.admin.api.post('/people/import', { rows });
-    const { people } = (await server.admin.api.get('/directory')).data;
-
-    async function countMountedRows(inviteeCount: number) {
-      const meeting = await createDraft(server, people.slice(0, inviteeCount));
-      await server.admin.api.post(`/meetings/${meeting.id}/send`);
-      await openApp(server.admin);
-      await openTally(page, meeting.title);
-      // The list has finished measuring its rows by the time of the next refresh.
-      await page.waitForResponse(/\/tally$/);
-      return page.getByRole('button', { name: /^呼叫/ }).count();
-    }
-
-    const smallRowCount = await countMountedRows(100);
-    const largeRowCount = await countMountedRows(1000);
-
-    expect(largeRowCount).toBeGreaterThan(0);
-    expect(largeRowCount).toBeLessThanOrEqual(smallRowCount);
-  });
+  expect(largeRowCount).toBeGreaterThan(0);
+  expect(largeRowCount).toBeLessThanOrEqual(smallRowCount);
 });

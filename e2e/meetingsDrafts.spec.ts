@@ -102,27 +102,23 @@ test.describe('editing a draft with an edited SMS body', () => {
   });
 });
 
-test.describe('on a new installation', () => {
-  test.use({ hasOwnServer: true });
+test('going back from the first preview shows the saved draft', async ({ page, server, openApp }) => {
+  await openApp(server.admin);
+  await fillMeetingForm(page, { title: '防汛调度会', place: '大礼堂' });
+  await pressButton(page, '下一步：预览短信');
 
-  test('going back from the first preview shows the saved draft', async ({ page, server, openApp }) => {
-    await openApp(server.admin);
-    await fillMeetingForm(page, { title: '防汛调度会', place: '大礼堂' });
-    await pressButton(page, '下一步：预览短信');
+  await pressButton(page, '返回');
 
-    await pressButton(page, '返回');
+  await expect(page.getByRole('button', { name: /防汛调度会.*草稿/ })).toBeVisible();
+});
 
-    await expect(page.getByRole('button', { name: /防汛调度会.*草稿/ })).toBeVisible();
-  });
+test('a deleted draft leaves the list', async ({ page, server, openApp }) => {
+  const meeting = await createDraft(server, []);
+  await openApp(server.admin);
+  await openDraft(page, meeting.title);
 
-  test('a deleted draft leaves the list', async ({ page, server, openApp }) => {
-    const meeting = await createDraft(server, []);
-    await openApp(server.admin);
-    await openDraft(page, meeting.title);
+  await pressButton(page, '删除草稿');
+  await pressButton(page, '删除');
 
-    await pressButton(page, '删除草稿');
-    await pressButton(page, '删除');
-
-    await expect(getVisibleText(page, '您还没有发起过会议')).toBeVisible();
-  });
+  await expect(getVisibleText(page, '您还没有发起过会议')).toBeVisible();
 });

@@ -6,7 +6,7 @@ import type { TestServer } from './support/testServer';
 
 const TITLE = '防汛紧急调度会';
 
-test.use({ hasOwnServer: true, permissions: ['clipboard-read', 'clipboard-write'] });
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
 /** Create 60 unit heads, named by how they respond, and one clerk. */
 async function createUnitHeads(server: TestServer) {

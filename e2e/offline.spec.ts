@@ -125,19 +125,15 @@ test.describe('after a restart without a connection', () => {
     expect(await scanAtReader(getReaderUrl(server, door), await decodePassCode(page))).toBe('allowed');
   });
 
-  test.describe('in a new installation', () => {
-    test.use({ hasOwnServer: true });
+  test('the menus are shown', async ({ page, server, openApp }) => {
+    await publishLunch(await server.createAccount({ roles: ['affairsManager'] }));
+    await openApp(account);
+    await waitForStoredQuery(page, 'listMenus');
 
-    test('the menus are shown', async ({ page, server, openApp }) => {
-      await publishLunch(await server.createAccount({ roles: ['affairsManager'] }));
-      await openApp(account);
-      await waitForStoredQuery(page, 'listMenus');
+    await restartOffline(page);
+    await pressButton(page, /^食堂订餐/);
 
-      await restartOffline(page);
-      await pressButton(page, /^食堂订餐/);
-
-      await expect(getVisibleText(page, '红烧排骨、清炒菜心')).toBeVisible();
-    });
+    await expect(getVisibleText(page, '红烧排骨、清炒菜心')).toBeVisible();
   });
 
   test('a queued answer is listed under Me and sent on reconnect', async ({ page, server, openApp }) => {
@@ -235,29 +231,25 @@ test('a rejected answer to a cancelled meeting can only be deleted', async ({ pa
   await expect(page.getByRole('button', { name: /重试|重新答复|删除/ })).toHaveText(['删除']);
 });
 
-test.describe('in a new installation', () => {
-  test.use({ hasOwnServer: true });
+test('Retry books a rejected meal after its cutoff is postponed', async ({ page, server, openApp }) => {
+  const manager = await server.createAccount({ roles: ['affairsManager'] });
+  const menu = await publishLunch(manager);
+  await openApp(account);
+  await pressButton(page, /^食堂订餐/);
+  await getVisibleText(page, '红烧排骨、清炒菜心').waitFor();
+  await disconnect(page);
+  await pressButton(page, /^订餐：/);
+  await pressButton(page, '返回');
+  await openActionQueue(page);
+  await manager.api.patch(`/menus/${menu.id}`, { cutoffAt: getFutureInstant(-1) });
+  await reconnect(page);
+  await getVisibleText(page, '未能提交').waitFor();
+  await manager.api.patch(`/menus/${menu.id}`, { cutoffAt: menu.cutoffAt });
 
-  test('Retry books a rejected meal after its cutoff is postponed', async ({ page, server, openApp }) => {
-    const manager = await server.createAccount({ roles: ['affairsManager'] });
-    const menu = await publishLunch(manager);
-    await openApp(account);
-    await pressButton(page, /^食堂订餐/);
-    await getVisibleText(page, '红烧排骨、清炒菜心').waitFor();
-    await disconnect(page);
-    await pressButton(page, /^订餐：/);
-    await pressButton(page, '返回');
-    await openActionQueue(page);
-    await manager.api.patch(`/menus/${menu.id}`, { cutoffAt: getFutureInstant(-1) });
-    await reconnect(page);
-    await getVisibleText(page, '未能提交').waitFor();
-    await manager.api.patch(`/menus/${menu.id}`, { cutoffAt: menu.cutoffAt });
+  await pressButton(page, '重试');
 
-    await pressButton(page, '重试');
-
-    await expect(getVisibleText(page, '没有待同步的操作')).toBeVisible();
-    expect(await getLunchCount(manager, menu.date)).toBe(1);
-  });
+  await expect(getVisibleText(page, '没有待同步的操作')).toBeVisible();
+  expect(await getLunchCount(manager, menu.date)).toBe(1);
 });
 
 test('a rejection is announced on any screen and counted on the Me tab', async ({ page, server, openApp }) => {

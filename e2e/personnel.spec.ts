@@ -125,8 +125,6 @@ test.describe('roster import', () => {
 });
 
 test.describe('devices', () => {
-  test.use({ hasOwnServer: true });
-
   test('a person signs out their other device', async ({ page, server, openApp }) => {
     const lostDevice = await server.createAccount();
     await server.advanceClock(60);

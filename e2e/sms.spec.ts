@@ -4,9 +4,6 @@ import { getVisibleText, pressButton } from './support/preview';
 import { getSmsSummary } from './support/sms';
 import type { TestServer } from './support/testServer';
 
-// Usage, settings and the gateway's state belong to the whole agency.
-test.use({ hasOwnServer: true });
-
 /** Send a two-segment notice to one new person, and return their number. */
 async function sendNotice(server: TestServer) {
   const invitee = await server.createPerson();

@@ -56,36 +56,32 @@ test('fewer seats than a reservation needs are reported in their field', async (
   await expect(page.getByLabel('乘客座位数')).toBeFocused();
 });
 
-test.describe('in a new installation', () => {
-  test.use({ hasOwnServer: true });
+test('the manager adds a vehicle and a driver from the first request, then approves it', async ({
+  page,
+  openApp,
+  server,
+  scenario,
+}) => {
+  const driver = await server.createPerson();
+  const request = await scenario.createRequest();
+  await openApp(scenario.manager);
+  await openRequest(page, '用车审批 1 件待审批', request);
 
-  test('the manager adds a vehicle and a driver from the first request, then approves it', async ({
-    page,
-    openApp,
-    server,
-    scenario,
-  }) => {
-    const driver = await server.createPerson();
-    const request = await scenario.createRequest();
-    await openApp(scenario.manager);
-    await openRequest(page, '用车审批 1 件待审批', request);
+  await addVehicle(page, '溪A·0012');
+  await pressButton(page, '添加驾驶员');
+  await pickPerson(page, driver.name);
+  await selectAssignment(page, { plate: '溪A·0012', driver });
+  await pressButton(page, '同意并派车');
 
-    await addVehicle(page, '溪A·0012');
-    await pressButton(page, '添加驾驶员');
-    await pickPerson(page, driver.name);
-    await selectAssignment(page, { plate: '溪A·0012', driver });
-    await pressButton(page, '同意并派车');
+  await expect(getVisibleText(page, '没有待审批的申请')).toBeVisible();
+});
 
-    await expect(getVisibleText(page, '没有待审批的申请')).toBeVisible();
-  });
+test('the manager adds the first vehicle without leaving the calendar', async ({ page, openApp, scenario }) => {
+  await openApp(scenario.manager);
+  await pressButton(page, /^车辆日历/);
 
-  test('the manager adds the first vehicle without leaving the calendar', async ({ page, openApp, scenario }) => {
-    await openApp(scenario.manager);
-    await pressButton(page, /^车辆日历/);
+  await addVehicle(page, '溪A·0012');
 
-    await addVehicle(page, '溪A·0012');
-
-    await expect(getVisibleText(page, '溪A·0012')).toBeVisible();
-    await expect(page.getByRole('heading', { name: '车辆日历' })).toBeVisible();
-  });
+  await expect(getVisibleText(page, '溪A·0012')).toBeVisible();
+  await expect(page.getByRole('heading', { name: '车辆日历' })).toBeVisible();
 });

@@ -88,8 +88,6 @@ test('the call button dials the driver', async ({ page, openApp, scenario }) => 
 });
 
 test.describe('as time passes', () => {
-  test.use({ hasOwnServer: true });
-
   test('a request that ended without review is closed, and can be repeated', async ({
     page,
     server,

@@ -49,7 +49,7 @@ test('entry log', async ({ page, openDemo, captureScreen, captureQueryStates }) 
 });
 
 test.describe('in a new installation', () => {
-  test.use({ hasOwnServer: true });
+  test.use({ hasDemoData: false });
 
   test('door access', async ({ page, server, openApp, captureScreen }) => {
     await openApp(await server.createAccount({ roles: ['affairsManager'] }));

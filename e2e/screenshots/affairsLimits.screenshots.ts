@@ -10,7 +10,7 @@ import type { Account } from '../support/testServer';
 import { matchStart, t } from '../support/translations';
 import { getStartedPeriod } from '../support/vehicles';
 
-test.use({ hasOwnServer: true });
+test.use({ hasDemoData: false });
 
 let manager: Account;
 

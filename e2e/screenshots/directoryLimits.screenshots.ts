@@ -13,7 +13,7 @@ const LONG_NAME = ''.padEnd(limits.name, '阿卜杜热合曼·买买提');
 const LONG_TITLE = ''.padEnd(limits.title, '党组副书记、常务副主任兼');
 const LONG_DEPARTMENT_NAME = ''.padEnd(maxLengths.DepartmentCreate.name, '全面深化改革和优化营商环境委员会办公室');
 
-test.use({ hasOwnServer: true });
+test.use({ hasDemoData: false });
 
 async function createLongTextAdmin(server: TestServer) {
   const parent = await server.createDepartment(LONG_DEPARTMENT_NAME);

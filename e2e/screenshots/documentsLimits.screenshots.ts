@@ -18,7 +18,7 @@ const FILE = { ...IMAGE_FILE, name: `${FIELDS.title.repeat(2)}.png` };
 let sender: Account;
 let signer: Account;
 
-test.use({ hasOwnServer: true });
+test.use({ hasDemoData: false });
 
 test.beforeEach(async ({ server }) => {
   sender = await server.createAccount({ name: '阿卜杜热合曼'.repeat(5), title: JOB_TITLE });

@@ -24,7 +24,7 @@ test('a file that cannot be displayed', async ({ page, openDemo, captureScreen }
 });
 
 test.describe('in a new installation', () => {
-  test.use({ hasOwnServer: true });
+  test.use({ hasDemoData: false });
 
   test('an empty inbox and the first reassignment', async ({ page, server, openApp, captureScreen }) => {
     await openApp(server.admin);

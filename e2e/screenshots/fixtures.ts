@@ -4,7 +4,7 @@ import { dismissToast, stopToastTimer, trackToastTimer } from './toastTimer';
 import { expect, test as base } from '../support/fixtures';
 import { disconnect, reconnect } from '../support/offline';
 import { getVisibleText, openPreview } from '../support/preview';
-import { startTestServer, type Account, type TestServer } from '../support/testServer';
+import type { Account } from '../support/testServer';
 import { t } from '../support/translations';
 
 const API_URL_PATTERN = /^http:\/\/127\.0\.0\.1:/;
@@ -34,19 +34,10 @@ interface ScreenshotFixtures {
   captureQueryStates: (name: string) => Promise<void>;
 }
 
-const accountsByPhone = new Map<string, Account>();
-
-export const test = base.extend<ScreenshotFixtures, { sharedServer: TestServer }>({
-  // The demo agency. A test with `hasOwnServer` starts from an empty installation instead.
-  sharedServer: [
-    async ({}, provide) => {
-      const server = await startTestServer({ hasDemoData: true });
-      await provide(server);
-      await server.stopServer();
-    },
-    { scope: 'worker' },
-  ],
+export const test = base.extend<ScreenshotFixtures>({
+  hasDemoData: true,
   openDemo: async ({ page, server }, provide) => {
+    const accountsByPhone = new Map<string, Account>();
     async function getAccount(phone: string) {
       accountsByPhone.set(phone, accountsByPhone.get(phone) ?? (await server.signIn(phone)));
       return accountsByPhone.get(phone);

@@ -24,7 +24,7 @@ for (const role of ['officeAdmin', 'affairsManager'] as const) {
 }
 
 test.describe('in a new installation', () => {
-  test.use({ hasOwnServer: true });
+  test.use({ hasDemoData: false });
 
   test('first run', async ({ page, server, openApp, captureScreen }) => {
     await openApp(server.admin);

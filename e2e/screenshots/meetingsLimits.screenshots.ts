@@ -14,7 +14,7 @@ const LONGEST_FIELDS = {
   smsBody: buildSmsBody(MeetingFields.smsBody),
 };
 
-test.use({ hasOwnServer: true });
+test.use({ hasDemoData: false });
 
 async function createLongestMeeting(server: TestServer) {
   const department = await server.createDepartment(''.padEnd(DepartmentCreate.name, '住房和城乡建设局'));

@@ -66,7 +66,7 @@ test('queued actions', async ({ page, server, openDemo, captureScreen }) => {
 });
 
 test.describe('with the longest texts', () => {
-  test.use({ hasOwnServer: true });
+  test.use({ hasDemoData: false });
 
   test('a notification and a queued routing', async ({ page, server, openApp, captureScreen }) => {
     const title = ''.padEnd(maxLengths.DocumentCreate.title, '关于进一步做好岁末年初安全生产工作的通知');

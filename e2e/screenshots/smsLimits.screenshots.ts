@@ -10,7 +10,7 @@ import { matchStart, t } from '../support/translations';
 
 const { AgencySettingsUpdate, MeetingFields } = maxLengths;
 
-test.use({ hasOwnServer: true });
+test.use({ hasDemoData: false });
 
 test('the longest settings and meeting title', async ({ page, server, openApp, captureScreen }) => {
   await server.admin.api.patch('/agency/settings', {

@@ -121,7 +121,7 @@ test('assignments of a driver', async ({ page, openDemo, captureScreen, captureQ
 });
 
 test.describe('in a new installation', () => {
-  test.use({ hasOwnServer: true });
+  test.use({ hasDemoData: false });
 
   // The demo agency has a request in progress only during office hours.
   test('first vehicle and its request in progress', async ({ page, server, openApp, captureScreen }) => {

@@ -8,18 +8,19 @@ import { startTestServer, type Account, type TestServer } from './testServer';
 interface TestFixtures {
   /** Open the app, signed in as `account` or signed out. */
   openApp: (account?: Account) => Promise<void>;
-  /** The worker's shared server. With `test.use({ hasOwnServer: true })`, a new installation whose clock may move. */
+  /** The worker's server, reset for this test. */
   server: TestServer;
-  hasOwnServer: boolean;
+  /** Whether `server` holds the demo agency instead of a new installation. */
+  hasDemoData: boolean;
 }
 
-export const test = base.extend<TestFixtures, { sharedServer: TestServer }>({
-  hasOwnServer: [false, { option: true }],
+export const test = base.extend<TestFixtures, { workerServer: TestServer }>({
+  hasDemoData: [false, { option: true }],
   page: async ({ page, locale }, provide) => {
     await i18n.changeLanguage(locale);
     await provide(page);
   },
-  sharedServer: [
+  workerServer: [
     async ({}, provide) => {
       const server = await startTestServer();
       await provide(server);
@@ -27,10 +28,9 @@ export const test = base.extend<TestFixtures, { sharedServer: TestServer }>({
     },
     { scope: 'worker' },
   ],
-  server: async ({ sharedServer, hasOwnServer }, provide) => {
-    const ownServer = hasOwnServer ? await startTestServer() : null;
-    await provide(ownServer ?? sharedServer);
-    await ownServer?.stopServer();
+  server: async ({ workerServer, hasDemoData }, provide) => {
+    await workerServer.resetServer({ hasDemoData });
+    await provide(workerServer);
   },
   openApp: async ({ page, server }, provide) => {
     const pageErrors: Error[] = [];

@@ -10,19 +10,15 @@ import { matchStart, t } from './translations';
 
 const SIGNATURE_AND_REPLY_HINT = '【合署】参加请回复1，请假回复2。';
 
-let meetingCount = 0;
-
 /** Return a body that makes the whole SMS `characterCount` characters long. */
 export function buildSmsBody(characterCount: number): string {
   return '。'.padStart(characterCount - SIGNATURE_AND_REPLY_HINT.length, '请携带汇报材料准时参会。');
 }
 
-/** Each meeting starts before the previous one, so that it is among the mounted rows of a shared server's list. */
 export async function createDraft(server: TestServer, people: { id: string }[], fields: Partial<MeetingFields> = {}) {
-  meetingCount += 1;
   const { data } = await server.admin.api.post<MeetingDetail>('/meetings', {
-    title: `第${meetingCount}次工作例会`,
-    startAt: getFutureInstant(24 - meetingCount / 4),
+    title: `第${server.generateSequenceNumber()}次工作例会`,
+    startAt: getFutureInstant(23),
     place: '第一会议室',
     content: '请携带汇报材料',
     personIds: people.map((person) => person.id),

@@ -21,10 +21,9 @@ async function findFreePort(): Promise<number> {
   return port;
 }
 
-export async function startServerProcess({ hasDemoData = false } = {}): Promise<ServerProcess> {
+export async function startServerProcess(): Promise<ServerProcess> {
   const port = await findFreePort();
-  const serverArguments = ['-m', 'dev', '--port', String(port), '--temporary', ...(hasDemoData ? ['--seed'] : [])];
-  const child = spawn(PYTHON_PATH, serverArguments, {
+  const child = spawn(PYTHON_PATH, ['-m', 'dev', '--port', String(port), '--temporary'], {
     cwd: SERVER_DIRECTORY,
     // The server works in Beijing time whatever its machine's zone, so every test runs in another one.
     env: { ...process.env, TZ: 'Europe/London' },

@@ -19,8 +19,8 @@ export interface Account extends PersonResponse {
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** Start the real server on its own database, and return the functions with which tests arrange its data. */
-export async function startTestServer(options?: { hasDemoData: boolean }) {
-  const { url, stopServer } = await startServerProcess(options);
+export async function startTestServer() {
+  const { url, stopServer } = await startServerProcess();
   const api = createApiClient();
   let sequenceNumber = 0;
 
@@ -61,14 +61,25 @@ export async function startTestServer(options?: { hasDemoData: boolean }) {
     return { ...data.person, token: data.token, api: createApiClient(data.token) };
   }
 
-  const admin = await signIn(ADMIN_PHONE);
+  let admin = await signIn(ADMIN_PHONE);
+
+  /** Restore the clock and the SMS gateway, and replace the data with a new installation or the demo agency. */
+  async function resetServer(options: { hasDemoData: boolean }) {
+    await api.post('/dev/reset', options);
+    sequenceNumber = 0;
+    admin = await signIn(ADMIN_PHONE);
+  }
+
+  function generateSequenceNumber(): number {
+    return ++sequenceNumber;
+  }
 
   function generatePhone(): string {
-    return `1990002${String(++sequenceNumber).padStart(4, '0')}`;
+    return `1990002${String(generateSequenceNumber()).padStart(4, '0')}`;
   }
 
   async function createDepartment(
-    name = `第${++sequenceNumber}科`,
+    name = `第${generateSequenceNumber()}科`,
     parentId?: string,
   ): Promise<{ id: string; name: string }> {
     return (await admin.api.post('/departments', { name, parentId })).data;
@@ -84,11 +95,15 @@ export async function startTestServer(options?: { hasDemoData: boolean }) {
   return {
     url,
     api,
-    admin,
+    get admin() {
+      return admin;
+    },
+    resetServer,
     stopServer,
     getSmsTexts,
     receiveCode,
     signIn,
+    generateSequenceNumber,
     generatePhone,
     advanceClock: (seconds: number) => api.post('/dev/clock/advance', { seconds }),
     createDepartment,

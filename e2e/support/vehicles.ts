@@ -35,9 +35,8 @@ export async function createVehicleScenario(server: TestServer) {
     return { driver, plate, body: { vehicleId, driverId } };
   }
 
-  /** The destination is unique, because a manager's lists include the requests of other tests. */
   async function createRequest(fields?: Partial<VehicleRequestCreate>): Promise<{ id: string; destination: string }> {
-    const destination = `石桥镇${server.generatePhone().slice(-4)}号`;
+    const destination = `石桥镇${server.generateSequenceNumber()}号`;
     const defaults = { ...getFuturePeriod('09:00', '11:00'), destination, passengers: 3, purpose: '安全生产检查' };
     return (await requester.api.post('/vehicle-requests', { ...defaults, ...fields })).data;
   }

@@ -15,3 +15,6 @@ class AdjustableClock:
 
     def advance_time(self, duration: timedelta) -> None:
         self._offset += duration
+
+    def reset_offset(self) -> None:
+        self._offset = timedelta()

@@ -1,5 +1,6 @@
 """Creation of development and test databases on a running PostgreSQL server."""
 
+import shutil
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
@@ -16,7 +17,7 @@ from heshu.migrations.runner import migrate_database
 
 def prepare_storage(settings: Settings) -> None:
     """Create the database and the files directory if they are absent, and migrate the database."""
-    database_name = str(make_url(settings.database_url).database)
+    database_name = _get_database_name(settings)
     with _connect_to_server(settings.database_url) as connection:
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [database_name]).fetchone():
             statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
@@ -38,9 +39,27 @@ def create_temporary_storage(settings: Settings) -> Iterator[Settings]:
             prepare_storage(temporary_settings)
             yield temporary_settings
         finally:
-            with _connect_to_server(database_url) as connection:
-                statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
-                connection.execute(statement.format(sql.Identifier(database_name)))
+            _drop_database(temporary_settings)
+
+
+def replace_storage(settings: Settings, *, template: Settings) -> None:
+    """Replace the database and the files directory with copies of those of `template`, which must be unconnected."""
+    _drop_database(settings)
+    with _connect_to_server(settings.database_url) as connection:
+        names = sql.Identifier(_get_database_name(settings)), sql.Identifier(_get_database_name(template))
+        connection.execute(sql.SQL("CREATE DATABASE {} TEMPLATE {}").format(*names))
+    shutil.rmtree(settings.files_directory)
+    shutil.copytree(template.files_directory, settings.files_directory)
+
+
+def _drop_database(settings: Settings) -> None:
+    with _connect_to_server(settings.database_url) as connection:
+        statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
+        connection.execute(statement.format(sql.Identifier(_get_database_name(settings))))
+
+
+def _get_database_name(settings: Settings) -> str:
+    return str(make_url(settings.database_url).database)
 
 
 def _connect_to_server(database_url: str) -> psycopg.Connection:

@@ -25,6 +25,12 @@ class FakeSmsGateway:
         self.is_unreachable = False
         self._window = SendWindow(DEFAULT_SMS_WINDOW_SIZE)
 
+    def reset_state(self) -> None:
+        self.messages = []
+        self.failing_phones = set()
+        self.delay_seconds = 0
+        self.is_unreachable = False
+
     def open_connection(self, callbacks: SmsCallbacks) -> AbstractAsyncContextManager[None]:
         return nullcontext()
 

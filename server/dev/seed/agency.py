@@ -1,5 +1,7 @@
 """Loading of every feature's demo data, in one transaction."""
 
+from sqlalchemy import select
+
 from dev.seed.access import seed_access
 from dev.seed.context import SeedContext
 from dev.seed.dining import seed_dining
@@ -12,8 +14,8 @@ from dev.settings import ADMIN_NAME, ADMIN_PHONE
 from heshu.core.clock import SystemClock
 from heshu.core.context import create_app_context
 from heshu.core.settings import Settings
+from heshu.directory.models import Person
 from heshu.directory.people import create_admin
-from heshu.directory.queries import find_person_by_phone
 
 LOGIN_NAMES_BY_ROLE = {
     "Leader": "陈致远",
@@ -24,12 +26,20 @@ LOGIN_NAMES_BY_ROLE = {
 }
 
 
+async def seed_initial_admin(settings: Settings) -> None:
+    """Create the administrator's test login if the directory is empty."""
+    app_context = create_app_context(settings, clock=SystemClock())
+    async with app_context.db_session_factory.begin() as db_session:
+        if not await db_session.scalar(select(Person.id).limit(1)):
+            await create_admin(db_session, name=ADMIN_NAME, phone=ADMIN_PHONE, now=app_context.clock.get_time())
+    await app_context.engine.dispose()
+
+
 async def seed_demo_agency(settings: Settings) -> None:
+    await seed_initial_admin(settings)
     app_context = create_app_context(settings, clock=SystemClock())
     async with app_context.db_session_factory.begin() as db_session:
         context = SeedContext(db_session, settings, app_context.clock.get_time())
-        if not await find_person_by_phone(db_session, ADMIN_PHONE):
-            await create_admin(db_session, name=ADMIN_NAME, phone=ADMIN_PHONE, now=context.now)
         for seed_feature in (seed_directory, seed_documents, seed_meetings, seed_vehicles, seed_dining, seed_access):
             await seed_feature(context)
         await seed_notifications(context)
