@@ -5,16 +5,18 @@ import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { getErrorMessage, isAccessDenied, isTransientError } from '@/services/api/errors';
 
 import { EmptyState } from './EmptyState';
-import { Skeleton } from './Skeleton';
+import { Skeleton, type SkeletonShape } from './Skeleton';
 
 interface QueryViewProps<Data> {
   query: { data: Data | undefined; error: unknown; isPaused: boolean; refetch: () => unknown };
+  skeleton?: SkeletonShape;
   children: (data: Data) => ReactNode;
 }
 
 /** Render a query's loading, offline and error states, or its data. A transient failure keeps the data on screen. */
 export function QueryView<Data>({
   query: { data, error, isPaused, refetch },
+  skeleton,
   children,
 }: QueryViewProps<Data>): ReactElement {
   const { t } = useTranslation();
@@ -54,5 +56,5 @@ export function QueryView<Data>({
       />
     );
   }
-  return <Skeleton />;
+  return <Skeleton shape={skeleton} />;
 }
