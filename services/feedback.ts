@@ -12,6 +12,8 @@ export interface ConfirmationOptions {
   title: string;
   /** Names the consequence. */
   message: string;
+  /** The text that the action sends, shown in a bubble under `message`. */
+  quotedText?: string;
   confirmLabel: string;
   /** Defaults to "Cancel". Null leaves only the confirm button. */
   cancelLabel?: string | null;

@@ -1,26 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Card, IconText, Row, TextButton, Typography } from '@/components/ui';
-import { radii, spacing } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { Card, IconText, MessageBubble, Row, TextButton, Typography } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import type { SmsPreview } from '@/services/api/generated';
 
 export function SmsTextCard({ preview, onEdit }: { preview: SmsPreview; onEdit: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
     <Card style={styles.card}>
       <Row isJustified>
         <Typography variant="bodyStrong">{t('meetings.preview.smsHeading')}</Typography>
         <TextButton icon="create-outline" label={t('meetings.preview.editBody')} onPress={onEdit} />
       </Row>
-      <View style={[styles.bubble, { backgroundColor: colors.primaryContainer }]}>
-        <Typography selectable style={styles.smsText}>
-          {preview.smsText}
-        </Typography>
-      </View>
+      <MessageBubble text={preview.smsText} style={styles.bubble} />
       <Typography variant="caption" color="textSecondary">
         {t('meetings.preview.segmentRule')}
       </Typography>
@@ -35,12 +29,5 @@ export function SmsTextCard({ preview, onEdit }: { preview: SmsPreview; onEdit: 
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xxs, paddingTop: spacing.xs, paddingBottom: spacing.lg },
-  bubble: {
-    marginRight: spacing.xl,
-    marginBottom: spacing.sm,
-    padding: spacing.lg,
-    borderRadius: radii.card,
-    borderBottomLeftRadius: spacing.xs,
-  },
-  smsText: { lineHeight: 26 },
+  bubble: { marginRight: spacing.xl, marginBottom: spacing.sm },
 });

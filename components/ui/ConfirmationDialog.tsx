@@ -8,12 +8,14 @@ import type { Confirmation } from '@/services/feedback';
 
 import { Button } from './Button';
 import { Card } from './Card';
+import { MessageBubble } from './MessageBubble';
 import { Row } from './Row';
 import { Typography } from './Typography';
 
 export function ConfirmationDialog({
   title,
   message,
+  quotedText,
   confirmLabel,
   cancelLabel,
   isDestructive,
@@ -46,6 +48,7 @@ export function ConfirmationDialog({
           <Typography variant="controlLabel" color="textSecondary" isCentered selectable>
             {message}
           </Typography>
+          {quotedText !== undefined && <MessageBubble text={quotedText} style={styles.quotedText} />}
         </ScrollView>
         <Row gap={spacing.lg} style={styles.buttons}>
           {cancelLabel !== null && (
@@ -77,6 +80,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.bottomSheet,
   },
   message: { flexGrow: 0, marginBottom: spacing.lg },
+  quotedText: { marginTop: spacing.lg },
   // Each button takes half of the row. With a longer label they stack, the confirm button on top.
   buttons: { flexWrap: 'wrap-reverse' },
   button: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },

@@ -31,6 +31,7 @@ export * from './IntegerFormField';
 export * from './ListCard';
 export * from './ListCardSegment';
 export * from './ListRow';
+export * from './MessageBubble';
 export * from './ModalScreen';
 export * from './OptionRow';
 export * from './OptionSheet';
