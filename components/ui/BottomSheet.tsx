@@ -4,7 +4,7 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, spacing } from '@/constants/theme';
+import { radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 import { IconButton } from './IconButton';
@@ -22,19 +22,19 @@ interface BottomSheetProps {
   children: ReactNode;
 }
 
-/** Open while it is mounted. */
+/** Open while it is mounted. At its full height it ends under the screen's title bar, where its toasts appear. */
 export function BottomSheet({ title, onClose, hasRows, footer, children }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <ModalLayer label={title} onClose={onClose}>
+    <ModalLayer label={title} toastPosition="top" onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
         <Pressable
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
-          style={[styles.fill, { minHeight: top + spacing.xxl }]}
+          style={[styles.fill, { minHeight: top + sizes.header + spacing.md }]}
         />
         <View style={[styles.sheet, { paddingBottom: bottom + spacing.lg, backgroundColor: colors.surface }]}>
           <Row isJustified style={styles.header}>

@@ -6,15 +6,20 @@ import { createStore, useStore } from 'zustand';
 import { feedbackStore } from '@/services/feedback';
 
 import { ConfirmationDialog } from './ConfirmationDialog';
-import { Toast } from './Toast';
+import { Toast, type ToastPosition } from './Toast';
 
 const mountedHostStore = createStore<{ hostIds: string[] }>(() => ({ hostIds: [] }));
+
+interface FeedbackHostProps {
+  toastPosition?: ToastPosition;
+  children: ReactNode;
+}
 
 /**
  * The root view of the app and of each native modal. A modal covers everything outside it,
  * so the most recently mounted host renders the toast and the confirmation dialog.
  */
-export function FeedbackHost({ children }: { children: ReactNode }): ReactElement {
+export function FeedbackHost({ toastPosition = 'bottom', children }: FeedbackHostProps): ReactElement {
   const hostId = useId();
   const isTopmost = useStore(mountedHostStore, ({ hostIds }) => hostIds.at(-1) === hostId);
   const { toast, confirmation } = useStore(feedbackStore);
@@ -30,7 +35,7 @@ export function FeedbackHost({ children }: { children: ReactNode }): ReactElemen
         {children}
       </View>
       {isTopmost && confirmation && <ConfirmationDialog {...confirmation} />}
-      {isTopmost && toast && <Toast toast={toast} />}
+      {isTopmost && toast && <Toast toast={toast} position={toastPosition} />}
     </GestureHandlerRootView>
   );
 }

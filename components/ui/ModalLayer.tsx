@@ -6,15 +6,17 @@ import { useTheme } from '@/hooks/useTheme';
 import { feedbackStore } from '@/services/feedback';
 
 import { FeedbackHost } from './FeedbackHost';
+import type { ToastPosition } from './Toast';
 
 interface ModalLayerProps {
   label: string;
+  toastPosition?: ToastPosition;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A native modal whose content slides up over a dimmed backdrop. It is open while it is mounted. */
-export function ModalLayer({ label, onClose, children }: ModalLayerProps): ReactElement {
+export function ModalLayer({ label, toastPosition, onClose, children }: ModalLayerProps): ReactElement {
   const { colors } = useTheme();
   const offset = useSharedValue(useWindowDimensions().height / 2);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -41,7 +43,7 @@ export function ModalLayer({ label, onClose, children }: ModalLayerProps): React
       navigationBarTranslucent
       onRequestClose={closeTopmostLayer}
     >
-      <FeedbackHost>
+      <FeedbackHost toastPosition={toastPosition}>
         <View style={[styles.fill, { backgroundColor: colors.overlay }]}>
           <Animated.View style={[styles.fill, slideStyle]}>{children}</Animated.View>
         </View>

@@ -1,8 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, shadows, sizes, spacing } from '@/constants/theme';
+import { radii, shadows, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { hideToast, type ToastMessage } from '@/services/feedback';
 
@@ -16,9 +17,16 @@ const appearances = {
   error: { icon: 'alert-circle', durationMs: 5000 },
 } as const;
 
-export function Toast({ toast }: { toast: ToastMessage }): ReactElement {
+// Clears a tab bar with a floating button above it, and a bottom bar with a hint of two lines.
+const BOTTOM_OFFSET = 136;
+// The keyboard covers the tab bar and the floating button. Only a bottom bar sits on it.
+const KEYBOARD_OFFSET = 80;
+
+export type ToastPosition = 'top' | 'bottom';
+
+export function Toast({ toast, position }: { toast: ToastMessage; position: ToastPosition }): ReactElement {
   const { colors } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.text);
@@ -28,15 +36,23 @@ export function Toast({ toast }: { toast: ToastMessage }): ReactElement {
 
   const isError = toast.kind === 'error';
   const foreground = isError ? 'onPrimary' : 'surface';
-  return (
-    <View style={[styles.container, { top: top + sizes.header + spacing.md }]}>
-      <Row role="status" style={[styles.toast, { backgroundColor: isError ? colors.errorFill : colors.textPrimary }]}>
-        <Icon name={appearances[toast.kind].icon} color={foreground} />
-        <Typography variant="controlLabel" color={foreground}>
-          {toast.text}
-        </Typography>
-      </Row>
-    </View>
+  const content = (
+    <Row role="status" style={[styles.toast, { backgroundColor: isError ? colors.errorFill : colors.textPrimary }]}>
+      <Icon name={appearances[toast.kind].icon} color={foreground} />
+      <Typography variant="controlLabel" color={foreground}>
+        {toast.text}
+      </Typography>
+    </Row>
+  );
+  return position === 'top' ? (
+    <View style={[styles.container, { top: top + spacing.xs }]}>{content}</View>
+  ) : (
+    <KeyboardStickyView
+      offset={{ opened: bottom + BOTTOM_OFFSET - KEYBOARD_OFFSET }}
+      style={[styles.container, { bottom: bottom + BOTTOM_OFFSET }]}
+    >
+      {content}
+    </KeyboardStickyView>
   );
 }
 
