@@ -12,7 +12,7 @@ export interface DateFormatter {
   formatClockTime(input: DateInput): string;
   /** 15:00:42 */
   formatTimeWithSeconds(input: DateInput): string;
-  /** 1月11日, with the year when it is not the current one. */
+  /** 1月11日, or 2026/12/28 in another year */
   formatDay(input: DateInput): string;
   /** 2027年1月11日 */
   formatFullDay(input: DateInput): string;
@@ -44,7 +44,7 @@ export function createDateFormatter(t: TFunction, language: string): DateFormatt
     formatTimeWithSeconds: (input) => formatPattern(input, 'HH:mm:ss'),
     formatDay(input) {
       const isCurrentYear = formatPattern(input, 'yyyy') === formatPattern(Date.now(), 'yyyy');
-      return formatPattern(input, t(isCurrentYear ? 'dates.dayPattern' : 'dates.fullDayPattern'));
+      return formatPattern(input, t(isCurrentYear ? 'dates.dayPattern' : 'dates.otherYearDayPattern'));
     },
     formatFullDay: (input) => formatPattern(input, t('dates.fullDayPattern')),
     formatMonth: (input) => formatPattern(input, t('dates.monthPattern')),

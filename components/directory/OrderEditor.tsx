@@ -15,7 +15,7 @@ interface OrderEditorProps<Item> {
 }
 
 /** A screen that reorders `items` and saves their ids with `mutation`. */
-export function OrderEditor<Item extends { id: string }>({
+export function OrderEditor<Item extends { id: string; name: string }>({
   title,
   sectionTitle,
   items,
@@ -43,6 +43,7 @@ export function OrderEditor<Item extends { id: string }>({
             <ReorderableList
               items={orderedItems}
               keyExtractor={({ id }) => id}
+              getItemName={({ name }) => name}
               renderItem={(item, _index, handle) => renderRow(item, handle)}
               onReorder={(reorderedItems) => setEditedIds(reorderedItems.map(({ id }) => id))}
             />

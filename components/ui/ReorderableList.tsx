@@ -25,6 +25,8 @@ interface DragState {
 interface ReorderableListProps<Item> {
   items: readonly Item[];
   keyExtractor: (item: Item) => string;
+  /** Names the item in its handle's label and in the title of its menu. */
+  getItemName: (item: Item) => string;
   /** Put `handle` in the row's `actions`. */
   renderItem: (item: Item, index: number, handle: ReactElement) => ReactNode;
   onReorder: (items: Item[]) => void;
@@ -34,6 +36,7 @@ interface ReorderableListProps<Item> {
 export function ReorderableList<Item>({
   items,
   keyExtractor,
+  getItemName,
   renderItem,
   onReorder,
 }: ReorderableListProps<Item>): ReactElement {
@@ -55,6 +58,7 @@ export function ReorderableList<Item>({
       {items.map((item, index) => (
         <ReorderableRow
           key={keyExtractor(item)}
+          itemName={getItemName(item)}
           index={index}
           lastIndex={items.length - 1}
           dragState={dragState}
@@ -66,7 +70,8 @@ export function ReorderableList<Item>({
   );
 }
 
-interface RowPositionProps {
+interface MovableRowProps {
+  itemName: string;
   index: number;
   lastIndex: number;
   dragState: SharedValue<DragState | null>;
@@ -75,9 +80,9 @@ interface RowPositionProps {
 
 function ReorderableRow({
   renderContent,
-  ...positionProps
-}: RowPositionProps & { renderContent: (handle: ReactElement) => ReactNode }): ReactElement {
-  const { index, dragState } = positionProps;
+  ...rowProps
+}: MovableRowProps & { renderContent: (handle: ReactElement) => ReactNode }): ReactElement {
+  const { index, dragState } = rowProps;
   const { surface, primaryContainer } = useTheme().colors;
   const rowHeight = useSharedValue<number>(sizes.listRow);
   const animatedStyle = useAnimatedStyle(() => {
@@ -91,7 +96,7 @@ function ReorderableRow({
   return (
     <Animated.View style={animatedStyle} onLayout={({ nativeEvent }) => rowHeight.set(nativeEvent.layout.height)}>
       {index > 0 && <Divider inset={spacing.xl} />}
-      {renderContent(<DragHandle {...positionProps} rowHeight={rowHeight} />)}
+      {renderContent(<DragHandle {...rowProps} rowHeight={rowHeight} />)}
     </Animated.View>
   );
 }
@@ -106,12 +111,13 @@ function getRowShift(index: number, { sourceIndex, targetIndex, rowHeight }: Dra
 }
 
 function DragHandle({
+  itemName,
   index,
   lastIndex,
   dragState,
   rowHeight,
   onMove,
-}: RowPositionProps & { rowHeight: SharedValue<number> }): ReactElement {
+}: MovableRowProps & { rowHeight: SharedValue<number> }): ReactElement {
   const { t } = useTranslation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const panGesture = usePanGesture({
@@ -147,7 +153,7 @@ function DragHandle({
     isDisabled: targetIndex === index,
     onPress: () => onMove(targetIndex),
   }));
-  const label = t('common.reorder.handle', { position: index + 1 });
+  const label = t('common.reorder.handle', { name: itemName });
 
   return (
     <>

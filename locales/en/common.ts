@@ -49,7 +49,7 @@ export const common: Translation<typeof source.common> = {
   },
   reorder: {
     hint: 'Drag a handle, or tap it to choose a position',
-    handle: 'Move item {{position}}',
+    handle: 'Move {{name}}',
     moveToTop: 'Move to top',
     moveUp: 'Move up',
     moveDown: 'Move down',
@@ -75,7 +75,9 @@ export const dates: Translation<typeof source.dates> = {
   today: 'Today',
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',
-  dayPattern: 'MMM d',
+  // No-break spaces keep a day on one line.
+  dayPattern: 'MMM\u00a0d',
+  otherYearDayPattern: 'MMM\u00a0d,\u00a0yyyy',
   fullDayPattern: 'MMM d, yyyy',
   monthPattern: 'MMMM yyyy',
   dayWithWeekday: '{{weekday}}, {{day}}',

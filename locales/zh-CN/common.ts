@@ -47,7 +47,7 @@ export const common = {
   },
   reorder: {
     hint: '拖动右侧图标调整顺序，或点按图标选择位置',
-    handle: '移动第 {{position}} 项',
+    handle: '移动“{{name}}”',
     moveToTop: '移到最前',
     moveUp: '上移一位',
     moveDown: '下移一位',
@@ -64,6 +64,8 @@ export const dates = {
   tomorrow: '明天',
   yesterday: '昨天',
   dayPattern: 'M月d日',
+  // A line can break after 年 or 月, but not inside a numeric date.
+  otherYearDayPattern: 'yyyy/M/d',
   fullDayPattern: 'yyyy年M月d日',
   monthPattern: 'yyyy年M月',
   dayWithWeekday: '{{day}}（{{weekday}}）',

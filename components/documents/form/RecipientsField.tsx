@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { PersonPicker } from '@/components/people/PersonPicker';
 import { Icon, ListCard, ListRow, ReorderableList, Section } from '@/components/ui';
 import { useDirectory } from '@/hooks/directory/useDirectory';
-import type { DocumentCreate, StepAction } from '@/services/api/generated';
+import type { DocumentCreate, PersonResponse, StepAction } from '@/services/api/generated';
 import { MAX_SIGNER_COUNT } from '@/services/documents/routingFormResolver';
 
 import { RecipientRow } from './RecipientRow';
@@ -28,11 +28,15 @@ export function RecipientsField({ control, mode }: RecipientsFieldProps): ReactE
   const isReorderable = mode === 'sign' && personIds.length <= MAX_SIGNER_COUNT;
   const hiddenRowCount = isReorderable ? 0 : personIds.length - MAX_VISIBLE_ROW_COUNT;
 
+  function findPerson(personId: string): PersonResponse | undefined {
+    return people?.find(({ id }) => id === personId);
+  }
+
   function renderRow(personId: string, index: number, handle?: ReactElement): ReactElement {
     return (
       <RecipientRow
         key={personId}
-        person={people?.find(({ id }) => id === personId)}
+        person={findPerson(personId)}
         stepNumber={mode === 'sign' ? index + 1 : undefined}
         handle={handle}
         onRemove={() => setPersonIds(personIds.filter((id) => id !== personId))}
@@ -50,6 +54,7 @@ export function RecipientsField({ control, mode }: RecipientsFieldProps): ReactE
           <ReorderableList
             items={personIds}
             keyExtractor={(id) => id}
+            getItemName={(id) => findPerson(id)?.name ?? t('documents.form.inactiveRecipient')}
             renderItem={renderRow}
             onReorder={setPersonIds}
           />
