@@ -1,14 +1,17 @@
 """Fixtures shared by all tests. Requests go through HTTP to a migrated PostgreSQL database and really commit."""
 
+import shutil
 from itertools import count
 
 import pytest
 from httpx import ASGITransport, AsyncClient
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy import select, text
+from sqlalchemy import event, select, text
+from sqlalchemy.exc import OperationalError
 
 from dev.clock import AdjustableClock
 from dev.database import create_temporary_storage
+from dev.fake_cmpp_gateway import FakeCmppGateway
 from dev.fake_sms_gateway import FakeSmsGateway
 from dev.settings import create_dev_settings
 from heshu.api.app import create_app
@@ -48,13 +51,14 @@ def app(context):
 
 @pytest.fixture(scope="session")
 async def reset_state(context):
-    """Return a function that restores the clock and the freshly migrated database."""
+    """Return a function that restores the clock, the empty files directory and the freshly migrated database."""
     tables = Base.metadata.sorted_tables
     async with context.engine.connect() as connection:
         initial_rows = {table: (await connection.execute(select(table))).mappings().all() for table in tables}
 
     async def reset_state():
-        context.clock.set_time(START_TIME)
+        shutil.rmtree(context.settings.files_directory)
+        context.settings.files_directory.mkdir()
         async with context.engine.begin() as connection:
             # The audit log's trigger rejects every deletion.
             await connection.execute(text("ALTER TABLE audit_events DISABLE TRIGGER USER"))
@@ -63,6 +67,7 @@ async def reset_state(context):
             for table, rows in initial_rows.items():
                 if rows:
                     await connection.execute(table.insert(), [dict(row) for row in rows])
+        context.clock.set_time(START_TIME)
 
     return reset_state
 
@@ -83,6 +88,12 @@ def sms_gateway():
 
 
 @pytest.fixture
+async def fake_gateway():
+    async with FakeCmppGateway("3.0") as fake_gateway:
+        yield fake_gateway
+
+
+@pytest.fixture
 def send_queued_sms(context, sms_gateway):
     return lambda: sms_sender.send_queued_sms(context, sms_gateway)
 
@@ -96,6 +107,17 @@ def fetch_rows(context):
             return list(await db_session.scalars(select(model).where(*conditions)))
 
     return fetch_rows
+
+
+@pytest.fixture
+def fail_next_commit(context):
+    """Return a function after which the next commit fails as on a lost connection."""
+
+    def fail_commit(connection):
+        connection.connection.rollback()
+        raise OperationalError("COMMIT", None, ConnectionError())
+
+    return lambda: event.listen(context.engine.sync_engine, "commit", fail_commit, once=True)
 
 
 @pytest.fixture

@@ -1,11 +1,16 @@
+import asyncio
+import inspect
 from datetime import datetime
 from io import BytesIO
 
+import psycopg
 from httpx import ASGITransport, AsyncClient
 from openpyxl import load_workbook
 
 # A Monday morning. The clock of every test starts here and keeps running.
 START_TIME = datetime.fromisoformat("2027-01-11T09:00:00+08:00")
+# Only ends a test that would otherwise hang.
+WAIT_TIMEOUT_SECONDS = 90
 
 
 class PersonClient(AsyncClient):
@@ -39,3 +44,24 @@ def read_workbook_rows(response, sheet_name=None):
     assert response.is_success, f"status={response.status_code} body={response.text}"
     workbook = load_workbook(BytesIO(response.content))
     return list(workbook[sheet_name or workbook.sheetnames[0]].values)
+
+
+async def wait_until(get_value):
+    """Poll the function or coroutine function `get_value`, and return its first true value."""
+    async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
+        while True:
+            value = get_value()
+            if inspect.isawaitable(value):
+                value = await value
+            if value:
+                return value
+            await asyncio.sleep(0.02)
+
+
+def terminate_connections(database_url):
+    """End every other client connection to the test database that `database_url` names, and wait for that."""
+    with psycopg.connect(database_url, autocommit=True) as connection:
+        connection.execute(
+            "SELECT pg_terminate_backend(pid, timeout => 5000) FROM pg_stat_activity"
+            " WHERE datname = current_database() AND backend_type = 'client backend' AND pid <> pg_backend_pid()"
+        )

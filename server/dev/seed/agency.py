@@ -1,5 +1,7 @@
 """Loading of every feature's demo data, in one transaction."""
 
+from datetime import datetime
+
 from sqlalchemy import select
 
 from dev.seed.access import seed_access
@@ -35,11 +37,12 @@ async def seed_initial_admin(settings: Settings) -> None:
     await app_context.engine.dispose()
 
 
-async def seed_demo_agency(settings: Settings) -> None:
+async def seed_demo_agency(settings: Settings, *, now: datetime | None = None) -> None:
+    """Load records that are dated relative to `now`, which defaults to the system time."""
     await seed_initial_admin(settings)
     app_context = create_app_context(settings, clock=SystemClock())
     async with app_context.db_session_factory.begin() as db_session:
-        context = SeedContext(db_session, settings, app_context.clock.get_time())
+        context = SeedContext(db_session, settings, now or app_context.clock.get_time())
         for seed_feature in (seed_directory, seed_documents, seed_meetings, seed_vehicles, seed_dining, seed_access):
             await seed_feature(context)
         await seed_notifications(context)

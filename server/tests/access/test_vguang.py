@@ -1,5 +1,4 @@
 import pytest
-from sqlalchemy import event
 
 from dev.fake_door_reader import FakeDoorReader
 from tests.access.helpers import create_token, list_events
@@ -37,11 +36,8 @@ async def test_unknown_reader_key_gets_the_denial_code(anonymous_client, token):
     assert await post_message(reader, f"vgdecoderesult={token}") == "code=9999"
 
 
-async def test_failed_commit_gets_the_denial_code(reader, token, context):
-    def fail_commit(_connection):
-        raise ConnectionError
-
-    event.listen(context.engine.sync_engine, "commit", fail_commit, once=True)
+async def test_failed_commit_gets_the_denial_code(reader, token, fail_next_commit):
+    fail_next_commit()
 
     assert await post_message(reader, f"vgdecoderesult={token}") == "code=9999"
 

@@ -1,9 +1,6 @@
 import errno
 from tempfile import SpooledTemporaryFile
 
-from sqlalchemy import event
-from sqlalchemy.exc import OperationalError
-
 from heshu.api.body_limit import MAX_BODY_BYTES
 from tests.helpers import get_error
 
@@ -43,12 +40,8 @@ async def test_oversized_chunked_body_returns_the_error_format(anonymous_client)
     assert get_error(response) == (413, "request_too_large")
 
 
-async def test_failed_commit_is_not_reported_as_success(admin_client, context):
-    def fail_commit(connection):
-        connection.connection.rollback()
-        raise OperationalError("COMMIT", None, ConnectionError())
-
-    event.listen(context.engine.sync_engine, "commit", fail_commit, once=True)
+async def test_failed_commit_is_not_reported_as_success(admin_client, fail_next_commit):
+    fail_next_commit()
 
     assert get_error(await admin_client.post("/departments", json={"name": "财政局"})) == (503, "database_unavailable")
 

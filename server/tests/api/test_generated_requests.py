@@ -4,7 +4,6 @@
 """
 
 import os
-from datetime import UTC, datetime
 from random import Random
 
 import pytest
@@ -20,6 +19,7 @@ from heshu.directory.models import Department, Person
 from heshu.documents.models import Document, RouteStep
 from heshu.meetings.models import Invitation, Meeting
 from heshu.vehicles.models import Driver, Vehicle, VehicleRequest
+from tests.helpers import START_TIME
 
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "4"))
 # A leader, a staff member, a driver, the general-affairs manager and the office administrator.
@@ -27,9 +27,8 @@ CALLER_NAMES = ["陈致远", "赵文静", "马长顺", "何建华", "林晓雯"]
 
 
 @pytest.fixture(autouse=True)
-async def demo_agency(isolate_test, settings, clock):
-    clock.set_time(datetime.now(UTC))
-    await seed_demo_agency(settings)
+async def demo_agency(isolate_test, settings):
+    await seed_demo_agency(settings, now=START_TIME)
 
 
 @pytest.fixture

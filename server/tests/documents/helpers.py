@@ -90,4 +90,4 @@ def get_step_states(document):
 
 
 def list_stored_files(settings):
-    return {path for path in settings.files_directory.rglob("*") if path.is_file()}
+    return [path for path in settings.files_directory.rglob("*") if path.is_file()]

@@ -45,26 +45,25 @@ async def test_draft_is_sent_with_its_saved_file_and_new_fields(draft, sender_cl
 
 
 async def test_replacing_the_file_deletes_the_previous_one(draft, sender_client, settings):
-    previous_files = list_stored_files(settings)
 
     get_body(await put_draft(sender_client, draft["id"], file=("a.png", create_image("PNG"))))
 
-    assert len(previous_files - list_stored_files(settings)) == 1
+    assert [path.read_bytes() for path in list_stored_files(settings)] == [create_image("PNG")]
 
 
 async def test_rejected_replacement_keeps_the_previous_file(draft, sender_client):
-    await put_draft(sender_client, draft["id"], file=("a.txt", b"text"))
+    response = await put_draft(sender_client, draft["id"], file=("a.txt", b"text"))
 
+    assert get_error(response) == (415, "unsupported_file_type")
     assert (await sender_client.get(draft["fileUrl"])).content == PDF_CONTENT
 
 
 async def test_deleting_a_draft_deletes_its_file(draft, sender_client, settings):
-    previous_files = list_stored_files(settings)
 
     await sender_client.delete(f"/documents/{draft['id']}/draft")
 
     assert await list_tab(sender_client, "sent") == []
-    assert len(previous_files - list_stored_files(settings)) == 1
+    assert list_stored_files(settings) == []
 
 
 async def test_sent_document_cannot_be_edited(sign_routing, sender_client):

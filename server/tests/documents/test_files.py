@@ -198,10 +198,9 @@ async def test_full_disk_gives_storage_full_and_leaves_nothing(sender_client, st
         raise OSError(errno.ENOSPC, os.strerror(errno.ENOSPC))
 
     monkeypatch.setattr(os, "fsync", raise_no_space)
-    previous_files = list_stored_files(settings)
 
     response = await post_document(sender_client, [staff_client])
 
     assert get_error(response) == (507, "storage_full")
-    assert list_stored_files(settings) == previous_files
+    assert list_stored_files(settings) == []
     assert await list_tab_ids(sender_client, "sent") == []

@@ -29,11 +29,10 @@ def purge_document(context):
 
 
 async def test_purge_deletes_the_file(sign_routing, sender_client, purge_document, settings):
-    previous_files = list_stored_files(settings)
 
     await purge_document(sign_routing)
 
-    assert len(previous_files - list_stored_files(settings)) == 1
+    assert list_stored_files(settings) == []
     assert get_error(await sender_client.get(sign_routing["fileUrl"])) == (404, "file_purged")
 
 

@@ -37,12 +37,11 @@ async def test_repeated_recipient_gets_one_step(sender_client, staff_client):
 
 async def test_simultaneous_replays_create_one_document_and_one_file(sender_client, staff_client, settings):
     document_id = str(uuid4())
-    previous_files = list_stored_files(settings)
 
     await asyncio.gather(*(create_routing(sender_client, [staff_client], id=document_id) for _ in range(4)))
 
     assert await list_tab_ids(sender_client, "sent") == [document_id]
-    assert len(list_stored_files(settings) - previous_files) == 1
+    assert len(list_stored_files(settings)) == 1
 
 
 async def test_replay_returns_the_first_result(sender_client, staff_client, sign_routing):
@@ -62,12 +61,11 @@ async def test_id_of_another_persons_document_is_rejected(staff_client, sender_c
     [{"title": "  "}, {"title": "长" * 121}, {"title": "a\x00"}, {"recipientIds": []}, {"file": None}, {"mode": "x"}],
 )
 async def test_invalid_fields_are_rejected_before_the_file_is_stored(sender_client, staff_client, settings, fields):
-    previous_files = list_stored_files(settings)
 
     response = await post_document(sender_client, [staff_client], **fields)
 
     assert get_error(response) == (422, "validation_failed")
-    assert list_stored_files(settings) == previous_files
+    assert list_stored_files(settings) == []
 
 
 async def test_more_than_50_signers_are_rejected(sender_client, create_person):

@@ -9,7 +9,6 @@ import psycopg
 import pytest
 
 from dev.database import create_temporary_storage
-from dev.fake_cmpp_gateway import FakeCmppGateway
 from tests.operations.deployment import Deployment, get_environment
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
@@ -39,12 +38,6 @@ def installation_directory(tmp_path_factory, wheel_path):
 def use_system_time(isolate_test, clock):
     """The commands use the system clock, so the records that tests arrange must too."""
     clock.set_time(datetime.now(UTC))
-
-
-@pytest.fixture
-async def fake_gateway():
-    async with FakeCmppGateway("3.0") as fake_gateway:
-        yield fake_gateway
 
 
 @pytest.fixture

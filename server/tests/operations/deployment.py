@@ -2,12 +2,13 @@
 
 import asyncio
 import os
+import socket
 from contextlib import suppress
 
 import httpx
 
-from dev.processes import find_free_port, get_required_environment
-from tests.sms.helpers import WAIT_TIMEOUT_SECONDS, wait_until
+from dev.processes import get_required_environment
+from tests.helpers import WAIT_TIMEOUT_SECONDS, wait_until
 
 # Four pytest workers, each with its own pool and two processes, must fit PostgreSQL's default 100 connections.
 DATABASE_POOL_SIZE = 4
@@ -17,12 +18,22 @@ def get_environment(settings):
     return get_required_environment(settings) | {"DATABASE_POOL_SIZE": str(DATABASE_POOL_SIZE)}
 
 
+def reserve_port():
+    """Return a bound socket that does not listen. A server can still bind its port, but no other socket is given it."""
+    reservation = socket.socket()
+    reservation.setsockopt(socket.SOL_SOCKET, socket.SO_REUSEADDR, 1)
+    # macOS shares a port only between different addresses, so this one is the wildcard.
+    reservation.bind(("", 0))
+    return reservation
+
+
 class Deployment:
     def __init__(self, command_path, working_directory, environment):
         self.environment = environment
         self._command_path = command_path
         self._working_directory = working_directory
-        self._port = find_free_port()
+        self._port_reservation = reserve_port()
+        _, self._port = self._port_reservation.getsockname()
         self._output_paths = {}
         self._clients = []
 
@@ -65,6 +76,7 @@ class Deployment:
             with suppress(ProcessLookupError):
                 process.kill()
             await process.wait()
+        self._port_reservation.close()
 
     async def _start_process(self, *arguments):
         output_path = self._working_directory / f"process-{len(self._output_paths)}.log"

@@ -6,11 +6,11 @@ import pytest
 
 from heshu.core.context import create_app_context
 from tests.documents.helpers import create_routing
+from tests.helpers import wait_until
 from tests.meetings.helpers import get_tally
 from tests.operations.deployment import get_environment
 from tests.operations.helpers import check_sent_scans, run_fallback_job, send_upcoming_meeting
 from tests.operations.upload_load import UploadLoad
-from tests.sms.helpers import wait_until
 
 
 @pytest.fixture

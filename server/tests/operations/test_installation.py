@@ -4,11 +4,11 @@ from zipfile import ZipFile
 
 from dev.settings import ADMIN_PHONE
 from tests.documents.helpers import PDF_FILE
-from tests.helpers import get_body
+from tests.helpers import get_body, wait_until
 from tests.meetings.helpers import get_tally
 from tests.operations.deployment import get_environment
 from tests.operations.helpers import send_upcoming_meeting
-from tests.sms.helpers import OTHER_PHONE, PHONE, wait_until
+from tests.sms.helpers import OTHER_PHONE, PHONE
 
 DEVELOPMENT_CODE = re.compile(rf"{ADMIN_PHONE}|development-only|Fake[A-Z]|AdjustableClock|(from|import) dev\b".encode())
 

@@ -5,10 +5,9 @@ import pytest
 
 from dev.scans import create_scan
 from tests.documents.helpers import post_document
-from tests.helpers import get_error
+from tests.helpers import get_error, terminate_connections, wait_until
 from tests.operations.helpers import check_sent_scans, upload_scan
 from tests.operations.upload_load import UploadLoad
-from tests.sms.helpers import terminate_connections, wait_until
 
 
 async def test_web_process_killed_during_uploads_loses_no_acknowledged_document(
@@ -18,6 +17,7 @@ async def test_web_process_killed_during_uploads_loses_no_acknowledged_document(
         await load.wait_for_progress()
         web_process.kill()
         await web_process.wait()
+        await load.wait_for_clients_to_stop()
 
     await deployment.start_web_process()
     await load.retry_unacknowledged_uploads()

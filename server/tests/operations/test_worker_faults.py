@@ -5,9 +5,8 @@ import pytest
 from dev.bulk_people import create_large_department
 from dev.fake_socket_gateway import Fault
 from heshu.sms.models import SmsLog
-from tests.helpers import get_body
+from tests.helpers import get_body, terminate_connections, wait_until
 from tests.operations.helpers import send_upcoming_meeting
-from tests.sms.helpers import terminate_connections, wait_until
 
 
 @pytest.fixture

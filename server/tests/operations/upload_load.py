@@ -4,10 +4,9 @@ from uuid import uuid4
 
 import httpx
 
-from tests.helpers import get_body, get_error
+from tests.helpers import get_body, get_error, wait_until
 from tests.operations.deployment import DATABASE_POOL_SIZE
 from tests.operations.helpers import upload_scan
-from tests.sms.helpers import wait_until
 
 CLIENT_COUNT = 4
 
@@ -29,6 +28,9 @@ class UploadLoad:
 
     async def __aexit__(self, *_exception_info):
         self._is_running = False
+        await self.wait_for_clients_to_stop()
+
+    async def wait_for_clients_to_stop(self):
         await asyncio.gather(*self._tasks)
 
     async def wait_for_progress(self):

@@ -5,7 +5,8 @@ import pytest
 from heshu.cli.gateways import create_sms_gateway, load_gateway_settings
 from heshu.sms import outbox
 from heshu.sms.models import SmsKind, SmsLog
-from tests.sms.helpers import PHONE, wait_until
+from tests.helpers import wait_until
+from tests.sms.helpers import PHONE
 
 
 @pytest.fixture

@@ -8,15 +8,9 @@ from dev.fake_cmpp_gateway import FakeCmppGateway
 from dev.fake_http_gateway import FakeHttpGateway
 from dev.fake_socket_gateway import Fault
 from heshu.sms.models import SmsLog
+from tests.helpers import wait_until
 from tests.meetings.helpers import get_tally, send_meeting
-from tests.sms.helpers import (
-    LONG_BODY,
-    OTHER_PHONE,
-    PHONE,
-    generate_phones,
-    start_worker,
-    wait_until,
-)
+from tests.sms.helpers import LONG_BODY, OTHER_PHONE, PHONE, generate_phones, start_worker
 
 
 @pytest.fixture(params=["http", "2.0", "3.0"], ids=["http", "cmpp2", "cmpp3"])

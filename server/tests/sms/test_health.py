@@ -1,8 +1,8 @@
 from datetime import timedelta
 
 from heshu.sms.models import WorkerHeartbeat
-from tests.helpers import get_body
-from tests.sms.helpers import start_worker, wait_until
+from tests.helpers import get_body, wait_until
+from tests.sms.helpers import start_worker
 
 
 async def test_health_shows_the_heartbeat(context, sms_gateway, anonymous_client, fetch_rows):

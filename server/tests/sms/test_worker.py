@@ -11,16 +11,9 @@ from heshu.sms.gateway import SmsWindowFullError
 from heshu.sms.models import SmsLog, WorkerHeartbeat
 from heshu.worker.lock import open_lock_connection, try_acquire_lock
 from heshu.worker.sms_sender import send_queued_sms
-from tests.helpers import START_TIME, get_body
+from tests.helpers import START_TIME, get_body, terminate_connections, wait_until
 from tests.meetings.helpers import send_meeting
-from tests.sms.helpers import (
-    OTHER_PHONE,
-    PHONE,
-    generate_phones,
-    start_worker,
-    terminate_connections,
-    wait_until,
-)
+from tests.sms.helpers import OTHER_PHONE, PHONE, generate_phones, start_worker
 
 WINDOW_SIZE = 16
 

@@ -12,7 +12,8 @@ from heshu.sms.models import CmppPart
 from heshu.worker.callbacks import create_sms_callbacks
 from heshu.worker.periodic_jobs import create_periodic_jobs, run_due_jobs
 from heshu.worker.sms_sender import send_queued_sms
-from tests.sms.helpers import LONG_BODY, PHONE, generate_phones, start_worker, wait_until
+from tests.helpers import wait_until
+from tests.sms.helpers import LONG_BODY, PHONE, generate_phones, start_worker
 
 LONG_TEXT = f"【合署】{LONG_BODY}"
 
@@ -154,12 +155,15 @@ async def test_gateway_heartbeat_is_answered_with_the_reserved_byte(fake_gateway
 
 async def test_three_unanswered_heartbeats_cause_a_new_login(fake_gateway, connect_adapter):
     fake_gateway.answers_heartbeats = False
-    expected_commands = [Command.CONNECT, *[Command.ACTIVE_TEST] * 3, Command.CONNECT]
+    command_ids = fake_gateway.received_command_ids
 
     async with connect_adapter(SMS_CMPP_RESPONSE_TIMEOUT_SECONDS="0.5"):
-        await wait_until(lambda: fake_gateway.login_count == 2)
+        # The short timeout can also fail a login, so the sequence is read from the first heartbeat.
+        await wait_until(lambda: Command.ACTIVE_TEST in command_ids)
+        start_index = command_ids.index(Command.ACTIVE_TEST)
+        await wait_until(lambda: Command.CONNECT in command_ids[start_index:])
 
-    assert fake_gateway.received_command_ids[:5] == expected_commands
+    assert command_ids[start_index : start_index + 4] == [*[Command.ACTIVE_TEST] * 3, Command.CONNECT]
 
 
 async def test_terminate_from_the_gateway_is_followed_by_a_new_login(fake_gateway, connect_adapter):

@@ -1,9 +1,9 @@
 import pytest
 
 from heshu.meetings.sms_text import REPLY_HINT
-from tests.helpers import get_body
+from tests.helpers import get_body, wait_until
 from tests.meetings.helpers import send_meeting
-from tests.sms.helpers import start_worker, wait_until
+from tests.sms.helpers import start_worker
 
 # With the signature and the reply hint, this fills two segments, so an emoji on their boundary needs a third.
 FULL_BODY_LENGTH = 2 * 67 - len("【合署】") - len(REPLY_HINT)
