@@ -50,7 +50,7 @@ export function QueuedActionCard({ action }: { action: QueuedAction }): ReactEle
       <Row isJustified>
         <IconText icon="time-outline">{formatInstant(action.createdAt)}</IconText>
         <Row gap={spacing.lg}>
-          {action.failure && <RecoveryButton action={action} code={action.failure.code} />}
+          {action.failure && <RecoveryButton action={action} failure={action.failure} />}
           <TextButton label={t('common.delete')} onPress={discardAction} />
         </Row>
       </Row>

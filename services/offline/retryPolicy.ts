@@ -1,6 +1,9 @@
 import { isAxiosError } from 'axios';
 
-import { isTransientError, parseFailure, type ErrorCode } from '@/services/api/errors';
+import { isTransientError, parseFailure, type ErrorCode, type Failure } from '@/services/api/errors';
+import { toIsoDate, type DateInput } from '@/utils/dates';
+
+import type { ActionType } from './actions';
 
 const INITIAL_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 60_000;
@@ -11,12 +14,12 @@ const RETRYABLE_REJECTION_CODES: ErrorCode[] = [
   'server_unavailable',
   'storage_full',
   'unknown',
-  // A role can be granted, a person reactivated, a cutoff postponed and a departure time reached.
-  'forbidden',
+  // A person can be reactivated, and a departure time reached.
   'person_inactive',
-  'cutoff_passed',
   'vehicle_request_not_started',
 ];
+/** Only these depend on a role, which can be granted. The other actions depend on who the person is. */
+const ROLE_DEPENDENT_ACTION_TYPES: ActionType[] = ['cancelVehicleRequest', 'completeVehicleRequest'];
 
 /** An upload has a long overall timeout, which would hold up the queue on a connection that has stopped responding. */
 export const UPLOAD_STALL_TIMEOUT_MS = 90_000;
@@ -41,8 +44,16 @@ export function classifyError(error: unknown): 'unavailable' | 'serverError' | '
 }
 
 /** Return whether the cause of a rejection can end, so that the unchanged action is accepted later. */
-export function isRetryableRejection(code: ErrorCode): boolean {
-  return RETRYABLE_REJECTION_CODES.includes(code);
+export function isRetryableRejection(actionType: ActionType, { code, details }: Failure, now: DateInput): boolean {
+  switch (code) {
+    case 'cutoff_passed':
+      // A cutoff can be postponed until the day of the meal ends.
+      return typeof details?.menuDate === 'string' && details.menuDate >= toIsoDate(now);
+    case 'forbidden':
+      return ROLE_DEPENDENT_ACTION_TYPES.includes(actionType);
+    default:
+      return RETRYABLE_REJECTION_CODES.includes(code);
+  }
 }
 
 export function getRetryDelayMs(retryCount: number): number {

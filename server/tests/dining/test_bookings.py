@@ -41,6 +41,14 @@ async def test_booking_locks_at_the_cutoff(staff_client, menu, clock):
     assert get_error(await book_meal(staff_client, menu)) == (409, "cutoff_passed")
 
 
+async def test_cutoff_error_includes_the_menu_date(staff_client, menu, clock):
+    clock.set_time(get_cutoff(menu))
+
+    response = await book_meal(staff_client, menu)
+
+    assert response.json()["details"] == {"menuDate": menu["date"]}
+
+
 async def test_cancelling_locks_at_the_cutoff(staff_client, menu, clock):
     await book_meal(staff_client, menu)
     clock.set_time(get_cutoff(menu))

@@ -49,6 +49,8 @@ async def set_booking(
     booking = await db_session.scalar(select(MealBooking).filter_by(menu_id=menu_id, person_id=actor.id, state=state))
     if booking is None:
         raise ConflictError(
-            DiningErrorCode.CUTOFF_PASSED, f"cutoff_at={menu.cutoff_at.isoformat()} of menu_id={menu_id} has passed"
+            DiningErrorCode.CUTOFF_PASSED,
+            f"cutoff_at={menu.cutoff_at.isoformat()} of menu_id={menu_id} has passed",
+            {"menuDate": menu.date.isoformat()},
         )
     return MealBookingResponse.model_validate(booking)
