@@ -7,6 +7,7 @@ import { spacing } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import type { MonthlySmsUsage } from '@/services/api/generated';
+import { formatChartCost } from '@/utils/sms/chartCost';
 
 const MAX_BAR_HEIGHT = 88;
 const MIN_BAR_HEIGHT = 2;
@@ -64,17 +65,12 @@ function CostColumn({ usage, maxCost, isSelected }: CostColumnProps): ReactEleme
       aria-label={`${formatMonth(usage.month)} ${t('sms.amount', { amount: usage.cost })}`}
       style={styles.column}
     >
-      <Typography {...labelProps}>{formatBarLabel(cost)}</Typography>
+      <Typography {...labelProps}>{formatChartCost(cost, maxCost)}</Typography>
       <View style={[styles.bar, { height, backgroundColor: isSelected ? colors.primary : colors.chartMuted }]} />
       <View style={[styles.axis, { backgroundColor: colors.border }]} />
       <Typography {...labelProps}>{formatPattern(usage.month, 'MMM')}</Typography>
     </View>
   );
-}
-
-/** Round to four digits, which fit a column on a small phone. */
-function formatBarLabel(cost: number): string {
-  return String(cost < 1000 ? Number(cost.toPrecision(4)) : Math.round(cost));
 }
 
 const styles = StyleSheet.create({
