@@ -7,6 +7,7 @@ import { PersonRow } from '@/components/people/PersonRow';
 import { Button, Typography } from '@/components/ui';
 import { useRetrySms } from '@/hooks/meetings/useTallyMutations';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { InvitationDetail, MeetingTally } from '@/services/api/generated';
 import { listInvitationNotes } from '@/utils/meetings/invitationNotes';
 import { hasRelevantSmsFailure } from '@/utils/meetings/tally';
@@ -21,12 +22,13 @@ interface InvitationRowProps {
 export function InvitationRow({ invitation, tally, onRecordCall }: InvitationRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatInstant } = useDateFormatter();
+  const isNarrowScreen = useIsNarrowScreen();
   const { person } = invitation;
   const { meeting, maxSendCount } = tally;
   const acceptsResponses = meeting.allowedActions.includes('recordResponse');
   const canRetry = meeting.allowedActions.includes('retrySms') && hasRelevantSmsFailure(invitation);
   const recordCall = acceptsResponses ? onRecordCall : undefined;
-  const notes = listInvitationNotes(invitation, { t, formatInstant, maxSendCount, acceptsResponses });
+  const notes = listInvitationNotes(invitation, { t, formatInstant, maxSendCount, acceptsResponses, isNarrowScreen });
   const isUnconfirmedLeader = person.isLeader && invitation.status === 'unconfirmed';
   return (
     <PersonRow

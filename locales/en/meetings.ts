@@ -14,14 +14,14 @@ export const meetings: Translation<typeof source.meetings> = {
   },
   list: {
     upcoming: {
-      tab: 'Upcoming',
+      tab: 'Next',
       emptyTitle: 'No upcoming meetings',
       emptyMessage: 'You get an SMS and a notification when you are invited.',
     },
     unconfirmed: {
       tab: 'To confirm',
       emptyTitle: 'Nothing to confirm',
-      emptyMessage: 'Meetings that you have answered are under Upcoming.',
+      emptyMessage: 'Meetings that you have answered are under “Next”.',
     },
     created: {
       tab: 'Mine',

@@ -18,6 +18,8 @@ interface NoteContext {
   maxSendCount: number;
   /** False once the meeting has started or is cancelled, when no call is suggested. */
   acceptsResponses: boolean;
+  /** If true, the status is on its own line below the position, because one line cannot hold both. */
+  isNarrowScreen: boolean;
 }
 
 /** Return the lines under an invitee's name in the tally. */
@@ -53,7 +55,7 @@ export function formatDeclineDetails(
 
 function getStatusNote(
   invitation: InvitationDetail,
-  { t, maxSendCount, acceptsResponses }: NoteContext,
+  { t, maxSendCount, acceptsResponses, isNarrowScreen }: NoteContext,
 ): InvitationNote {
   const { person, status, channel, sendCount, smsStatus, smsFailureReason, recordedByName } = invitation;
   if (hasRelevantSmsFailure(invitation)) {
@@ -64,14 +66,19 @@ function getStatusNote(
     };
   }
   const position = person.departmentName + person.title;
+  const prependPosition = (text: string): string =>
+    isNarrowScreen ? `${position}\n${text}` : joinDetails(position, text);
   if (channel) {
     const channelText = t(`meetings.channel.${channel}`, { name: recordedByName });
-    return { text: joinDetails(position, t(`meetings.tally.counts.${status}`), channelText), color: 'textSecondary' };
+    return {
+      text: prependPosition(joinDetails(t(`meetings.tally.counts.${status}`), channelText)),
+      color: 'textSecondary',
+    };
   }
   if (acceptsResponses && sendCount >= maxSendCount && smsStatus !== 'queued') {
     return { text: t('meetings.notes.limitReached', { sendCount, maxSendCount }), color: 'warning' };
   }
   const smsText = t(`meetings.smsStatus.${smsStatus ?? 'none'}`);
   const sendCountText = sendCount > 0 && t('meetings.notes.sendCount', { sendCount, maxSendCount });
-  return { text: joinDetails(position, smsText, sendCountText), color: 'textSecondary' };
+  return { text: prependPosition(joinDetails(smsText, sendCountText)), color: 'textSecondary' };
 }

@@ -11,6 +11,7 @@ const context = {
   formatInstant: createDateFormatter(t, 'en').formatInstant,
   maxSendCount: 3,
   acceptsResponses: true,
+  isNarrowScreen: false,
 };
 
 test.each<[Partial<InvitationDetail>, string]>([
@@ -32,4 +33,10 @@ test('no call is suggested once the meeting accepts no responses', () => {
   const notes = listInvitationNotes(invitation, { ...context, acceptsResponses: false });
 
   expect(notes).toMatchObject([{ text: '县政府副县长 · Delivered · 3/3 sends' }]);
+});
+
+test('the status has its own line on a narrow screen', () => {
+  const notes = listInvitationNotes(buildInvitation(), { ...context, isNarrowScreen: true });
+
+  expect(notes).toMatchObject([{ text: '县政府副县长\nDelivered · 1/3 sends' }]);
 });
