@@ -76,7 +76,7 @@ export function AmendmentForm({ meeting, onAmended }: { meeting: MeetingDetail; 
           grow={1}
           label={t('meetings.amendment.submit')}
           isDisabled={!changes}
-          isLoading={amendMeeting.isPending}
+          isLoading={amendMeeting.isPending && !isReviewingSmsBody}
           onPress={submitForm}
         />
       </BottomBar>

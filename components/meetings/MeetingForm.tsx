@@ -122,7 +122,12 @@ export function MeetingForm({ draft, values, onSaved }: MeetingFormProps): React
         </FormCard>
       </ScrollContent>
       <BottomBar>
-        <Button grow={1} label={t('meetings.form.submit')} isLoading={saveDraft.isPending} onPress={submitForm} />
+        <Button
+          grow={1}
+          label={t('meetings.form.submit')}
+          isLoading={saveDraft.isPending && !changesToReview}
+          onPress={submitForm}
+        />
       </BottomBar>
       {draft && changesToReview && (
         <SmsBodySheet

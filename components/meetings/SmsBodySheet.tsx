@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, FormField, FormSheet, TextButton } from '@/components/ui';
+import { Banner, Button, FormField, FormSheet } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { createFormErrorHandler } from '@/services/api/formErrors';
 import { createFormResolver } from '@/services/api/formResolver';
@@ -24,6 +24,7 @@ interface SmsBodySheetProps {
 
 export function SmsBodySheet({ meeting, changes, isSaving, onSave, onClose }: SmsBodySheetProps): ReactElement {
   const { t } = useTranslation();
+  const [isGeneratedSelected, setIsGeneratedSelected] = useState(false);
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: createFormResolver(validateSmsBodyUpdate),
     defaultValues: { smsBody: meeting.smsBody },
@@ -31,8 +32,11 @@ export function SmsBodySheet({ meeting, changes, isSaving, onSave, onClose }: Sm
   const editedBody = normalizeSmsBody(useWatch({ control, name: 'smsBody' }) ?? '');
   // `length` counts UTF-16 code units, as the server does.
   const characterCount = meeting.smsText.length - meeting.smsBody.length + editedBody.length;
-  const saveBody = (smsBody: string | null): void =>
+
+  function saveBody(smsBody: string | null): void {
+    setIsGeneratedSelected(smsBody === null);
     onSave(smsBody, createFormErrorHandler(setError, { sms_too_long: 'smsBody' }));
+  }
 
   return (
     <FormSheet
@@ -40,7 +44,7 @@ export function SmsBodySheet({ meeting, changes, isSaving, onSave, onClose }: Sm
       isDirty={formState.isDirty}
       submitButton={{
         label: t(changes ? 'meetings.smsBody.useCustom' : 'common.save'),
-        isLoading: isSaving,
+        isLoading: isSaving && !isGeneratedSelected,
         onPress: handleSubmit(() => saveBody(editedBody)),
       }}
       onClose={onClose}
@@ -55,7 +59,14 @@ export function SmsBodySheet({ meeting, changes, isSaving, onSave, onClose }: Sm
         hint={t('meetings.smsBody.hint', { count: characterCount })}
       />
       {meeting.hasCustomSmsBody && (
-        <TextButton icon="refresh" label={t('meetings.smsBody.useGenerated')} onPress={() => saveBody(null)} />
+        <Button
+          variant="secondary"
+          isCompact
+          icon="refresh"
+          label={t('meetings.smsBody.useGenerated')}
+          isLoading={isSaving && isGeneratedSelected}
+          onPress={() => saveBody(null)}
+        />
       )}
     </FormSheet>
   );
