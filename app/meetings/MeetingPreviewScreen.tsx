@@ -48,7 +48,6 @@ export function MeetingPreviewScreen({ navigation, route }: StackScreenProps<'Me
                 <SendBar
                   meetingId={meetingId}
                   preview={preview}
-                  onKeepDraft={navigation.goBack}
                   onSent={() => navigation.replace('MeetingTally', { meetingId })}
                 />
                 {isEditingBody && (

@@ -7,7 +7,6 @@ import { useRecordCall } from '@/hooks/meetings/useTallyMutations';
 import { createFormResolver } from '@/services/api/formResolver';
 import type { InvitationDetail, InvitationResponse } from '@/services/api/generated';
 import { validateInvitationResponse } from '@/services/api/generated/validators.gen';
-import { showSuccess } from '@/services/feedback';
 import { formatPhone } from '@/utils/phone';
 import { joinDetails } from '@/utils/text';
 
@@ -34,12 +33,7 @@ export function CallResultSheet({
   });
 
   function saveResponse(response: InvitationResponse | null): void {
-    recordCall.mutate(response, {
-      onSuccess() {
-        showSuccess(t('meetings.call.recorded'));
-        onClose();
-      },
-    });
+    recordCall.mutate(response, { onSuccess: () => onClose() });
   }
 
   const submitHandlers: Record<CallResult, () => void> = {

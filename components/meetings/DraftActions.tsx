@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon, ListCard, ListRow } from '@/components/ui';
 import { dividerInsets } from '@/constants/theme';
 import { useDeleteDraft } from '@/hooks/meetings/useDraftMutations';
-import { requestConfirmation, showSuccess } from '@/services/feedback';
+import { requestConfirmation } from '@/services/feedback';
 
 interface DraftActionsProps {
   meetingId: string;
@@ -24,12 +24,7 @@ export function DraftActions({ meetingId, onEdit, onDeleted }: DraftActionsProps
       isDestructive: true,
     });
     if (isConfirmed) {
-      deleteDraft.mutate(undefined, {
-        onSuccess() {
-          showSuccess(t('meetings.draft.deleted'));
-          onDeleted();
-        },
-      });
+      deleteDraft.mutate(undefined, { onSuccess: () => onDeleted() });
     }
   }
 

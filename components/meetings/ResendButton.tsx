@@ -3,25 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
 import { useResendNotice } from '@/hooks/meetings/useTallyMutations';
-import type { MeetingTally, ResendResult } from '@/services/api/generated';
-import { requestConfirmation, showInfo, showSuccess } from '@/services/feedback';
-import { describeExclusions, describeResend } from '@/utils/meetings/tallyText';
-
-const MAX_TOAST_NAME_COUNT = 3;
+import type { MeetingTally } from '@/services/api/generated';
+import { requestConfirmation } from '@/services/feedback';
+import { describeResend } from '@/utils/meetings/tallyText';
 
 /** States the cost and names everyone who is excluded, and resends once the user confirms. */
 export function ResendButton({ tally }: { tally: MeetingTally }): ReactElement {
   const { t } = useTranslation();
-  const resendNotice = useResendNotice(tally.meeting.id);
-
-  function showResult({ sentPersonIds, exclusions }: ResendResult): void {
-    const text = [
-      t('meetings.resend.done', { count: sentPersonIds.length }),
-      ...describeExclusions(exclusions, { t, maxSendCount: tally.maxSendCount, maxNameCount: MAX_TOAST_NAME_COUNT }),
-    ].join(t('meetings.clauseSeparator'));
-    const showToast = sentPersonIds.length > 0 ? showSuccess : showInfo;
-    showToast(text);
-  }
+  const resendNotice = useResendNotice(tally);
 
   async function confirmResend(): Promise<void> {
     const message = describeResend(tally, { t }).join('\n');
@@ -36,7 +25,7 @@ export function ResendButton({ tally }: { tally: MeetingTally }): ReactElement {
       confirmLabel: t('meetings.resend.confirm'),
     });
     if (isConfirmed) {
-      resendNotice.mutate(undefined, { onSuccess: ({ data }) => showResult(data) });
+      resendNotice.mutate();
     }
   }
 

@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import {
   createMeeting,
@@ -10,6 +11,7 @@ import {
   type MeetingFields,
   type SmsBodyUpdate,
 } from '@/services/api/generated';
+import { showSuccess } from '@/services/feedback';
 
 /** Update the draft with `draftId`, or create one. */
 export function useSaveDraft(draftId: string | undefined): UseMutationResult<MeetingDetail, Error, MeetingFields> {
@@ -32,9 +34,17 @@ export function useSetSmsBody(meetingId: string): UseMutationResult<unknown, Err
 }
 
 export function useDeleteDraft(meetingId: string): UseMutationResult<unknown, Error, void> {
-  return useMutation({ mutationFn: () => deleteMeeting({ path: { meeting_id: meetingId } }) });
+  const { t } = useTranslation();
+  return useMutation({
+    mutationFn: () => deleteMeeting({ path: { meeting_id: meetingId } }),
+    onSuccess: () => showSuccess(t('meetings.draft.deleted')),
+  });
 }
 
 export function useSendMeeting(meetingId: string): UseMutationResult<unknown, Error, void> {
-  return useMutation({ mutationFn: () => sendMeeting({ path: { meeting_id: meetingId } }) });
+  const { t } = useTranslation();
+  return useMutation({
+    mutationFn: () => sendMeeting({ path: { meeting_id: meetingId } }),
+    onSuccess: () => showSuccess(t('meetings.send.done')),
+  });
 }

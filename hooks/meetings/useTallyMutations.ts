@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import { useFileExport } from '@/hooks/useFileExport';
 import {
@@ -8,15 +9,34 @@ import {
   resendMeetingNotice,
   retryInvitationSms,
   type InvitationResponse,
+  type MeetingTally,
   type ResendResult,
 } from '@/services/api/generated';
+import { showInfo, showSuccess } from '@/services/feedback';
+import { describeExclusions } from '@/utils/meetings/tallyText';
+
+const MAX_TOAST_NAME_COUNT = 3;
 
 export function useTallyExport(meetingId: string): ReturnType<typeof useFileExport> {
   return useFileExport((options) => exportMeetingTally({ ...options, path: { meeting_id: meetingId } }));
 }
 
-export function useResendNotice(meetingId: string): UseMutationResult<{ data: ResendResult }, Error, void> {
-  return useMutation({ mutationFn: () => resendMeetingNotice({ path: { meeting_id: meetingId } }) });
+export function useResendNotice({ meeting, maxSendCount }: MeetingTally): UseMutationResult<unknown, Error, void> {
+  const { t } = useTranslation();
+
+  function showResult({ sentPersonIds, exclusions }: ResendResult): void {
+    const text = [
+      t('meetings.resend.done', { count: sentPersonIds.length }),
+      ...describeExclusions(exclusions, { t, maxSendCount, maxNameCount: MAX_TOAST_NAME_COUNT }),
+    ].join(t('meetings.clauseSeparator'));
+    const showToast = sentPersonIds.length > 0 ? showSuccess : showInfo;
+    showToast(text);
+  }
+
+  return useMutation({
+    mutationFn: () => resendMeetingNotice({ path: { meeting_id: meeting.id } }),
+    onSuccess: ({ data }) => showResult(data),
+  });
 }
 
 export function useRetrySms(invitationId: string): UseMutationResult<unknown, Error, void> {
@@ -25,8 +45,10 @@ export function useRetrySms(invitationId: string): UseMutationResult<unknown, Er
 
 /** Takes the response given on the phone, or null if nobody answered. */
 export function useRecordCall(invitationId: string): UseMutationResult<unknown, Error, InvitationResponse | null> {
+  const { t } = useTranslation();
   const path = { invitation_id: invitationId };
   return useMutation({
     mutationFn: (body) => (body ? recordPhoneResponse({ path, body }) : recordUnansweredCall({ path })),
+    onSuccess: () => showSuccess(t('meetings.call.recorded')),
   });
 }
