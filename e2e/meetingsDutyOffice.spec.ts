@@ -1,6 +1,6 @@
 import { pickPeople } from './support/directory';
 import { expect, test } from './support/fixtures';
-import { fillMeetingForm, openTally, sendSmsReply, waitForOutbox } from './support/meetings';
+import { fillMeetingForm, openTally, sendSmsReply, waitForConfirmation, waitForOutbox } from './support/meetings';
 import { getVisibleText, pressButton, selectMenuAction, selectTab } from './support/preview';
 import type { TestServer } from './support/testServer';
 
@@ -52,7 +52,7 @@ test('the duty office convenes 60 unit heads, and then the room changes', async 
     await sendSmsReply(server, phoneDecliner, '在外地，请回电');
     await openApp(appUser);
     await pressButton(page, '参加');
-    await page.getByRole('button', { name: '0 待确认会议' }).waitFor();
+    await waitForConfirmation(appUser, meetingId);
     await openApp(server.admin);
     await openTally(page, TITLE);
     await expect(page.getByRole('heading', { name: '未确认领导 · 2 人' })).toBeVisible();

@@ -51,7 +51,7 @@ test('a meeting can be added to the calendar', async ({ page, server, openApp })
     .toMatchObject([{ title: meeting.title, location: meeting.place, startDate: new Date(meeting.startAt) }]);
 });
 
-test('confirming again after a new place clears the mark', async ({ page, server, openApp }) => {
+test('confirming again after a new place clears needsReconfirmation', async ({ page, server, openApp }) => {
   const invitee = await server.createAccount();
   const meeting = await sendMeeting(server, [invitee]);
   await sendSmsReply(server, invitee, '1');

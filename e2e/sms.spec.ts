@@ -14,6 +14,7 @@ async function sendNotice(server: TestServer) {
 
 test('usage divides the month between meetings and sign-in codes', async ({ page, server, openApp }) => {
   await sendNotice(server);
+  // The administrator's sign-in code is the third segment.
   await expect.poll(() => getSmsSummary(server)).toMatchObject({ monthCost: '0.18' });
   await openApp(server.admin);
 
@@ -43,6 +44,7 @@ test('the next notice uses the saved signature and price', async ({ page, server
 
   const phone = await sendNotice(server);
 
+  // The administrator's sign-in code keeps the previous price of 0.06.
   await expect.poll(() => getSmsSummary(server)).toMatchObject({ monthCost: '0.16' });
   expect(await server.getSmsTexts(phone)).toEqual([expect.stringMatching(/^【云溪县政府办】请/)]);
 });

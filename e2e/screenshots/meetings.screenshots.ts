@@ -22,7 +22,6 @@ test('responding to a meeting', async ({ page, openDemo, captureScreen }) => {
   await openDemo('leader');
   await pressButton(page, matchStart('meetings.home.nextMeeting'));
   await captureScreen('meetings-detail');
-  // Offline responses leave the shared demo agency unchanged.
   await disconnect(page);
   await pressButton(page, t('meetings.response.declineButton.unconfirmed'));
   await pressButton(page, t('meetings.response.declineButton.declined'));

@@ -2,21 +2,11 @@ import { maxLengths } from '@/services/api/generated/limits.gen';
 
 import { test } from './fixtures';
 import { getFutureInstant } from '../support/clock';
-import { addRecipients, attachFile, createRouting, openRoutingForm, PDF_FILE } from '../support/documents';
+import { addRecipients, attachFile, openRoutingForm, PDF_FILE } from '../support/documents';
 import { sendMeeting } from '../support/meetings';
 import { disconnect, openActionQueue, reconnect, waitForStoredQuery } from '../support/offline';
-import { getVisibleText, openPreview, openTab, pressButton } from '../support/preview';
+import { getVisibleText, openTab, pressButton } from '../support/preview';
 import { matchStart, t } from '../support/translations';
-
-test('notifications', async ({ page, server, openDemo, captureScreen, captureQueryStates }) => {
-  await openDemo('leader');
-  await pressButton(page, matchStart('notifications.buttonLabel'));
-  await captureScreen('notifications-list');
-  await captureQueryStates('notifications-list');
-  await openPreview(page, server, await server.createAccount());
-  await pressButton(page, matchStart('notifications.buttonLabel'));
-  await captureScreen('notifications-empty');
-});
 
 test('download of pending documents', async ({ page, openDemo, captureScreen }) => {
   await openDemo('leader');
@@ -28,6 +18,7 @@ test('download of pending documents', async ({ page, openDemo, captureScreen }) 
 
 test('queued actions', async ({ page, server, openDemo, captureScreen }) => {
   const account = (await openDemo('driver'))!;
+  // It starts before any meeting of the demo agency, so that Home shows it.
   const fields = { title: '春运期间行车安全教育会', startAt: getFutureInstant(0.2) };
   const meeting = await sendMeeting(server, [account], fields);
   await page.reload();
@@ -68,15 +59,9 @@ test('queued actions', async ({ page, server, openDemo, captureScreen }) => {
 test.describe('with the longest texts', () => {
   test.use({ hasDemoData: false });
 
-  test('a notification and a queued routing', async ({ page, server, openApp, captureScreen }) => {
+  test('a queued routing', async ({ page, server, openApp, captureScreen }) => {
     const title = ''.padEnd(maxLengths.DocumentCreate.title, '关于进一步做好岁末年初安全生产工作的通知');
-    const account = await server.createAccount();
-    await createRouting(server.admin, [account], { title, urgency: 'urgent' });
-    await openApp(account);
-    await pressButton(page, matchStart('notifications.buttonLabel'));
-    await captureScreen('notifications-longest');
-    await pressButton(page, t('common.back'));
-
+    await openApp(await server.createAccount());
     await waitForStoredQuery(page, 'getDirectory');
     await disconnect(page);
     await openRoutingForm(page);

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { test } from './fixtures';
 import { getVisibleText, pressButton } from '../support/preview';
+import { getSmsSummary } from '../support/sms';
 import { matchStart, t } from '../support/translations';
 
 test('SMS usage', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
@@ -31,13 +32,12 @@ test('agency settings', async ({ page, openDemo, captureScreen, captureQueryStat
   await captureScreen('sms-settings-error');
 });
 
-test('SMS outage', async ({ server, openDemo, captureScreen }) => {
+test('SMS outage', async ({ page, server, openDemo, captureScreen }) => {
   await openDemo('officeAdmin');
   await server.api.put('/dev/sms/behavior', { isUnreachable: true });
-  await server.api.post('/auth/request-code', { phone: '19900000010' });
-  await expect.poll(async () => (await server.admin.api.get('/home')).data.sms.isStalled).toBe(true);
-  await openDemo('officeAdmin');
+  await server.api.post('/auth/request-code', { phone: (await server.createPerson()).phone });
+  await expect.poll(() => getSmsSummary(server)).toMatchObject({ isStalled: true });
+  await page.reload();
+  await getVisibleText(page, t('sms.outage.stalled')).waitFor();
   await captureScreen('sms-outage');
-  await server.api.put('/dev/sms/behavior', {});
-  await expect.poll(async () => (await server.admin.api.get('/home')).data.sms.isStalled).toBe(false);
 });

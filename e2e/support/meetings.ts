@@ -5,7 +5,7 @@ import { listInvitations } from '@/utils/meetings/tally';
 
 import { getFutureInstant } from './clock';
 import { getVisibleText, openTab, pressButton, selectTab } from './preview';
-import type { TestServer } from './testServer';
+import type { Account, TestServer } from './testServer';
 import { matchStart, t } from './translations';
 
 const SIGNATURE_AND_REPLY_HINT = '【合署】参加请回复1，请假回复2。';
@@ -44,6 +44,13 @@ export async function waitForOutbox(server: TestServer, meetingId: string) {
   await expect
     .poll(async () => (await getInvitations(server, meetingId)).map((invitation) => invitation.smsStatus))
     .not.toContain('queued');
+}
+
+/** The app shows a response as soon as it is queued, so only the server can tell that it has arrived. */
+export async function waitForConfirmation(invitee: Account, meetingId: string) {
+  await expect
+    .poll(async () => (await invitee.api.get<MeetingDetail>(`/meetings/${meetingId}`)).data.invitation?.status)
+    .toBe('confirmed');
 }
 
 export async function sendSmsReply(server: TestServer, person: { phone: string }, body: string) {

@@ -1,3 +1,4 @@
+import { getFutureInstant } from '@/e2e/support/clock';
 import { createRouting, PDF_FILE } from '@/e2e/support/documents';
 import type { TestServer } from '@/e2e/support/testServer';
 import type {
@@ -22,18 +23,14 @@ export type Scenario = Awaited<ReturnType<typeof createScenario>>;
 /** Menus and plates are unique on a server, so each scenario derives its own from this. */
 let scenarioCount = 0;
 
-export function getInstantAfterHours(hourCount: number): string {
-  return new Date(Date.now() + hourCount * 3_600_000).toISOString();
-}
-
 function buildAction<Type extends ActionType>(type: Type, payload: ActionPayload<Type>): NewAction {
   return { type, payload, subject: '测试' };
 }
 
 function buildVehicleRequestFields(destination: string) {
   return {
-    startAt: getInstantAfterHours(0),
-    endAt: getInstantAfterHours(2),
+    startAt: getFutureInstant(0),
+    endAt: getFutureInstant(2),
     destination,
     passengers: 1,
     purpose: '调研',
@@ -55,7 +52,7 @@ export async function createScenario(server: TestServer) {
   }
 
   async function sendMeeting(): Promise<MeetingDetail> {
-    const fields = { title: '调度会', startAt: getInstantAfterHours(24), place: '第一会议室', content: '部署工作' };
+    const fields = { title: '调度会', startAt: getFutureInstant(24), place: '第一会议室', content: '部署工作' };
     const draft = await postAsManager('/meetings', { ...fields, personIds: [account.id] });
     return postAsManager(`/meetings/${draft.id}/send`);
   }

@@ -6,7 +6,7 @@ function getPresentedBodies() {
   return fixture.phone.device.notificationCenter.getNotifications().map(({ body }) => body);
 }
 
-async function countUnacknowledged() {
+async function countUnacknowledgedNotifications() {
   const { data } = await fixture.scenario.account.api.get<{ fetchedAt: string | null }[]>('/notifications/unread');
   return data.filter(({ fetchedAt }) => !fetchedAt).length;
 }
@@ -40,7 +40,7 @@ test('a notification is dismissed once its task is done', async () => {
 test('presented notifications are acknowledged', async () => {
   await fixture.phone.services.synchronize();
 
-  expect(await countUnacknowledged()).toBe(0);
+  expect(await countUnacknowledgedNotifications()).toBe(0);
 });
 
 test('a background sync without permission acknowledges nothing, so that the SMS still follows', async () => {
@@ -48,5 +48,5 @@ test('a background sync without permission acknowledges nothing, so that the SMS
 
   await fixture.phone.services.synchronize();
 
-  expect(await countUnacknowledged()).toBe(3);
+  expect(await countUnacknowledgedNotifications()).toBe(3);
 });

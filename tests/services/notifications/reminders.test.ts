@@ -1,5 +1,5 @@
+import { getFutureInstant } from '@/e2e/support/clock';
 import { MAX_SCHEDULED_COUNT } from '@/services/notifications/reminders';
-import { getInstantAfterHours } from '@/tests/support/scenario';
 import { setUpPhoneFixture } from '@/tests/support/testPhone';
 
 const fixture = setUpPhoneFixture();
@@ -10,7 +10,7 @@ function getReminders() {
 }
 
 async function receiveDocumentDueIn(hourCount: number) {
-  const document = await fixture.scenario.routeDocument({ dueAt: getInstantAfterHours(hourCount) });
+  const document = await fixture.scenario.routeDocument({ dueAt: getFutureInstant(hourCount) });
   await fixture.phone.services.synchronize();
   return document;
 }
@@ -30,7 +30,7 @@ test('a step that is already overdue is reminded at once', async () => {
 test('a reminder that has fired is not repeated after a restart', async () => {
   const { phone } = fixture;
   const { steps } = await receiveDocumentDueIn(2);
-  jest.spyOn(Date, 'now').mockReturnValue(Date.parse(getInstantAfterHours(3)));
+  jest.spyOn(Date, 'now').mockReturnValue(Date.parse(getFutureInstant(3)));
 
   await phone.restartApp();
   await phone.services.synchronize();
@@ -73,7 +73,7 @@ test('a step that is marked read offline loses its reminder', async () => {
 
 test('the reminder beyond the limit is the latest one', async () => {
   for (let hourCount = 1; hourCount <= MAX_SCHEDULED_COUNT; hourCount++) {
-    await fixture.scenario.routeDocument({ dueAt: getInstantAfterHours(hourCount) });
+    await fixture.scenario.routeDocument({ dueAt: getFutureInstant(hourCount) });
   }
 
   const { steps } = await receiveDocumentDueIn(MAX_SCHEDULED_COUNT + 1);

@@ -15,7 +15,7 @@ interface Step {
   isAffirmative: boolean;
   networkState: (typeof NETWORK_STATES)[number];
   restartsApp: boolean;
-  /** A fault hits only the first queued action, so a backlog that never drained would shield the others. */
+  /** A fault applies only to the first queued action, so the others get none unless the queue is drained. */
   drainsQueue: boolean;
 }
 

@@ -10,10 +10,15 @@ import { setUpPhoneFixture } from '@/tests/support/testPhone';
 
 const fixture = setUpPhoneFixture();
 
-/** Return the queries that a cold start finds. The fake storage completes its pending writes in microtasks. */
-async function readStoredQueries() {
+/** The fake storage completes its pending writes in microtasks. */
+async function restartAfterWrites() {
   await flushMicrotasks();
   await fixture.phone.restartApp();
+}
+
+/** Return the queries that a cold start finds. */
+async function readStoredQueries() {
+  await restartAfterWrites();
   return fixture.phone.services.queryClient.getQueryCache().getAll();
 }
 
@@ -44,7 +49,7 @@ test('a restart keeps the time of the last sync', async () => {
   await phone.services.synchronize();
   const expectedTime = getSyncTime();
 
-  await readStoredQueries();
+  await restartAfterWrites();
 
   expect(getSyncTime()).toBe(expectedTime);
 });
@@ -52,7 +57,7 @@ test('a restart keeps the time of the last sync', async () => {
 test('after a restart, an unchanged directory costs one 304 and is not written again', async () => {
   const { phone } = fixture;
   await phone.services.synchronize();
-  await readStoredQueries();
+  await restartAfterWrites();
   const setItem = jest.spyOn(phone.device.recordStorage, 'setItem');
 
   await phone.services.synchronize();

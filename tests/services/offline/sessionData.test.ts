@@ -147,7 +147,7 @@ describe('after a forced sign-out, a queued routing', () => {
   test('is sent with its file when the same person signs in again', async () => {
     const { phone, scenario, server } = fixture;
     await phone.signIn(scenario.colleague);
-    await server.api.post('/dev/clock/advance', { seconds: 61 });
+    await server.advanceClock(61);
     const account = await server.signIn(scenario.account.phone);
 
     await phone.signIn(account);

@@ -1,7 +1,8 @@
 /** Phones hold records in these formats. If a test fails, add a conversion and leave the stored records as they are. */
+import { getFutureInstant } from '@/e2e/support/clock';
 import { PDF_FILE } from '@/e2e/support/documents';
 import { getDocumentQueryKey } from '@/services/api/generated/@tanstack/react-query.gen';
-import { getInstantAfterHours, type Scenario } from '@/tests/support/scenario';
+import type { Scenario } from '@/tests/support/scenario';
 import { setUpPhoneFixture } from '@/tests/support/testPhone';
 
 import storedQueue from './storedQueue.v1.json';
@@ -16,7 +17,7 @@ function getPlaceholderValues(scenario: Scenario): Record<string, string> {
     assignedRequestId: scenario.assignedRequest.id,
     colleagueId: scenario.colleague.id,
     documentId: scenario.document.id,
-    dueAt: getInstantAfterHours(24),
+    dueAt: getFutureInstant(24),
     meetingId: scenario.meeting.id,
     meetingStartAt: scenario.meeting.startAt,
     menuId: scenario.menu.id,
@@ -24,8 +25,8 @@ function getPlaceholderValues(scenario: Scenario): Record<string, string> {
     newRequestId: crypto.randomUUID(),
     notificationId: scenario.notification.id,
     stepId: scenario.document.steps[0].id,
-    requestEndAt: getInstantAfterHours(2),
-    requestStartAt: getInstantAfterHours(1),
+    requestEndAt: getFutureInstant(2),
+    requestStartAt: getFutureInstant(1),
   };
 }
 
