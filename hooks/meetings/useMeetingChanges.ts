@@ -66,7 +66,8 @@ function useCostedChange<Body>({
       const { data: preview } = await fetchPreview(body);
       const isConfirmed = await requestConfirmation({
         title: t(`meetings.changes.${name}.title`),
-        message: `${t('meetings.preview.costSummary', preview)}\n\n${preview.smsText}`,
+        message: t('meetings.preview.costSummary', preview),
+        quotedText: preview.smsText,
         confirmLabel: t(`meetings.changes.${name}.confirm`),
         cancelLabel: t('common.back'),
         isDestructive: name === 'cancel',
