@@ -20,7 +20,7 @@ export function InviteeGroupListScreen({ navigation }: StackScreenProps<'Invitee
   const query = useInviteeGroups();
   return (
     <Screen title={t('meetings.groups.title')}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="avatarRows">
         {(groups) => (
           <VirtualListCard
             items={groups}

@@ -11,7 +11,7 @@ export function MeetingAmendmentScreen({ navigation, route }: StackScreenProps<'
   const query = useMeeting(route.params.meetingId);
   return (
     <Screen kind="form" title={t('meetings.amendment.title')}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="form">
         {(meeting) => <AmendmentForm meeting={meeting} onAmended={navigation.goBack} />}
       </QueryView>
     </Screen>

@@ -14,7 +14,7 @@ export function MeetingDetailScreen({ route }: StackScreenProps<'MeetingDetail'>
   const query = useMeeting(route.params.meetingId);
   return (
     <Screen title={t('meetings.detail.title')}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="detail">
         {(meeting) => (
           <>
             {meeting.state === 'cancelled' && <CancellationBanner />}

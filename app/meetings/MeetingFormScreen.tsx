@@ -42,9 +42,9 @@ function PrefilledForm({ meetingId, isEditing, onSaved }: PrefilledFormProps): R
   const meetingQuery = useMeeting(meetingId);
   const inviteesQuery = useInvitees(meetingId);
   return (
-    <QueryView query={meetingQuery}>
+    <QueryView query={meetingQuery} skeleton="form">
       {(meeting) => (
-        <QueryView query={inviteesQuery}>
+        <QueryView query={inviteesQuery} skeleton="form">
           {(invitees) => (
             <MeetingForm
               draft={isEditing ? meeting : undefined}

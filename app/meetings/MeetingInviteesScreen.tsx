@@ -12,7 +12,7 @@ export function MeetingInviteesScreen({ navigation, route }: StackScreenProps<'M
   const query = useInvitees(route.params.meetingId);
   return (
     <Screen title={t('meetings.invitees.title')}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="avatarRows">
         {(people) => (
           <VirtualListCard
             items={people}

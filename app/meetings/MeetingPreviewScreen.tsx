@@ -26,9 +26,9 @@ export function MeetingPreviewScreen({ navigation, route }: StackScreenProps<'Me
 
   return (
     <Screen title={t('meetings.preview.title')}>
-      <QueryView query={meetingQuery}>
+      <QueryView query={meetingQuery} skeleton="detail">
         {(meeting) => (
-          <QueryView query={previewQuery}>
+          <QueryView query={previewQuery} skeleton="detail">
             {(preview) => (
               <>
                 <ScrollContent onRefresh={previewQuery.refetch}>

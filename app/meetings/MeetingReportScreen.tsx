@@ -12,7 +12,7 @@ export function MeetingReportScreen({ route }: StackScreenProps<'MeetingReport'>
 
   return (
     <Screen title={t('meetings.report.title')}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="detail">
         {({ text }) => (
           <>
             <ScrollContent onRefresh={query.refetch}>

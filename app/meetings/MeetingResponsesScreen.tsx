@@ -12,7 +12,7 @@ export function MeetingResponsesScreen({ route }: StackScreenProps<'MeetingRespo
   const query = useTally(meetingId);
   return (
     <Screen title={t('meetings.tally.responses')}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="avatarRows">
         {(tally) => (
           <InvitationList
             tally={tally}

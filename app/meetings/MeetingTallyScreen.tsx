@@ -17,7 +17,7 @@ export function MeetingTallyScreen({ route }: StackScreenProps<'MeetingTally'>):
   const query = useTally(route.params.meetingId);
   return (
     <Screen title={t('meetings.tally.title')} headerAction={query.data && <TallyMenu tally={query.data} />}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="detail">
         {(tally) => (
           <>
             {tally.meeting.state === 'cancelled' && <CancellationBanner />}

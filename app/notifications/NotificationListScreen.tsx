@@ -35,7 +35,7 @@ export function NotificationListScreen(): ReactElement {
 
   return (
     <Screen title={t('notifications.title')}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="avatarRows">
         {(notifications) => (
           <VirtualListCard
             items={notifications}

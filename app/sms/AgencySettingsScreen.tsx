@@ -10,7 +10,9 @@ export function AgencySettingsScreen(): ReactElement {
   const query = useAgencySettings();
   return (
     <Screen kind="form" title={t('sms.settings.title')}>
-      <QueryView query={query}>{(settings) => <AgencySettingsForm settings={settings} />}</QueryView>
+      <QueryView query={query} skeleton="form">
+        {(settings) => <AgencySettingsForm settings={settings} />}
+      </QueryView>
     </Screen>
   );
 }

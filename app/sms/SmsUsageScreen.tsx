@@ -31,7 +31,7 @@ export function SmsUsageScreen(): ReactElement {
     <Screen title={t('sms.usage.title')}>
       {/* The stepper stays, so that the user can leave a month that cannot be loaded. */}
       {!query.data && <View style={styles.stepper}>{totalsCard}</View>}
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="detail">
         {(usage) => (
           <UsageList
             usage={usage}

@@ -44,7 +44,7 @@ export function MeetingList({ tab, prefersTally }: MeetingListProps): ReactEleme
   }
 
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeleton="rows">
       {(meetings) => (
         <VirtualListCard
           key={tab}
