@@ -35,6 +35,14 @@ def get_error(response):
     return response.status_code, response.json().get("code")
 
 
+async def get_home(client):
+    return get_body(await client.get("/home"))
+
+
+async def list_notifications(client):
+    return get_body(await client.get("/notifications"))["items"]
+
+
 async def deactivate_person(admin_client, person):
     return get_body(await admin_client.post(f"/people/{person.id}/deactivate"))
 

@@ -7,7 +7,7 @@ from heshu.access.events import delete_access_events
 from heshu.audit.models import AuditAction, AuditEvent
 from heshu.core.pagination import PAGE_SIZE
 from tests.access.helpers import create_door, create_token, list_events
-from tests.helpers import get_body, get_error, read_workbook_rows
+from tests.helpers import get_body, get_error, get_home, read_workbook_rows
 
 MIDNIGHT = datetime.fromisoformat("2027-01-12T00:00:00+08:00")
 
@@ -33,15 +33,15 @@ async def test_events_are_listed_newest_first_with_names(manager_client):
     assert names == [(None, "东门"), ("赵文静", "档案室"), ("赵文静", "东门")]
 
 
-async def test_filter_by_door(manager_client, door):
+async def test_door_filter_omits_other_doors(manager_client, door):
     assert await list_reasons(manager_client, doorId=door["id"]) == ["malformed_token", None]
 
 
-async def test_filter_by_person(manager_client, granted_client):
+async def test_person_filter_omits_events_without_that_person(manager_client, granted_client):
     assert await list_reasons(manager_client, personId=granted_client.person_id) == ["no_grant", None]
 
 
-async def test_filter_by_result(manager_client):
+async def test_result_filter_omits_the_other_result(manager_client):
     assert await list_reasons(manager_client, result="denied") == ["malformed_token", "no_grant"]
 
 
@@ -66,8 +66,8 @@ async def test_counts_follow_the_filter(manager_client, door):
 
 
 async def test_home_shows_door_figures_only_to_a_manager(manager_client, granted_client):
-    manager_summary = get_body(await manager_client.get("/home"))["access"]
-    staff_summary = get_body(await granted_client.get("/home"))["access"]
+    manager_summary = (await get_home(manager_client))["access"]
+    staff_summary = (await get_home(granted_client))["access"]
 
     assert manager_summary == {"grantedDoorCount": 0, "doorCount": 2, "todayDeniedCount": 2}
     assert staff_summary == {"grantedDoorCount": 1, "doorCount": None, "todayDeniedCount": None}

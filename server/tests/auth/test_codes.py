@@ -64,7 +64,7 @@ async def test_code_works_once(receive_code, verify_code):
 
     responses = await asyncio.gather(verify_code(code), verify_code(code))
 
-    assert sorted(response.status_code for response in responses) == [200, 401]
+    assert sorted(map(get_error, responses)) == [(200, None), (401, "invalid_code")]
 
 
 async def test_code_expires_after_five_minutes(receive_code, verify_code, clock):
@@ -158,7 +158,7 @@ async def test_codes_that_the_gateway_rejected_do_not_count(request_code, send_q
 
 async def test_address_is_throttled_after_100_different_unlisted_phones(request_code):
     for index in range(100):
-        assert (await request_code(f"19911110{index:03d}")).status_code == 404
+        assert get_error(await request_code(f"19911110{index:03d}")) == (404, "not_registered")
 
     assert get_error(await request_code()) == (429, "address_throttled")
 

@@ -4,7 +4,7 @@ from datetime import datetime
 import pytest
 
 from tests.dining.helpers import book_meal
-from tests.helpers import get_body
+from tests.helpers import get_home
 
 
 @pytest.fixture(autouse=True, params=["America/Los_Angeles", "Pacific/Auckland"])
@@ -14,10 +14,6 @@ def set_server_time_zone(request):
         time.tzset()
         yield
     time.tzset()
-
-
-async def get_home(client):
-    return get_body(await client.get("/home"))
 
 
 @pytest.mark.parametrize(

@@ -69,7 +69,7 @@ async def test_simultaneous_moves_cannot_form_a_cycle(admin_client, department, 
         move_department(admin_client, department, finance.id), move_department(admin_client, finance, department.id)
     )
 
-    assert sorted(response.status_code for response in responses) == [200, 409]
+    assert sorted(map(get_error, responses)) == [(200, None), (409, "department_cycle")]
 
 
 async def test_move_that_puts_a_descendant_too_deep_is_rejected(admin_client, create_department, finance, budget):

@@ -69,7 +69,7 @@ async def test_deactivated_person_still_holds_their_number(admin_client, post_pe
 async def test_simultaneous_creates_with_one_number_add_one_person(post_person):
     responses = await asyncio.gather(post_person(), post_person())
 
-    assert sorted(response.status_code for response in responses) == [201, 409]
+    assert sorted(map(get_error, responses)) == [(201, None), (409, "duplicate_phone")]
 
 
 async def test_edit_leaves_omitted_fields_alone(patch_person, create_person):
@@ -137,7 +137,7 @@ async def test_simultaneous_demotions_leave_one_admin(admin_client, create_clien
         *(client.patch(f"/people/{client.person_id}", json={"roles": []}) for client in clients)
     )
 
-    assert sorted(response.status_code for response in responses) == [200, 409]
+    assert sorted(map(get_error, responses)) == [(200, None), (409, "last_admin")]
 
 
 async def test_moved_person_gets_the_lowest_rank(admin_client, patch_person, create_person, create_department):

@@ -4,7 +4,7 @@ from PIL import Image
 from pypdf import PdfWriter
 
 from tests.directory.helpers import post_handover
-from tests.helpers import get_body
+from tests.helpers import get_body, list_notifications
 
 
 def create_pdf(*, page_count=1, user_password=None, algorithm="AES-256"):
@@ -82,7 +82,7 @@ async def list_tab_ids(client, tab, **params):
 
 
 async def list_notification_kinds(client):
-    return sorted(item["kind"] for item in get_body(await client.get("/notifications"))["items"])
+    return sorted(item["kind"] for item in await list_notifications(client))
 
 
 def get_step_states(document):

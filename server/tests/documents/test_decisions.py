@@ -8,7 +8,7 @@ from tests.documents.helpers import (
     list_notification_kinds,
     post_step_action,
 )
-from tests.helpers import get_body, get_error
+from tests.helpers import get_body, get_error, list_notifications
 
 
 async def test_first_approval_activates_only_the_second_step(sign_routing, recipient_clients):
@@ -120,5 +120,5 @@ async def test_step_keeps_the_actors_details_as_they_were(sign_routing, recipien
 async def test_decision_marks_its_notification_as_read(sign_routing, recipient_clients):
     await post_step_action(recipient_clients[0], sign_routing["steps"][0], "approve")
 
-    [notification] = get_body(await recipient_clients[0].get("/notifications"))["items"]
+    [notification] = await list_notifications(recipient_clients[0])
     assert notification["readAt"] is not None

@@ -2,7 +2,7 @@ import pytest
 
 from heshu.core.pagination import PAGE_SIZE
 from tests.documents.helpers import create_routing, list_tab, list_tab_ids, post_document_action, post_step_action
-from tests.helpers import get_body
+from tests.helpers import get_body, get_home
 
 
 async def test_approval_moves_the_document_from_to_sign_to_done(sign_routing, recipient_clients):
@@ -83,7 +83,7 @@ async def test_home_counts_pending_and_overdue_tasks(sender_client, staff_client
     await create_routing(sender_client, [staff_client], dueAt="2027-01-12T17:00:00+08:00")
     await create_routing(sender_client, [staff_client], mode="read")
 
-    summary = get_body(await staff_client.get("/home"))["documents"]
+    summary = (await get_home(staff_client))["documents"]
 
     assert summary == {"pendingSignCount": 2, "pendingReadCount": 1, "overdueCount": 1}
 

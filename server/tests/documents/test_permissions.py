@@ -21,11 +21,11 @@ async def test_signer_after_a_return_never_gains_access(sign_routing, recipient_
     assert await get_access_statuses(recipient_clients[1], sign_routing) == {404}
 
 
-async def test_allowed_actions_of_the_sender(sign_routing):
+async def test_sender_may_forward_export_remind_and_withdraw(sign_routing):
     assert set(sign_routing["allowedActions"]) == {"forward", "exportSlip", "remind", "withdraw"}
 
 
-async def test_allowed_actions_of_the_current_signer(sign_routing, recipient_clients):
+async def test_current_signer_may_decide_assign_forward_and_export(sign_routing, recipient_clients):
     document = await get_document(recipient_clients[0], sign_routing)
 
     assert set(document["allowedActions"]) == {"approve", "return", "transfer", "addSigner", "forward", "exportSlip"}

@@ -34,9 +34,7 @@ async def test_earlier_file_and_trail_stay_linked(returned_document, sender_clie
     assert (await sender_client.get(earlier["fileUrl"])).content == PDF_CONTENT
 
 
-async def test_link_is_hidden_from_someone_without_access_to_the_earlier(
-    returned_document, sender_client, staff_client
-):
+async def test_link_to_an_inaccessible_earlier_document_is_hidden(returned_document, sender_client, staff_client):
     document = await create_routing(sender_client, [staff_client], previousDocumentId=returned_document["id"])
 
     assert (await get_document(staff_client, document))["previousDocumentId"] is None

@@ -19,7 +19,7 @@ from heshu.documents.models import Document, DocumentState, RouteStep, StepActio
 from heshu.documents.submission import RESUBMITTABLE_STATES
 from tests.documents.helpers import list_tab
 from tests.documents.routing_driver import RoutingDriver
-from tests.helpers import get_body
+from tests.helpers import get_home
 
 STAFF_COUNT = 4
 MAX_UNFINISHED_DOCUMENT_COUNT = 2
@@ -152,7 +152,7 @@ class RoutingMachine(RuleBasedStateMachine):
     @invariant()
     def check_home_counts_equal_the_inbox(self):
         for client in self.driver.get_active_clients():
-            home = get_body(self.run_coroutine(client.get("/home")))
+            home = self.run_coroutine(get_home(client))
             assert home["pendingSignCount"] == len(self.run_coroutine(list_tab(client, "toSign")))
 
 

@@ -55,12 +55,14 @@ async def test_action_after_withdrawal_names_the_cause(read_routing, sender_clie
     assert get_error(response) == (409, "document_withdrawn")
 
 
-async def test_only_one_of_a_simultaneous_withdrawal_and_approval_wins(sign_routing, sender_client, recipient_clients):
+async def test_one_of_a_simultaneous_withdrawal_and_approval_succeeds(sign_routing, sender_client, recipient_clients):
     responses = await asyncio.gather(
         post_document_action(sender_client, sign_routing, "withdraw"),
         post_step_action(recipient_clients[0], sign_routing["steps"][0], "approve"),
     )
 
     document = await get_document(sender_client, sign_routing)
-    assert sorted(response.status_code for response in responses) == [200, 409]
-    assert (document["state"], get_step_states(document)[0]) in [("withdrawn", "skipped"), ("routing", "approved")]
+    assert (document["state"], get_step_states(document)[0], list(map(get_error, responses))) in [
+        ("withdrawn", "skipped", [(200, None), (409, "document_withdrawn")]),
+        ("routing", "approved", [(409, "document_already_acted_on"), (200, None)]),
+    ]

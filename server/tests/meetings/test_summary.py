@@ -1,9 +1,9 @@
-from tests.helpers import get_body
+from tests.helpers import get_home
 from tests.meetings.helpers import LATER_START_AT, TIME_UNTIL_START, put_response, send_meeting
 
 
 async def get_summary(client):
-    return get_body(await client.get("/home"))["meetings"]
+    return (await get_home(client))["meetings"]
 
 
 async def test_unconfirmed_count_omits_answered_and_cancelled_meetings(
@@ -12,7 +12,7 @@ async def test_unconfirmed_count_omits_answered_and_cancelled_meetings(
     await put_response(staff_client, await send_meeting(admin_client, [invitee]), "confirmed")
     await admin_client.post(f"{await send_meeting(admin_client, [invitee])}/cancel")
 
-    assert get_body(await staff_client.get("/home"))["unconfirmedMeetingCount"] == 1
+    assert (await get_home(staff_client))["unconfirmedMeetingCount"] == 1
 
 
 async def test_next_meeting_is_the_earliest_that_has_not_started(

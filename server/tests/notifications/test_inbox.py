@@ -1,6 +1,6 @@
 from heshu.core.pagination import PAGE_SIZE
 from heshu.notifications.schemas import MAX_UNREAD_COUNT
-from tests.helpers import get_body, get_error
+from tests.helpers import get_body, get_error, list_notifications
 
 
 async def list_unread(client):
@@ -21,7 +21,7 @@ async def test_list_is_paged_newest_first(staff_client, notify_person):
 async def test_lists_exclude_a_colleagues_notifications(staff_client, admin_client, notify_person):
     await notify_person(staff_client.person)
 
-    assert get_body(await admin_client.get("/notifications"))["items"] == []
+    assert await list_notifications(admin_client) == []
     assert await list_unread(admin_client) == []
 
 

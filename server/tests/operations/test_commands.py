@@ -12,6 +12,7 @@ from heshu.audit.models import AuditAction, AuditEvent
 from heshu.cli.app import app as cli_app
 from heshu.cli.gateways import create_sms_gateway, load_gateway_settings
 from tests.documents.helpers import create_routing
+from tests.helpers import get_error
 from tests.meetings.helpers import get_tally
 from tests.operations.helpers import run_fallback_job, send_upcoming_meeting
 from tests.sms.helpers import PHONE, start_worker
@@ -165,7 +166,8 @@ async def test_purge_document_removes_the_file(admin_client, staff_client):
 
     result = await run_command("purge-document", document["id"])
 
-    assert (result.exit_code, (await admin_client.get(document["fileUrl"])).status_code) == (0, 404)
+    assert result.exit_code == 0
+    assert get_error(await admin_client.get(document["fileUrl"])) == (404, "file_purged")
 
 
 async def test_fail_queued_sms_leaves_a_notice_failed_and_unsent(admin_client, sms_gateway, send_queued_sms):
@@ -196,7 +198,8 @@ async def test_send_test_sms_prints_the_gateway_result(fake_gateway, fault, expe
 
     result = await run_command("send-test-sms", "--phone", PHONE)
 
-    assert (result.exit_code, expected_text in result.output) == (expected_exit_code, True)
+    assert result.exit_code == expected_exit_code
+    assert expected_text in result.output
 
 
 async def test_send_test_sms_names_a_missing_worker():

@@ -39,7 +39,7 @@ def test_installation_does_not_import_the_checkout(installation_directory, tmp_p
     assert subprocess.check_output(command, cwd=tmp_path, text=True).startswith(str(installation_directory))
 
 
-async def test_new_installation_runs_the_main_job(empty_settings, deployment, fake_gateway):
+async def test_new_installation_routes_a_document_and_sends_a_meeting_notice(empty_settings, deployment, fake_gateway):
     deployment.environment |= get_environment(empty_settings)
     await deployment.run_command("migrate")
     await deployment.run_command("create-admin", "--name", "林晓雯", "--phone", PHONE)

@@ -11,7 +11,7 @@ async def test_deactivation_signs_out_every_device(admin_client, staff_client, c
 
     await deactivate_person(admin_client, staff_client.person)
 
-    assert [(await client.get("/me")).status_code for client in clients] == [401, 401]
+    assert [get_error(await client.get("/me")) for client in clients] == [(401, "unauthenticated")] * 2
 
 
 async def test_deactivated_person_leaves_the_directory(admin_client, staff_client):
@@ -56,7 +56,7 @@ async def test_simultaneous_deactivations_leave_one_admin(admin_client, create_c
 
     responses = await asyncio.gather(*(client.post(f"/people/{client.person_id}/deactivate") for client in clients))
 
-    assert sorted(response.status_code for response in responses) == [200, 409]
+    assert sorted(map(get_error, responses)) == [(200, None), (409, "last_admin")]
 
 
 async def test_reactivation_restores_the_person_at_their_rank(admin_client, create_person):

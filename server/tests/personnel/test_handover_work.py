@@ -4,7 +4,7 @@ import asyncio
 
 import pytest
 
-from tests.access.helpers import create_door, set_grant
+from tests.access.helpers import create_door, get_pass, set_grant
 from tests.directory.helpers import post_handover
 from tests.documents.helpers import create_routing, list_tab_ids, post_step_action
 from tests.helpers import deactivate_person, get_body, get_error
@@ -80,7 +80,7 @@ async def test_notice_of_a_moved_invitation_goes_to_the_transferred_number(
 async def test_successor_gets_door_grants_on_request(hand_over, door, options, expected_door_count):
     successor_client = await hand_over(**options)
 
-    assert len(get_body(await successor_client.get("/access/pass"))["doors"]) == expected_door_count
+    assert len((await get_pass(successor_client))["doors"]) == expected_door_count
 
 
 async def test_admin_cannot_hand_documents_over_to_themselves(admin_client, predecessor_client, document):

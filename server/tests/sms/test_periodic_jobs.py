@@ -7,7 +7,7 @@ from heshu.access.models import AccessEvent
 from heshu.auth.models import AuthSession
 from heshu.sms.models import PendingSmsReport
 from heshu.worker.periodic_jobs import PeriodicJob, create_periodic_jobs, run_due_jobs
-from tests.helpers import get_body
+from tests.access.helpers import create_door
 
 
 @pytest.mark.parametrize(
@@ -59,7 +59,7 @@ async def test_unmatched_report_is_kept_for_three_days(
 async def test_access_events_are_removed_only_after_a_configured_period(
     context, settings, manager_client, anonymous_client, clock, fetch_rows, retention_days, expected_count
 ):
-    door = get_body(await manager_client.post("/doors", json={"name": "东门"}))
+    door = await create_door(manager_client, "东门")
     headers = {"Authorization": f"Bearer {door['readerKey']}"}
     await anonymous_client.post("/access/validate", json={"token": "unreadable"}, headers=headers)
     clock.advance_time(timedelta(days=200))

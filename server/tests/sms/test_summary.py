@@ -2,14 +2,14 @@ from datetime import timedelta
 
 import pytest
 
-from tests.helpers import get_body
+from tests.helpers import get_home
 from tests.sms.helpers import PHONE, generate_phones
 
 
 @pytest.fixture
 def get_summary(admin_client):
     async def get_summary():
-        return get_body(await admin_client.get("/home"))["sms"]
+        return (await get_home(admin_client))["sms"]
 
     return get_summary
 

@@ -7,6 +7,7 @@ from sqlalchemy import update
 
 from dev.fake_sms_gateway import FakeSmsGateway
 from heshu.auth.models import AuthSession
+from heshu.core.settings import DEFAULT_SMS_WINDOW_SIZE
 from heshu.sms.gateway import SmsWindowFullError
 from heshu.sms.models import SmsLog, WorkerHeartbeat
 from heshu.worker.lock import open_lock_connection, try_acquire_lock
@@ -14,8 +15,6 @@ from heshu.worker.sms_sender import send_queued_sms
 from tests.helpers import START_TIME, get_body, terminate_connections, wait_until
 from tests.meetings.helpers import send_meeting
 from tests.sms.helpers import OTHER_PHONE, PHONE, generate_phones, start_worker
-
-WINDOW_SIZE = 16
 
 
 class BlockingSmsGateway(FakeSmsGateway):
@@ -38,7 +37,7 @@ class BlockingSmsGateway(FakeSmsGateway):
         return await super().send(phone, text)
 
     async def wait_for_full_window(self):
-        await wait_until(lambda: len(self.called_phones) >= WINDOW_SIZE)
+        await wait_until(lambda: len(self.called_phones) >= DEFAULT_SMS_WINDOW_SIZE)
 
 
 class DefectiveSmsGateway(FakeSmsGateway):
@@ -77,7 +76,7 @@ async def test_blocked_gateway_has_only_one_window_claimed(context, blocking_gat
         claimed_logs = await fetch_rows(SmsLog, SmsLog.claimed_at.is_not(None))
         blocking_gateway.release_event.set()
 
-    assert len(claimed_logs) == WINDOW_SIZE
+    assert len(claimed_logs) == DEFAULT_SMS_WINDOW_SIZE
 
 
 async def test_sign_in_code_overtakes_a_large_notice(
@@ -92,7 +91,7 @@ async def test_sign_in_code_overtakes_a_large_notice(
     blocking_gateway.release_event.set()
     await drain_task
 
-    assert person.phone in blocking_gateway.called_phones[WINDOW_SIZE : 3 * WINDOW_SIZE]
+    assert person.phone in blocking_gateway.called_phones[DEFAULT_SMS_WINDOW_SIZE : 3 * DEFAULT_SMS_WINDOW_SIZE]
 
 
 async def test_message_that_finds_the_window_full_is_claimed_again(context, enqueue_sms, get_sms_log):
@@ -166,14 +165,14 @@ async def test_stopping_completes_only_the_messages_in_flight(context, blocking_
         stop_event.set()
         blocking_gateway.release_event.set()
 
-    assert len(await fetch_rows(SmsLog, SmsLog.status == "sent")) == WINDOW_SIZE
-    assert len(await fetch_rows(SmsLog, SmsLog.claimed_at.is_(None))) == 40 - WINDOW_SIZE
+    assert len(await fetch_rows(SmsLog, SmsLog.status == "sent")) == DEFAULT_SMS_WINDOW_SIZE
+    assert len(await fetch_rows(SmsLog, SmsLog.claimed_at.is_(None))) == 40 - DEFAULT_SMS_WINDOW_SIZE
 
 
 async def test_results_in_flight_survive_cut_database_connections(
     context, settings, blocking_gateway, enqueue_sms, fetch_rows
 ):
-    await enqueue_sms(generate_phones(WINDOW_SIZE))
+    await enqueue_sms(generate_phones(DEFAULT_SMS_WINDOW_SIZE))
 
     async with start_worker(context, blocking_gateway):
         await blocking_gateway.wait_for_full_window()
@@ -181,7 +180,7 @@ async def test_results_in_flight_survive_cut_database_connections(
         blocking_gateway.release_event.set()
         await wait_until(lambda: blocking_gateway.connection_count == 2)
 
-    assert len(await fetch_rows(SmsLog, SmsLog.status == "sent")) == WINDOW_SIZE
+    assert len(await fetch_rows(SmsLog, SmsLog.status == "sent")) == DEFAULT_SMS_WINDOW_SIZE
 
 
 async def test_advancing_the_clock_triggers_periodic_jobs(context, sms_gateway, create_client, clock, fetch_rows):

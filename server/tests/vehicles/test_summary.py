@@ -1,11 +1,11 @@
 import pytest
 
-from tests.helpers import get_body
+from tests.helpers import get_home
 from tests.vehicles.helpers import get_instant
 
 
 async def get_summary(client):
-    return get_body(await client.get("/home"))["vehicles"]
+    return (await get_home(client))["vehicles"]
 
 
 async def test_requester_sees_their_pending_count_and_next_start(pending_request, approved_request, staff_client):

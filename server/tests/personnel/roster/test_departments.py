@@ -1,5 +1,5 @@
 from heshu.audit.models import AuditEvent
-from tests.helpers import get_body
+from tests.directory.helpers import list_department_names
 from tests.personnel.roster.helpers import import_lines, preview_line, preview_lines
 
 SAME_SECTION_NAME_LINES = ["江海涛,19900003001,县水利局/办公室", "司马玥,19900003003,县民政局/办公室"]
@@ -18,8 +18,7 @@ async def test_new_departments_follow_their_siblings_in_file_order(admin_client)
         admin_client, "江海涛,19900003001,县水利局", "司马玥,19900003003,县民政局", "方圆,19900003002,县水利局/河道股"
     )
 
-    departments = get_body(await admin_client.get("/directory"))["departments"]
-    assert [department["name"] for department in departments] == ["综合办公室", "县水利局", "河道股", "县民政局"]
+    assert await list_department_names(admin_client) == ["综合办公室", "县水利局", "河道股", "县民政局"]
 
 
 async def test_new_sub_department_is_audited_with_its_new_parent(admin_client, fetch_rows):

@@ -47,11 +47,9 @@ async def test_import_stores_every_column(admin_client):
 async def test_rows_with_only_the_core_fields_import(admin_client):
     fields = ("rowNumber", "action", "name", "phone", "departmentPath", "title", "isLeader", "errorCode")
     preview = await preview_lines(admin_client, *LINES)
+    rows = [{field: row[field] for field in fields} for row in preview["rows"]]
 
-    assert await import_rows(admin_client, [{field: row[field] for field in fields} for row in preview["rows"]]) == (
-        2,
-        0,
-    )
+    assert await import_rows(admin_client, rows) == (2, 0)
 
 
 async def test_repeated_import_changes_nothing(admin_client, fetch_rows):
