@@ -18,9 +18,7 @@ async def revoke_person_grants(db_session: AsyncSession, *, person: Person, acto
         await set_grants(db_session, door_id=grant.door_id, person_ids=[person.id], active=False, actor=actor, now=now)
 
 
-async def list_transferable_grants(
-    db_session: AsyncSession, *, person: Person, now: datetime
-) -> list[TransferableGrant]:
+async def list_transferable_grants(db_session: AsyncSession, *, person: Person) -> list[TransferableGrant]:
     """Return the doors that `person` holds, or held when they were deactivated."""
     is_transferable = AccessGrant.active if person.active else AccessGrant.is_revoked_by_deactivation
     doors = await db_session.scalars(
@@ -32,7 +30,7 @@ async def list_transferable_grants(
 async def transfer_grants(
     db_session: AsyncSession, *, predecessor: Person, successor: Person, actor: Person, now: datetime
 ) -> None:
-    for door in await list_transferable_grants(db_session, person=predecessor, now=now):
+    for door in await list_transferable_grants(db_session, person=predecessor):
         await set_grants(db_session, door_id=door.id, person_ids=[successor.id], active=True, actor=actor, now=now)
         await set_grants(db_session, door_id=door.id, person_ids=[predecessor.id], active=False, actor=actor, now=now)
     await db_session.execute(

@@ -43,9 +43,7 @@ async def release_document_work(db_session: AsyncSession, *, person: Person, now
         await _resume_routing(db_session, document=document, former_holder=person, now=now)
 
 
-async def list_transferable_documents(
-    db_session: AsyncSession, *, person: Person, now: datetime
-) -> list[TransferableDocument]:
+async def list_transferable_documents(db_session: AsyncSession, *, person: Person) -> list[TransferableDocument]:
     statement = select(Document).where(_has_unfinished_work(person)).order_by(Document.created_at)
     return [
         TransferableDocument(id=document.id, title=document.title, is_sender=document.sender_id == person.id)
@@ -54,7 +52,7 @@ async def list_transferable_documents(
 
 
 async def transfer_document_work(
-    db_session: AsyncSession, *, predecessor: Person, successor: Person, actor: Person, now: datetime
+    db_session: AsyncSession, *, predecessor: Person, successor: Person, now: datetime
 ) -> None:
     """Move the predecessor's unresolved steps and unfinished sent routings to the successor."""
     for document in await lock_documents(db_session, _has_unfinished_work(predecessor)):

@@ -1,6 +1,5 @@
 """Reading of meetings. An officeAdmin sees all of them, and others see those that were sent to them."""
 
-from collections.abc import Collection
 from datetime import datetime
 from functools import cache
 from uuid import UUID
@@ -35,11 +34,6 @@ UNCONFIRMED_COUNT = (
     .correlate(Meeting)
     .scalar_subquery()
 )
-
-
-async def get_meetings_by_id(db_session: AsyncSession, meeting_ids: Collection[UUID]) -> dict[UUID, Meeting]:
-    meetings = await db_session.scalars(select(Meeting).where(Meeting.id.in_(meeting_ids)))
-    return {meeting.id: meeting for meeting in meetings}
 
 
 async def get_own_invitation(db_session: AsyncSession, *, meeting: Meeting, person: Person) -> Invitation:

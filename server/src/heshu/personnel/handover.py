@@ -28,9 +28,9 @@ async def preview_handover(db_session: AsyncSession, *, person_id: UUID, now: da
     person = await get_person(db_session, person_id)
     return HandoverPreview(
         predecessor=person,
-        documents=await list_transferable_documents(db_session, person=person, now=now),
+        documents=await list_transferable_documents(db_session, person=person),
         invitations=await list_transferable_invitations(db_session, person=person, now=now),
-        grants=await list_transferable_grants(db_session, person=person, now=now),
+        grants=await list_transferable_grants(db_session, person=person),
     )
 
 
@@ -40,7 +40,7 @@ async def complete_handover(
     """Move the open work of `person_id`, and what `request` selects, to the successor. Return the successor."""
     await lock_people(db_session, Person.id.in_([person_id, request.successor_id]))
     predecessor = await get_person(db_session, person_id)
-    await _check_handover(db_session, predecessor=predecessor, request=request, actor=actor, now=now)
+    await _check_handover(db_session, predecessor=predecessor, request=request, actor=actor)
 
     # The number moves before the work, so that the notices of the moved invitations go to the successor's final number.
     phone = predecessor.phone if request.transfer_phone else request.successor_phone
@@ -56,7 +56,7 @@ async def complete_handover(
         await _transfer_roles(db_session, predecessor=predecessor, successor=successor, actor=actor, now=now)
     await people.check_admin_exists(db_session)
 
-    await transfer_document_work(db_session, predecessor=predecessor, successor=successor, actor=actor, now=now)
+    await transfer_document_work(db_session, predecessor=predecessor, successor=successor, now=now)
     await transfer_invitations(db_session, predecessor=predecessor, successor=successor, actor=actor, now=now)
     if request.transfer_grants:
         await transfer_grants(db_session, predecessor=predecessor, successor=successor, actor=actor, now=now)
@@ -77,7 +77,7 @@ async def complete_handover(
 
 
 async def _check_handover(
-    db_session: AsyncSession, *, predecessor: Person, request: HandoverRequest, actor: Person, now: datetime
+    db_session: AsyncSession, *, predecessor: Person, request: HandoverRequest, actor: Person
 ) -> None:
     if request.successor_name and not request.transfer_phone and not request.successor_phone:
         raise InvalidInputError(
@@ -91,7 +91,7 @@ async def _check_handover(
     if request.transfer_phone and predecessor.phone is None:
         raise ConflictError(DirectoryErrorCode.PHONE_ALREADY_TRANSFERRED, f"person_id={predecessor.id} has no phone")
     # The officeAdmin role gives no access to documents, so its holder cannot obtain any through a handover.
-    if request.successor_id == actor.id and await list_transferable_documents(db_session, person=predecessor, now=now):
+    if request.successor_id == actor.id and await list_transferable_documents(db_session, person=predecessor):
         raise ConflictError(
             DirectoryErrorCode.SUCCESSOR_IS_ACTOR, f"successor_id={actor.id} is the caller, and documents would move"
         )

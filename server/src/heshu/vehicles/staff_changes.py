@@ -11,7 +11,7 @@ from heshu.notifications.recording import resolve_notifications
 from heshu.vehicles.locking import lock_fleet
 from heshu.vehicles.models import Driver, VehicleRequest, VehicleRequestState
 from heshu.vehicles.notifications import notify_managers, notify_requester
-from heshu.vehicles.queries import select_requests
+from heshu.vehicles.queries import IS_APPROVED, IS_PENDING, select_requests
 from heshu.vehicles.requests import record_cancellation
 
 
@@ -21,10 +21,9 @@ async def release_vehicle_work(db_session: AsyncSession, *, person: Person, now:
     An approved request that has started is kept, so that a manager can complete it for the usage register.
     """
     await lock_fleet(db_session)
-    is_pending = VehicleRequest.state == VehicleRequestState.PENDING
-    is_upcoming = (VehicleRequest.state == VehicleRequestState.APPROVED) & (VehicleRequest.start_at > now)
+    is_upcoming = IS_APPROVED & (VehicleRequest.start_at > now)
 
-    for request in await _lock_requests(db_session, VehicleRequest.requester_id == person.id, is_pending | is_upcoming):
+    for request in await _lock_requests(db_session, VehicleRequest.requester_id == person.id, IS_PENDING | is_upcoming):
         await record_cancellation(db_session, request=request, actor=person, now=now)
 
     driver = await db_session.scalar(select(Driver).where(Driver.person_id == person.id))

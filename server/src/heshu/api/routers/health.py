@@ -2,11 +2,10 @@ from datetime import datetime
 from typing import Literal
 
 from fastapi import APIRouter
-from sqlalchemy import func, select
 
 from heshu.api.dependencies import DbSession, Now
 from heshu.core.schemas import ApiModel
-from heshu.sms.models import SmsLog, SmsStatus, WorkerHeartbeat
+from heshu.sms import health
 
 router = APIRouter(tags=["health"])
 
@@ -20,11 +19,8 @@ class HealthResponse(ApiModel):
 @router.get("/health")
 async def get_health(db_session: DbSession, now: Now) -> HealthResponse:
     """Respond with 200 whenever the database answers: a stopped worker is no reason to remove a web process."""
-    oldest_created_at = await db_session.scalar(
-        select(func.min(SmsLog.created_at)).where(SmsLog.status == SmsStatus.QUEUED)
-    )
     return HealthResponse(
         database="ok",
-        worker_heartbeat_at=await db_session.scalar(select(WorkerHeartbeat.recorded_at)),
-        oldest_queued_sms_age_seconds=int((now - oldest_created_at).total_seconds()) if oldest_created_at else None,
+        worker_heartbeat_at=await health.find_worker_heartbeat_time(db_session),
+        oldest_queued_sms_age_seconds=await health.find_oldest_queued_age_seconds(db_session, now=now),
     )

@@ -4,13 +4,11 @@ from uuid import UUID
 from fastapi import APIRouter, Body
 
 from heshu.api.dependencies import CurrentPerson, DbSession, Now
-from heshu.documents import assignments, delegations, device_sync
+from heshu.documents import assignments, device_sync
 from heshu.documents.decisions import decide_step
 from heshu.documents.models import StepState
 from heshu.documents.responses import build_action_response
 from heshu.documents.schemas import (
-    DelegationStatus,
-    DelegationUpdate,
     DocumentDetail,
     PendingStepResponse,
     StepAssignment,
@@ -92,21 +90,3 @@ async def dismiss_step(step_id: UUID, db_session: DbSession, actor: CurrentPerso
     """Resolve a read step that awaits reassignment without naming a replacement."""
     document = await assignments.dismiss_step(db_session, step_id=step_id, actor=actor, now=now)
     return await build_action_response(db_session, document=document, actor=actor, now=now)
-
-
-@router.get("/delegation")
-async def get_delegation(db_session: DbSession, actor: CurrentPerson, now: Now) -> DelegationStatus:
-    return DelegationStatus(delegation=await delegations.find_delegation(db_session, person=actor, now=now))
-
-
-@router.put("/delegation")
-async def set_delegation(
-    body: DelegationUpdate, db_session: DbSession, actor: CurrentPerson, now: Now
-) -> DelegationStatus:
-    return DelegationStatus(delegation=await delegations.set_delegation(db_session, fields=body, actor=actor, now=now))
-
-
-@router.delete("/delegation")
-async def delete_delegation(db_session: DbSession, actor: CurrentPerson) -> DelegationStatus:
-    await delegations.delete_delegation(db_session, actor=actor)
-    return DelegationStatus(delegation=None)
