@@ -2,6 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorToken } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Touchable } from './Touchable';
@@ -30,13 +31,14 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
 }
 
 function StatCell({ value, unit, label, color, onPress }: Stat): ReactElement {
+  const isNarrowScreen = useIsNarrowScreen();
   const content = (
     <>
       <Typography variant="display" color={color} numberOfLines={1} adjustsFontSizeToFit>
         {value}
         {unit && <Typography variant="bodySmall" color="textSecondary">{` ${unit}`}</Typography>}
       </Typography>
-      <Typography variant="bodySmall" color="textSecondary" isCentered>
+      <Typography variant={isNarrowScreen ? 'caption' : 'bodySmall'} color="textSecondary" isCentered>
         {label}
       </Typography>
     </>

@@ -4,10 +4,10 @@ import type { Translation } from '@/types/translation';
 export const auth: Translation<typeof source.auth> = {
   otherLanguage: '中文',
   tagline: 'Internal office app',
-  agencyTagline: '{{agencyName}} · Internal office app',
+  agencyTagline: '{{agencyName}} internal office app',
   phoneLabel: 'Phone number',
   phonePlaceholder: '11-digit number',
-  phoneHint: 'Use your number in the staff directory',
+  phoneHint: 'Use the number listed in the directory',
   requestCode: 'Get code',
   securityNotice: 'Internal use only. No classified data.',
   supportPhone: 'Help line {{phone}}',
