@@ -1,3 +1,4 @@
+import { createDoor } from './support/access';
 import { pickDepartment } from './support/directory';
 import { expect, test } from './support/fixtures';
 import { getVisibleText, pressButton } from './support/preview';
@@ -6,6 +7,24 @@ test('staff see no administration tiles', async ({ page, server, openApp }) => {
   await openApp(await server.createAccount());
 
   await expect(page.getByRole('heading', { name: /常用功能|办公室管理|后勤管理/ })).toHaveText(['常用功能']);
+});
+
+test.describe('when the summary cannot be loaded', () => {
+  test.beforeEach(async ({ page, server, openApp }) => {
+    const manager = await server.createAccount({ roles: ['affairsManager'] });
+    await createDoor(manager, '东门', [manager]);
+    await page.route('**/home', (route) => route.fulfill({ status: 503, json: { code: 'database_unavailable' } }));
+    await openApp(manager);
+    await getVisibleText(page, '加载失败').waitFor();
+  });
+
+  for (const buttonName of ['门禁通行', '出示通行码']) {
+    test(`the button "${buttonName}" opens the pass`, async ({ page }) => {
+      await pressButton(page, buttonName);
+
+      await expect(page.getByRole('img', { name: '通行码' })).toBeVisible();
+    });
+  }
 });
 
 test('following the checklist completes the setup', async ({ page, server, openApp }) => {

@@ -8,7 +8,7 @@ import { useNow } from '@/hooks/useNow';
 import type { DiningSummary } from '@/services/api/generated';
 import { getDayOffset } from '@/utils/dates';
 
-export function DiningTile({ summary: { nextCutoffAt } }: { summary: DiningSummary }): ReactElement {
+export function DiningTile({ summary }: { summary?: DiningSummary }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatClockTime, formatDay, formatInstant } = useDateFormatter();
@@ -31,13 +31,13 @@ export function DiningTile({ summary: { nextCutoffAt } }: { summary: DiningSumma
       icon="restaurant-outline"
       tone="warning"
       label={t('dining.title')}
-      status={nextCutoffAt ? formatCutoff(nextCutoffAt) : t('dining.tiles.nothingOpen')}
+      status={summary && (summary.nextCutoffAt ? formatCutoff(summary.nextCutoffAt) : t('dining.tiles.nothingOpen'))}
       onPress={() => navigation.navigate('Dining')}
     />
   );
 }
 
-export function DiningManagerTiles({ summary }: { summary: DiningSummary }): ReactElement {
+export function DiningManagerTiles({ summary }: { summary?: DiningSummary }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -46,15 +46,17 @@ export function DiningManagerTiles({ summary }: { summary: DiningSummary }): Rea
         icon="reader-outline"
         tone="warning"
         label={t('dining.editor.title')}
-        status={t(summary.isNextWeekPublished ? 'dining.tiles.nextWeekPublished' : 'dining.tiles.nextWeekMissing')}
-        statusColor={summary.isNextWeekPublished ? undefined : 'warning'}
+        status={
+          summary && t(summary.isNextWeekPublished ? 'dining.tiles.nextWeekPublished' : 'dining.tiles.nextWeekMissing')
+        }
+        statusColor={summary?.isNextWeekPublished ? undefined : 'warning'}
         onPress={() => navigation.navigate('MenuEditor')}
       />
       <ShortcutTile
         icon="pie-chart-outline"
         tone="warning"
         label={t('dining.counts.title')}
-        status={t('dining.tiles.lunchCount', { count: summary.todayLunchCount ?? 0 })}
+        status={summary && t('dining.tiles.lunchCount', { count: summary.todayLunchCount ?? 0 })}
         onPress={() => navigation.navigate('MealCounts')}
       />
     </>

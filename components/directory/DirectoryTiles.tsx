@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ShortcutTile } from '@/components/home/ShortcutTile';
 import type { DirectorySummary } from '@/services/api/generated';
 
-export function DirectoryTile({ summary }: { summary: DirectorySummary }): ReactElement {
+export function DirectoryTile({ summary }: { summary?: DirectorySummary }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -13,13 +13,13 @@ export function DirectoryTile({ summary }: { summary: DirectorySummary }): React
       icon="people-outline"
       tone="teal"
       label={t('tabs.directory')}
-      status={t('directory.totalCount', { count: summary.personCount })}
+      status={summary && t('directory.totalCount', { count: summary.personCount })}
       onPress={() => navigation.navigate('Tabs', { screen: 'Directory' })}
     />
   );
 }
 
-export function DirectoryAdminTiles({ summary }: { summary: DirectorySummary }): ReactElement {
+export function DirectoryAdminTiles({ summary }: { summary?: DirectorySummary }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -28,14 +28,14 @@ export function DirectoryAdminTiles({ summary }: { summary: DirectorySummary }):
         icon="person-add-outline"
         tone="teal"
         label={t('directory.personAdmin.title')}
-        status={t('directory.personAdmin.activeCount', { count: summary.personCount })}
+        status={summary && t('directory.personAdmin.activeCount', { count: summary.personCount })}
         onPress={() => navigation.navigate('PersonAdmin')}
       />
       <ShortcutTile
         icon="git-network-outline"
         tone="teal"
         label={t('directory.departmentAdmin.title')}
-        status={t('directory.departmentCount', { count: summary.departmentCount })}
+        status={summary && t('directory.departmentCount', { count: summary.departmentCount })}
         onPress={() => navigation.navigate('DepartmentAdmin')}
       />
     </>

@@ -9,7 +9,8 @@ interface ShortcutTileProps {
   icon: Glyph;
   tone: Tone;
   label: string;
-  status: string;
+  /** Undefined while Home has no summary. */
+  status: string | undefined;
   statusColor?: ColorToken;
   onPress: () => void;
 }
@@ -32,9 +33,11 @@ export function ShortcutTile({
           <Typography variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit>
             {label}
           </Typography>
-          <Typography variant="caption" color={statusColor}>
-            {status}
-          </Typography>
+          {status !== undefined && (
+            <Typography variant="caption" color={statusColor}>
+              {status}
+            </Typography>
+          )}
         </View>
       </Card>
     </Touchable>

@@ -5,31 +5,33 @@ import { useTranslation } from 'react-i18next';
 import { ShortcutTile } from '@/components/home/ShortcutTile';
 import type { MeetingsSummary } from '@/services/api/generated';
 
-export function MeetingsTile({ summary }: { summary: MeetingsSummary }): ReactElement {
+export function MeetingsTile({ summary }: { summary?: MeetingsSummary }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const count = summary.weekCount;
+  const count = summary?.weekCount ?? 0;
   return (
     <ShortcutTile
       icon="calendar-outline"
       tone="indigo"
       label={t('meetings.home.meetings')}
-      status={count > 0 ? t('meetings.home.weekCount', { count }) : t('meetings.home.noneThisWeek')}
+      status={summary && (count > 0 ? t('meetings.home.weekCount', { count }) : t('meetings.home.noneThisWeek'))}
       onPress={() => navigation.navigate('Tabs', { screen: 'Meetings', params: { tab: 'upcoming' } })}
     />
   );
 }
 
-export function MeetingTallyTile({ summary }: { summary: MeetingsSummary }): ReactElement {
+export function MeetingTallyTile({ summary }: { summary?: MeetingsSummary }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const count = summary.unconfirmedInviteeCount ?? 0;
+  const count = summary?.unconfirmedInviteeCount ?? 0;
   return (
     <ShortcutTile
       icon="megaphone-outline"
       tone="indigo"
       label={t('meetings.home.tallies')}
-      status={count > 0 ? t('meetings.badges.unconfirmedCount', { count }) : t('meetings.home.noneUnconfirmed')}
+      status={
+        summary && (count > 0 ? t('meetings.badges.unconfirmedCount', { count }) : t('meetings.home.noneUnconfirmed'))
+      }
       statusColor={count > 0 ? 'warning' : undefined}
       onPress={() => navigation.navigate('MeetingTallyList')}
     />

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ShortcutTile } from '@/components/home/ShortcutTile';
 import type { SmsSummary } from '@/services/api/generated';
 
-export function SmsAdminTiles({ summary }: { summary: SmsSummary }): ReactElement {
+export function SmsAdminTiles({ summary }: { summary?: SmsSummary }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -14,7 +14,7 @@ export function SmsAdminTiles({ summary }: { summary: SmsSummary }): ReactElemen
         icon="stats-chart-outline"
         tone="indigo"
         label={t('sms.usage.title')}
-        status={t('sms.usage.tileStatus', { cost: summary.monthCost })}
+        status={summary && t('sms.usage.tileStatus', { cost: summary.monthCost })}
         onPress={() => navigation.navigate('SmsUsage')}
       />
       <ShortcutTile

@@ -18,6 +18,8 @@ export interface ScreenProps {
   /** A `tab` has no back button and ends at the tab bar. A `form` has a close button. */
   kind?: 'tab' | 'pushed' | 'form';
   onBack?: () => void;
+  /** An `IconButton` of a `tab`, where other screens have their back button. */
+  leadingAction?: ReactNode;
   /** An `IconButton` after the connection indicator. */
   headerAction?: ReactNode;
   /** Search, tabs or a week strip, fixed under the title. */
@@ -26,7 +28,15 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
-export function Screen({ title, kind = 'pushed', onBack, headerAction, toolbar, children }: ScreenProps): ReactElement {
+export function Screen({
+  title,
+  kind = 'pushed',
+  onBack,
+  leadingAction,
+  headerAction,
+  toolbar,
+  children,
+}: ScreenProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -41,7 +51,9 @@ export function Screen({ title, kind = 'pushed', onBack, headerAction, toolbar, 
       >
         <Row gap={0} style={styles.titleBar}>
           <View style={styles.start}>
-            {kind !== 'tab' && (
+            {kind === 'tab' ? (
+              leadingAction
+            ) : (
               <IconButton
                 icon={kind === 'form' ? 'close' : 'chevron-back'}
                 iconSize={24}

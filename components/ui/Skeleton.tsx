@@ -20,6 +20,7 @@ const shapes = {
   detail: <DetailShape />,
   form: <FormShape />,
   pass: <PassShape />,
+  tiles: <TilesShape />,
 };
 
 export type SkeletonShape = keyof typeof shapes;
@@ -102,6 +103,30 @@ function PassShape(): ReactElement {
   );
 }
 
+function TilesShape(): ReactElement {
+  const tile = (
+    <Card style={styles.tile}>
+      <Bar width="72%" height={16} />
+      <Bar width="48%" />
+    </Card>
+  );
+  return (
+    <>
+      <Card style={styles.spaciousCard}>
+        <TwoLineRow avatarSize={48} />
+        <Divider />
+        <Bar width="100%" height={40} radius={radii.small} />
+      </Card>
+      {Array.from({ length: 3 }, (_, index) => (
+        <Row key={index} gap={spacing.lg}>
+          {tile}
+          {tile}
+        </Row>
+      ))}
+    </>
+  );
+}
+
 function TwoLineRow({ avatarSize }: { avatarSize?: number }): ReactElement {
   return (
     <Row gap={spacing.lg}>
@@ -131,6 +156,7 @@ const styles = StyleSheet.create({
   spaciousCard: { gap: spacing.xl },
   field: { gap: spacing.md },
   row: { paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
+  tile: { flex: 1, gap: spacing.xl },
   lines: { flex: 1, gap: spacing.md },
   code: { alignItems: 'center', gap: spacing.xxl, paddingVertical: spacing.xl },
 });

@@ -6,11 +6,11 @@ import { ShortcutTile } from '@/components/home/ShortcutTile';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { VehiclesSummary } from '@/services/api/generated';
 
-export function VehicleTiles({ summary }: { summary: VehiclesSummary }): ReactElement {
+export function VehicleTiles({ summary }: { summary?: VehiclesSummary }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatRelativeDay } = useDateFormatter();
-  const { nextStartAt, pendingCount, isDriver, assignedCount } = summary;
+  const { nextStartAt, pendingCount = 0, isDriver, assignedCount = 0 } = summary ?? {};
 
   function getRequesterStatus(): string {
     if (nextStartAt) {
@@ -25,7 +25,7 @@ export function VehicleTiles({ summary }: { summary: VehiclesSummary }): ReactEl
         icon="car-outline"
         tone="primary"
         label={t('vehicles.listTitles.requester')}
-        status={getRequesterStatus()}
+        status={summary && getRequesterStatus()}
         onPress={() => navigation.navigate('VehicleRequests')}
       />
       {(isDriver || assignedCount > 0) && (
@@ -46,13 +46,10 @@ export function VehicleTiles({ summary }: { summary: VehiclesSummary }): ReactEl
   );
 }
 
-export function VehicleManagerTiles({ summary }: { summary: VehiclesSummary }): ReactElement | null {
+export function VehicleManagerTiles({ summary }: { summary?: VehiclesSummary }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (!summary.fleet) {
-    return null;
-  }
-  const { pendingReviewCount, todayRequestCount, vehicleCount } = summary.fleet;
+  const { pendingReviewCount = 0, todayRequestCount = 0, vehicleCount = 0 } = summary?.fleet ?? {};
   return (
     <>
       <ShortcutTile
@@ -60,9 +57,10 @@ export function VehicleManagerTiles({ summary }: { summary: VehiclesSummary }): 
         tone="primary"
         label={t('vehicles.listTitles.manager')}
         status={
-          pendingReviewCount > 0
+          summary &&
+          (pendingReviewCount > 0
             ? t('vehicles.tiles.pendingCount', { count: pendingReviewCount })
-            : t('vehicles.tiles.nonePending')
+            : t('vehicles.tiles.nonePending'))
         }
         statusColor={pendingReviewCount > 0 ? 'warning' : undefined}
         onPress={() => navigation.navigate('VehicleReviewQueue')}
@@ -71,7 +69,7 @@ export function VehicleManagerTiles({ summary }: { summary: VehiclesSummary }): 
         icon="time-outline"
         tone="primary"
         label={t('vehicles.calendar.title')}
-        status={t('vehicles.tiles.todayCount', { count: todayRequestCount })}
+        status={summary && t('vehicles.tiles.todayCount', { count: todayRequestCount })}
         onPress={() => navigation.navigate('VehicleCalendar')}
       />
       <ShortcutTile
@@ -79,7 +77,8 @@ export function VehicleManagerTiles({ summary }: { summary: VehiclesSummary }): 
         tone="primary"
         label={t('vehicles.fleet.title')}
         status={
-          vehicleCount > 0 ? t('vehicles.vehicleCount', { count: vehicleCount }) : t('vehicles.fleet.vehicles.empty')
+          summary &&
+          (vehicleCount > 0 ? t('vehicles.vehicleCount', { count: vehicleCount }) : t('vehicles.fleet.vehicles.empty'))
         }
         statusColor={vehicleCount > 0 ? undefined : 'warning'}
         onPress={() => navigation.navigate('Fleet')}

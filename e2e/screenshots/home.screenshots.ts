@@ -71,7 +71,7 @@ test('profile', async ({ page, openDemo, captureScreen }) => {
 });
 
 test('Home without data', async ({ page, openDemo, captureQueryStates }) => {
-  await openDemo('staff');
+  await openDemo('affairsManager');
   await getVisibleText(page, t('home.shortcuts')).waitFor();
   await captureQueryStates('home');
 });
