@@ -1,13 +1,7 @@
-import type { Page } from '@playwright/test';
-
+import { getCodeInput, requestCode } from './support/auth';
 import { expect, test } from './support/fixtures';
 import { disconnect } from './support/offline';
 import { getVisibleText, openTab, pressButton } from './support/preview';
-
-async function requestCode(page: Page, phone: string) {
-  await page.getByLabel('手机号码').fill(phone);
-  await pressButton(page, '获取验证码');
-}
 
 test('acceptance 1: an unlisted number sees "Not registered"', async ({ page, openApp }) => {
   await openApp();
@@ -24,20 +18,20 @@ test('the code from the SMS opens Home', async ({ page, server, openApp }) => {
   await openApp();
 
   const code = await server.receiveCode(person.phone, () => requestCode(page, `+86 ${person.phone}`));
-  await page.getByRole('textbox', { name: '验证码' }).fill(code);
+  await getCodeInput(page).fill(code);
 
   await expect(getVisibleText(page, person.name)).toBeVisible();
 });
 
-test('a wrong code is cleared, with the remaining attempts', async ({ page, server, openApp }) => {
+test('a wrong code prompts for another attempt', async ({ page, server, openApp }) => {
   const person = await server.createPerson();
   await openApp();
 
   const code = await server.receiveCode(person.phone, () => requestCode(page, person.phone));
-  await page.getByRole('textbox', { name: '验证码' }).fill(code === '000000' ? '000001' : '000000');
+  await getCodeInput(page).fill(code === '000000' ? '000001' : '000000');
 
   await expect(page.getByRole('alert')).toContainText('验证码错误或已过期，还可再试 4 次');
-  await expect(page.getByRole('textbox', { name: '验证码' })).toBeEmpty();
+  await expect(getCodeInput(page)).toBeEmpty();
 });
 
 test('a second request within a minute continues with the first code', async ({ page, server, openApp }) => {
@@ -47,7 +41,7 @@ test('a second request within a minute continues with the first code', async ({ 
   await pressButton(page, '返回');
 
   await pressButton(page, '获取验证码');
-  await page.getByRole('textbox', { name: '验证码' }).fill(code);
+  await getCodeInput(page).fill(code);
 
   await expect(getVisibleText(page, name)).toBeVisible();
 });
@@ -77,7 +71,7 @@ test.describe('rate limits', () => {
     await requestCode(page, phone);
 
     await pressButton(page, '已有验证码？直接输入');
-    await page.getByRole('textbox', { name: '验证码' }).fill(code);
+    await getCodeInput(page).fill(code);
 
     await expect(getVisibleText(page, name)).toBeVisible();
   });
@@ -99,6 +93,7 @@ test('the chosen language survives a restart', async ({ page, server, openApp })
   await openTab(page, '我的');
   await pressButton(page, /^语言/);
   await page.getByRole('radio', { name: 'English' }).click();
+  await getVisibleText(page, 'Appearance').waitFor();
 
   await page.reload();
 

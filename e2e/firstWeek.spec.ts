@@ -2,6 +2,7 @@
 import type { Browser, Page } from '@playwright/test';
 
 import { decodePassCode, scanAtReader } from './support/access';
+import { getCodeInput, requestCode } from './support/auth';
 import { setPhoneTime, setServerTime } from './support/clock';
 import { openPersonDetail, openPersonEditor, pickPeople, pickPerson } from './support/directory';
 import { addRecipients, approveDocument, attachFile, openRoutingForm } from './support/documents';
@@ -22,9 +23,8 @@ const PLATE = '溪A·0012';
 async function signInOnNewPhone(browser: Browser, server: TestServer, { phone }: { phone: string }) {
   const page = await browser.newPage();
   await openPreview(page, server);
-  await page.getByLabel('手机号码').fill(phone);
-  const code = await server.receiveCode(phone, () => pressButton(page, '获取验证码'));
-  await page.getByRole('textbox', { name: '验证码' }).fill(code);
+  const code = await server.receiveCode(phone, () => requestCode(page, phone));
+  await getCodeInput(page).fill(code);
   await getVisibleText(page, '常用功能').waitFor();
   return page;
 }

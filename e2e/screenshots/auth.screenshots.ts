@@ -1,14 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { test } from './fixtures';
+import { getCodeInput, requestCode } from '../support/auth';
 import { disconnect } from '../support/offline';
 import { getVisibleText, pressButton } from '../support/preview';
 import { matchStart, t } from '../support/translations';
-
-async function requestCode(page: Page, phone: string) {
-  await page.getByLabel(t('auth.phoneLabel')).fill(phone);
-  await pressButton(page, t('auth.requestCode'));
-}
 
 test('number entry', async ({ page, openDemo, captureScreen }) => {
   await openDemo();
@@ -26,10 +20,9 @@ test('number entry', async ({ page, openDemo, captureScreen }) => {
 test('code entry', async ({ page, openDemo, captureScreen }) => {
   await openDemo();
   await requestCode(page, '19900000003');
-  const codeInput = page.getByRole('textbox', { name: t('auth.codeLabel') });
-  await codeInput.fill('4827');
+  await getCodeInput(page).fill('4827');
   await captureScreen('auth-code');
-  await codeInput.fill('482700');
+  await getCodeInput(page).fill('482700');
   await getVisibleText(page, matchStart('errors.invalid_code')).waitFor();
   await captureScreen('auth-code-wrong');
   await pressButton(page, t('auth.helpTitle'));

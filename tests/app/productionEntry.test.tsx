@@ -7,6 +7,7 @@ import { scheduleNotificationAsync } from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { globalAgent } from 'node:http';
 
+import { getFutureInstant } from '@/e2e/support/clock';
 import { startTestServer, type Account, type TestServer } from '@/e2e/support/testServer';
 import { createRecordStorage, secureStorage } from '@/services/device/native/storage';
 
@@ -42,11 +43,12 @@ test('the background task is registered with the shortest interval', () => {
 });
 
 test('the background task presents a new notification without rendering the app', async () => {
-  const trip = { destination: '青山镇', passengers: 1, purpose: '调研' };
   await server.admin.api.post('/vehicle-requests', {
-    ...trip,
-    startAt: new Date(Date.now() + 3_600_000),
-    endAt: new Date(Date.now() + 7_200_000),
+    destination: '青山镇',
+    passengers: 1,
+    purpose: '调研',
+    startAt: getFutureInstant(1),
+    endAt: getFutureInstant(2),
   });
   const [[, runTask]] = jest.mocked(defineTask).mock.calls;
 

@@ -15,7 +15,7 @@ beforeAll(async () => {
 
 afterAll(() => server.stopServer());
 
-test('signing in stores the token in secure storage and opens Home', async () => {
+test('signing in stores the token in secure storage', async () => {
   const person = await server.createPerson();
   const device = createFakeServices(server.url);
   await render(<App services={createAppServices(device)} />);
@@ -25,7 +25,7 @@ test('signing in stores the token in secure storage and opens Home', async () =>
   // The server's response opens the next screen while the test waits for the SMS.
   const code = await act(() => server.receiveCode(person.phone, requestCode));
   await fireEvent.changeText(await screen.findByLabelText('验证码', {}, WAIT_OPTIONS), code);
+  await screen.findByText(person.name, {}, WAIT_OPTIONS);
 
-  expect(await screen.findByText(person.name, {}, WAIT_OPTIONS)).toBeOnTheScreen();
   expect(await device.secureStorage.getItem('token')).toEqual(expect.any(String));
 });

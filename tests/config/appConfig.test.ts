@@ -14,9 +14,9 @@ const USED_ANDROID_PERMISSIONS = {
   WRITE_EXTERNAL_STORAGE: 'the camera before Android 10',
 };
 
-function runExpoConfig(environment: Record<string, string> = {}): string {
+function runExpoConfig(): string {
   const commandArguments = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...environment };
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   return execFileSync(process.execPath, commandArguments, { env, encoding: 'utf8', stdio: 'pipe' });
 }
 
@@ -48,16 +48,16 @@ test('Android allows neither backups nor plain HTTP', () => {
   });
 });
 
-test('iOS describes only the permissions that the app uses, in its own words', () => {
+test('iOS describes only the permissions that the app uses, without a library default', () => {
   const descriptions = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
-  const ownText = expect.stringMatching(/^用于/);
+  const customDescription = expect.stringMatching(/^用于/);
 
   expect(Object.fromEntries(descriptions)).toEqual({
-    NSCalendarsUsageDescription: ownText,
-    NSCalendarsWriteOnlyAccessUsageDescription: ownText,
-    NSCameraUsageDescription: ownText,
-    NSLocalNetworkUsageDescription: ownText,
-    NSPhotoLibraryUsageDescription: ownText,
+    NSCalendarsUsageDescription: customDescription,
+    NSCalendarsWriteOnlyAccessUsageDescription: customDescription,
+    NSCameraUsageDescription: customDescription,
+    NSLocalNetworkUsageDescription: customDescription,
+    NSPhotoLibraryUsageDescription: customDescription,
   });
 });
 

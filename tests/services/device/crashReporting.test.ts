@@ -22,6 +22,8 @@ async function captureEnvelope(error: Error): Promise<string> {
 }
 
 test('Sentry is not initialized without a DSN', () => {
+  jest.mocked(Sentry.init).mockClear();
+
   startCrashReporting(undefined);
 
   expect(Sentry.init).not.toHaveBeenCalled();

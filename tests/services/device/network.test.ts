@@ -24,13 +24,13 @@ beforeEach(() => {
 
 afterEach(() => unsubscribe());
 
-test('an intranet without internet access is online when the server answers', async () => {
+test('an intranet without internet access is online when the server responds', async () => {
   await emitNetworkState({ isConnected: true, isInternetReachable: false });
 
   expect(listener.mock.calls).toEqual([[true]]);
 });
 
-test('a connected but dead network is offline until the server answers', async () => {
+test('a connected phone is offline until the server responds', async () => {
   requestHealth.mockRejectedValueOnce(new Error('timeout'));
 
   await emitNetworkState({ isConnected: true, isInternetReachable: true });

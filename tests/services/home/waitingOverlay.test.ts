@@ -1,4 +1,4 @@
-import { publishLunch } from '@/e2e/support/dining';
+import { publishTodayLunch } from '@/e2e/support/dining';
 import { createVehicleScenario } from '@/e2e/support/vehicles';
 import type { HomeResponse } from '@/services/api/generated';
 import { getHomeOptions } from '@/services/api/generated/@tanstack/react-query.gen';
@@ -6,7 +6,6 @@ import { overlayHomeSummary } from '@/services/home/waitingOverlay';
 import type { NewAction } from '@/services/offline/actionQueue';
 import { prefetchOfflineData } from '@/services/offline/prefetch';
 import { setUpPhoneFixture } from '@/tests/support/testPhone';
-import { toIsoDate } from '@/utils/dates';
 
 const fixture = setUpPhoneFixture();
 
@@ -47,8 +46,7 @@ describe('Home shows the figures that the server will return', () => {
   });
 
   test("while a booking of today's lunch waits", async () => {
-    const date = toIsoDate(Date.now());
-    const menu = await publishLunch(fixture.scenario.manager, { date, cutoffAt: `${date}T23:59:59+08:00` });
+    const menu = await publishTodayLunch(fixture.scenario.manager);
 
     await expectOverlayToMatchServer(fixture.scenario.actions.setMealBooking('booked', menu.id));
   });
