@@ -53,9 +53,14 @@ def replace_storage(settings: Settings, *, template: Settings) -> None:
 
 
 def _drop_database(settings: Settings) -> None:
+    database_name = _get_database_name(settings)
     with _connect_to_server(settings.database_url) as connection:
-        statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
-        connection.execute(statement.format(sql.Identifier(_get_database_name(settings))))
+        # `WITH (FORCE)` fails during autovacuum, unless the role may signal the processes of other roles.
+        connection.execute(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = %s AND usename = current_user",
+            [database_name],
+        )
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {}").format(sql.Identifier(database_name)))
 
 
 def _get_database_name(settings: Settings) -> str:
