@@ -7,6 +7,7 @@ import { radii, spacing } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import type { NotificationResponse } from '@/services/api/generated';
+import { formatMenuTitle } from '@/utils/dining/menuTitle';
 import { getSubjectType } from '@/utils/notifications/subjects';
 
 const SUBJECT_ICONS = {
@@ -25,7 +26,8 @@ interface NotificationRowProps {
 export function NotificationRow({ notification, isUnread, onPress }: NotificationRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatInstant } = useDateFormatter();
+  const dateFormatter = useDateFormatter();
+  const { subjectTitle } = notification;
   const subjectType = getSubjectType(notification.kind);
   return (
     <Touchable onPress={onPress} style={styles.row}>
@@ -33,14 +35,14 @@ export function NotificationRow({ notification, isUnread, onPress }: Notificatio
       <View style={styles.text}>
         <Typography isStrong={isUnread}>{t(`notifications.kinds.${notification.kind}`)}</Typography>
         <Typography variant="bodySmall" color={isUnread ? 'textPrimary' : 'textSecondary'} numberOfLines={2}>
-          {notification.subjectTitle}
+          {subjectType === 'menu' ? formatMenuTitle(subjectTitle, t, dateFormatter) : subjectTitle}
         </Typography>
         <Row>
           {subjectType === 'document' && notification.isUrgent && (
             <Badge label={t('notifications.urgent')} tone="errorFilled" />
           )}
           <Typography variant="caption" color="textSecondary">
-            {formatInstant(notification.createdAt)}
+            {dateFormatter.formatInstant(notification.createdAt)}
           </Typography>
         </Row>
       </View>

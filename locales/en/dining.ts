@@ -86,7 +86,7 @@ export const dining: Translation<typeof source.dining> = {
 export const diningErrors: Translation<typeof source.diningErrors> = {
   cutoff_passed: 'The cutoff has passed. This meal can no longer be booked or cancelled',
   duplicate_menu: 'This meal already has a menu. Edit that one instead',
-  meal_served: 'A past meal cannot be removed, because the headcounts need its bookings',
+  meal_served: 'This meal has been served. It cannot be removed, because the headcounts need its bookings',
 };
 
 export const diningActionNames: Translation<typeof source.diningActionNames> = { setMealBooking: 'Dining' };

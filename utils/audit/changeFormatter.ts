@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { Role, SmsFallbackScope } from '@/services/api/generated';
+import type { Meal, Role, SmsFallbackScope } from '@/services/api/generated';
 import type { DateFormatter } from '@/utils/dateFormatter';
 import { formatPhone } from '@/utils/phone';
 
@@ -33,6 +33,8 @@ export function createChangeFormatter(t: TFunction, { formatDay, formatDayAndTim
         return formatPhone(text);
       case 'roles':
         return t(`roles.${text as Role}`);
+      case 'meal':
+        return t(`dining.meals.${text as Meal}`);
       case 'smsFallbackScope':
         return t(`audit.smsFallbackScopes.${text as SmsFallbackScope}`);
       case 'smsUnitPrice':
@@ -40,6 +42,7 @@ export function createChangeFormatter(t: TFunction, { formatDay, formatDayAndTim
         return `¥${text}`;
       case 'startAt':
         return formatDayAndTime(text);
+      case 'mealDate':
       case 'startDate':
       case 'endDate':
         return formatDay(text);

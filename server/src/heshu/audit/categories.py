@@ -60,5 +60,6 @@ ACTIONS_BY_CATEGORY = {
         AuditAction.SETTINGS_UPDATED,
         AuditAction.DOCUMENT_PURGED,
         AuditAction.ODOMETER_READINGS_CORRECTED,
+        AuditAction.MENU_DELETED,
     ],
 }

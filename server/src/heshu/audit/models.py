@@ -29,6 +29,7 @@ class AuditAction(StrEnum):
     SETTINGS_UPDATED = auto()
     DOCUMENT_PURGED = auto()
     ODOMETER_READINGS_CORRECTED = auto()
+    MENU_DELETED = auto()
     MEETING_SENT = auto()
     MEETING_RESENT = auto()
     MEETING_AMENDED = auto()

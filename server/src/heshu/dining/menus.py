@@ -7,6 +7,8 @@ from sqlalchemy import case, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from heshu.audit.models import AuditAction
+from heshu.audit.recording import record_audit_event
 from heshu.core.clock import AGENCY_TIME_ZONE, get_local_date, get_week_start
 from heshu.core.database import fetch_all, lock_entity
 from heshu.core.errors import ConflictError
@@ -18,11 +20,11 @@ from heshu.notifications.models import NotificationKind
 from heshu.notifications.recording import create_notification
 
 DEFAULT_CUTOFF_TIME = time(16)
+MEAL_END_TIMES = {Meal.BREAKFAST: time(9), Meal.LUNCH: time(13), Meal.DINNER: time(19)}
 WEEK = timedelta(weeks=1)
 # Longer than a screen shows, so that a phone's cached list is still useful after days offline.
 LISTED_PERIOD = 4 * WEEK
 
-_MEAL_NAMES = {Meal.BREAKFAST: "早餐", Meal.LUNCH: "午餐", Meal.DINNER: "晚餐"}
 _MEAL_ORDER = case({meal.value: index for index, meal in enumerate(Meal)}, value=Menu.meal)
 
 
@@ -60,15 +62,16 @@ async def update_menu(db_session: AsyncSession, *, menu_id: UUID, changes: MenuU
 
 
 async def delete_menu(db_session: AsyncSession, *, menu_id: UUID, actor: Person, now: datetime) -> None:
-    """Delete a menu with its bookings, and notify the people who booked. A past day's bookings are kept as a record."""
+    """Delete a menu with its bookings, and notify the people who booked. A served meal's bookings are kept."""
     # The row lock waits for bookings in progress, so `diner_ids` includes them.
     menu = await lock_entity(db_session, Menu, menu_id)
     diner_ids = set(
         await db_session.scalars(select(MealBooking.person_id).filter_by(menu_id=menu_id, state=BookingState.BOOKED))
     )
-    if diner_ids and menu.date < get_local_date(now):
+    end_at = datetime.combine(menu.date, MEAL_END_TIMES[menu.meal], AGENCY_TIME_ZONE)
+    if diner_ids and end_at <= now:
         raise ConflictError(
-            DiningErrorCode.MEAL_SERVED, f"menu_id={menu_id} has bookings, and its date={menu.date} has passed"
+            DiningErrorCode.MEAL_SERVED, f"menu_id={menu_id} has bookings, and end_at={end_at.isoformat()} has passed"
         )
     for person_id in diner_ids - {actor.id}:
         create_notification(
@@ -76,9 +79,17 @@ async def delete_menu(db_session: AsyncSession, *, menu_id: UUID, actor: Person,
             person_id=person_id,
             kind=NotificationKind.MEAL_CANCELLED,
             subject_id=menu_id,
-            subject_title=f"{menu.date.month}月{menu.date.day}日{_MEAL_NAMES[menu.meal]}",
+            # A menu has no entered title, so the app translates this one.
+            subject_title=f"{menu.date} {menu.meal}",
             now=now,
         )
+    record_audit_event(
+        db_session,
+        action=AuditAction.MENU_DELETED,
+        actor=actor,
+        now=now,
+        before={"mealDate": menu.date, "meal": menu.meal, "bookingCount": len(diner_ids)},
+    )
     await db_session.delete(menu)
 
 
