@@ -48,6 +48,6 @@ export function DinerListScreen({ route }: StackScreenProps<'DinerList'>): React
 
 function DinerRow({ diner }: { diner: PersonMealCounts }): ReactElement {
   const { t } = useTranslation();
-  const mealNames = MEALS.filter((meal) => diner[meal] > 0).map((meal) => t(`dining.mealAbbreviations.${meal}`));
+  const mealNames = MEALS.filter((meal) => diner[meal] > 0).map((meal) => t(`dining.meals.${meal}`));
   return <PersonRow person={diner} value={joinDetails(...mealNames)} />;
 }

@@ -49,7 +49,7 @@ export function MealCountHeader(): ReactElement {
       </Typography>
       {MEALS.map((meal) => (
         <Typography key={meal} variant="caption" color="textSecondary" style={styles.countCell}>
-          {t(`dining.mealAbbreviations.${meal}`)}
+          {t(`dining.meals.${meal}`)}
         </Typography>
       ))}
     </Row>

@@ -9,6 +9,9 @@ import type { Meal } from '@/services/api/generated';
 
 import { CutoffLabel } from './CutoffLabel';
 
+// Each fits the language's widest control, so a row keeps its layout when "Book" becomes "Booked".
+const CONTROL_WIDTHS_BY_LANGUAGE: Record<string, number> = { 'zh-CN': 88, en: 112 };
+
 export interface MealEntry {
   meal: Meal;
   /** Undefined while the meal has no menu. */
@@ -51,7 +54,7 @@ function MenuDay({ date, entries }: { date: string; entries: MealEntry[] }): Rea
 }
 
 function MealRow({ meal, menu, badge, control, showsCutoff }: MealEntry & { showsCutoff: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   return (
     <Row gap={spacing.lg} style={styles.row}>
       <View style={styles.text}>
@@ -64,7 +67,7 @@ function MealRow({ meal, menu, badge, control, showsCutoff }: MealEntry & { show
         </Typography>
         {menu && showsCutoff && <CutoffLabel menu={menu} />}
       </View>
-      <View style={styles.control}>{control}</View>
+      <View style={[styles.control, { minWidth: CONTROL_WIDTHS_BY_LANGUAGE[i18n.language] }]}>{control}</View>
     </Row>
   );
 }
@@ -74,5 +77,5 @@ const styles = StyleSheet.create({
   list: { marginTop: -spacing.lg },
   row: { minHeight: 70, paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
   text: { flex: 1 },
-  control: { minWidth: 88, alignSelf: 'flex-start' },
+  control: { alignSelf: 'flex-start' },
 });

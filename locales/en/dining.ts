@@ -4,7 +4,6 @@ import type { Translation } from '@/types/translation';
 export const dining: Translation<typeof source.dining> = {
   title: 'Dining',
   meals: { breakfast: 'Breakfast', lunch: 'Lunch', dinner: 'Dinner' },
-  mealAbbreviations: { breakfast: 'Bkfst', lunch: 'Lunch', dinner: 'Dinner' },
   mealOfDay: '{{meal}}, {{day}}',
   book: 'Book',
   booked: 'Booked',

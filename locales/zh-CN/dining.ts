@@ -3,7 +3,6 @@ import type { DiningErrorCode } from '@/services/api/generated';
 export const dining = {
   title: '食堂订餐',
   meals: { breakfast: '早餐', lunch: '午餐', dinner: '晚餐' },
-  mealAbbreviations: { breakfast: '早餐', lunch: '午餐', dinner: '晚餐' },
   mealOfDay: '{{day}}{{meal}}',
   book: '订餐',
   booked: '已订',
