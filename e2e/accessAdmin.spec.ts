@@ -19,7 +19,7 @@ test('a reader connects with the address that a new door shows', async ({ page, 
   await page.getByRole('textbox', { name: '门禁名称' }).fill('机关大院西门');
   await pressButton(page, '保存');
 
-  await scanAtReader(await getVisibleText(page, /\/access\/readers\//).innerText(), 'denial test');
+  await scanAtReader(await getVisibleText(page, /\/access\/readers\//).innerText(), 'unreadable');
 
   await pressButton(page, '我已保存');
   await expect(getVisibleText(page, /^今天 \d\d:\d\d$/)).toBeVisible();
@@ -114,9 +114,21 @@ test.describe('entry log', () => {
     await expect(getVisibleText(page, NO_MATCH_TEXT)).toBeVisible();
   });
 
+  test('the date sheet marks a day that was chosen in the picker', async ({ page }) => {
+    const otherDayOption = page.getByRole('radio', { name: '其他日期' });
+    await pressButton(page, '全部日期');
+    await otherDayOption.click();
+    await page.getByLabel('Date and time').fill('2020-01-12');
+    await pressButton(page, '确定');
+
+    await pressButton(page, '2020年1月12日');
+
+    await expect(otherDayOption).toBeChecked();
+  });
+
   test('a date filter without a match can be cleared', async ({ page }) => {
     await pressButton(page, '全部日期');
-    await pressButton(page, '上月');
+    await page.getByRole('radio', { name: '上月' }).click();
 
     await pressButton(page, '清除筛选');
 

@@ -1,56 +1,70 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, DateTimeSheet, FilterButton } from '@/components/ui';
-import type { AccessEventFilter } from '@/hooks/access/useAccessEvents';
+import { DateTimeSheet, FilterButton, OptionSheet } from '@/components/ui';
+import { DISMISSAL_DELAY_MS } from '@/components/ui/ActionSheet';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { getMonthEnd, shiftIsoMonth, toIsoDate, type DateInput } from '@/utils/dates';
+import { useNow } from '@/hooks/useNow';
+import {
+  findPeriod,
+  getDayRange,
+  getPeriodRange,
+  LOG_PERIODS,
+  type DateRange,
+  type LogPeriod,
+} from '@/utils/access/logPeriods';
 
-type DateRange = Pick<AccessEventFilter, 'startDate' | 'endDate'>;
+const LABEL_KEYS = {
+  all: 'common.filters.allDates',
+  today: 'dates.today',
+  thisMonth: 'access.log.thisMonth',
+  lastMonth: 'access.log.lastMonth',
+  otherDay: 'access.log.otherDay',
+} as const;
 
-interface AccessLogDateFilterProps extends DateRange {
+interface AccessLogDateFilterProps {
+  range: DateRange;
   onChange: (range: DateRange) => void;
 }
 
 /** Selects one day, one month or all dates. */
-export function AccessLogDateFilter({ startDate, endDate, onChange }: AccessLogDateFilterProps): ReactElement {
+export function AccessLogDateFilter({ range, onChange }: AccessLogDateFilterProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDay, formatMonth } = useDateFormatter();
+  const { formatDay } = useDateFormatter();
+  const now = useNow();
   const [openSheet, setOpenSheet] = useState<'periods' | 'day' | null>(null);
-  const formatPeriod = startDate === endDate ? formatDay : formatMonth;
-  const selectAllDates = (): void => onChange({ startDate: undefined, endDate: undefined });
-  const selectDay = (day: DateInput): void => onChange({ startDate: toIsoDate(day), endDate: toIsoDate(day) });
+  const selectedOption = findPeriod(range, now) ?? 'otherDay';
+  const firstDay = range.startDate ?? now;
 
-  function selectMonth(monthOffset: number): void {
-    const firstDay = `${shiftIsoMonth(Date.now(), monthOffset)}-01`;
-    onChange({ startDate: firstDay, endDate: getMonthEnd(firstDay) });
+  function selectOption(option: LogPeriod | 'otherDay'): void {
+    if (option === 'otherDay') {
+      setTimeout(() => setOpenSheet('day'), DISMISSAL_DELAY_MS);
+    } else {
+      onChange(getPeriodRange(option, now));
+    }
   }
 
   return (
     <>
       <FilterButton
-        label={startDate ? formatPeriod(startDate) : t('common.filters.allDates')}
+        label={selectedOption === 'otherDay' ? formatDay(firstDay) : t(LABEL_KEYS[selectedOption])}
         onPress={() => setOpenSheet('periods')}
       />
       {openSheet === 'periods' && (
-        <ActionSheet
+        <OptionSheet
           title={t('common.filters.byDate')}
+          options={[...LOG_PERIODS, 'otherDay' as const].map((value) => ({ value, label: t(LABEL_KEYS[value]) }))}
+          value={selectedOption}
+          onChange={selectOption}
           onClose={() => setOpenSheet(null)}
-          actions={[
-            { icon: 'infinite-outline', label: t('common.filters.allDates'), onPress: selectAllDates },
-            { icon: 'today-outline', label: t('dates.today'), onPress: () => selectDay(Date.now()) },
-            { icon: 'calendar-outline', label: t('access.log.thisMonth'), onPress: () => selectMonth(0) },
-            { icon: 'calendar-clear-outline', label: t('access.log.lastMonth'), onPress: () => selectMonth(-1) },
-            { icon: 'calendar-number-outline', label: t('access.log.chooseDay'), onPress: () => setOpenSheet('day') },
-          ]}
         />
       )}
       {openSheet === 'day' && (
         <DateTimeSheet
           title={t('access.log.chooseDay')}
           mode="date"
-          initialValue={startDate ? new Date(startDate) : new Date()}
-          onConfirm={selectDay}
+          initialValue={new Date(firstDay)}
+          onConfirm={(day) => onChange(getDayRange(day))}
           onClose={() => setOpenSheet(null)}
         />
       )}

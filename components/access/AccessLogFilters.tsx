@@ -22,8 +22,8 @@ export function AccessLogFilters({ filter, onChange }: FilterProps): ReactElemen
   return (
     <>
       <ResultFilter filter={filter} onChange={onChange} />
-      <Row isJustified wraps style={styles.buttons}>
-        <AccessLogDateFilter startDate={filter.startDate} endDate={filter.endDate} onChange={onChange} />
+      <Row gap={spacing.xs} isJustified wraps style={styles.buttons}>
+        <AccessLogDateFilter range={filter} onChange={onChange} />
         <PersonFilterButton selectedName={filter.person?.name} onChange={(person) => onChange({ person })} />
         <DoorFilter filter={filter} onChange={onChange} />
       </Row>

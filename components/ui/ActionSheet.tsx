@@ -7,7 +7,7 @@ import { Icon, type Glyph } from './Icon';
 import { ListRow } from './ListRow';
 
 // iOS ignores a request to present a picker or another modal while this one is being dismissed.
-const DISMISSAL_DELAY_MS = 150;
+export const DISMISSAL_DELAY_MS = 150;
 
 export interface SheetAction {
   label: string;

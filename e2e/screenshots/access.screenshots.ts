@@ -41,7 +41,7 @@ test('entry log', async ({ page, openDemo, captureScreen, captureQueryStates }) 
   await captureQueryStates('access-log');
   await pressButton(page, t('common.filters.allDates'));
   await captureScreen('access-log-dates');
-  await pressButton(page, t('access.log.lastMonth'));
+  await page.getByRole('radio', { name: t('access.log.lastMonth') }).click();
   await selectTab(page, t('access.results.denied'));
   await captureScreen('access-log-no-match');
   await pressButton(page, t('access.log.allDoors'));

@@ -84,6 +84,7 @@ export const access: Translation<typeof source.access> = {
     unknownPerson: 'Unknown person',
     thisMonth: 'This month',
     lastMonth: 'Last month',
+    otherDay: 'Another day…',
     chooseDay: 'Choose a day',
     door: 'Filter by door',
     allDoors: 'All doors',

@@ -78,6 +78,7 @@ export const access = {
     unknownPerson: '未知人员',
     thisMonth: '本月',
     lastMonth: '上月',
+    otherDay: '其他日期…',
     chooseDay: '选择日期',
     door: '按门禁筛选',
     allDoors: '全部门禁',
