@@ -1,4 +1,5 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import {
   createDoor,
@@ -9,6 +10,7 @@ import {
   type DoorWithReaderKey,
 } from '@/services/api/generated';
 import { listDoorsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import { showSuccess } from '@/services/feedback';
 
 export function useDoors(): UseQueryResult<DoorOverview[]> {
   return useQuery(listDoorsOptions());
@@ -22,9 +24,11 @@ export function useCreateDoor(): UseMutationResult<DoorWithReaderKey, Error, Doo
 }
 
 export function useRenameDoor(doorId: string): UseMutationResult<unknown, Error, DoorFields> {
+  const { t } = useTranslation();
   return useMutation({
     meta: { showsErrorInline: true },
     mutationFn: (body) => renameDoor({ path: { door_id: doorId }, body }),
+    onSuccess: () => showSuccess(t('common.saved')),
   });
 }
 
