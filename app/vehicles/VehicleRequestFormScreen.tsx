@@ -4,16 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomBar, Button, FormCard, FormField, IntegerFormField, Screen, ScrollContent } from '@/components/ui';
 import { PeriodFields } from '@/components/vehicles/PeriodFields';
-import { useEnqueueAction } from '@/hooks/offline/useActionQueue';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useNow } from '@/hooks/useNow';
-import { createFormResolver } from '@/services/api/formResolver';
+import { useQueuedRequestActions } from '@/hooks/vehicles/useQueuedRequestActions';
+import { showPickerError } from '@/services/api/formErrors';
 import type { VehicleRequestCreate } from '@/services/api/generated';
 import { maxLengths } from '@/services/api/generated/limits.gen';
-import { validateVehicleRequestCreate } from '@/services/api/generated/validators.gen';
+import { resolveRequestForm } from '@/services/vehicles/requestFormResolver';
 import type { StackScreenProps } from '@/types/navigation';
-import { findPeriodError, MAX_REQUEST_DAYS } from '@/utils/vehicles/period';
 
 const DEFAULT_VALUES = {
   startAt: undefined,
@@ -26,29 +24,23 @@ const DEFAULT_VALUES = {
 
 export function VehicleRequestFormScreen({ navigation, route }: StackScreenProps<'VehicleRequestForm'>): ReactElement {
   const { t } = useTranslation();
-  const now = useNow();
   const isOnline = useIsOnline();
-  const enqueueAction = useEnqueueAction();
-  const { control, handleSubmit, setError, formState } = useForm<VehicleRequestCreate>({
-    resolver: createFormResolver(validateVehicleRequestCreate),
+  const { createRequest } = useQueuedRequestActions();
+  const { control, handleSubmit, formState } = useForm<VehicleRequestCreate>({
+    resolver: resolveRequestForm,
     defaultValues: { ...DEFAULT_VALUES, ...route.params?.initialValues },
   });
   const { disableGuard } = useDiscardGuard(formState.isDirty);
-  // The period's rows cannot take the focus, so their errors may be scrolled out of view.
-  // They are the first rows, so the toast of `showPickerError` would cover them.
-  const periodHint = (formState.errors.startAt ?? formState.errors.endAt) && t('vehicles.form.periodHint');
-  const offlineHint = isOnline ? undefined : t('vehicles.form.offlineHint');
 
-  const submitForm = handleSubmit(async (fields) => {
-    const periodError = findPeriodError(fields, now);
-    if (periodError) {
-      setError('endAt', { message: t(`vehicles.form.periodErrors.${periodError}`, { days: MAX_REQUEST_DAYS }) });
-      return;
-    }
-    await enqueueAction({ type: 'createVehicleRequest', payload: fields, subject: fields.destination });
-    disableGuard();
-    navigation.popTo('VehicleRequests', { tab: 'open' });
-  });
+  const submitForm = handleSubmit(
+    async (fields) => {
+      await createRequest(fields);
+      disableGuard();
+      navigation.popTo('VehicleRequests', { tab: 'open' });
+    },
+    (errors) =>
+      showPickerError(errors, { startAt: t('vehicles.form.startAtRequired'), endAt: t('vehicles.form.endAtInvalid') }),
+  );
 
   return (
     <Screen kind="form" title={t('vehicles.form.title')}>
@@ -83,7 +75,7 @@ export function VehicleRequestFormScreen({ navigation, route }: StackScreenProps
           />
         </FormCard>
       </ScrollContent>
-      <BottomBar hint={periodHint ?? offlineHint}>
+      <BottomBar hint={isOnline ? undefined : t('vehicles.form.offlineHint')}>
         <Button label={t('vehicles.form.submit')} grow={1} isLoading={formState.isSubmitting} onPress={submitForm} />
       </BottomBar>
     </Screen>

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
-import { useEnqueueAction } from '@/hooks/offline/useActionQueue';
+import { useQueuedRequestActions } from '@/hooks/vehicles/useQueuedRequestActions';
 import type { VehicleRequestResponse } from '@/services/api/generated';
 import { requestConfirmation } from '@/services/feedback';
 
 export function CancelRequestButton({ request }: { request: VehicleRequestResponse }): ReactElement {
   const { t } = useTranslation();
-  const enqueueAction = useEnqueueAction();
+  const { cancelRequest } = useQueuedRequestActions();
 
   async function confirmCancellation(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -19,11 +19,7 @@ export function CancelRequestButton({ request }: { request: VehicleRequestRespon
       isDestructive: true,
     });
     if (isConfirmed) {
-      await enqueueAction({
-        type: 'cancelVehicleRequest',
-        payload: { requestId: request.id },
-        subject: request.destination,
-      });
+      await cancelRequest(request);
     }
   }
 

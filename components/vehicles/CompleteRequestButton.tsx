@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
-import { useEnqueueAction } from '@/hooks/offline/useActionQueue';
+import { useQueuedRequestActions } from '@/hooks/vehicles/useQueuedRequestActions';
 import type { OdometerReadings, VehicleRequestResponse } from '@/services/api/generated';
 
 import { OdometerFormSheet } from './OdometerFormSheet';
@@ -14,16 +14,12 @@ interface CompleteRequestButtonProps {
 
 export function CompleteRequestButton({ request, isDisabled }: CompleteRequestButtonProps): ReactElement {
   const { t } = useTranslation();
-  const enqueueAction = useEnqueueAction();
+  const { completeRequest } = useQueuedRequestActions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = (): void => setIsSheetOpen(false);
 
-  async function completeRequest(readings: OdometerReadings): Promise<void> {
-    await enqueueAction({
-      type: 'completeVehicleRequest',
-      payload: { requestId: request.id, readings },
-      subject: request.destination,
-    });
+  async function submitReadings(readings: OdometerReadings): Promise<void> {
+    await completeRequest(request, readings);
     closeSheet();
   }
 
@@ -40,7 +36,7 @@ export function CompleteRequestButton({ request, isDisabled }: CompleteRequestBu
           request={request}
           title={t('vehicles.completion.title')}
           submitLabel={t('vehicles.completion.submit')}
-          onSubmit={completeRequest}
+          onSubmit={submitReadings}
           onClose={closeSheet}
         />
       )}

@@ -10,6 +10,7 @@ export const vehicles: Translation<typeof source.vehicles> = {
   requestCount_one: '{{count}} trip',
   distance: '{{distanceKm}}\u00a0km',
   available: 'Free',
+  savedOffline: 'Saved. It will be sent when you reconnect.',
   relations: { requester: 'Requester', driver: 'Driver', reviewer: 'Manager' },
   statuses: {
     pending: 'Pending',
@@ -59,7 +60,9 @@ export const vehicles: Translation<typeof source.vehicles> = {
     purposePlaceholder: 'Recorded in the trip log',
     submit: 'Submit request',
     offlineHint: 'You are offline. It will be sent when you reconnect.',
-    periodHint: 'Check the departure and return times',
+    done: 'Request submitted',
+    startAtRequired: 'Choose the departure time',
+    endAtInvalid: 'Check the return time',
     periodErrors: {
       endBeforeStart: 'Must be after departure',
       ended: 'This time has passed',
@@ -121,6 +124,7 @@ export const vehicles: Translation<typeof source.vehicles> = {
     pendingMessage: 'The request is withdrawn. If you still need a car, you will have to request one again.',
     approvedMessage: 'The car is released and the driver is notified. This cannot be undone.',
     keep: 'Keep',
+    done: 'Trip cancelled',
   },
   completion: {
     action: 'Finish',
@@ -132,6 +136,7 @@ export const vehicles: Translation<typeof source.vehicles> = {
     distanceHint: 'Distance: {{distanceKm}} km',
     endBelowStart: 'Cannot be below the start reading',
     submit: 'Finish trip',
+    done: 'Mileage recorded',
   },
   correction: { action: 'Correct mileage', done: 'Mileage corrected' },
   calendar: {

@@ -6,6 +6,7 @@ export const vehicles = {
   requestCount: '{{count}} 趟',
   distance: '{{distanceKm}} 公里',
   available: '空闲',
+  savedOffline: '已保存，联网后自动提交',
   relations: { requester: '用车人', driver: '驾驶员', reviewer: '审批人' },
   statuses: {
     pending: '待审批',
@@ -49,7 +50,9 @@ export const vehicles = {
     purposePlaceholder: '将记入用车台账',
     submit: '提交申请',
     offlineHint: '当前离线，申请将在联网后自动提交',
-    periodHint: '请检查出发时间和返回时间',
+    done: '申请已提交',
+    startAtRequired: '请选择出发时间',
+    endAtInvalid: '请检查返回时间',
     periodErrors: { endBeforeStart: '须晚于出发时间', ended: '该时间已过', tooLong: '单次用车最长 {{days}} 天' },
   },
   detail: {
@@ -94,6 +97,7 @@ export const vehicles = {
     pendingMessage: '申请将被撤销，如仍需用车须重新申请。',
     approvedMessage: '已派的车辆将被释放，并通知驾驶员。取消后不能恢复。',
     keep: '保留',
+    done: '用车已取消',
   },
   completion: {
     action: '完成行程',
@@ -105,6 +109,7 @@ export const vehicles = {
     distanceHint: '本次行驶 {{distanceKm}} 公里',
     endBelowStart: '不能小于出车里程',
     submit: '确认收车',
+    done: '里程已登记',
   },
   correction: { action: '更正里程', done: '里程已更正' },
   calendar: {
