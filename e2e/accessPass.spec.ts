@@ -16,7 +16,7 @@ let door: DoorWithReaderKey;
 test.beforeEach(async ({ server }) => {
   manager = await server.createAccount({ roles: ['affairsManager'] });
   holder = await server.createAccount();
-  door = await createDoor(manager, `${holder.departmentName}办公室`, [holder]);
+  door = await createDoor(manager, '东门', [holder]);
 });
 
 test('the whole code is on screen one tap from Home', async ({ page, openApp }) => {
@@ -70,51 +70,49 @@ test('an entry of a deactivated person filters the log by that person', async ({
   await expect(getVisibleText(page, '放行 1 次 · 拒绝 0 次')).toBeVisible();
 });
 
-test.describe('as time passes', () => {
-  test('acceptance 12: a code older than 2 minutes is denied and logged', async ({ page, server, openApp }) => {
-    await openApp(holder);
-    await pressButton(page, /^门禁通行/);
-    const token = await decodePassCode(page);
-    await server.advanceClock(121);
+test('acceptance 12: a code older than 2 minutes is denied and logged', async ({ page, server, openApp }) => {
+  await openApp(holder);
+  await pressButton(page, /^门禁通行/);
+  const token = await decodePassCode(page);
+  await server.advanceClock(121);
 
-    expect(await scanAtReader(getReaderUrl(server, door), token)).toBe('denied');
+  expect(await scanAtReader(getReaderUrl(server, door), token)).toBe('denied');
 
-    await openApp(manager);
-    await pressButton(page, /^通行记录/);
-    await expect(getVisibleText(page, holder.name)).toBeVisible();
-    await expect(getVisibleText(page, `${door.name} · 通行码已过期`)).toBeVisible();
-  });
+  await openApp(manager);
+  await pressButton(page, /^通行记录/);
+  await expect(getVisibleText(page, holder.name)).toBeVisible();
+  await expect(getVisibleText(page, `${door.name} · 通行码已过期`)).toBeVisible();
+});
 
-  test('a phone with a wrong clock opens the door after an offline restart the next day', async ({
-    page,
-    server,
-    openApp,
-  }) => {
-    const clockErrorMs = -5 * HOUR_MS;
-    await setPhoneTime(page, Date.now() + clockErrorMs);
-    await openApp(holder);
-    await waitForStoredQuery(page, 'getAccessPass');
-    await disconnect(page);
-    await server.advanceClock(DAY_MS / 1000);
-    await setPhoneTime(page, Date.now() + DAY_MS + clockErrorMs);
-    await restartOffline(page);
+test('a phone with a wrong clock opens the door after an offline restart the next day', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const clockErrorMs = -5 * HOUR_MS;
+  await setPhoneTime(page, Date.now() + clockErrorMs);
+  await openApp(holder);
+  await waitForStoredQuery(page, 'getAccessPass');
+  await disconnect(page);
+  await server.advanceClock(DAY_MS / 1000);
+  await setPhoneTime(page, Date.now() + DAY_MS + clockErrorMs);
+  await restartOffline(page);
 
-    await pressButton(page, /^门禁通行/);
+  await pressButton(page, /^门禁通行/);
 
-    expect(await scanAtReader(getReaderUrl(server, door), await decodePassCode(page))).toBe('allowed');
-  });
+  expect(await scanAtReader(getReaderUrl(server, door), await decodePassCode(page))).toBe('allowed');
+});
 
-  test('the code on screen rotates without a connection', async ({ page, server, openApp }) => {
-    await page.clock.install();
-    await openApp(holder);
-    await pressButton(page, /^门禁通行/);
-    const firstToken = await decodePassCode(page);
-    await disconnect(page);
+test('the code on screen rotates without a connection', async ({ page, server, openApp }) => {
+  await page.clock.install();
+  await openApp(holder);
+  await pressButton(page, /^门禁通行/);
+  const firstToken = await decodePassCode(page);
+  await disconnect(page);
 
-    await server.advanceClock(HOUR_MS / 1000);
-    await page.clock.fastForward(HOUR_MS);
+  await server.advanceClock(HOUR_MS / 1000);
+  await page.clock.fastForward(HOUR_MS);
 
-    await expect.poll(() => decodePassCode(page)).not.toBe(firstToken);
-    expect(await scanAtReader(getReaderUrl(server, door), await decodePassCode(page))).toBe('allowed');
-  });
+  await expect.poll(() => decodePassCode(page)).not.toBe(firstToken);
+  expect(await scanAtReader(getReaderUrl(server, door), await decodePassCode(page))).toBe('allowed');
 });

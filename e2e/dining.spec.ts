@@ -18,8 +18,11 @@ test('acceptance 10: booking lunch past the cutoff is refused', async ({ page, s
   const lunch = await publishLunch(manager);
   await openApp(await server.createAccount());
   await pressButton(page, /^食堂订餐/);
-  await expect(getVisibleText(page, '红烧排骨、清炒菜心')).toBeVisible();
-  await setServerTime(server, lunch.cutoffAt);
+  // The cutoff passes during the request. If it passed earlier, a refetch could lock the button before the press.
+  await page.route('**/booking', async (route) => {
+    await setServerTime(server, lunch.cutoffAt);
+    await route.continue();
+  });
 
   await pressButton(page, /^订餐：.*午餐/);
 

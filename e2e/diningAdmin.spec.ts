@@ -1,4 +1,4 @@
-import { getWeekDates, toIsoDate } from '@/utils/dates';
+import { getWeekDates, shiftIsoDate, toIsoDate } from '@/utils/dates';
 
 import { publishLunch, publishTodayLunch } from './support/dining';
 import { expect, test } from './support/fixtures';
@@ -47,11 +47,12 @@ test('the form warns that the default cutoff of today’s meal has passed', asyn
 });
 
 test('removing a booked menu notifies the person who booked', async ({ page, server, openApp }) => {
-  const lunch = await publishTodayLunch(manager);
+  const lunch = await publishLunch(manager, { date: shiftIsoDate(Date.now(), 7) });
   const diner = await server.createAccount();
   await diner.api.put(`/menus/${lunch.id}/booking`, { state: 'booked' });
   await openApp(manager);
   await pressButton(page, /^菜单发布/);
+  await pressButton(page, '下一周');
   await pressButton(page, /^编辑 .*午餐/);
 
   await pressButton(page, '撤下菜单 已订 1 人');
@@ -60,7 +61,7 @@ test('removing a booked menu notifies the person who booked', async ({ page, ser
 
   await openApp(diner);
   await pressButton(page, '消息，1 条未读');
-  await pressButton(page, /^食堂停餐，订餐已取消 .*午餐/);
+  await pressButton(page, /^食堂停餐，订餐已取消 .*\d+日午餐/);
   await expect(getVisibleText(page, '菜单尚未发布')).toBeVisible();
 });
 
@@ -109,6 +110,7 @@ test('the manager exports a week’s headcounts', async ({ page, openApp }) => {
   const weekDates = getWeekDates(Date.now());
   await openApp(manager);
   await pressButton(page, /^就餐统计/);
+
   const fileName = await getDownloadName(page, () => pressButton(page, '导出本周'));
 
   expect(fileName).toBe(`就餐统计 ${weekDates[0]}至${weekDates[6]}.xlsx`);

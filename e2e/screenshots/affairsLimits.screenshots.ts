@@ -51,6 +51,8 @@ test('vehicles with the longest texts', async ({ page, openApp, captureScreen })
   await pressButton(page, matchStart('vehicles.listTitles.manager'));
   await pressButton(page, /^柳湾乡/);
   await captureScreen('vehicles-approval-long');
+  // A scroll offset that reaches the choices on the narrowest screen reaches them on every screen.
+  await page.setViewportSize({ width: 320, height: 640 });
   await page.getByRole('radio').last().scrollIntoViewIfNeeded();
   await captureScreen('vehicles-approval-choices-long');
   await pressButton(page, t('common.back'));
