@@ -51,7 +51,7 @@ export function AccessLogScreen(): ReactElement {
       }
       toolbar={<AccessLogFilters filter={filter} onChange={(changes) => setFilter({ ...filter, ...changes })} />}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="avatarRows">
         {(events) => (
           <VirtualListCard
             items={events}

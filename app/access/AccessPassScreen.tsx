@@ -13,7 +13,7 @@ export function AccessPassScreen(): ReactElement {
   const query = useAccessPass();
   return (
     <Screen title={t('access.pass.title')}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="pass">
         {(pass) => (
           <ScrollContent onRefresh={query.refetch}>
             {pass.doors.length > 0 ? (

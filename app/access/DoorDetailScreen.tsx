@@ -20,7 +20,9 @@ export function DoorDetailScreen({ route }: StackScreenProps<'DoorDetail'>): Rea
       title={door?.name ?? t('access.doors.title')}
       toolbar={<SearchField placeholder={t('access.grant.search')} value={searchText} onChangeText={setSearchText} />}
     >
-      <QueryView query={query}>{() => door && <DoorGrants door={door} searchText={searchText} />}</QueryView>
+      <QueryView query={query} skeleton="detail">
+        {() => door && <DoorGrants door={door} searchText={searchText} />}
+      </QueryView>
     </Screen>
   );
 }
@@ -29,10 +31,10 @@ function DoorGrants({ door, searchText }: { door: DoorOverview; searchText: stri
   const grantsQuery = useGrantedPersonIds(door.id);
   const directoryQuery = useDirectory();
   return (
-    <QueryView query={grantsQuery}>
+    <QueryView query={grantsQuery} skeleton="detail">
       {(grantedPersonIds) => (
         <>
-          <QueryView query={directoryQuery}>
+          <QueryView query={directoryQuery} skeleton="detail">
             {(directory) => (
               <GrantedPeopleList
                 door={door}

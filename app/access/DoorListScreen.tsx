@@ -30,7 +30,7 @@ export function DoorListScreen({ navigation }: StackScreenProps<'DoorList'>): Re
 
   return (
     <Screen title={t('access.doors.title')}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="avatarRows">
         {(doors) => (
           <VirtualListCard
             items={doors}

@@ -23,7 +23,7 @@ export function DinerListScreen({ route }: StackScreenProps<'DinerList'>): React
       title={department?.name ?? t('dining.diners.title')}
       toolbar={<SearchField placeholder={t('dining.diners.search')} value={searchText} onChangeText={setSearchText} />}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="avatarRows">
         {() => (
           <VirtualListCard
             items={diners}

@@ -40,7 +40,7 @@ export function DiningScreen(): ReactElement {
       title={t('dining.title')}
       toolbar={<WeekStrip value={selectedDate} markedDates={bookedDates} onChange={selectDate} />}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="rows">
         {() => (
           <ScrollContent key={selectedDate} onRefresh={query.refetch}>
             {listedMenus.length > 0 ? (

@@ -20,7 +20,7 @@ export function MealCountsScreen(): ReactElement {
       title={t('dining.counts.title')}
       toolbar={<WeekStrip value={date} markedDates={menus.map((menu) => menu.date)} onChange={setDate} />}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="detail">
         {(counts) => (
           <MealCountTable
             {...counts}

@@ -31,7 +31,7 @@ export function MenuEditorScreen(): ReactElement {
       title={t('dining.editor.title')}
       toolbar={<WeekStrip value={selectedDate} markedDates={menus.map(({ date }) => date)} onChange={selectDate} />}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="rows">
         {() => (
           <ScrollContent key={selectedDate} onRefresh={query.refetch}>
             <MenuDayList dates={listedDates} getEntries={getEntries} />

@@ -26,7 +26,9 @@ export function FleetScreen({ navigation, route }: StackScreenProps<'Fleet'>): R
         />
       }
     >
-      <QueryView query={query}>{(fleet) => <List fleet={fleet} onRefresh={query.refetch} />}</QueryView>
+      <QueryView query={query} skeleton="avatarRows">
+        {(fleet) => <List fleet={fleet} onRefresh={query.refetch} />}
+      </QueryView>
     </Screen>
   );
 }

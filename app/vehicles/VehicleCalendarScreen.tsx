@@ -21,7 +21,7 @@ export function VehicleCalendarScreen(): ReactElement {
       title={t('vehicles.calendar.title')}
       toolbar={<WeekStrip value={date} markedDates={bookedDates} onChange={setDate} />}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="rows">
         {(schedules) =>
           schedules.length > 0 ? (
             <DaySchedule date={date} schedules={schedules} onRefresh={query.refetch} />

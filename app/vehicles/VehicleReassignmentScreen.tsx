@@ -11,7 +11,9 @@ export function VehicleReassignmentScreen({ route }: StackScreenProps<'VehicleRe
   const query = useVehicleRequest(route.params.requestId);
   return (
     <Screen kind="form" title={t('vehicles.detail.reassign')}>
-      <QueryView query={query}>{(request) => <AssignmentForm request={request} action="reassign" />}</QueryView>
+      <QueryView query={query} skeleton="detail">
+        {(request) => <AssignmentForm request={request} action="reassign" />}
+      </QueryView>
     </Screen>
   );
 }

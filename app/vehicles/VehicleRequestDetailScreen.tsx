@@ -17,7 +17,7 @@ export function VehicleRequestDetailScreen({ route }: StackScreenProps<'VehicleR
   const canApprove = query.data?.allowedActions.includes('approve');
   return (
     <Screen title={t(canApprove ? 'vehicles.listTitles.manager' : 'vehicles.detail.title')}>
-      <QueryView key={requestId} query={query}>
+      <QueryView key={requestId} query={query} skeleton="detail">
         {(request) =>
           canApprove ? (
             <AssignmentForm

@@ -27,7 +27,7 @@ export function VehicleUsageScreen(): ReactElement {
         />
       }
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="detail">
         {(usage) =>
           usage.requestCount > 0 ? (
             <>

@@ -43,7 +43,7 @@ export function AssignmentForm({ request, action, secondaryButton }: AssignmentF
     <>
       <ScrollContent onRefresh={query.refetch}>
         <RequestSummaryCard request={request} />
-        <QueryView query={query}>
+        <QueryView query={query} skeleton="rows">
           {() => (
             <>
               <AssignmentChoiceList
