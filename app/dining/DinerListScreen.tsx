@@ -5,6 +5,7 @@ import { PersonRow } from '@/components/people/PersonRow';
 import { DayHeader, EmptyState, QueryView, Screen, SearchField, VirtualListCard } from '@/components/ui';
 import { dividerInsets } from '@/constants/theme';
 import { useDiners } from '@/hooks/dining/useMealCounts';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { PersonMealCounts } from '@/services/api/generated';
 import type { StackScreenProps } from '@/types/navigation';
 import { MEALS } from '@/utils/dining/menus';
@@ -48,6 +49,7 @@ export function DinerListScreen({ route }: StackScreenProps<'DinerList'>): React
 
 function DinerRow({ diner }: { diner: PersonMealCounts }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const mealNames = MEALS.filter((meal) => diner[meal] > 0).map((meal) => t(`dining.meals.${meal}`));
-  return <PersonRow person={diner} value={joinDetails(...mealNames)} />;
+  return <PersonRow person={diner} value={isNarrow ? mealNames.join('\n') : joinDetails(...mealNames)} />;
 }

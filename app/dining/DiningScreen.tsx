@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { BookingControl } from '@/components/dining/BookingControl';
 import { BookingSummaryBar } from '@/components/dining/BookingSummaryBar';
+import { BookingWaitingBadge } from '@/components/dining/BookingWaitingBadge';
 import { MenuDayList, type MealEntry } from '@/components/dining/MenuDayList';
-import { EmptyState, QueryView, Screen, ScrollContent, WaitingBadge, WeekStrip } from '@/components/ui';
+import { EmptyState, QueryView, Screen, ScrollContent, WeekStrip } from '@/components/ui';
 import { useBookableMenus } from '@/hooks/dining/useMealBookings';
 import { useMenus } from '@/hooks/dining/useMenus';
 import { useSelectedDate } from '@/hooks/dining/useSelectedDate';
@@ -30,7 +31,7 @@ export function DiningScreen(): ReactElement {
       .map((menu) => ({
         meal: menu.meal,
         menu,
-        badge: menu.isWaiting ? <WaitingBadge /> : undefined,
+        badge: <BookingWaitingBadge isWaiting={menu.isWaiting} />,
         control: <BookingControl menu={menu} />,
       }));
   }

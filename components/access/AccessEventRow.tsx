@@ -22,6 +22,7 @@ export function AccessEventRow({ event, onPress }: { event: AccessEventResponse;
       leading={event.personName ? <Avatar name={event.personName} /> : <IconContainer icon="help" tone="neutral" />}
       title={event.personName ?? t('access.log.unknownPerson')}
       isTitleStrong
+      maxTitleLines={2}
       subtitle={
         <>
           {event.doorName}
