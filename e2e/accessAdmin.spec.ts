@@ -121,7 +121,7 @@ test.describe('entry log', () => {
     await page.getByLabel('Date and time').fill('2020-01-12');
     await pressButton(page, '确定');
 
-    await pressButton(page, '2020年1月12日');
+    await pressButton(page, '2020/1/12');
 
     await expect(otherDayOption).toBeChecked();
   });

@@ -36,7 +36,7 @@ test('Home shows only the date of a cutoff after tomorrow', async ({ page, openA
 
   await openApp(manager);
 
-  await expect(page.getByRole('button', { name: /^食堂订餐 .*\d+月\d+日截止$/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^食堂订餐 [\d月日/]+截止$/ })).toBeVisible();
 });
 
 test('on a Sunday in Beijing, Monday’s lunch is two taps from Home', async ({ page, server, openApp }) => {

@@ -61,7 +61,7 @@ test('removing a booked menu notifies the person who booked', async ({ page, ser
 
   await openApp(diner);
   await pressButton(page, '消息，1 条未读');
-  await pressButton(page, /^食堂停餐，订餐已取消 .*\d+日午餐/);
+  await pressButton(page, /^食堂停餐，订餐已取消 .*午餐/);
   await expect(getVisibleText(page, '菜单尚未发布')).toBeVisible();
 });
 

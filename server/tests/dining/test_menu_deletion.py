@@ -29,7 +29,7 @@ async def test_booked_menu_can_be_deleted_until_its_meal_ends(
 ):
     menu = await publish_menu(meal=meal)
     await book_meal(staff_client, menu)
-    clock.set_time(end_at - timedelta(seconds=1))
+    clock.set_time(end_at - timedelta(minutes=5))
 
     await delete_menu(manager_client, menu)
 

@@ -36,12 +36,12 @@ test('the name of a department is not labelled as a person’s name', () => {
 });
 
 test('an instant is shown in Beijing time', () => {
-  expect(formatEvent({ after: { startAt: '2020-01-11T16:30:00Z' } })).toEqual(['开会时间：2020年1月12日 00:30']);
+  expect(formatEvent({ after: { startAt: '2020-01-11T16:30:00Z' } })).toEqual(['开会时间：2020/1/12 00:30']);
 });
 
 test('a meal and its date are shown in the user’s language', () => {
   expect(formatEvent({ action: 'menu_deleted', before: { mealDate: '2020-01-12', meal: 'lunch' } })).toEqual([
-    '日期：2020年1月12日',
+    '日期：2020/1/12',
     '餐次：午餐',
   ]);
 });

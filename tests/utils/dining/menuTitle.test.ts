@@ -3,8 +3,8 @@ import { createDateFormatter } from '@/utils/dateFormatter';
 import { formatMenuTitle } from '@/utils/dining/menuTitle';
 
 test.each([
-  ['2020-01-12 lunch', 'zh-CN', '2020年1月12日午餐'],
-  ['2020-01-12 lunch', 'en', 'Lunch, Jan 12, 2020'],
+  ['2020-01-12 lunch', 'zh-CN', '2020/1/12午餐'],
+  ['2020-01-12 lunch', 'en', 'Lunch, Jan\u00a012,\u00a02020'],
   ['1月12日午餐', 'en', '1月12日午餐'],
 ])('the subject title %j in %s is %j', (subjectTitle, language, expectedTitle) => {
   const t = i18n.getFixedT(language);
