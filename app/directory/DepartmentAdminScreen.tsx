@@ -7,7 +7,7 @@ import { DepartmentSearchField } from '@/components/directory/DepartmentSearchFi
 import { FloatingActionButton, Screen, TextButton } from '@/components/ui';
 import { useDeleteDepartment } from '@/hooks/directory/useDepartmentAdmin';
 import { useDepartmentTree } from '@/hooks/directory/useDirectory';
-import { requestConfirmation, showSuccess } from '@/services/feedback';
+import { requestConfirmation } from '@/services/feedback';
 import type { StackScreenProps } from '@/types/navigation';
 import { getSubtreePeople, type DepartmentNode } from '@/utils/directory/departmentTree';
 
@@ -27,11 +27,11 @@ export function DepartmentAdminScreen({ navigation }: StackScreenProps<'Departme
       isDestructive: true,
     });
     if (isConfirmed) {
-      deleteDepartment.mutate(id, { onSuccess: () => showSuccess(t('directory.departmentAdmin.deleted')) });
+      deleteDepartment.mutate(id);
     }
   }
 
-  const orderButton = roots.length > 1 && (
+  const orderButton = roots.length > 1 && !searchText && (
     <TextButton
       icon="swap-vertical"
       label={t('directory.departmentAdmin.order')}

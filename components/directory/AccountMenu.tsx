@@ -3,41 +3,35 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, Button, type Glyph, type SheetAction } from '@/components/ui';
-import { useDeactivatePerson, useReactivatePerson, useSignOutPerson } from '@/hooks/directory/usePersonAdmin';
+import { useAccountAction, type AccountAction } from '@/hooks/directory/usePersonAdmin';
 import type { PersonResponse } from '@/services/api/generated';
-import { requestConfirmation, showSuccess } from '@/services/feedback';
+import { requestConfirmation } from '@/services/feedback';
 
 /** A button with a menu for handover, remote sign-out, and deactivation or reactivation. */
 export function AccountMenu({ person }: { person: PersonResponse }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
-  const mutations = {
-    signOut: useSignOutPerson(),
-    deactivate: useDeactivatePerson(),
-    reactivate: useReactivatePerson(),
-  };
+  const accountAction = useAccountAction(person);
   const { name } = person;
 
-  function createConfirmedAction(key: keyof typeof mutations, icon: Glyph): SheetAction {
-    const isDestructive = key === 'deactivate';
+  function createConfirmedAction(action: AccountAction, icon: Glyph): SheetAction {
+    const isDestructive = action === 'deactivate';
     async function runAction(): Promise<void> {
       const isConfirmed = await requestConfirmation({
-        title: t(`directory.account.${key}.question`, { name }),
-        message: t(`directory.account.${key}.consequence`),
-        confirmLabel: t(`directory.account.${key}.confirm`),
+        title: t(`directory.account.${action}.question`, { name }),
+        message: t(`directory.account.${action}.consequence`),
+        confirmLabel: t(`directory.account.${action}.confirm`),
         isDestructive,
       });
       if (isConfirmed) {
-        mutations[key].mutate(person.id, {
-          onSuccess: () => showSuccess(t(`directory.account.${key}.done`, { name })),
-        });
+        accountAction.mutate(action);
       }
     }
     return {
       icon,
-      label: t(`directory.account.${key}.label`),
-      description: t(`directory.account.${key}.hint`),
+      label: t(`directory.account.${action}.label`),
+      description: t(`directory.account.${action}.hint`),
       isDestructive,
       onPress: runAction,
     };
@@ -61,7 +55,7 @@ export function AccountMenu({ person }: { person: PersonResponse }): ReactElemen
       <Button
         variant="secondary"
         label={t('common.more')}
-        isLoading={Object.values(mutations).some((mutation) => mutation.isPending)}
+        isLoading={accountAction.isPending}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -5,7 +5,7 @@ import { IconButton, IconContainer, ListRow } from '@/components/ui';
 import { useRevokeAuthSession } from '@/hooks/personnel/useAuthSessions';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { AuthSessionResponse } from '@/services/api/generated';
-import { requestConfirmation, showSuccess } from '@/services/feedback';
+import { requestConfirmation } from '@/services/feedback';
 
 /** The current device has no button: it signs out from the Me tab, which checks for queued actions first. */
 export function DeviceRow({ authSession }: { authSession: AuthSessionResponse }): ReactElement {
@@ -23,7 +23,7 @@ export function DeviceRow({ authSession }: { authSession: AuthSessionResponse })
       isDestructive: true,
     });
     if (isConfirmed) {
-      revokeAuthSession.mutate(id, { onSuccess: () => showSuccess(t('personnel.devices.signedOut')) });
+      revokeAuthSession.mutate(id);
     }
   }
 

@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import {
   createDepartment,
@@ -8,6 +9,7 @@ import {
   updateDepartment,
   type DepartmentCreate,
 } from '@/services/api/generated';
+import { showSuccess } from '@/services/feedback';
 
 /** Update the department `departmentId`, or create one without it. */
 export function useSaveDepartment(departmentId?: string): UseMutationResult<unknown, Error, DepartmentCreate> {
@@ -19,7 +21,11 @@ export function useSaveDepartment(departmentId?: string): UseMutationResult<unkn
 }
 
 export function useDeleteDepartment(): UseMutationResult<unknown, Error, string> {
-  return useMutation({ mutationFn: (departmentId) => deleteDepartment({ path: { department_id: departmentId } }) });
+  const { t } = useTranslation();
+  return useMutation({
+    mutationFn: (departmentId) => deleteDepartment({ path: { department_id: departmentId } }),
+    onSuccess: () => showSuccess(t('directory.departmentAdmin.deleted')),
+  });
 }
 
 export function useReorderDepartments(parentId: string | null): UseMutationResult<unknown, Error, string[]> {

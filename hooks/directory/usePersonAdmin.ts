@@ -1,4 +1,5 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import {
   createPerson,
@@ -11,6 +12,15 @@ import {
   type PersonUpdate,
 } from '@/services/api/generated';
 import { getPersonOptions, listDeactivatedPeopleOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import { showSuccess } from '@/services/feedback';
+
+const ACCOUNT_REQUESTS = {
+  signOut: revokePersonAuthSessions,
+  deactivate: deactivatePerson,
+  reactivate: reactivatePerson,
+};
+
+export type AccountAction = keyof typeof ACCOUNT_REQUESTS;
 
 /** Unlike the directory, this also finds a deactivated person. */
 export function usePerson(personId: string): UseQueryResult<PersonResponse> {
@@ -32,14 +42,10 @@ export function useUpdatePerson(personId: string): UseMutationResult<unknown, Er
   });
 }
 
-export function useDeactivatePerson(): UseMutationResult<unknown, Error, string> {
-  return useMutation({ mutationFn: (personId) => deactivatePerson({ path: { person_id: personId } }) });
-}
-
-export function useReactivatePerson(): UseMutationResult<unknown, Error, string> {
-  return useMutation({ mutationFn: (personId) => reactivatePerson({ path: { person_id: personId } }) });
-}
-
-export function useSignOutPerson(): UseMutationResult<unknown, Error, string> {
-  return useMutation({ mutationFn: (personId) => revokePersonAuthSessions({ path: { person_id: personId } }) });
+export function useAccountAction({ id, name }: PersonResponse): UseMutationResult<unknown, Error, AccountAction> {
+  const { t } = useTranslation();
+  return useMutation<unknown, Error, AccountAction>({
+    mutationFn: (action) => ACCOUNT_REQUESTS[action]({ path: { person_id: id } }),
+    onSuccess: (_response, action) => showSuccess(t(`directory.account.${action}.done`, { name })),
+  });
 }
