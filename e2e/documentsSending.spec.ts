@@ -94,7 +94,7 @@ test('a draft whose due date has passed is not sent', async ({ page, openApp }) 
   expect((await signer.api.get('/documents?tab=toSign')).data.items).toEqual([]);
 });
 
-test('a title from a long file name is cut to its limit', async ({ page, openApp }) => {
+test('a title from a long file name is truncated to its limit', async ({ page, openApp }) => {
   const expectedTitle = ''.padEnd(maxLengths.DocumentCreate.title, '关于春节值班的通知');
   await openApp(sender);
   await openRoutingForm(page);
@@ -219,7 +219,9 @@ test('the sender sees who has read', async ({ page, server, openApp }) => {
   const { title, steps } = await createRouting(sender, [signer, reader], { mode: 'read' });
   await signer.api.post(`/route-steps/${steps[0]?.id}/read`);
   await openApp(sender);
+
   await openDocument(page, title, '我发出的');
+
   await expect(getTrailRow(page, signer.name)).toContainText('已阅');
   await expect(getTrailRow(page, reader.name)).toContainText('未阅');
 });
@@ -245,7 +247,7 @@ test('the sender reassigns the step of a deactivated signer', async ({ page, ser
 
   await pressButton(page, '改派');
   await pickPerson(page, replacement.name);
-  await pressButton(page, '改派');
+  await page.getByRole('alertdialog').getByRole('button', { name: '改派' }).click();
 
   await expect(getTrailRow(page, replacement.name)).toContainText('待签批');
 });

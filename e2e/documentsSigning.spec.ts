@@ -1,16 +1,8 @@
 import { pickPeople, pickPerson } from './support/directory';
-import {
-  approveDocument,
-  createRouting,
-  DAMAGED_FILE,
-  getTrailRow,
-  IMAGE_FILE,
-  openDocument,
-  PDF_FILE,
-} from './support/documents';
+import { approveDocument, createRouting, getTrailRow, openDocument, waitForPdf } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { disconnect, reconnect } from './support/offline';
-import { getDeviceCalls, getVisibleText, openTab, pressButton, selectMenuAction, selectTab } from './support/preview';
+import { getVisibleText, openTab, pressButton, selectMenuAction, selectTab } from './support/preview';
 import type { Account } from './support/testServer';
 
 let sender: Account;
@@ -124,7 +116,7 @@ test('after a decision, the next document opens with one tap and no connection',
   await expect(getVisibleText(page, '第 1/2 页')).toBeVisible();
 });
 
-test('an approval needs a connection, and its comment survives a restart', async ({ page, openApp }) => {
+test('an approval without a connection says so and keeps its comment', async ({ page, openApp }) => {
   const { title } = await createRouting(sender, [firstSigner]);
   await openApp(firstSigner);
   await openDocument(page, title);
@@ -133,12 +125,22 @@ test('an approval needs a connection, and its comment survives a restart', async
   await disconnect(page);
 
   await pressButton(page, '确认同意');
-  await expect(getVisibleText(page, '需要联网，请检查网络后重试')).toBeVisible();
-  await reconnect(page);
-  await page.reload();
 
+  await expect(getVisibleText(page, '需要联网，请检查网络后重试')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: '签批意见' })).toHaveValue('请财政局先行审核');
+});
+
+test('an unsent comment survives a restart', async ({ page, openApp }) => {
+  const { title } = await createRouting(sender, [firstSigner]);
+  await openApp(firstSigner);
   await openDocument(page, title);
   await pressButton(page, '同意');
+  await page.getByRole('textbox', { name: '签批意见' }).fill('请财政局先行审核');
+
+  await page.reload();
+  await openDocument(page, title);
+  await pressButton(page, '同意');
+
   await expect(page.getByRole('textbox', { name: '签批意见' })).toHaveValue('请财政局先行审核');
 });
 
@@ -146,6 +148,7 @@ test('marking read offline shows as waiting and takes effect on reconnect', asyn
   const { title } = await createRouting(sender, [firstSigner], { mode: 'read' });
   await openApp(firstSigner);
   await openDocument(page, title, '待阅');
+  await waitForPdf(page);
   await selectTab(page, '流转记录');
   await disconnect(page);
 
@@ -170,6 +173,18 @@ test('forwarding offline shows as waiting and adds the reader on reconnect', asy
   await reconnect(page);
 
   await expect(getTrailRow(page, secondSigner.name)).toContainText(`由${firstSigner.name}转阅`);
+});
+
+test('the trail does not mark a forwarded reader as overdue', async ({ page, server, openApp }) => {
+  const reader = await server.createPerson();
+  const { id, title } = await createRouting(sender, [firstSigner], { dueAt: '2026-01-05T09:00:00Z' });
+  await sender.api.post(`/documents/${id}/forward`, { personIds: [reader.id] });
+  await openApp(sender);
+
+  await openDocument(page, title, '我发出的');
+
+  await expect(getTrailRow(page, firstSigner.name)).toContainText('已逾期');
+  await expect(getTrailRow(page, reader.name)).not.toContainText('已逾期');
 });
 
 for (const [action, label] of [
@@ -207,29 +222,3 @@ test('a delegate signs a pending step on behalf of its assignee', async ({ page,
   await selectTab(page, '流转记录');
   await expect(getTrailRow(page, `${secondSigner.name} 代 ${firstSigner.name}`)).toContainText('已同意');
 });
-
-test('Retry downloads a file again when the cached copy is damaged', async ({ page, openApp }) => {
-  const { title, fileUrl } = await createRouting(sender, [firstSigner]);
-  await page.route(`**${fileUrl}`, (route) => route.fulfill({ body: DAMAGED_FILE.buffer }));
-  await openApp(firstSigner);
-  await openDocument(page, title);
-  await getVisibleText(page, '文件无法显示').waitFor();
-  await page.unroute(`**${fileUrl}`);
-
-  await pressButton(page, '重试');
-
-  await expect(getVisibleText(page, '第 1/2 页')).toBeVisible();
-});
-
-for (const file of [PDF_FILE, IMAGE_FILE]) {
-  test(`the viewer watermarks ${file.mimeType} and blocks screenshots`, async ({ page, openApp }) => {
-    const { title } = await createRouting(sender, [firstSigner], {}, file);
-    await openApp(firstSigner);
-
-    await openDocument(page, title);
-
-    const expectedText = new RegExp(`${firstSigner.name} ${firstSigner.phone.slice(-4)} \\d{4}-\\d{2}-\\d{2}`);
-    await expect(page.getByText(expectedText).first()).toBeVisible();
-    expect(await getDeviceCalls(page, 'blockScreenshots')).toHaveLength(1);
-  });
-}

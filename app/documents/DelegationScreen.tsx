@@ -10,7 +10,7 @@ export function DelegationScreen(): ReactElement {
   const query = useDelegation();
   return (
     <Screen title={t('documents.delegation.title')}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="form">
         {({ delegation }) => <DelegationForm key={delegation?.delegate.id} delegation={delegation} />}
       </QueryView>
     </Screen>

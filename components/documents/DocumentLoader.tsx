@@ -33,7 +33,9 @@ export function DocumentLoader({ documentId, children, ...screenProps }: Documen
   }
   return (
     <Screen {...screenProps}>
-      <QueryView query={query}>{children}</QueryView>
+      <QueryView query={query} skeleton={screenProps.kind === 'form' ? 'form' : 'detail'}>
+        {children}
+      </QueryView>
     </Screen>
   );
 }

@@ -28,7 +28,7 @@ export const documents: Translation<typeof source.documents> = {
   },
   inbox: {
     search: 'Title, reference or sender',
-    taskCount: '{{count}} documents, by due date',
+    taskCount: '{{count}} documents, sorted by due date',
     taskCount_one: '1 document',
     sendsWhenOnline: 'Sends when online',
     emptyTitle: {
@@ -43,7 +43,7 @@ export const documents: Translation<typeof source.documents> = {
       sent: 'Your routings and drafts appear here.',
       done: 'Documents that you have signed or read appear here.',
     },
-    viewDone: 'View Done',
+    viewDone: 'Go to Done',
     create: 'Route a document',
     noMatchTitle: 'No matching documents',
     noMatchMessage: 'Try other words, or another tab.',
@@ -67,7 +67,7 @@ export const documents: Translation<typeof source.documents> = {
     noDueDate: 'No due date',
     dueAtElapsed: 'The due date has passed',
     recipients: { sign: 'Signers · {{count}}', read: 'Readers · {{count}}' },
-    recipientsHint: { sign: 'Drag to reorder', read: 'All at once' },
+    recipientsHint: { sign: 'One after another', read: 'All at once' },
     recipientsRequired: { sign: 'Add at least one signer', read: 'Add at least one reader' },
     pickerTitle: { sign: 'Signers', read: 'Readers' },
     addRecipients: 'Add from the directory',
@@ -93,6 +93,10 @@ export const documents: Translation<typeof source.documents> = {
     next: 'Next document',
     resubmit: 'Correct and resubmit',
     signingFor: 'You are signing on behalf of {{name}}',
+    fileRequired: {
+      sign: 'You can approve once the file is displayed',
+      read: 'You can mark it read once it is displayed',
+    },
     actedAt: 'Your step is done · {{time}}',
     phraseSeparator: ' ',
     decisionNeedsConnection: 'This needs connection. Your comment is kept.',
@@ -104,7 +108,8 @@ export const documents: Translation<typeof source.documents> = {
     page: '{{pageNumber}} of {{pageCount}}',
     zoomHint: 'Pinch to zoom',
     failedTitle: 'The file cannot be displayed',
-    failedMessage: 'Try again, or ask the sender to send it again.',
+    failedMessage: 'Try again, or ask the sender for a paper copy.',
+    readOnPaper: 'I read it on paper',
     purgedTitle: 'The file was removed',
     purgedMessage: 'The system operator removed this file. The routing trail remains.',
     restrictedTitle: 'You cannot open this file',
@@ -190,8 +195,8 @@ export const documents: Translation<typeof source.documents> = {
     pickerTitle: 'Forward to',
     done: 'Forwarded to {{count}} people',
     done_one: 'Forwarded to 1 person',
-    waiting: 'Forwarding to {{count}} people. Waiting to sync.',
-    waiting_one: 'Forwarding to 1 person. Waiting to sync.',
+    waiting: 'Waiting to forward to {{count}} people',
+    waiting_one: 'Waiting to forward to 1 person',
   },
   transfer: {
     label: 'Transfer',
@@ -222,7 +227,7 @@ export const documents: Translation<typeof source.documents> = {
   },
   remind: {
     label: 'Remind',
-    description: 'Notify pending recipients, once an hour',
+    description: 'At most once an hour',
     notice: 'Last reminder: {{time}}',
     done: 'Reminder sent',
   },
@@ -242,6 +247,7 @@ export const documents: Translation<typeof source.documents> = {
     title: 'Delegation',
     none: 'Off',
     delegate: 'Delegate',
+    delegateRequired: 'Choose a delegate',
     startDate: 'First day',
     endDate: 'Last day',
     inEffect: '{{name}} signs for you through {{day}}',
@@ -282,5 +288,5 @@ export const documentsErrors: Translation<typeof source.documentsErrors> = {
 export const documentsActionNames: Translation<typeof source.documentsActionNames> = {
   markStepRead: 'Mark read',
   forwardDocument: 'Forward document',
-  sendDocument: 'New routing',
+  sendDocument: 'Send document',
 };

@@ -7,6 +7,7 @@ import { useDeleteDelegation, useSetDelegation } from '@/hooks/documents/useDele
 import { useCloseAfterSave } from '@/hooks/useCloseAfterSave';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
+import { showPickerError } from '@/services/api/formErrors';
 import { createFormResolver } from '@/services/api/formResolver';
 import type { DelegationResponse, DelegationUpdate } from '@/services/api/generated';
 import { validateDelegationUpdate } from '@/services/api/generated/validators.gen';
@@ -37,8 +38,9 @@ export function DelegationForm({ delegation }: { delegation: DelegationResponse 
     setValue('endDate', end < start ? start : end, { shouldDirty: true });
   }
 
-  const submitForm = handleSubmit((body) =>
-    setDelegation.mutate(body, { onSuccess: () => closeForm(t('documents.delegation.saved')) }),
+  const submitForm = handleSubmit(
+    (body) => setDelegation.mutate(body, { onSuccess: () => closeForm(t('documents.delegation.saved')) }),
+    (errors) => showPickerError(errors, { delegateId: t('documents.delegation.delegateRequired') }),
   );
 
   return (

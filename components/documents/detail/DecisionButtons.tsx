@@ -3,12 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
 import type { Decision } from '@/hooks/documents/useDocumentMutations';
+import type { FileDisplay } from '@/hooks/documents/useFileDisplay';
 import { useHasWideActionBar } from '@/hooks/documents/useHasWideActionBar';
 import type { DocumentDetail, RouteStepResponse } from '@/services/api/generated';
 
+import { CompleteStepButton } from './CompleteStepButton';
 import { DecisionSheet } from './DecisionSheet';
 
-export function DecisionButtons(props: { document: DocumentDetail; step: RouteStepResponse }): ReactElement {
+interface DecisionButtonsProps {
+  document: DocumentDetail;
+  step: RouteStepResponse;
+  fileDisplay: FileDisplay;
+}
+
+export function DecisionButtons({ document, step, fileDisplay }: DecisionButtonsProps): ReactElement {
   const { t } = useTranslation();
   const hasIcons = useHasWideActionBar();
   const [decision, setDecision] = useState<Decision | null>(null);
@@ -21,13 +29,15 @@ export function DecisionButtons(props: { document: DocumentDetail; step: RouteSt
         label={t('documents.return.label')}
         onPress={() => setDecision('return')}
       />
-      <Button
-        grow={6}
+      <CompleteStepButton
+        fileDisplay={fileDisplay}
         icon={hasIcons ? 'checkmark' : undefined}
         label={t('documents.approve.label')}
         onPress={() => setDecision('approve')}
       />
-      {decision && <DecisionSheet {...props} decision={decision} onClose={() => setDecision(null)} />}
+      {decision && (
+        <DecisionSheet document={document} step={step} decision={decision} onClose={() => setDecision(null)} />
+      )}
     </>
   );
 }

@@ -4,17 +4,24 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomBar, Button } from '@/components/ui';
 import { useCurrentPerson } from '@/hooks/auth/useCurrentPerson';
+import type { FileDisplay } from '@/hooks/documents/useFileDisplay';
 import { useNextDocument } from '@/hooks/documents/useNextDocument';
 import { useQueuedDocumentActions, useIsReadWaiting } from '@/hooks/documents/useQueuedDocumentActions';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { DocumentDetail } from '@/services/api/generated';
 import { findActionableStep } from '@/utils/documents/steps';
 
+import { CompleteStepButton } from './CompleteStepButton';
 import { DecisionButtons } from './DecisionButtons';
 import { ForwardButton } from './ForwardButton';
 
+interface DocumentActionBarProps {
+  document: DocumentDetail;
+  fileDisplay: FileDisplay;
+}
+
 /** The reader's main action, followed by Forward. */
-export function DocumentActionBar({ document }: { document: DocumentDetail }): ReactElement | null {
+export function DocumentActionBar({ document, fileDisplay }: DocumentActionBarProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatInstant } = useDateFormatter();
@@ -28,11 +35,16 @@ export function DocumentActionBar({ document }: { document: DocumentDetail }): R
 
   function renderMainAction(): ReactElement | null {
     if (step?.action === 'sign') {
-      return <DecisionButtons document={document} step={step} />;
+      return <DecisionButtons document={document} step={step} fileDisplay={fileDisplay} />;
     }
     if (step && !isReadWaiting) {
       return (
-        <Button grow={6} icon="checkmark" label={t('documents.markRead.label')} onPress={() => markRead(step.id)} />
+        <CompleteStepButton
+          fileDisplay={fileDisplay}
+          icon="checkmark"
+          label={t('documents.markRead.label')}
+          onPress={() => markRead(step.id)}
+        />
       );
     }
     if (document.allowedActions.includes('resubmit')) {
@@ -48,11 +60,14 @@ export function DocumentActionBar({ document }: { document: DocumentDetail }): R
   }
 
   function getHint(): string | undefined {
-    if (step && step.personId !== personId) {
-      return t('documents.detail.signingFor', { name: step.assignee.name });
-    }
     if (isReadWaiting) {
       return t('documents.markRead.waiting');
+    }
+    if (step && fileDisplay.status === 'failed' && !fileDisplay.hasSeenFile) {
+      return t(`documents.detail.fileRequired.${step.action}`);
+    }
+    if (step && step.personId !== personId) {
+      return t('documents.detail.signingFor', { name: step.assignee.name });
     }
     return ownStep?.actedAt ? t('documents.detail.actedAt', { time: formatInstant(ownStep.actedAt) }) : undefined;
   }

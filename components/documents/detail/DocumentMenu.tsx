@@ -9,6 +9,11 @@ import type { DocumentDetail } from '@/services/api/generated';
 import { requestConfirmation } from '@/services/feedback';
 import { findActionableStep } from '@/utils/documents/steps';
 
+/** Everyone who may open the document may export its slip. An officeAdmin who only reassigns has no menu action. */
+export function hasMenuActions(document: DocumentDetail): boolean {
+  return document.allowedActions.includes('exportSlip');
+}
+
 export function DocumentMenu({ document }: { document: DocumentDetail }): ReactElement {
   const { t } = useTranslation();
   const sendReminder = useSendReminder(document.id);
@@ -51,7 +56,6 @@ export function DocumentMenu({ document }: { document: DocumentDetail }): ReactE
         icon="ellipsis-horizontal"
         color="textPrimary"
         label={t('common.more')}
-        isDisabled={sheetActions.length === 0}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <ActionSheet title={t('common.more')} actions={sheetActions} onClose={() => setIsOpen(false)} />}

@@ -6,12 +6,13 @@ import { RoutingTrail } from '@/components/documents/trail/RoutingTrail';
 import { FileViewer } from '@/components/documents/viewer/FileViewer';
 import { Screen, SegmentedControl } from '@/components/ui';
 import { useCurrentPerson } from '@/hooks/auth/useCurrentPerson';
+import { useFileDisplay } from '@/hooks/documents/useFileDisplay';
 import { useTheme } from '@/hooks/useTheme';
 import type { DocumentDetail } from '@/services/api/generated';
 
 import { DocumentActionBar } from './DocumentActionBar';
 import { DocumentHeading } from './DocumentHeading';
-import { DocumentMenu } from './DocumentMenu';
+import { DocumentMenu, hasMenuActions } from './DocumentMenu';
 
 const PANES = ['file', 'trail'] as const;
 
@@ -19,12 +20,13 @@ export function DocumentView({ document }: { document: DocumentDetail }): ReactE
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isSender = useCurrentPerson().id === document.senderId;
+  const fileDisplay = useFileDisplay(document);
   const [pane, setPane] = useState<(typeof PANES)[number]>(isSender || !document.fileUrl ? 'trail' : 'file');
 
   return (
     <Screen
       title={t('documents.detail.title')}
-      headerAction={<DocumentMenu document={document} />}
+      headerAction={hasMenuActions(document) ? <DocumentMenu document={document} /> : undefined}
       toolbar={
         <>
           <DocumentHeading document={document} />
@@ -39,7 +41,7 @@ export function DocumentView({ document }: { document: DocumentDetail }): ReactE
       <View style={styles.fill}>
         {/* The viewer stays mounted under the trail, so it keeps its page and zoom. */}
         <View aria-hidden={pane !== 'file'} style={styles.fill}>
-          <FileViewer document={document} />
+          <FileViewer document={document} fileDisplay={fileDisplay} />
         </View>
         {pane === 'trail' && (
           <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
@@ -47,7 +49,7 @@ export function DocumentView({ document }: { document: DocumentDetail }): ReactE
           </View>
         )}
       </View>
-      <DocumentActionBar document={document} />
+      <DocumentActionBar document={document} fileDisplay={fileDisplay} />
     </Screen>
   );
 }

@@ -57,7 +57,7 @@ export function DocumentCard({ document, tab }: DocumentCardProps): ReactElement
             {referenceNumber}
           </Typography>
         )}
-        <Row isJustified style={styles.status}>
+        <Row isJustified wraps style={styles.status}>
           <Row style={styles.deadline}>
             {!isNarrow && <UrgencyBadge urgency={document.urgency} />}
             <DueDateOrMode document={document} tab={tab} />

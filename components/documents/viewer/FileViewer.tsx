@@ -4,30 +4,24 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, IconText, QueryView, Row, Typography } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { useDocumentFile } from '@/hooks/documents/useDocumentQueries';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import type { FileDisplay } from '@/hooks/documents/useFileDisplay';
 import { useServices } from '@/hooks/useServices';
 import type { DocumentDetail, FileType } from '@/services/api/generated';
-import { deleteDocumentFiles } from '@/services/offline/documentFiles';
 import { joinDetails } from '@/utils/text';
 
+import { RenderFailure } from './RenderFailure';
 import { Watermark } from './Watermark';
 import { ZoomableImage } from './ZoomableImage';
 
-export function FileViewer({ document }: { document: DocumentDetail }): ReactElement {
-  const { t } = useTranslation();
-  const query = useDocumentFile(document);
-  const { cachedFiles } = useServices();
-  const isOnline = useIsOnline();
-  const { fileType, title } = document;
+interface FileViewerProps {
+  document: DocumentDetail;
+  fileDisplay: FileDisplay;
+}
 
-  async function reloadFile(): Promise<void> {
-    // The cached copy may be damaged. It is kept offline, where it cannot be replaced.
-    if (isOnline) {
-      await deleteDocumentFiles(cachedFiles, (documentId) => documentId === document.id);
-    }
-    await query.refetch();
-  }
+export function FileViewer({ document, fileDisplay }: FileViewerProps): ReactElement {
+  const { t } = useTranslation();
+  const { fileType, title } = document;
+  const { uriQuery, status, setRenderStatus } = fileDisplay;
 
   if (!fileType) {
     const cause = document.purgedAt ? 'purged' : 'restricted';
@@ -41,10 +35,20 @@ export function FileViewer({ document }: { document: DocumentDetail }): ReactEle
     );
   }
   return (
-    <QueryView query={query}>
-      {(uri) => (
-        <FileContent key={query.dataUpdatedAt} uri={uri} fileType={fileType} title={title} onRetry={reloadFile} />
-      )}
+    <QueryView query={uriQuery} skeleton="detail">
+      {(uri) =>
+        status === 'failed' ? (
+          <RenderFailure fileDisplay={fileDisplay} hasPendingStep={document.actionableStepId !== null} />
+        ) : (
+          <FileContent
+            uri={uri}
+            fileType={fileType}
+            title={title}
+            onLoad={() => setRenderStatus('displayed')}
+            onError={() => setRenderStatus('failed')}
+          />
+        )
+      }
     </QueryView>
   );
 }
@@ -53,38 +57,27 @@ interface FileContentProps {
   uri: string;
   fileType: FileType;
   title: string;
-  onRetry: () => void;
+  onLoad: () => void;
+  onError: () => void;
 }
 
-function FileContent({ uri, fileType, title, onRetry }: FileContentProps): ReactElement {
+function FileContent({ uri, fileType, title, onLoad, onError }: FileContentProps): ReactElement {
   const { t } = useTranslation();
   const { PdfRenderer } = useServices();
   const [position, setPosition] = useState<{ pageNumber: number; pageCount: number }>();
-  const [hasFailed, setHasFailed] = useState(false);
-  const reportFailure = (): void => setHasFailed(true);
 
-  if (hasFailed) {
-    return (
-      <EmptyState
-        icon="alert-circle-outline"
-        iconColor="error"
-        title={t('documents.viewer.failedTitle')}
-        message={t('documents.viewer.failedMessage')}
-        action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
-      />
-    );
+  function handlePageChange(pageNumber: number, pageCount: number): void {
+    setPosition({ pageNumber, pageCount });
+    onLoad();
   }
+
   return (
     <View style={styles.viewer}>
       <View style={styles.pages}>
         {fileType === 'pdf' ? (
-          <PdfRenderer
-            uri={uri}
-            onPageChange={(pageNumber, pageCount) => setPosition({ pageNumber, pageCount })}
-            onError={reportFailure}
-          />
+          <PdfRenderer uri={uri} onPageChange={handlePageChange} onError={onError} />
         ) : (
-          <ZoomableImage uri={uri} label={title} onError={reportFailure} />
+          <ZoomableImage uri={uri} label={title} onLoad={onLoad} onError={onError} />
         )}
         <Watermark />
       </View>

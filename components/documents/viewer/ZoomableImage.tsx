@@ -11,10 +11,11 @@ const MAX_SCALE = 5;
 interface ZoomableImageProps {
   uri: string;
   label: string;
+  onLoad: () => void;
   onError: () => void;
 }
 
-export function ZoomableImage({ uri, label, onError }: ZoomableImageProps): ReactElement {
+export function ZoomableImage({ uri, label, onLoad, onError }: ZoomableImageProps): ReactElement {
   const { colors } = useTheme();
   const frameSize = useSharedValue({ width: 0, height: 0 });
   const transform = useSharedValue({ scale: 1, x: 0, y: 0 });
@@ -51,6 +52,7 @@ export function ZoomableImage({ uri, label, onError }: ZoomableImageProps): Reac
             contentFit="contain"
             // A copy in the image cache would outlive sign-out.
             cachePolicy="none"
+            onLoad={onLoad}
             onError={onError}
             style={styles.image}
           />
