@@ -21,7 +21,7 @@ export function AuditLogScreen(): ReactElement {
 
   return (
     <Screen title={t('audit.title')} toolbar={<AuditFilterBar filter={filter} onChange={setFilter} />}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="avatarRows">
         {(events) => (
           <AuditEventList
             events={events}

@@ -24,7 +24,7 @@ export function DepartmentDetailScreen({ route }: StackScreenProps<'DepartmentDe
 
   return (
     <Screen title={t('directory.detail.departmentTitle')}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="avatarRows">
         {() => (
           <GroupedPeopleList
             tree={{ roots: department ? [department] : [], peopleWithoutDepartment: [] }}

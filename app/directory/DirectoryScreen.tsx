@@ -40,7 +40,7 @@ export function DirectoryScreen(): ReactElement {
       title={t('tabs.directory')}
       toolbar={<PeopleSearchField value={searchText} onChangeText={setSearchText} />}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="avatarRows">
         {({ departments, people }) => (
           <>
             {(!isOnline || query.isError) && (

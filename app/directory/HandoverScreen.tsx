@@ -12,7 +12,7 @@ export function HandoverScreen({ route }: StackScreenProps<'Handover'>): ReactEl
   const query = useHandoverPreview(personId);
   return (
     <Screen kind="form" title={t('directory.handover.title')}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="form">
         {(preview) => <HandoverForm preview={preview} initialName={successorName} initialPhone={successorPhone} />}
       </QueryView>
     </Screen>

@@ -65,9 +65,13 @@ export function PersonAdminScreen({ navigation }: StackScreenProps<'PersonAdmin'
       }
     >
       {tab === 'deactivated' ? (
-        <QueryView query={deactivatedQuery}>{renderList}</QueryView>
+        <QueryView query={deactivatedQuery} skeleton="avatarRows">
+          {renderList}
+        </QueryView>
       ) : (
-        <QueryView query={directoryQuery}>{({ people }) => renderList(people)}</QueryView>
+        <QueryView query={directoryQuery} skeleton="avatarRows">
+          {({ people }) => renderList(people)}
+        </QueryView>
       )}
       <FloatingActionButton
         label={t('directory.personForm.createTitle')}

@@ -30,7 +30,7 @@ export function PersonDetailScreen({ navigation, route }: StackScreenProps<'Pers
 
   return (
     <Screen title={t('directory.detail.title')} headerAction={isOfficeAdmin ? editButton : undefined}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="detail">
         {({ people }) =>
           person ? (
             <ScrollContent onRefresh={query.refetch}>

@@ -11,7 +11,9 @@ export function PersonEditScreen({ route }: StackScreenProps<'PersonEdit'>): Rea
   const query = usePerson(route.params.personId);
   return (
     <Screen kind="form" title={t('directory.personForm.editTitle')}>
-      <QueryView query={query}>{(person) => <PersonEditForm person={person} />}</QueryView>
+      <QueryView query={query} skeleton="form">
+        {(person) => <PersonEditForm person={person} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ export function AuthSessionsScreen(): ReactElement {
   const query = useAuthSessions();
   return (
     <Screen title={t('personnel.devices.title')}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="avatarRows">
         {(authSessions) => (
           <ScrollContent onRefresh={query.refetch}>
             <DeviceSection

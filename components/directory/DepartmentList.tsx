@@ -47,7 +47,7 @@ export function DepartmentList({
     />
   );
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeleton="rows">
       {() => (
         <VirtualListCard
           items={matches}

@@ -47,6 +47,7 @@ export function HandoverForm({ preview, initialName = '', initialPhone = '' }: H
   const showSaveError = createFormErrorHandler(setError, { duplicate_phone: 'successorPhone' });
   const successorId = useWatch({ control, name: 'successorId' });
   const existingSuccessor = useDirectory().data?.people.find(({ id }) => id === successorId);
+  const isSuccessorMissing = kind === 'existing' && !existingSuccessor;
 
   const submitForm = handleSubmit(async (request) => {
     const names = { predecessor: predecessor.name, successor: request.successorName ?? existingSuccessor?.name };
@@ -91,11 +92,17 @@ export function HandoverForm({ preview, initialName = '', initialPhone = '' }: H
         <HandoverOptions control={control} preview={preview} kind={kind} />
         <HandoverWork preview={preview} />
       </ScrollContent>
-      <BottomBar hint={t('directory.handover.historyHint', { name: predecessor.name })}>
+      <BottomBar
+        hint={
+          isSuccessorMissing
+            ? t('directory.handover.successorRequired')
+            : t('directory.handover.historyHint', { name: predecessor.name })
+        }
+      >
         <Button
           grow={1}
           label={t('directory.handover.submit')}
-          isDisabled={kind === 'existing' && !existingSuccessor}
+          isDisabled={isSuccessorMissing}
           isLoading={completeHandover.isPending}
           onPress={submitForm}
         />

@@ -124,7 +124,7 @@ export function PersonPicker({
         </>
       }
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton="avatarRows">
         {({ departments }) => (
           <PeopleList
             key={tab}

@@ -149,6 +149,7 @@ export const directory = {
     receivedDocument: '待签批或待阅',
     sentDocument: '已发起，尚未办结',
     invitationHint: '需重新确认',
+    successorRequired: '请先选择接任人',
     historyHint: '以往的签批记录仍属于{{name}}',
     submit: '办理交接',
     question: '交接给{{successor}}？',
