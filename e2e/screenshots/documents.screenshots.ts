@@ -36,6 +36,7 @@ test('signing', async ({ page, openDemo, captureScreen }) => {
 test('transferring', async ({ page, openDemo, captureScreen }) => {
   await openDemo('leader');
   await openDocument(page, '农村公路养护资金');
+  await waitForPdf(page);
   await selectTab(page, t('documents.detail.trail'));
   await pressButton(page, t('common.more'));
   await captureScreen('documents-menu');
@@ -118,6 +119,7 @@ test('delegation', async ({ page, openDemo, captureScreen }) => {
   await openTab(page, t('tabs.profile'));
   await pressButton(page, matchStart('documents.delegation.title'));
   await pressButton(page, t('common.save'));
+  await getVisibleText(page, t('documents.delegation.delegateRequired')).waitFor();
   await captureScreen('documents-delegation-errors');
   await pressButton(page, matchStart('documents.delegation.delegate'));
   await pickPerson(page, '朱婉清');
@@ -126,4 +128,5 @@ test('delegation', async ({ page, openDemo, captureScreen }) => {
   await captureScreen('documents-delegation');
   await pressButton(page, t('documents.delegation.end'));
   await getVisibleText(page, t('documents.delegation.ended')).waitFor();
+  await captureScreen('documents-delegation-ended');
 });

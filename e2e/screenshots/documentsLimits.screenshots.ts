@@ -32,7 +32,7 @@ test('signing with the longest texts', async ({ page, openApp, captureScreen }) 
   await openTab(page, t('tabs.documents'));
   await captureScreen('documents-longest-inbox');
   await openDocument(page, FIELDS.title);
-  await getVisibleText(page, t('documents.viewer.zoomHint')).waitFor();
+  await page.getByRole('button', { name: t('documents.approve.label') }).waitFor();
   await captureScreen('documents-longest-image');
   await selectTab(page, t('documents.detail.trail'));
   await pressButton(page, t('documents.approve.label'));

@@ -1,7 +1,8 @@
-"""The `/dev` routes, which control the fake gateway and the clock."""
+"""The `/dev` routes, which control the fake gateway and the clock, and run the operator's purge."""
 
 from datetime import datetime, timedelta
 from typing import Any
+from uuid import UUID
 
 from fastapi import APIRouter, Request, Response
 from httpx import ASGITransport, AsyncClient
@@ -9,8 +10,9 @@ from pydantic import Field
 
 from dev.clock import AdjustableClock
 from dev.fake_sms_gateway import FakeSmsGateway, RecordedSms
-from heshu.api.dependencies import ProcessSettings
+from heshu.api.dependencies import DbSession, Now, ProcessSettings
 from heshu.core.schemas import ApiModel
+from heshu.documents import withdrawal
 
 MAX_CLOCK_ADVANCE = timedelta(days=36500)
 
@@ -50,5 +52,11 @@ def create_dev_router(sms_gateway: FakeSmsGateway, clock: AdjustableClock) -> AP
     async def advance_clock(body: ClockAdvance) -> dict[str, datetime]:
         clock.advance_time(timedelta(seconds=body.seconds))
         return {"now": clock.get_time()}
+
+    @router.post("/documents/{document_id}/purge")
+    async def purge_document(document_id: UUID, db_session: DbSession, settings: ProcessSettings, now: Now) -> None:
+        await withdrawal.purge_document(
+            db_session, document_id=document_id, files_directory=settings.files_directory, now=now
+        )
 
     return router
