@@ -4,11 +4,10 @@ import { getVisibleText, pressButton, selectTab } from './support/preview';
 
 const EVENT_ROW_PATTERN = /· \d\d:\d\d$/;
 
-test('a role change reads in plain language', async ({ page, server, openApp }) => {
-  const admin = await server.createAccount({ roles: ['officeAdmin'] });
+test('a role change shows the names of the roles before and after', async ({ page, server, openApp }) => {
   const person = await server.createPerson();
-  await admin.api.patch(`/people/${person.id}`, { roles: ['affairsManager'] });
-  await openApp(admin);
+  await server.admin.api.patch(`/people/${person.id}`, { roles: ['affairsManager'] });
+  await openApp(server.admin);
   await pressButton(page, /^操作日志/);
 
   await pressButton(page, new RegExp(`^修改${person.name}的资料`));
@@ -18,7 +17,7 @@ test('a role change reads in plain language', async ({ page, server, openApp }) 
 
 test('the log is filtered by category and person', async ({ page, server, openApp }) => {
   const person = await server.createAccount();
-  await openApp(await server.createAccount({ roles: ['officeAdmin'] }));
+  await openApp(server.admin);
   await pressButton(page, /^操作日志/);
 
   await selectTab(page, '登录');
@@ -31,7 +30,7 @@ test('the log is filtered by category and person', async ({ page, server, openAp
 test('the person filter offers a deactivated person', async ({ page, server, openApp }) => {
   const person = await server.createPerson();
   await server.admin.api.post(`/people/${person.id}/deactivate`);
-  await openApp(await server.createAccount({ roles: ['officeAdmin'] }));
+  await openApp(server.admin);
   await pressButton(page, /^操作日志/);
 
   await pressButton(page, '全部人员');

@@ -58,7 +58,7 @@ test('person detail opens the dialer and the SMS app', async ({ page, server, op
   await pressButton(page, '电话');
   await pressButton(page, '短信');
 
-  expect(await getDeviceCalls(page, 'openUrl')).toEqual([`tel:${person.phone}`, `sms:${person.phone}`]);
+  await expect.poll(() => getDeviceCalls(page, 'openUrl')).toEqual([`tel:${person.phone}`, `sms:${person.phone}`]);
 });
 
 test('person detail copies the number without its grouping', async ({ page, context, server, openApp }) => {
@@ -72,7 +72,7 @@ test('person detail copies the number without its grouping', async ({ page, cont
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(person.phone);
 });
 
-test('a call that the phone refuses shows the number for copying', async ({ page, server, openApp }) => {
+test('a call without permission shows the number for copying', async ({ page, server, openApp }) => {
   const person = await server.createPerson();
   await openApp(await server.createAccount());
   await page.evaluate(() => {
@@ -93,7 +93,7 @@ test('a new arrival finds a colleague by duties and calls the landline', async (
   await openPersonDetail(page, person.name, '公积金');
   await pressButton(page, /^办公电话/);
 
-  expect(await getDeviceCalls(page, 'openUrl')).toEqual(['tel:0000-5550166']);
+  await expect.poll(() => getDeviceCalls(page, 'openUrl')).toEqual(['tel:0000-5550166']);
 });
 
 test("a new arrival reads each colleague's duties in the department's member list", async ({
@@ -112,7 +112,7 @@ test("a new arrival reads each colleague's duties in the department's member lis
   await expect(getVisibleText(page, '科长 · 考勤、请销假')).toBeVisible();
 });
 
-test('"Something wrong?" calls the help line', async ({ page, server, openApp }) => {
+test('"Something wrong?" dials the support phone', async ({ page, server, openApp }) => {
   await server.admin.api.patch('/agency/settings', { supportPhone: '0000-5550100' });
   const account = await server.createAccount();
   await openApp(account);
@@ -121,5 +121,5 @@ test('"Something wrong?" calls the help line', async ({ page, server, openApp })
   await pressButton(page, /^信息有误/);
   await pressButton(page, '呼叫服务电话');
 
-  expect(await getDeviceCalls(page, 'openUrl')).toEqual(['tel:0000-5550100']);
+  await expect.poll(() => getDeviceCalls(page, 'openUrl')).toEqual(['tel:0000-5550100']);
 });

@@ -8,9 +8,13 @@ import { disconnect } from './support/offline';
 import { getVisibleText, pressButton, selectMenuAction, selectTab } from './support/preview';
 import type { TestServer } from './support/testServer';
 
-async function fillNewPerson(page: Page, fields: { name: string; phone: string; departmentName: string }) {
+async function openNewPersonForm(page: Page) {
   await pressButton(page, /^人员管理/);
   await pressButton(page, '添加人员');
+}
+
+async function fillNewPerson(page: Page, fields: { name: string; phone: string; departmentName: string }) {
+  await openNewPersonForm(page);
   await page.getByRole('textbox', { name: '姓名' }).fill(fields.name);
   await page.getByRole('textbox', { name: '手机号码' }).fill(fields.phone);
   await pressButton(page, '部门 请选择');
@@ -52,8 +56,7 @@ test("a deactivated person's number is rejected with the next step", async ({ pa
 
 test('the first department is added from the person form, which keeps its input', async ({ page, server, openApp }) => {
   await openApp(server.admin);
-  await pressButton(page, /^人员管理/);
-  await pressButton(page, '添加人员');
+  await openNewPersonForm(page);
   await page.getByRole('textbox', { name: '姓名' }).fill('欧阳晴');
   await pressButton(page, '部门 请选择');
 
@@ -81,8 +84,7 @@ test('an added person appears in the list', async ({ page, server, openApp }) =>
 
 test('an empty form marks name, number and department as required', async ({ page, server, openApp }) => {
   await openApp(server.admin);
-  await pressButton(page, /^人员管理/);
-  await pressButton(page, '添加人员');
+  await openNewPersonForm(page);
 
   await pressButton(page, '保存');
 
@@ -91,10 +93,9 @@ test('an empty form marks name, number and department as required', async ({ pag
 
 test('a missing department is repeated in a toast', async ({ page, server, openApp }) => {
   await openApp(server.admin);
-  await pressButton(page, /^人员管理/);
-  await pressButton(page, '添加人员');
+  await openNewPersonForm(page);
   await page.getByRole('textbox', { name: '姓名' }).fill('钱多多');
-  await page.getByRole('textbox', { name: '手机号码' }).fill('19900009999');
+  await page.getByRole('textbox', { name: '手机号码' }).fill(server.generatePhone());
 
   await pressButton(page, '保存');
 
@@ -157,7 +158,7 @@ for (const [menuLabel, confirmLabel] of [
   });
 }
 
-test('a deactivated person is reactivated from their own tab', async ({ page, server, openApp }) => {
+test('a deactivated person is reactivated from the Deactivated tab', async ({ page, server, openApp }) => {
   const person = await server.createPerson();
   await server.admin.api.post(`/people/${person.id}/deactivate`);
   await openApp(server.admin);
@@ -220,20 +221,27 @@ test('an empty department is deleted after a confirmation', async ({ page, serve
   await expect(getVisibleText(page, '没有找到相关部门')).toBeVisible();
 });
 
+function getFirstReorderHandle(page: Page) {
+  return page.getByRole('button', { name: /^移动“/ }).first();
+}
+
 async function dragFirstRowToBottom(page: Page) {
-  await page.getByRole('button', { name: '移动第 1 项' }).hover();
+  await getFirstReorderHandle(page).hover();
   await page.mouse.down();
   await page.mouse.move(340, 600, { steps: 10 });
   await page.mouse.up();
 }
 
 async function moveFirstRowWithMenu(page: Page) {
-  await pressButton(page, '移动第 1 项');
+  await getFirstReorderHandle(page).click();
   await pressButton(page, '移到最后');
 }
 
-for (const moveFirstRow of [dragFirstRowToBottom, moveFirstRowWithMenu]) {
-  test(`the rank order is saved after ${moveFirstRow.name}`, async ({ page, server, openApp }) => {
+for (const [method, moveFirstRow] of [
+  ['by dragging', dragFirstRowToBottom],
+  ['from the menu', moveFirstRowWithMenu],
+] as const) {
+  test(`a rank order changed ${method} is saved`, async ({ page, server, openApp }) => {
     const department = await server.createDepartment();
     for (const title of ['科员', '科长', '副科长']) {
       await server.createPerson({ title, departmentId: department.id });

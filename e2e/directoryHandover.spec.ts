@@ -11,10 +11,10 @@ test('after a number is handed over in mid-routing, the successor signs and the 
   const [sender, firstSigner] = [await server.createAccount(), await server.createAccount()];
   const predecessor = await server.createPerson({ name: '范长青', title: '主任' });
   const { title, steps } = await createRouting(sender, [firstSigner, predecessor]);
-  await firstSigner.api.post(`/route-steps/${steps[0]?.id}/approve`, {});
+  await firstSigner.api.post(`/route-steps/${steps[0]?.id}/approve`);
 
   await openApp(server.admin);
-  await openPersonEditor(page, '范长青');
+  await openPersonEditor(page, predecessor.name);
   await page.getByRole('textbox', { name: '姓名' }).fill('高明远');
   await pressButton(page, '保存');
   await pressButton(page, /^换人了/);
@@ -29,7 +29,7 @@ test('after a number is handed over in mid-routing, the successor signs and the 
   await selectTab(page, '流转记录');
 
   await expect(getTrailRow(page, '范长青')).toContainText('已交接');
-  await expect(getTrailRow(page, '高明远')).toContainText('同意');
+  await expect(getTrailRow(page, '高明远')).toContainText('已同意');
   await expect(getTrailRow(page, '高明远')).toContainText('接替范长青');
 });
 

@@ -6,6 +6,9 @@ import { expect, test } from './support/fixtures';
 import { getVisibleText, openTab, pressButton } from './support/preview';
 import type { TestServer } from './support/testServer';
 
+// Much longer than the pause between two batches of a virtualized list.
+const ROW_COUNT_INTERVAL_MS = 500;
+
 async function importPeople(server: TestServer, personCount: number) {
   const rows = Array.from({ length: personCount }, (_, index) => ({
     name: `职员${index}`,
@@ -24,7 +27,7 @@ async function countMountedRows(page: Page, rows: Locator, personCount: number) 
     counts.push(await rows.count());
     expect(counts.at(-1)).toBeGreaterThan(0);
     expect(counts.at(-1)).toBe(counts.at(-3));
-  }).toPass();
+  }).toPass({ intervals: [ROW_COUNT_INTERVAL_MS] });
   return counts.at(-1);
 }
 

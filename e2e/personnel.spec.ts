@@ -21,7 +21,7 @@ async function findPerson(server: TestServer, phone: string) {
 
 test.describe('roster import', () => {
   test.beforeEach(async ({ page, server, openApp }) => {
-    await openApp(await server.createAccount({ roles: ['officeAdmin'] }));
+    await openApp(server.admin);
     await openRosterImport(page);
   });
 
@@ -76,6 +76,7 @@ test.describe('roster import', () => {
 
   test('error rows are exported as a workbook', async ({ page }) => {
     await uploadRoster(page, ['方圆,123,县民政局,科员,否']);
+
     const fileName = await getDownloadName(page, () => pressButton(page, '导出错误行'));
 
     expect(fileName).toMatch(/\.xlsx$/);

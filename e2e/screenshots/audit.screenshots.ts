@@ -36,7 +36,7 @@ test('person filter of a log', async ({ page, server, openDemo, captureScreen })
   await captureScreen('audit-person-filter');
 });
 
-test('audit log without data', async ({ page, openDemo, captureQueryStates }) => {
+test('query states', async ({ page, openDemo, captureQueryStates }) => {
   await openDemo('officeAdmin');
   await pressButton(page, matchStart('audit.title'));
   await captureQueryStates('audit-log');

@@ -3,7 +3,7 @@ import { openPersonDetail, openPersonEditor } from '../support/directory';
 import { openTab, pressButton, selectMenuAction } from '../support/preview';
 import { matchStart, t } from '../support/translations';
 
-test('directory without data', async ({ page, openDemo, captureQueryStates }) => {
+test('query states of the directory', async ({ page, openDemo, captureQueryStates }) => {
   await openDemo('staff');
   await openTab(page, t('tabs.directory'));
   await captureQueryStates('directory');
@@ -13,13 +13,13 @@ test('directory without data', async ({ page, openDemo, captureQueryStates }) =>
   await captureQueryStates('directory-department');
 });
 
-test('people administration without data', async ({ page, openDemo, captureQueryStates }) => {
+test('query states of the people administration', async ({ page, openDemo, captureQueryStates }) => {
   await openDemo('officeAdmin');
   await pressButton(page, matchStart('directory.personAdmin.title'));
   await captureQueryStates('directory-admin-people');
 });
 
-test('person editor and handover without data', async ({ page, openDemo, captureQueryStates }) => {
+test('query states of the person editor and handover', async ({ page, openDemo, captureQueryStates }) => {
   await openDemo('officeAdmin');
   await openPersonEditor(page, '何建华');
   await captureQueryStates('directory-admin-person-edit');
@@ -27,7 +27,7 @@ test('person editor and handover without data', async ({ page, openDemo, capture
   await captureQueryStates('directory-handover');
 });
 
-test('department administration without data', async ({ page, openDemo, captureQueryStates }) => {
+test('query states of the department administration', async ({ page, openDemo, captureQueryStates }) => {
   await openDemo('officeAdmin');
   await pressButton(page, matchStart('directory.departmentAdmin.title'));
   await captureQueryStates('directory-admin-departments');
