@@ -53,6 +53,14 @@ def replace_storage(settings: Settings, *, template: Settings) -> None:
 
 
 def _drop_database(settings: Settings) -> None:
+    try:
+        _disconnect_and_drop_database(settings)
+    except psycopg.errors.ObjectInUse:
+        # A connection that was still starting was not yet listed in `pg_stat_activity`.
+        _disconnect_and_drop_database(settings)
+
+
+def _disconnect_and_drop_database(settings: Settings) -> None:
     database_name = _get_database_name(settings)
     with _connect_to_server(settings.database_url) as connection:
         # `WITH (FORCE)` fails during autovacuum, unless the role may signal the processes of other roles.

@@ -37,7 +37,7 @@ def ascii_database_url(settings):
     with psycopg.connect(settings.database_url, autocommit=True) as connection:
         connection.execute(f"CREATE DATABASE {database_name} ENCODING 'SQL_ASCII' LOCALE 'C' TEMPLATE template0")
         yield make_url(settings.database_url).set(database=database_name).render_as_string(hide_password=False)
-        connection.execute(f"DROP DATABASE {database_name} WITH (FORCE)")
+        connection.execute(f"DROP DATABASE {database_name}")
 
 
 async def run_command(*arguments, **environment):
