@@ -35,7 +35,7 @@ export function FeedbackHost({ toastPosition = 'bottom', children }: FeedbackHos
         {children}
       </View>
       {isTopmost && confirmation && <ConfirmationDialog {...confirmation} />}
-      {isTopmost && toast && <Toast toast={toast} position={toastPosition} />}
+      {isTopmost && toast && <Toast toast={toast} position={confirmation ? 'top' : toastPosition} />}
     </GestureHandlerRootView>
   );
 }
