@@ -9,7 +9,6 @@ import { useChangeFormatter } from '@/hooks/audit/useChangeFormatter';
 import type { RosterFilePreview, RosterRowPreview } from '@/services/api/generated';
 import { filterRows } from '@/utils/personnel/rosterRows';
 import { formatDepartmentPath, formatPersonDetails } from '@/utils/personnel/rosterText';
-import { joinDetails } from '@/utils/text';
 
 import { SummarySection } from './SummarySection';
 
@@ -57,7 +56,8 @@ function PeopleSection({ action, rows }: { action: 'add' | 'update'; rows: Roste
   const departmentCount = new Set(rows.map((row) => formatDepartmentPath(row.departmentPath))).size;
   return (
     <SummarySection
-      title={joinDetails(t(`personnel.actions.${action}`), t('common.personCount', { count: rows.length }))}
+      title={t(`personnel.actions.${action}`)}
+      countLabel={t('common.personCount', { count: rows.length })}
       summary={{
         leading: <Avatar name={name} />,
         title:
@@ -92,7 +92,8 @@ function DepartmentSection({ change, icon, paths }: DepartmentSectionProps): Rea
   const leading = <IconContainer icon={icon} tone="teal" />;
   return (
     <SummarySection
-      title={joinDetails(t(`personnel.departments.${change}.title`), t('personnel.departments.count', { count }))}
+      title={t(`personnel.departments.${change}.title`)}
+      countLabel={t('personnel.departments.count', { count })}
       summary={{
         leading,
         title: count > 1 ? t('personnel.departments.several', { name, count, otherCount: count - 1 }) : name,

@@ -1,11 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ListCard, ListRow, ModalScreen, SectionHeader, VirtualListCard, type ListRowProps } from '@/components/ui';
-import { dividerInsets, spacing } from '@/constants/theme';
+import { dividerInsets } from '@/constants/theme';
+import { joinDetails } from '@/utils/text';
 
 interface SummarySectionProps<Item> {
   title: string;
+  countLabel: string;
   summary: Pick<ListRowProps, 'leading' | 'title' | 'subtitle'>;
   /** Not empty. */
   items: Item[];
@@ -13,11 +15,17 @@ interface SummarySectionProps<Item> {
 }
 
 /** A section with one summary row, which opens the full list of `items`. */
-export function SummarySection<Item>({ title, summary, items, renderItem }: SummarySectionProps<Item>): ReactElement {
+export function SummarySection<Item>({
+  title,
+  countLabel,
+  summary,
+  items,
+  renderItem,
+}: SummarySectionProps<Item>): ReactElement {
   const [isListOpen, setIsListOpen] = useState(false);
   return (
     <>
-      <SectionHeader title={title} />
+      <SectionHeader title={joinDetails(title, countLabel)} />
       <ListCard>
         <ListRow {...summary} isTitleStrong onPress={() => setIsListOpen(true)} />
       </ListCard>
@@ -25,7 +33,7 @@ export function SummarySection<Item>({ title, summary, items, renderItem }: Summ
         <ModalScreen title={title} onClose={() => setIsListOpen(false)}>
           <VirtualListCard
             items={items}
-            header={<View style={styles.topMargin} />}
+            header={<SectionHeader title={countLabel} />}
             emptyState={<View />}
             dividerInset={dividerInsets.avatar}
             renderRow={renderItem}
@@ -35,7 +43,3 @@ export function SummarySection<Item>({ title, summary, items, renderItem }: Summ
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  topMargin: { height: spacing.lg },
-});

@@ -10,7 +10,7 @@ export const directory: Translation<typeof source.directory> = {
   lastSynced: 'Last synced: {{time}}',
   offlineBanner: 'Offline. Using the directory saved on this phone.',
   syncFailedBanner: 'Could not sync. Using the directory saved on this phone.',
-  offlineFooter: 'Calls still work. Syncing resumes online.',
+  offlineFooter: 'You can still call while offline',
   fields: {
     name: 'Name',
     phone: 'Mobile',

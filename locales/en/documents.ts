@@ -108,7 +108,7 @@ export const documents: Translation<typeof source.documents> = {
     page: '{{pageNumber}} of {{pageCount}}',
     zoomHint: 'Pinch to zoom',
     failedTitle: 'The file cannot be displayed',
-    failedMessage: 'Try again, or ask the sender for a paper copy.',
+    failedMessage: 'Try again, or ask for a paper copy.',
     readOnPaper: 'I read it on paper',
     purgedTitle: 'The file was removed',
     purgedMessage: 'The system operator removed this file. The routing trail remains.',

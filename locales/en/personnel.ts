@@ -22,11 +22,11 @@ export const personnel: Translation<typeof source.personnel> = {
     formats: 'Excel (xlsx, xls) or CSV\nUp to 5 MB and 20,000 rows',
     requirements: 'About the file',
     columns: {
-      title: 'Name and Mobile are required',
+      title: 'Name and Mobile required',
       description: 'Department, Title, Leader, Landline and Duties are read too, in any order',
     },
     departments: {
-      title: 'Departments are created for you',
+      title: 'Departments are created',
       description: 'Write a sub-department as “Finance/Budget”',
     },
     order: { title: 'Row order is rank order', description: 'Within a department, earlier rows come first' },
@@ -58,7 +58,7 @@ export const personnel: Translation<typeof source.personnel> = {
     filledDepartments: 'Rows without a department ({{count}}) use the one above. Please check them.',
     ignoredSheets: 'No roster was found on these sheets: {{names}}',
   },
-  actions: { add: 'Add', update: 'Update', error: 'Errors', conflict: 'Decide' },
+  actions: { add: 'New', update: 'Updates', error: 'Errors', conflict: 'Conflicts' },
   problems: {
     error: { title: 'Errors', hint: 'Skipped until fixed' },
     conflict: { title: 'Conflicts', hint: 'Tap to decide' },
@@ -67,7 +67,7 @@ export const personnel: Translation<typeof source.personnel> = {
     count: '{{count}} departments',
     count_one: '1 department',
     several: '{{name}} and {{otherCount}} more',
-    created: { title: 'Create', description: 'Not in the directory yet. Check the spelling.' },
+    created: { title: 'New', description: 'Not in the directory yet. Check the spelling.' },
     reordered: { title: 'Reorder', description: 'People are ranked as in the file' },
   },
   rowErrors: {
@@ -79,7 +79,7 @@ export const personnel: Translation<typeof source.personnel> = {
     corrupted_name: 'The name has a “?”. A rare character may have been lost.',
     name_too_long: 'The name is too long',
     missing_phone: 'The mobile number is missing',
-    invalid_phone: 'Needs 11 digits, starting with 1',
+    invalid_phone: 'The number needs 11 digits, starting with 1',
     phone_in_scientific_notation: 'The number lost digits to scientific notation',
     duplicate_phone: '{{location}} has the same number',
     missing_department: 'The department is missing. Every row needs one.',
@@ -91,7 +91,7 @@ export const personnel: Translation<typeof source.personnel> = {
     duties_too_long: 'The duties are too long',
   },
   correction: {
-    title: 'Correct {{location}}',
+    title: '{{location}}',
     departmentPlaceholder: 'For example, Finance/Budget',
     notLeader: 'Not a leader',
   },

@@ -52,7 +52,7 @@ function getMarker({ document, step }: StepRowProps): { content: number | Glyph;
 export function StepRow({ document, step }: StepRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatClockTime, formatDay, formatInstant } = useDateFormatter();
+  const { formatClockTime, formatRelativeDay, formatInstant } = useDateFormatter();
   const currentPerson = useCurrentPerson();
   const now = useNow();
   const dueAt = step.state === 'pending' && step.isRequired ? document.dueAt : null;
@@ -77,7 +77,9 @@ export function StepRow({ document, step }: StepRowProps): ReactElement {
     if (!dueAt || step.action === 'read') {
       return undefined;
     }
-    return t('documents.dueAt', { time: getDayOffset(dueAt, now) === 0 ? formatClockTime(dueAt) : formatDay(dueAt) });
+    return t('documents.dueAt', {
+      time: getDayOffset(dueAt, now) === 0 ? formatClockTime(dueAt) : formatRelativeDay(dueAt),
+    });
   }
 
   return (
