@@ -60,6 +60,19 @@ test('an end before the start is reported in the form', async ({ page, openApp, 
   await expect(getVisibleText(page, '须晚于出发时间')).toBeVisible();
 });
 
+test('an earlier start clears the error of the end', async ({ page, openApp, scenario }) => {
+  await openApp(scenario.requester);
+  await pressButton(page, /^公务用车/);
+  await fillRequestForm(page);
+  await pickDateTime(page, /^返回时间/, getFutureLocalTime('08:00'));
+  await pressButton(page, '提交申请');
+  await getVisibleText(page, '须晚于出发时间').waitFor();
+
+  await pickDateTime(page, /^出发时间/, getFutureLocalTime('06:00'));
+
+  await expect(page.getByRole('button', { name: /^返回时间/ })).not.toContainText('须晚于出发时间');
+});
+
 test('missing times are reported while their rows are scrolled out of view', async ({ page, openApp, scenario }) => {
   await page.setViewportSize({ width: 320, height: 400 });
   await openApp(scenario.requester);

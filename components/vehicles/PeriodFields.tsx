@@ -16,8 +16,10 @@ export function PeriodFields({ control }: { control: Control<VehicleRequestCreat
   const end = useController({ control, name: 'endAt' });
 
   function changeStart(startAt: string): void {
-    end.field.onChange(getShiftedEnd({ startAt: start.field.value, endAt: end.field.value }, startAt));
+    const endAt = getShiftedEnd({ startAt: start.field.value, endAt: end.field.value }, startAt);
+    // `endAt` is validated against `startAt`, so it changes last.
     start.field.onChange(startAt);
+    end.field.onChange(endAt);
   }
 
   return (

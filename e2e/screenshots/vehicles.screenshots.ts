@@ -1,10 +1,11 @@
 import { test } from './fixtures';
 import { disconnect } from '../support/offline';
-import { getVisibleText, pressButton, selectTab } from '../support/preview';
+import { getVisibleText, pickDateTime, pressButton, selectTab } from '../support/preview';
 import { matchStart, t } from '../support/translations';
 import {
   createVehicleScenario,
   fillRequestForm,
+  getFutureLocalTime,
   getStartedPeriod,
   selectAssignment,
   submitReadings,
@@ -46,6 +47,10 @@ test('offline vehicle request', async ({ page, openDemo, captureScreen }) => {
   await pressButton(page, matchStart('vehicles.listTitles.requester'));
   await fillRequestForm(page);
   await captureScreen('vehicles-form');
+  await pickDateTime(page, matchStart('vehicles.form.endAt'), getFutureLocalTime('08:00'));
+  await pressButton(page, t('vehicles.form.submit'));
+  await captureScreen('vehicles-form-invalid-period');
+  await pickDateTime(page, matchStart('vehicles.form.endAt'), getFutureLocalTime('11:00'));
   await disconnect(page);
   await page.getByLabel(t('vehicles.form.destination')).fill('柳湾乡高标准农田项目'.repeat(6));
   await pressButton(page, t('vehicles.form.submit'));
