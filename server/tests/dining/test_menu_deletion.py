@@ -5,7 +5,7 @@ import pytest
 
 from heshu.audit.models import AuditAction, AuditEvent
 from tests.dining.helpers import book_meal, cancel_meal, list_menus
-from tests.helpers import get_body, get_error
+from tests.helpers import get_error, list_notifications
 
 # `publish_menu` defaults to the lunch of 2027-01-12.
 END_INSTANTS_BY_MEAL = {
@@ -17,10 +17,6 @@ END_INSTANTS_BY_MEAL = {
 
 async def delete_menu(client, menu):
     return await client.delete(f"/menus/{menu['id']}")
-
-
-async def list_notifications(client):
-    return get_body(await client.get("/notifications"))["items"]
 
 
 @pytest.mark.parametrize(("meal", "end_at"), END_INSTANTS_BY_MEAL.items())
