@@ -58,7 +58,7 @@ function MealRow({ meal, menu, badge, control, showsCutoff }: MealEntry & { show
   return (
     <Row gap={spacing.lg} style={styles.row}>
       <View style={styles.text}>
-        <Row gap={spacing.sm} wraps>
+        <Row gap={spacing.xs} wraps>
           <Typography isStrong>{t(`dining.meals.${meal}`)}</Typography>
           {badge}
         </Row>

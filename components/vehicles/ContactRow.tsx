@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { CallButton } from '@/components/people/CallButton';
 import { PersonRow } from '@/components/people/PersonRow';
+import { Badge } from '@/components/ui';
 import { useCurrentPerson } from '@/hooks/auth/useCurrentPerson';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { FleetContact } from '@/services/api/generated';
 import { formatPhone } from '@/utils/phone';
 import { joinDetails } from '@/utils/text';
@@ -16,10 +18,14 @@ interface ContactRowProps {
 export function ContactRow({ contact, relation }: ContactRowProps): ReactElement {
   const { t } = useTranslation();
   const isCurrentPerson = useCurrentPerson().phone === contact.phone;
+  const isNarrow = useIsNarrowScreen();
+  const relationName = t(`vehicles.relations.${relation}`);
   return (
     <PersonRow
       person={contact}
-      subtitle={joinDetails(t(`vehicles.relations.${relation}`), formatPhone(contact.phone))}
+      maxTitleLines={2}
+      badge={isNarrow && <Badge label={relationName} />}
+      subtitle={joinDetails(!isNarrow && relationName, formatPhone(contact.phone))}
       actions={!isCurrentPerson && <CallButton person={contact} variant="tonal" />}
     />
   );

@@ -5,7 +5,7 @@ import { getDayOffset, type DateInput } from '@/utils/dates';
 import type { Period } from '@/utils/vehicles/period';
 
 interface PeriodFormatter {
-  /** 09:00–11:00. An instant that is not on `day` gets its date. */
+  /** 09:00–11:00. An instant that is not on `day` gets its date, which stays on its line: 20:00 – 1月13日 08:00. */
   formatTimeRange(period: Period, day: DateInput): string;
   /** 1月12日（周二）09:00–11:00 */
   formatPeriod(period: Period): string;
@@ -16,9 +16,13 @@ export function usePeriodFormatter(): PeriodFormatter {
   const { formatClockTime, formatDayAndTime, formatDayWithWeekday } = useDateFormatter();
 
   function formatTimeRange({ startAt, endAt }: Period, day: DateInput): string {
-    const formatBound = (instant: string): string =>
-      getDayOffset(instant, day) === 0 ? formatClockTime(instant) : formatDayAndTime(instant);
-    return `${formatBound(startAt)}–${formatBound(endAt)}`;
+    const bounds = [startAt, endAt];
+    const isOnDay = (instant: string): boolean => getDayOffset(instant, day) === 0;
+    return bounds
+      .map((instant) =>
+        isOnDay(instant) ? formatClockTime(instant) : formatDayAndTime(instant).replace(' ', '\u00a0'),
+      )
+      .join(bounds.every(isOnDay) ? '–' : ' – ');
   }
 
   return {

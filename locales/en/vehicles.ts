@@ -41,7 +41,7 @@ export const vehicles: Translation<typeof source.vehicles> = {
     closed: 'No past trips',
   },
   emptyMessages: {
-    requester: 'Tap + to request a car for official travel.',
+    requester: 'Tap + to request an official car.',
     driver: 'You will be notified when a trip is assigned to you.',
     manager: 'You will be notified when a colleague requests a car.',
     closed: 'Completed, rejected, cancelled and expired trips are kept here.',
@@ -123,7 +123,7 @@ export const vehicles: Translation<typeof source.vehicles> = {
     title: 'Cancel this trip?',
     pendingMessage: 'The request is withdrawn. If you still need a car, you will have to request one again.',
     approvedMessage: 'The car is released and the driver is notified. This cannot be undone.',
-    keep: 'Keep',
+    keep: 'Keep trip',
     done: 'Trip cancelled',
   },
   completion: {
@@ -185,8 +185,8 @@ export const vehicles: Translation<typeof source.vehicles> = {
     uncompletedHint: 'The trip log leaves the distance blank',
     byVehicle: 'By car',
     export: 'Export trip log',
-    empty: 'No trips in this month',
-    emptyMessage: 'An approved trip is counted here once it starts.',
+    empty: 'No trips this month',
+    emptyMessage: 'Approved trips count once they start.',
   },
 };
 
