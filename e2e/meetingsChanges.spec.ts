@@ -59,6 +59,10 @@ test.describe('changing the place of a meeting with an edited SMS body', () => {
     await pressButton(page, '预览变更短信');
   });
 
+  test('says that the body is not the change notice', async ({ page }) => {
+    await expect(page.getByRole('dialog', { name: '核对短信正文' })).toContainText('变更短信会另行生成');
+  });
+
   test('can switch to the generated body', async ({ page, server }) => {
     await pressButton(page, '改用自动生成的正文');
     await pressButton(page, '发送');

@@ -49,7 +49,7 @@ export function SmsBodySheet({ meeting, changes, isSaving, onSave, onClose }: Sm
       }}
       onClose={onClose}
     >
-      {changes && <ChangesBanner changes={changes} />}
+      {changes && <ChangesBanner changes={changes} isDraft={meeting.state === 'draft'} />}
       <FormField
         control={control}
         name="smsBody"
@@ -72,9 +72,14 @@ export function SmsBodySheet({ meeting, changes, isSaving, onSave, onClose }: Sm
   );
 }
 
-function ChangesBanner({ changes: { title, startAt, place } }: { changes: NoticeChanges }): ReactElement {
+interface ChangesBannerProps {
+  changes: NoticeChanges;
+  isDraft: boolean;
+}
+
+function ChangesBanner({ changes: { title, startAt, place }, isDraft }: ChangesBannerProps): ReactElement {
   const { t } = useTranslation();
   const { formatDayWithWeekdayAndTime } = useDateFormatter();
   const changes = joinDetails(title, startAt && formatDayWithWeekdayAndTime(startAt), place);
-  return <Banner text={t('meetings.smsBody.reviewMessage', { changes })} />;
+  return <Banner text={t(`meetings.smsBody.reviewMessage.${isDraft ? 'draft' : 'sent'}`, { changes })} />;
 }

@@ -5,10 +5,10 @@ export const offline: Translation<typeof source.offline> = {
   queue: {
     title: 'Waiting actions',
     synced: 'None',
-    sentWhenOnline: 'Sent once online',
+    sentWhenOnline: 'Will send when online',
     actionCount: '{{count}}',
     rejectedCount: '{{count}} not accepted',
-    offlineHint: 'Saved on this phone. They will be sent in order once you are online.',
+    offlineHint: 'These are saved on this phone, and sent in order once you are online.',
     emptyTitle: 'Nothing is waiting',
     emptyMessage: 'Read marks, meeting answers, meal bookings and vehicle requests wait here while you are offline.',
     rejected: 'Not accepted',
@@ -35,7 +35,7 @@ export const offline: Translation<typeof source.offline> = {
   },
   crash: {
     title: 'Something went wrong',
-    message: 'What you have sent and what is waiting to be sent are safe',
+    message: 'Your sent and waiting actions are safe.',
     goHome: 'Back to Home',
   },
 };

@@ -36,7 +36,7 @@ export const sms: Translation<typeof source.sms> = {
     messageCount: '{{count}} sent',
     segmentCount_one: '{{count}} segment',
     segmentCount: '{{count}} segments',
-    emptyTitle: 'No SMS in this month',
+    emptyTitle: 'No SMS this month',
     emptyMessage: 'Choose another month above.',
   },
   settings: {

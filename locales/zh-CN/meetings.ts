@@ -109,7 +109,10 @@ export const meetings = {
     title: '短信正文',
     hint: '加上签名和回复提示，共 {{count}} 字',
     reviewTitle: '核对短信正文',
-    reviewMessage: '编辑过的正文不会自动更新，请按新的会议信息核对：\n{{changes}}',
+    reviewMessage: {
+      draft: '编辑过的正文不会自动更新，请按新的会议信息核对：\n{{changes}}',
+      sent: '变更短信会另行生成。这段正文用于重发和新增人员，请按新的会议信息核对：\n{{changes}}',
+    },
     useCustom: '使用这段正文',
     useGenerated: '改用自动生成的正文',
   },
