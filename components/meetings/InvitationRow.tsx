@@ -7,7 +7,6 @@ import { PersonRow } from '@/components/people/PersonRow';
 import { Button, Typography } from '@/components/ui';
 import { useRetrySms } from '@/hooks/meetings/useTallyMutations';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { InvitationDetail, MeetingTally } from '@/services/api/generated';
 import { listInvitationNotes } from '@/utils/meetings/invitationNotes';
 import { hasRelevantSmsFailure } from '@/utils/meetings/tally';
@@ -22,17 +21,17 @@ interface InvitationRowProps {
 export function InvitationRow({ invitation, tally, onRecordCall }: InvitationRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatInstant } = useDateFormatter();
-  const isNarrowScreen = useIsNarrowScreen();
   const { person } = invitation;
   const { meeting, maxSendCount } = tally;
   const acceptsResponses = meeting.allowedActions.includes('recordResponse');
   const canRetry = meeting.allowedActions.includes('retrySms') && hasRelevantSmsFailure(invitation);
   const recordCall = acceptsResponses ? onRecordCall : undefined;
-  const notes = listInvitationNotes(invitation, { t, formatInstant, maxSendCount, acceptsResponses, isNarrowScreen });
+  const notes = listInvitationNotes(invitation, { t, formatInstant, maxSendCount, acceptsResponses });
   const isUnconfirmedLeader = person.isLeader && invitation.status === 'unconfirmed';
   return (
     <PersonRow
       person={person}
+      maxTitleLines={2}
       // On a narrow screen, the badge and the retry button together leave no width for the name.
       badge={person.isLeader && !canRetry && <LeaderBadge />}
       subtitle={notes.map(({ text, color }, index) => (

@@ -31,7 +31,9 @@ export function MeetingRow({ meeting, badge, onPress }: MeetingRowProps): ReactE
           {meeting.title}
         </Typography>
         <Row wraps gap={spacing.xs}>
-          <IconText icon="location-outline">{meeting.place}</IconText>
+          <IconText icon="location-outline" numberOfLines={2}>
+            {meeting.place}
+          </IconText>
           <View style={styles.badge}>{badge}</View>
         </Row>
       </View>

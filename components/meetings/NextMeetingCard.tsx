@@ -32,7 +32,9 @@ export function NextMeetingCard({ summary }: { summary: MeetingsSummary }): Reac
           {meeting.title}
         </Typography>
         <IconText icon="time-outline">{formatInstant(meeting.startAt)}</IconText>
-        <IconText icon="location-outline">{meeting.place}</IconText>
+        <IconText icon="location-outline" numberOfLines={2}>
+          {meeting.place}
+        </IconText>
       </Touchable>
       <Row gap={spacing.lg}>
         <ResponseButtons key={meeting.id} meeting={meeting} isCompact />

@@ -16,7 +16,9 @@ export function TallyBar({ tally }: { tally: MeetingTally }): ReactElement {
   const exportProps = { icon: 'download-outline', label: t('common.export'), onPress: exportFile } as const;
   const hasUnconfirmed = tally.unconfirmedLeaders.length + tally.unconfirmedStaff.length > 0;
   const canResend = hasUnconfirmed && tally.meeting.allowedActions.includes('resend');
-  const hint = describeResend(tally, { t, maxNameCount: 1 }).join(t('meetings.clauseSeparator'));
+  const hint = describeResend(tally, { t, maxNameCount: 1 }).join(
+    isNarrowScreen ? '\n' : t('meetings.clauseSeparator'),
+  );
   return (
     <BottomBar hint={canResend ? hint : undefined}>
       {canResend && isNarrowScreen ? (

@@ -8,7 +8,6 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { MeetingTally } from '@/services/api/generated';
 import { listInvitations } from '@/utils/meetings/tally';
-import { joinDetails } from '@/utils/text';
 
 export function TallySummaryCard({ tally }: { tally: MeetingTally }): ReactElement {
   const { t } = useTranslation();
@@ -29,9 +28,14 @@ export function TallySummaryCard({ tally }: { tally: MeetingTally }): ReactEleme
         <Typography variant="titleMedium" numberOfLines={2}>
           {meeting.title}
         </Typography>
-        <Typography variant="bodySmall" color="textSecondary">
-          {joinDetails(formatInstant(meeting.startAt), meeting.place)}
-        </Typography>
+        <Row wraps style={styles.schedule}>
+          <Typography variant="bodySmall" color="textSecondary">
+            {formatInstant(meeting.startAt)}
+          </Typography>
+          <Typography variant="bodySmall" color="textSecondary" numberOfLines={2}>
+            {meeting.place}
+          </Typography>
+        </Row>
       </View>
       <Row gap={spacing.lg}>
         <View style={styles.bar}>
@@ -72,5 +76,6 @@ function LegendItem({ label, count, color }: { label: string; count: number; col
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingBottom: spacing.lg },
   heading: { gap: spacing.xxs },
+  schedule: { rowGap: 0 },
   bar: { flex: 1 },
 });

@@ -47,9 +47,9 @@ export function QueuedActionCard({ action }: { action: QueuedAction }): ReactEle
         </IconText>
       )}
       <ErrorText message={action.failure && getFailureMessage(action.failure)} />
-      <Row isJustified>
+      <Row wraps style={styles.footer}>
         <IconText icon="time-outline">{formatInstant(action.createdAt)}</IconText>
-        <Row gap={spacing.lg}>
+        <Row gap={spacing.xl} style={styles.buttons}>
           {action.failure && <RecoveryButton action={action} failure={action.failure} />}
           <TextButton label={t('common.delete')} onPress={discardAction} />
         </Row>
@@ -73,4 +73,6 @@ function ActionStateBadge({ action }: { action: QueuedAction }): ReactElement {
 const styles = StyleSheet.create({
   // The buttons' touch targets provide the rest of the bottom padding.
   card: { gap: spacing.xs, paddingBottom: spacing.xs },
+  footer: { rowGap: 0 },
+  buttons: { marginLeft: 'auto' },
 });

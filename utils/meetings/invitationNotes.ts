@@ -18,8 +18,6 @@ interface NoteContext {
   maxSendCount: number;
   /** False once the meeting has started or is cancelled, when no call is suggested. */
   acceptsResponses: boolean;
-  /** If true, the status is on its own line below the position, because one line cannot hold both. */
-  isNarrowScreen: boolean;
 }
 
 /** Return the lines under an invitee's name in the tally. */
@@ -55,7 +53,7 @@ export function formatDeclineDetails(
 
 function getStatusNote(
   invitation: InvitationDetail,
-  { t, maxSendCount, acceptsResponses, isNarrowScreen }: NoteContext,
+  { t, maxSendCount, acceptsResponses }: NoteContext,
 ): InvitationNote {
   const { person, status, channel, sendCount, smsStatus, smsFailureReason, recordedByName } = invitation;
   if (hasRelevantSmsFailure(invitation)) {
@@ -66,12 +64,11 @@ function getStatusNote(
     };
   }
   const position = person.departmentName + person.title;
-  const prependPosition = (text: string): string =>
-    isNarrowScreen ? `${position}\n${text}` : joinDetails(position, text);
   if (channel) {
+    const statusText = t(`meetings.tally.counts.${status}`);
     const channelText = t(`meetings.channel.${channel}`, { name: recordedByName });
     return {
-      text: prependPosition(joinDetails(t(`meetings.tally.counts.${status}`), channelText)),
+      text: `${position}\n${joinDetails(statusText, channelText)}`,
       color: 'textSecondary',
     };
   }
@@ -80,5 +77,5 @@ function getStatusNote(
   }
   const smsText = t(`meetings.smsStatus.${smsStatus ?? 'none'}`);
   const sendCountText = sendCount > 0 && t('meetings.notes.sendCount', { sendCount, maxSendCount });
-  return { text: prependPosition(joinDetails(smsText, sendCountText)), color: 'textSecondary' };
+  return { text: `${position}\n${joinDetails(smsText, sendCountText)}`, color: 'textSecondary' };
 }

@@ -11,19 +11,18 @@ const context = {
   formatInstant: createDateFormatter(t, 'en').formatInstant,
   maxSendCount: 3,
   acceptsResponses: true,
-  isNarrowScreen: false,
 };
 
 test.each<[Partial<InvitationDetail>, string]>([
-  [{ sendCount: 0, smsStatus: null }, '县政府副县长 · Not texted'],
-  [{ sendCount: 3, smsStatus: 'queued' }, '县政府副县长 · Queued · 3/3 sends'],
+  [{ sendCount: 0, smsStatus: null }, '县政府副县长\nNot texted'],
+  [{ sendCount: 3, smsStatus: 'queued' }, '县政府副县长\nQueued · 3/3 sends'],
   [{ sendCount: 3 }, '3/3 sends. Please call.'],
   [{ smsStatus: 'failed', smsFailureReason: 'outcome_unknown' }, 'SMS failed, but may have gone out'],
   [
     { status: 'confirmed', channel: 'phone', recordedByName: '林晓雯' },
-    '县政府副县长 · Confirmed · By phone, recorded by 林晓雯',
+    '县政府副县长\nConfirmed · By phone, recorded by 林晓雯',
   ],
-])('an invitation with %j has the note "%s"', (overrides, expectedText) => {
+])('an invitation with %j has the note %j', (overrides, expectedText) => {
   expect(listInvitationNotes(buildInvitation(overrides), context)).toMatchObject([{ text: expectedText }]);
 });
 
@@ -32,11 +31,5 @@ test('no call is suggested once the meeting accepts no responses', () => {
 
   const notes = listInvitationNotes(invitation, { ...context, acceptsResponses: false });
 
-  expect(notes).toMatchObject([{ text: '县政府副县长 · Delivered · 3/3 sends' }]);
-});
-
-test('the status has its own line on a narrow screen', () => {
-  const notes = listInvitationNotes(buildInvitation(), { ...context, isNarrowScreen: true });
-
-  expect(notes).toMatchObject([{ text: '县政府副县长\nDelivered · 1/3 sends' }]);
+  expect(notes).toMatchObject([{ text: '县政府副县长\nDelivered · 3/3 sends' }]);
 });
