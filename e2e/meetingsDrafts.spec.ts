@@ -112,6 +112,16 @@ test('going back from the first preview shows the saved draft', async ({ page, s
   await expect(page.getByRole('button', { name: /防汛调度会.*草稿/ })).toBeVisible();
 });
 
+test('"Save draft" returns to the list', async ({ page, server, openApp }) => {
+  await createDraft(server, [], { title: '防汛调度会' });
+  await openApp(server.admin);
+  await openDraft(page, '防汛调度会');
+
+  await pressButton(page, '存草稿');
+
+  await expect(page.getByRole('button', { name: /防汛调度会.*草稿/ })).toBeVisible();
+});
+
 test('a deleted draft leaves the list', async ({ page, server, openApp }) => {
   const meeting = await createDraft(server, []);
   await openApp(server.admin);
