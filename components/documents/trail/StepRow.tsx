@@ -55,7 +55,7 @@ export function StepRow({ document, step }: StepRowProps): ReactElement {
   const { formatClockTime, formatRelativeDay, formatInstant } = useDateFormatter();
   const currentPerson = useCurrentPerson();
   const now = useNow();
-  const dueAt = step.state === 'pending' && step.isRequired ? document.dueAt : null;
+  const dueAt = step.state === 'pending' ? document.dueAt : null;
   const isOverdue = hasElapsed(dueAt, now);
   const isReadWaiting = useIsReadWaiting(document.id) && step.id === document.actionableStepId;
   const { name, title, departmentName } = step.actor ?? step.assignee;

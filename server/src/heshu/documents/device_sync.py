@@ -8,7 +8,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.core.database import fetch_dicts
 from heshu.directory.models import Person
-from heshu.documents.inbox import build_due_at
 from heshu.documents.models import Document, DocumentFile
 from heshu.documents.permissions import ACTIONABLE_STEPS, CAN_OPEN, get_viewer_parameters
 from heshu.documents.responses import FILE_COLUMNS, build_visible_fields
@@ -18,12 +17,11 @@ MAX_PENDING_STEP_COUNT = 500
 
 
 async def list_pending_steps(db_session: AsyncSession, *, actor: Person, now: datetime) -> list[PendingStepResponse]:
-    due_at = build_due_at(ACTIONABLE_STEPS.c.is_required)
     statement = (
-        select(Document.id, due_at, *FILE_COLUMNS, ACTIONABLE_STEPS.c.id.label("step_id"))
+        select(Document.id, Document.due_at, *FILE_COLUMNS, ACTIONABLE_STEPS.c.id.label("step_id"))
         .join(Document.file)
         .join(ACTIONABLE_STEPS, ACTIONABLE_STEPS.c.document_id == Document.id)
-        .order_by(due_at, Document.created_at)
+        .order_by(Document.due_at, Document.created_at)
         .limit(MAX_PENDING_STEP_COUNT)
     )
     rows = await fetch_dicts(db_session, statement, get_viewer_parameters(actor, now))

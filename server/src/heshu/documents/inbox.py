@@ -5,7 +5,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, bindparam, case, func, literal, select, true, union
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, bindparam, func, literal, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.core.database import get_schema_columns
@@ -17,30 +17,17 @@ from heshu.documents.responses import FILE_COLUMNS, build_visible_fields
 from heshu.documents.schemas import DocumentPage, DocumentResponse, InboxTab
 from heshu.documents.search import VISIBLE_SEARCH_TEXT, split_terms
 
+# Later than any `InputInstant`, so a document without a due date sorts last.
+_MAX_DUE_AT = datetime(2100, 1, 1, tzinfo=UTC)
+_TASK_ORDER = (func.coalesce(Document.due_at, _MAX_DUE_AT), Document.created_at, Document.id)
 
-def build_due_at(is_required: ColumnElement[bool]) -> ColumnElement[datetime | None]:
-    """Return the due date of a task. A forwarded task, which completion does not require, has none."""
-    return case((is_required, Document.due_at)).label("due_at")
-
+_ROWS = select(*get_schema_columns(Document, DocumentResponse), *FILE_COLUMNS).outerjoin_from(Document, DocumentFile)
 
 # The rows of the viewer's To read and To sign tabs. A reassignment is listed in To sign.
 TASKS = union(
-    select(ACTIONABLE_STEPS.c.document_id, ACTIONABLE_STEPS.c.action, ACTIONABLE_STEPS.c.is_required),
-    select(Document.id, literal(StepAction.SIGN.value), true()).where(CAN_REASSIGN),
+    select(ACTIONABLE_STEPS.c.document_id, ACTIONABLE_STEPS.c.action),
+    select(Document.id, literal(StepAction.SIGN.value)).where(CAN_REASSIGN),
 ).subquery()
-TASK_DUE_AT = build_due_at(TASKS.c.is_required)
-
-# Later than any `InputInstant`, so a task without a due date sorts last.
-_MAX_DUE_AT = datetime(2100, 1, 1, tzinfo=UTC)
-_TASK_ORDER = (func.coalesce(TASK_DUE_AT, _MAX_DUE_AT), Document.created_at, Document.id)
-
-_DOCUMENT_COLUMNS = get_schema_columns(Document, DocumentResponse)
-_ROWS = select(*_DOCUMENT_COLUMNS, *FILE_COLUMNS).outerjoin_from(Document, DocumentFile)
-_TASK_ROWS = (
-    select(TASK_DUE_AT, *(column for column in _DOCUMENT_COLUMNS if column.key != "due_at"), *FILE_COLUMNS)
-    .outerjoin_from(Document, DocumentFile)
-    .join(TASKS, TASKS.c.document_id == Document.id)
-)
 
 
 async def list_documents(
@@ -79,7 +66,7 @@ def _build_list_query(tab: InboxTab, *, term_count: int) -> PagedQuery:
             descending=True,
         )
     action = StepAction.SIGN if tab is InboxTab.TO_SIGN else StepAction.READ
-    task_rows = _TASK_ROWS.where(TASKS.c.action == action)
+    task_rows = _ROWS.join(TASKS, TASKS.c.document_id == Document.id).where(TASKS.c.action == action)
     return PagedQuery(
         task_rows.where(*build_conditions(VISIBLE_SEARCH_TEXT)), sort_columns=_TASK_ORDER, descending=False
     )

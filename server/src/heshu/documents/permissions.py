@@ -20,7 +20,7 @@ _VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 _VIEWER_IS_ADMIN = bindparam("viewer_is_admin", type_=Boolean)
 _TODAY = bindparam("today", type_=Date)
 
-_PENDING_STEPS = select(RouteStep.id, RouteStep.document_id, RouteStep.action, RouteStep.is_required).where(
+_PENDING_STEPS = select(RouteStep.id, RouteStep.document_id, RouteStep.action).where(
     RouteStep.state == build_enum_literal(StepState.PENDING)
 )
 _DELEGATED_STEPS = (

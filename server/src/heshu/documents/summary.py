@@ -8,14 +8,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from heshu.core.database import NOW_PARAMETER, fetch_one
 from heshu.core.schemas import ApiModel
 from heshu.directory.models import Person
-from heshu.documents.inbox import TASK_DUE_AT, TASKS
+from heshu.documents.inbox import TASKS
 from heshu.documents.models import Document, StepAction
 from heshu.documents.permissions import get_viewer_parameters
 
 _SUMMARY_STATEMENT = select(
     func.count().filter(TASKS.c.action == StepAction.SIGN).label("pending_sign_count"),
     func.count().filter(TASKS.c.action == StepAction.READ).label("pending_read_count"),
-    func.count().filter(TASK_DUE_AT < NOW_PARAMETER).label("overdue_count"),
+    func.count().filter(Document.due_at < NOW_PARAMETER).label("overdue_count"),
 ).join_from(TASKS, Document, Document.id == TASKS.c.document_id)
 
 
