@@ -1,6 +1,7 @@
-import type { Page } from '@playwright/test';
+import type { Page, TestInfo } from '@playwright/test';
+import { setTimeout } from 'node:timers/promises';
 
-import type { DateInput } from '@/utils/dates';
+import { getInstantAtHour, shiftIsoDate, type DateInput } from '@/utils/dates';
 
 import type { TestServer } from './testServer';
 
@@ -10,7 +11,16 @@ export function getFutureInstant(hourCount: number): string {
   return new Date(Date.now() + hourCount * HOUR_MS).toISOString();
 }
 
-/** Move the clock of a test's own server forward to `instant`. */
+/** Tests take "today" from the real clock, so a test that could span midnight in Beijing starts after it. */
+export async function postponePastMidnight(testInfo: TestInfo) {
+  const remainingMs = getInstantAtHour(shiftIsoDate(Date.now(), 1), 0).getTime() - Date.now();
+  if (remainingMs < testInfo.timeout) {
+    testInfo.setTimeout(testInfo.timeout + remainingMs);
+    await setTimeout(remainingMs);
+  }
+}
+
+/** Move the server's clock forward to `instant`. */
 export async function setServerTime(server: TestServer, instant: DateInput) {
   const { data } = await server.advanceClock(0);
   await server.advanceClock((new Date(instant).getTime() - Date.parse(data.now)) / 1000);

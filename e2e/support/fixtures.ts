@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test';
 
 import { i18n } from '@/config/i18n';
 
+import { postponePastMidnight } from './clock';
 import { openPreview } from './preview';
 import { startTestServer, type Account, type TestServer } from './testServer';
 
@@ -28,7 +29,8 @@ export const test = base.extend<TestFixtures, { workerServer: TestServer }>({
     },
     { scope: 'worker' },
   ],
-  server: async ({ workerServer, hasDemoData }, provide) => {
+  server: async ({ workerServer, hasDemoData }, provide, testInfo) => {
+    await postponePastMidnight(testInfo);
     await workerServer.resetServer({ hasDemoData });
     await provide(workerServer);
   },
