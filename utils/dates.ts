@@ -38,6 +38,10 @@ export function getInstantAtHour(day: DateInput, hour: number): Date {
 }
 
 /** Return the first full hour after `input`. */
+export function hasElapsed(instant: string | null | undefined, now: number): boolean {
+  return typeof instant === 'string' && Date.parse(instant) < now;
+}
+
 export function getNextFullHour(input: DateInput): Date {
   return getInstantAtHour(input, toAgencyFields(input).getHours() + 1);
 }

@@ -6,6 +6,7 @@ import { MealTotalsCard } from '@/components/dining/MealTotalsCard';
 import { BottomBar, Button, QueryView, Screen, WeekStrip } from '@/components/ui';
 import { useMealCounts, useMealCountsExport } from '@/hooks/dining/useMealCounts';
 import { useMenus } from '@/hooks/dining/useMenus';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { MealCountPeriod } from '@/services/api/generated';
 import { toIsoDate } from '@/utils/dates';
 
@@ -41,11 +42,12 @@ export function MealCountsScreen(): ReactElement {
 function ExportButton({ date, period }: { date: string; period: MealCountPeriod }): ReactElement {
   const { t } = useTranslation();
   const { exportFile, isExporting } = useMealCountsExport(date, period);
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Button
       grow={1}
       variant={period === 'day' ? 'primary' : 'secondary'}
-      icon="download-outline"
+      icon={isNarrowScreen ? undefined : 'download-outline'}
       label={t(`dining.counts.export.${period}`)}
       isLoading={isExporting}
       onPress={exportFile}

@@ -1,4 +1,7 @@
+import { shiftIsoDate } from '@/utils/dates';
+
 import { test } from './fixtures';
+import { publishLunch } from '../support/dining';
 import { disconnect, reconnect } from '../support/offline';
 import { getVisibleText, pressButton } from '../support/preview';
 import { matchStart, t } from '../support/translations';
@@ -23,10 +26,17 @@ test('weekly menu', async ({ page, openDemo, captureScreen, captureQueryStates }
 });
 
 test('menu editor', async ({ page, openDemo, captureScreen, captureQueryStates }) => {
-  await openDemo('affairsManager');
+  const manager = await openDemo('affairsManager');
+  await publishLunch(manager!, { date: shiftIsoDate(Date.now(), 7) });
   await pressButton(page, matchStart('dining.editor.title'));
   await captureScreen('dining-editor');
   await captureQueryStates('dining-editor');
+  await pressButton(page, t('dates.previous.week'));
+  await pressButton(page, matchStart('common.edit'));
+  await captureScreen('dining-editor-served');
+  await pressButton(page, t('common.close'));
+  await pressButton(page, t('dates.next.week'));
+  await pressButton(page, t('dates.next.week'));
   await pressButton(page, matchStart('common.edit'));
   await captureScreen('dining-editor-form');
   await pressButton(page, matchStart('dining.editor.delete'));
@@ -34,7 +44,6 @@ test('menu editor', async ({ page, openDemo, captureScreen, captureQueryStates }
   await pressButton(page, t('common.cancel'));
   await pressButton(page, t('common.close'));
   await pressButton(page, t('dates.next.week'));
-  await page.getByRole('tab').last().click();
   await captureScreen('dining-editor-unpublished');
   await pressButton(page, t('dining.editor.copy'));
   await captureScreen('dining-editor-copy');

@@ -41,6 +41,7 @@ export const dining = {
     cutoffPassed: '截止时间已过，延后即可开放订餐',
     delete: '撤下菜单',
     dinerCount: '已订 {{count}} 人',
+    served: '已供餐，不能撤下',
     deleteTitle: '撤下这份菜单？',
     deleteMessage: '这一餐的订餐将全部取消，并通知已订的同事，不能恢复。',
     deleteConfirm: '撤下',

@@ -4,7 +4,7 @@ import { i18n } from '@/config/i18n';
 import { createFormResolver } from '@/services/api/formResolver';
 import type { DocumentCreate } from '@/services/api/generated';
 import { validateDocumentCreate } from '@/services/api/generated/validators.gen';
-import { hasElapsed } from '@/utils/documents/dueDates';
+import { hasElapsed } from '@/utils/dates';
 
 // The server enforces this limit too. Checking it here saves an upload that cannot succeed.
 export const MAX_SIGNER_COUNT = 50;

@@ -1,6 +1,5 @@
 import type { DocumentCreate, DocumentDetail } from '@/services/api/generated';
-
-import { hasElapsed } from './dueDates';
+import { hasElapsed } from '@/utils/dates';
 
 /** Return the form's initial values: empty, a draft's, or those of a document to resubmit. */
 export function getInitialValues(source: DocumentDetail | undefined, now: number): DocumentCreate {

@@ -10,8 +10,7 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
 import { useTheme } from '@/hooks/useTheme';
 import type { DocumentDetail, RouteStepResponse, StepState } from '@/services/api/generated';
-import { getDayOffset } from '@/utils/dates';
-import { hasElapsed } from '@/utils/documents/dueDates';
+import { getDayOffset , hasElapsed } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 
 import { ReassignmentButtons } from './ReassignmentButtons';

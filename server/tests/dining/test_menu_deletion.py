@@ -43,6 +43,10 @@ async def test_booked_menu_of_a_served_meal_cannot_be_deleted(
     assert get_error(await delete_menu(manager_client, menu)) == (409, "meal_served")
 
 
+async def test_menu_states_the_end_of_its_meal(menu):
+    assert datetime.fromisoformat(menu["endAt"]) == END_INSTANTS_BY_MEAL["lunch"]
+
+
 async def test_unbooked_menu_of_a_served_meal_can_be_deleted(manager_client, menu, clock):
     clock.set_time(END_INSTANTS_BY_MEAL["lunch"])
 

@@ -1,6 +1,6 @@
 """Publishing and listing of menus."""
 
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import case, exists, select
@@ -9,27 +9,22 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from heshu.audit.models import AuditAction
 from heshu.audit.recording import record_audit_event
-from heshu.core.clock import AGENCY_TIME_ZONE, get_local_date, get_week_start
+from heshu.core.clock import get_local_date, get_week_start
 from heshu.core.database import fetch_all, lock_entity
 from heshu.core.errors import ConflictError
 from heshu.dining.errors import DiningErrorCode
 from heshu.dining.models import BookingState, Meal, MealBooking, Menu
+from heshu.dining.schedule import get_default_cutoff, get_meal_end
 from heshu.dining.schemas import MenuCreate, MenuUpdate, PersonalMenu
 from heshu.directory.models import Person
 from heshu.notifications.models import NotificationKind
 from heshu.notifications.recording import create_notification
 
-DEFAULT_CUTOFF_TIME = time(16)
-MEAL_END_TIMES = {Meal.BREAKFAST: time(9), Meal.LUNCH: time(13), Meal.DINNER: time(19)}
 WEEK = timedelta(weeks=1)
 # Longer than a screen shows, so that a phone's cached list is still useful after days offline.
 LISTED_PERIOD = 4 * WEEK
 
 _MEAL_ORDER = case({meal.value: index for index, meal in enumerate(Meal)}, value=Menu.meal)
-
-
-def get_default_cutoff(menu_date: date) -> datetime:
-    return datetime.combine(menu_date - timedelta(days=1), DEFAULT_CUTOFF_TIME, AGENCY_TIME_ZONE)
 
 
 async def list_menus(db_session: AsyncSession, *, person: Person, start_date: date) -> list[PersonalMenu]:
@@ -68,7 +63,7 @@ async def delete_menu(db_session: AsyncSession, *, menu_id: UUID, actor: Person,
     diner_ids = set(
         await db_session.scalars(select(MealBooking.person_id).filter_by(menu_id=menu_id, state=BookingState.BOOKED))
     )
-    end_at = datetime.combine(menu.date, MEAL_END_TIMES[menu.meal], AGENCY_TIME_ZONE)
+    end_at = get_meal_end(menu.date, menu.meal)
     if diner_ids and end_at <= now:
         raise ConflictError(
             DiningErrorCode.MEAL_SERVED, f"menu_id={menu_id} has bookings, and end_at={end_at.isoformat()} has passed"

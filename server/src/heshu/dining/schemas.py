@@ -2,10 +2,11 @@ import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, computed_field
 
 from heshu.core.schemas import ApiModel, InputDate, InputInstant
 from heshu.dining.models import BookingState, Meal
+from heshu.dining.schedule import get_meal_end
 
 DishName = Annotated[str, Field(min_length=1, max_length=30)]
 DishNames = Annotated[list[DishName], Field(min_length=1, max_length=20)]
@@ -29,6 +30,10 @@ class MenuResponse(ApiModel):
     meal: Meal
     items: list[str]
     cutoff_at: datetime.datetime
+
+    @computed_field(description="From this instant the meal is served, and cannot be deleted if it has bookings.")
+    def end_at(self) -> datetime.datetime:
+        return get_meal_end(self.date, self.meal)
 
 
 class PersonalMenu(MenuResponse):
