@@ -1,6 +1,8 @@
+import { onlineManager } from '@tanstack/react-query';
 import * as Haptics from 'expo-haptics';
 import { createStore } from 'zustand';
 
+import { i18n } from '@/config/i18n';
 import { getErrorMessage } from '@/services/api/errors';
 
 export interface ToastMessage {
@@ -37,6 +39,15 @@ export function showInfo(text: string): void {
 export function showSuccess(text: string): void {
   feedbackStore.setState({ toast: { text, kind: 'success' } });
   void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+}
+
+/** Confirm an action that was queued. Without a connection, `successText` would claim too much. */
+export function showQueuedResult(successText: string): void {
+  if (onlineManager.isOnline()) {
+    showSuccess(successText);
+  } else {
+    showInfo(i18n.t('common.savedOffline'));
+  }
 }
 
 export function showError(error: unknown): void {

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useEnqueueAction, useWaitingActions } from '@/hooks/offline/useActionQueue';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import type { DocumentDetail } from '@/services/api/generated';
-import { showInfo, showSuccess } from '@/services/feedback';
+import { showQueuedResult } from '@/services/feedback';
 import { hasTask } from '@/utils/documents/steps';
 
 interface QueuedDocumentActions {
@@ -14,24 +13,15 @@ interface QueuedDocumentActions {
 export function useQueuedDocumentActions({ id: documentId, title: subject }: DocumentDetail): QueuedDocumentActions {
   const { t } = useTranslation();
   const enqueueAction = useEnqueueAction();
-  const isOnline = useIsOnline();
-
-  function showResult(successMessage: string): void {
-    if (isOnline) {
-      showSuccess(successMessage);
-    } else {
-      showInfo(t('documents.queued'));
-    }
-  }
 
   return {
     async markRead(stepId) {
       await enqueueAction({ type: 'markStepRead', payload: { stepId, documentId }, subject });
-      showResult(t('documents.markRead.done'));
+      showQueuedResult(t('documents.markRead.done'));
     },
     async forwardDocument(personIds) {
       await enqueueAction({ type: 'forwardDocument', payload: { documentId, personIds }, subject });
-      showResult(t('documents.forward.done', { count: personIds.length }));
+      showQueuedResult(t('documents.forward.done', { count: personIds.length }));
     },
   };
 }

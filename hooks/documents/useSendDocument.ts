@@ -47,7 +47,7 @@ export function useSendDocument(onRejected: (failure: Failure) => void): Documen
           return;
         }
         if (action) {
-          showInfo(t('documents.queued'));
+          showInfo(t('common.savedOffline'));
         } else {
           showSuccess(t('documents.form.sent'));
         }

@@ -2,10 +2,9 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useEnqueueAction, useRejectedActions, useWaitingActions } from '@/hooks/offline/useActionQueue';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useServices';
 import type { InvitationResponse, InvitationSummary, MeetingDetail, MeetingListItem } from '@/services/api/generated';
-import { showSuccess } from '@/services/feedback';
+import { showQueuedResult } from '@/services/feedback';
 
 export type MeetingWithInvitation = MeetingListItem | MeetingDetail;
 
@@ -43,7 +42,6 @@ export function useRespondToMeeting(
   const rejectedActions = useRejectedActions('respondToMeeting').filter(
     ({ payload }) => payload.meetingId === meeting.id,
   );
-  const isOnline = useIsOnline();
   const responseId = useOwnInvitation(meeting)?.responseId ?? null;
   const precondition = { startAt: meeting.startAt, place: meeting.place, responseId };
   return useMutation({
@@ -57,6 +55,6 @@ export function useRespondToMeeting(
       });
       await actionQueue.removeActions(rejectedActions.map(({ id }) => id));
     },
-    onSuccess: () => showSuccess(t(isOnline ? 'meetings.response.submitted' : 'meetings.response.savedOffline')),
+    onSuccess: () => showQueuedResult(t('meetings.response.submitted')),
   });
 }

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useEnqueueAction } from '@/hooks/offline/useActionQueue';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import type { OdometerReadings, VehicleRequestCreate, VehicleRequestResponse } from '@/services/api/generated';
-import { showSuccess } from '@/services/feedback';
+import { showQueuedResult } from '@/services/feedback';
 
 interface QueuedRequestActions {
   createRequest(fields: VehicleRequestCreate): Promise<void>;
@@ -14,24 +13,19 @@ interface QueuedRequestActions {
 export function useQueuedRequestActions(): QueuedRequestActions {
   const { t } = useTranslation();
   const enqueueAction = useEnqueueAction();
-  const isOnline = useIsOnline();
-
-  function showResult(successMessage: string): void {
-    showSuccess(isOnline ? successMessage : t('vehicles.savedOffline'));
-  }
 
   return {
     async createRequest(fields) {
       await enqueueAction({ type: 'createVehicleRequest', payload: fields, subject: fields.destination });
-      showResult(t('vehicles.form.done'));
+      showQueuedResult(t('vehicles.form.done'));
     },
     async cancelRequest({ id: requestId, destination: subject }) {
       await enqueueAction({ type: 'cancelVehicleRequest', payload: { requestId }, subject });
-      showResult(t('vehicles.cancellation.done'));
+      showQueuedResult(t('vehicles.cancellation.done'));
     },
     async completeRequest({ id: requestId, destination: subject }, readings) {
       await enqueueAction({ type: 'completeVehicleRequest', payload: { requestId, readings }, subject });
-      showResult(t('vehicles.completion.done'));
+      showQueuedResult(t('vehicles.completion.done'));
     },
   };
 }

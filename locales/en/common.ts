@@ -10,6 +10,7 @@ export const common: Translation<typeof source.common> = {
   acknowledge: 'OK',
   save: 'Save',
   saved: 'Saved',
+  savedOffline: 'Saved. It will be sent when you reconnect.',
   edit: 'Edit',
   delete: 'Delete',
   clear: 'Clear',

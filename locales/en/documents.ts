@@ -18,7 +18,6 @@ export const documents: Translation<typeof source.documents> = {
   overdueDays: '{{count}} days overdue · {{day}}',
   overdueDays_one: '1 day overdue · {{day}}',
   uploading: 'Uploading {{percent}}%',
-  queued: 'Saved. It will be sent when you reconnect.',
   tile: {
     label: 'Documents',
     overdueCount: '{{count}} overdue',

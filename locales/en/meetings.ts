@@ -56,7 +56,6 @@ export const meetings: Translation<typeof source.meetings> = {
     declineButton: { unconfirmed: 'Decline', confirmed: 'Decline', declined: 'Give reason' },
     confirmed: 'Confirmed',
     submitted: 'Answer submitted',
-    savedOffline: 'Answer saved. It will be sent when you reconnect.',
     declineDetails: 'Reason for declining',
     reason: 'Reason',
     reasonPlaceholder: 'Optional',

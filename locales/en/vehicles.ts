@@ -10,7 +10,6 @@ export const vehicles: Translation<typeof source.vehicles> = {
   requestCount_one: '{{count}} trip',
   distance: '{{distanceKm}}\u00a0km',
   available: 'Free',
-  savedOffline: 'Saved. It will be sent when you reconnect.',
   relations: { requester: 'Requester', driver: 'Driver', reviewer: 'Manager' },
   statuses: {
     pending: 'Pending',

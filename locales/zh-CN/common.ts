@@ -9,6 +9,7 @@ export const common = {
   acknowledge: '知道了',
   save: '保存',
   saved: '已保存',
+  savedOffline: '已保存，联网后自动发送',
   edit: '编辑',
   delete: '删除',
   clear: '清除',

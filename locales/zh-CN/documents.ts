@@ -10,7 +10,6 @@ export const documents = {
   overdueToday: '已逾期 · {{time}} 截止',
   overdueDays: '已逾期 {{count}} 天 · {{day}}截止',
   uploading: '正在上传 {{percent}}%',
-  queued: '已保存，联网后自动发送',
   tile: {
     label: '公文流转',
     overdueCount: '{{count}} 件已逾期',

@@ -43,7 +43,6 @@ export const meetings = {
     declineButton: { unconfirmed: '请假', confirmed: '改为请假', declined: '请假说明' },
     confirmed: '已确认参加',
     submitted: '答复已提交',
-    savedOffline: '答复已保存，联网后自动提交',
     declineDetails: '请假说明',
     reason: '请假事由',
     reasonPlaceholder: '选填，如：赴市里参加会议',

@@ -6,7 +6,6 @@ export const vehicles = {
   requestCount: '{{count}} 趟',
   distance: '{{distanceKm}} 公里',
   available: '空闲',
-  savedOffline: '已保存，联网后自动提交',
   relations: { requester: '用车人', driver: '驾驶员', reviewer: '审批人' },
   statuses: {
     pending: '待审批',
