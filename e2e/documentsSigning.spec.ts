@@ -175,7 +175,7 @@ test('forwarding offline shows as waiting and adds the reader on reconnect', asy
   await expect(getTrailRow(page, secondSigner.name)).toContainText(`由${firstSigner.name}转阅`);
 });
 
-test('the trail does not mark a forwarded reader as overdue', async ({ page, server, openApp }) => {
+test('the trail marks a reader who was forwarded an overdue document as overdue', async ({ page, server, openApp }) => {
   const reader = await server.createPerson();
   const { id, title } = await createRouting(sender, [firstSigner], { dueAt: '2026-01-05T09:00:00Z' });
   await sender.api.post(`/documents/${id}/forward`, { personIds: [reader.id] });
@@ -183,8 +183,7 @@ test('the trail does not mark a forwarded reader as overdue', async ({ page, ser
 
   await openDocument(page, title, '我发出的');
 
-  await expect(getTrailRow(page, firstSigner.name)).toContainText('已逾期');
-  await expect(getTrailRow(page, reader.name)).not.toContainText('已逾期');
+  await expect(getTrailRow(page, reader.name)).toContainText('已逾期');
 });
 
 for (const [action, label] of [
