@@ -37,11 +37,11 @@ export function getInstantAtHour(day: DateInput, hour: number): Date {
   return new Date(Date.parse(toIsoDate(day)) + hour * millisecondsInHour - AGENCY_UTC_OFFSET_MS);
 }
 
-/** Return the first full hour after `input`. */
 export function hasElapsed(instant: string | null | undefined, now: number): boolean {
   return typeof instant === 'string' && Date.parse(instant) < now;
 }
 
+/** Return the first full hour after `input`. */
 export function getNextFullHour(input: DateInput): Date {
   return getInstantAtHour(input, toAgencyFields(input).getHours() + 1);
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconText } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
-import { getDayOffset , hasElapsed } from '@/utils/dates';
+import { getDayOffset, hasElapsed } from '@/utils/dates';
 
 export function DueDate({ dueAt }: { dueAt: string }): ReactElement {
   const { t } = useTranslation();

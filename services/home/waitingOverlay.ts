@@ -20,7 +20,7 @@ import {
 import { flattenPages } from '@/services/api/paging';
 import type { MenuList } from '@/services/dining/queries';
 import { selectWaitingActions, type OverlaidActions } from '@/services/offline/actionQueue';
-import { toIsoDate , hasElapsed } from '@/utils/dates';
+import { toIsoDate, hasElapsed } from '@/utils/dates';
 
 type CountedRequest = Pick<VehicleRequestResponse, 'id' | 'state' | 'startAt'>;
 

@@ -10,7 +10,7 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
 import { useTheme } from '@/hooks/useTheme';
 import type { DocumentDetail, RouteStepResponse, StepState } from '@/services/api/generated';
-import { getDayOffset , hasElapsed } from '@/utils/dates';
+import { getDayOffset, hasElapsed } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 
 import { ReassignmentButtons } from './ReassignmentButtons';

@@ -45,7 +45,6 @@ async def test_draft_is_sent_with_its_saved_file_and_new_fields(draft, sender_cl
 
 
 async def test_replacing_the_file_deletes_the_previous_one(draft, sender_client, settings):
-
     get_body(await put_draft(sender_client, draft["id"], file=("a.png", create_image("PNG"))))
 
     assert [path.read_bytes() for path in list_stored_files(settings)] == [create_image("PNG")]
@@ -59,7 +58,6 @@ async def test_rejected_replacement_keeps_the_previous_file(draft, sender_client
 
 
 async def test_deleting_a_draft_deletes_its_file(draft, sender_client, settings):
-
     await sender_client.delete(f"/documents/{draft['id']}/draft")
 
     assert await list_tab(sender_client, "sent") == []

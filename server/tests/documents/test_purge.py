@@ -29,7 +29,6 @@ def purge_document(context):
 
 
 async def test_purge_deletes_the_file(sign_routing, sender_client, purge_document, settings):
-
     await purge_document(sign_routing)
 
     assert list_stored_files(settings) == []

@@ -61,7 +61,6 @@ async def test_id_of_another_persons_document_is_rejected(staff_client, sender_c
     [{"title": "  "}, {"title": "长" * 121}, {"title": "a\x00"}, {"recipientIds": []}, {"file": None}, {"mode": "x"}],
 )
 async def test_invalid_fields_are_rejected_before_the_file_is_stored(sender_client, staff_client, settings, fields):
-
     response = await post_document(sender_client, [staff_client], **fields)
 
     assert get_error(response) == (422, "validation_failed")
