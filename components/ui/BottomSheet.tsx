@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
 import { Row } from './Row';
+import { SheetScrollView } from './SheetScrollView';
 import { Typography } from './Typography';
 
 interface BottomSheetProps {
@@ -43,14 +44,7 @@ export function BottomSheet({ title, onClose, hasRows, footer, children }: Botto
             </Typography>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
-          <ScrollView
-            tabIndex={0}
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={!hasRows && styles.content}
-          >
-            {children}
-          </ScrollView>
+          <SheetScrollView contentContainerStyle={!hasRows && styles.content}>{children}</SheetScrollView>
           {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
