@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 import type { Confirmation } from '@/services/feedback';
 
@@ -23,6 +24,7 @@ export function ConfirmationDialog({
 }: Confirmation): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  useAnnouncement(title);
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -31,7 +31,8 @@ export function FeedbackHost({ toastPosition = 'bottom', children }: FeedbackHos
 
   return (
     <GestureHandlerRootView style={styles.fill}>
-      <View aria-hidden={isTopmost && confirmation !== null} style={styles.fill}>
+      {/* A change of `aria-hidden` would unflatten a collapsable view, which detaches every native screen. */}
+      <View aria-hidden={isTopmost && confirmation !== null} collapsable={false} style={styles.fill}>
         {children}
       </View>
       {isTopmost && confirmation && <ConfirmationDialog {...confirmation} />}

@@ -39,8 +39,8 @@ export function DocumentView({ document }: { document: DocumentDetail }): ReactE
       }
     >
       <View style={styles.fill}>
-        {/* The viewer stays mounted under the trail, so it keeps its page and zoom. */}
-        <View aria-hidden={pane !== 'file'} style={styles.fill}>
+        {/* The viewer stays mounted in the same native parent under the trail, so it keeps its page and zoom. */}
+        <View aria-hidden={pane !== 'file'} collapsable={false} style={styles.fill}>
           <FileViewer document={document} fileDisplay={fileDisplay} />
         </View>
         {pane === 'trail' && (
