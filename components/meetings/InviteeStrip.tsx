@@ -44,7 +44,8 @@ export function InviteeStrip({ title, people, onPress }: InviteeStripProps): Rea
     <Section title={heading} trailing={leaderCount > 0 && t('meetings.invitees.leaderCount', { count: leaderCount })}>
       <ListCard>
         <Touchable onPress={onPress} style={styles.strip}>
-          <Row role="img" aria-label={heading}>
+          {/* View flattening would remove this row, and with it the button's only label. */}
+          <Row role="img" aria-label={heading} collapsable={false}>
             {people.slice(0, avatarCount).map((person) => (
               <Avatar key={person.id} name={person.name} size={AVATAR_SIZE} />
             ))}

@@ -48,6 +48,7 @@ export function ZoomableImage({ uri, label, onLoad, onError }: ZoomableImageProp
         <Animated.View style={[styles.fill, transformStyle]}>
           <Image
             source={{ uri }}
+            accessible
             accessibilityLabel={label}
             contentFit="contain"
             // A copy in the image cache would outlive sign-out.
