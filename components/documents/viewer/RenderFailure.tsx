@@ -20,7 +20,13 @@ export function RenderFailure({ fileDisplay, hasPendingStep }: RenderFailureProp
         iconColor="error"
         title={t('documents.viewer.failedTitle')}
         message={t('documents.viewer.failedMessage')}
-        action={{ label: t('common.retry'), icon: 'refresh', isLoading: uriQuery.isFetching, onPress: reloadFile }}
+        action={{
+          label: t('common.retry'),
+          icon: 'refresh',
+          variant: 'primary',
+          isLoading: uriQuery.isFetching,
+          onPress: reloadFile,
+        }}
       />
       {hasPendingStep && (
         <ListCard>
