@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DateTimeSheet, FilterButton, OptionSheet } from '@/components/ui';
-import { DISMISSAL_DELAY_MS } from '@/components/ui/ActionSheet';
+import { DateTimeSheet, DISMISSAL_DELAY_MS, FilterButton, OptionSheet } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
 import {
