@@ -8,7 +8,7 @@ import { Card } from './Card';
 import { Icon, type Glyph } from './Icon';
 import { Typography } from './Typography';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   icon: Glyph;
   iconColor?: ColorToken;
   title: string;

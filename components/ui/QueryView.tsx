@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { getErrorMessage, isAccessDenied, isTransientError } from '@/services/api/errors';
 
-import { EmptyState } from './EmptyState';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { Skeleton, type SkeletonShape } from './Skeleton';
 
 interface QueryViewProps<Data> {
@@ -27,7 +28,7 @@ export function QueryView<Data>({
   }
   if (isPaused) {
     return (
-      <EmptyState
+      <ScrollableEmptyState
         icon="cloud-offline-outline"
         iconColor="warning"
         title={t('common.offlineTitle')}
@@ -37,7 +38,7 @@ export function QueryView<Data>({
   }
   if (isAccessDenied(error)) {
     return (
-      <EmptyState
+      <ScrollableEmptyState
         icon="lock-closed-outline"
         iconColor="textSecondary"
         title={t('common.unavailable')}
@@ -47,7 +48,7 @@ export function QueryView<Data>({
   }
   if (error) {
     return (
-      <EmptyState
+      <ScrollableEmptyState
         icon="alert-circle-outline"
         iconColor="error"
         title={t('common.loadFailed')}
@@ -58,3 +59,16 @@ export function QueryView<Data>({
   }
   return <Skeleton shape={skeleton} />;
 }
+
+/** Large system text can make the message taller than the screen. */
+function ScrollableEmptyState(props: EmptyStateProps): ReactElement {
+  return (
+    <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <EmptyState {...props} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});
