@@ -34,8 +34,9 @@ async function restartAndPress(page: Page, homeButtonName: string | RegExp) {
   await pressButton(page, homeButtonName);
 }
 
+test.describe.configure({ timeout: 300_000 });
+
 test("an agency's first week, from setup to a handover", async ({ browser, server }) => {
-  test.setTimeout(600_000);
   // The fixture has just used this minute's code for the administrator's number.
   await server.advanceClock(60);
   await using admin = await signInOnNewPhone(browser, server, server.admin);

@@ -23,8 +23,9 @@ async function createUnitHeads(server: TestServer) {
   return { ...people, smsConfirmers };
 }
 
+test.describe.configure({ timeout: 300_000 });
+
 test('the duty office convenes 60 unit heads, and then the room changes', async ({ page, server, openApp }) => {
-  test.slow();
   const { appUser, smsDecliner, phoneDecliner, unreachable, clerk, smsConfirmers } = await createUnitHeads(server);
 
   const meetingId = await test.step('select the leaders, save them as a group and send', async () => {
