@@ -8,6 +8,7 @@ import {
   waitForPdf,
 } from './support/documents';
 import { expect, test } from './support/fixtures';
+import { disconnect, reconnect } from './support/offline';
 import { getDeviceCalls, getVisibleText, pressButton } from './support/preview';
 import type { Account } from './support/testServer';
 
@@ -63,6 +64,21 @@ test('a failed download disables Mark read and says why', async ({ page, server,
 
   await expect(getVisibleText(page, '正文未能显示，暂不能标记已阅')).toBeVisible();
   await expect(page.getByRole('button', { name: '标记已阅' })).toBeDisabled();
+});
+
+test('a failed download is repeated on reconnect', async ({ page, server, openApp }) => {
+  const { title } = await createRouting(server.admin, [recipient]);
+  await page.route(FILE_URL_PATTERN, (route) => route.abort());
+  await openApp(recipient);
+  await openDocument(page, title);
+  await getVisibleText(page, '正文未能显示，暂不能同意').waitFor();
+  await disconnect(page);
+  await getVisibleText(page, /^离线$/).waitFor();
+  await page.unroute(FILE_URL_PATTERN);
+
+  await reconnect(page);
+
+  await expect(page.getByRole('button', { name: '同意' })).toBeEnabled();
 });
 
 test.describe('when the downloaded file is damaged', () => {

@@ -32,7 +32,8 @@ export function useDocumentFile(document: DocumentResponse | undefined): UseQuer
     queryFn: id && fileType && fileUrl ? () => getDocumentFileUri(services, { id, fileType, fileUrl }) : skipToken,
     // The file cache answers offline, and a sent document's file never changes.
     networkMode: 'always',
-    staleTime: 'static',
+    staleTime: ({ state }) => (state.data ? 'static' : 0),
+    refetchOnReconnect: true,
     gcTime: 0,
   });
 }
