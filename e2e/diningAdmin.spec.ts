@@ -46,6 +46,18 @@ test('the form warns that the default cutoff of today’s meal has passed', asyn
   await expect(getVisibleText(page, '截止时间已过')).toBeVisible();
 });
 
+test('the form of a past meal does not suggest a later cutoff', async ({ page, openApp }) => {
+  await publishLunch(manager, { date: shiftIsoDate(Date.now(), -7) });
+  await openApp(manager);
+  await pressButton(page, /^菜单发布/);
+  await pressButton(page, '上一周');
+
+  await pressButton(page, /^编辑 .*午餐/);
+
+  await expect(page.getByRole('button', { name: /^截止时间/ })).toBeVisible();
+  await expect(getVisibleText(page, '截止时间已过')).toBeHidden();
+});
+
 test('removing a booked menu notifies the person who booked', async ({ page, server, openApp }) => {
   const lunch = await publishLunch(manager, { date: shiftIsoDate(Date.now(), 7) });
   const diner = await server.createAccount();

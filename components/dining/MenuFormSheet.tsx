@@ -11,7 +11,7 @@ import { useNow } from '@/hooks/useNow';
 import { createFormResolver } from '@/services/api/formResolver';
 import type { Meal, MenuCreate, MenuResponse } from '@/services/api/generated';
 import { validateMenuCreate } from '@/services/api/generated/validators.gen';
-import { shiftIsoDate } from '@/utils/dates';
+import { hasElapsed, shiftIsoDate } from '@/utils/dates';
 import { isPastCutoff, parseDishNames } from '@/utils/dining/menus';
 
 import { DeleteMenuRow } from './DeleteMenuRow';
@@ -35,7 +35,9 @@ export function MenuFormSheet({ date, meal, menu, onClose }: MenuSlot & { onClos
   const itemsError = items.fieldState.error;
   const cutoff = useController({ control, name: 'cutoffAt' });
   const defaultCutoffAt = `${shiftIsoDate(date, -1)}T16:00:00+08:00`;
-  const isLocked = isPastCutoff({ cutoffAt: cutoff.field.value ?? defaultCutoffAt }, useNow());
+  const now = useNow();
+  const isLocked = isPastCutoff({ cutoffAt: cutoff.field.value ?? defaultCutoffAt }, now);
+  const hasMealEnded = hasElapsed(menu?.endAt, now);
   const [dishText, setDishText] = useState(items.field.value.join('\n'));
 
   function changeDishText(text: string): void {
@@ -71,7 +73,9 @@ export function MenuFormSheet({ date, meal, menu, onClose }: MenuSlot & { onClos
           suggestedValue={defaultCutoffAt}
           onChange={cutoff.field.onChange}
         />
-        {isLocked && <Banner isFullWidth icon="lock-closed-outline" text={t('dining.editor.cutoffPassed')} />}
+        {isLocked && !hasMealEnded && (
+          <Banner isFullWidth icon="lock-closed-outline" text={t('dining.editor.cutoffPassed')} />
+        )}
         {menu && <DeleteMenuRow menu={menu} onDeleted={onClose} />}
       </View>
     </FormSheet>
