@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { getDayOffset, type DateInput } from '@/utils/dates';
+import { preventDateWrapping } from '@/utils/text';
 import type { Period } from '@/utils/vehicles/period';
 
 interface PeriodFormatter {
@@ -19,9 +20,7 @@ export function usePeriodFormatter(): PeriodFormatter {
     const bounds = [startAt, endAt];
     const isOnDay = (instant: string): boolean => getDayOffset(instant, day) === 0;
     return bounds
-      .map((instant) =>
-        isOnDay(instant) ? formatClockTime(instant) : formatDayAndTime(instant).replace(' ', '\u00a0'),
-      )
+      .map((instant) => (isOnDay(instant) ? formatClockTime(instant) : preventDateWrapping(formatDayAndTime(instant))))
       .join(bounds.every(isOnDay) ? '–' : ' – ');
   }
 
