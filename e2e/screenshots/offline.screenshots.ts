@@ -85,7 +85,8 @@ test('error boundary', async ({ page, server, openDemo, captureScreen }) => {
     const response = await route.fetch();
     await route.fulfill({ response, json: { ...(await response.json()), directory: null } });
   });
-  await openDemo('staff');
+  // The setup checklist of an officeAdmin throws when it renders without `directory`.
+  await openDemo('officeAdmin');
   await getVisibleText(page, t('offline.crash.title')).waitFor();
   await captureScreen('error-boundary');
 });
