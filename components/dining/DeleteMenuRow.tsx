@@ -4,16 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui';
 import { useMealCounts } from '@/hooks/dining/useMealCounts';
 import { useDeleteMenu } from '@/hooks/dining/useMenuMutations';
-import { useNow } from '@/hooks/useNow';
-import type { MenuResponse } from '@/services/api/generated';
+import type { ListedMenu } from '@/hooks/dining/useMenus';
 import { requestConfirmation } from '@/services/feedback';
-import { hasElapsed } from '@/utils/dates';
 
-export function DeleteMenuRow({ menu, onDeleted }: { menu: MenuResponse; onDeleted: () => void }): ReactElement {
+export function DeleteMenuRow({ menu, onDeleted }: { menu: ListedMenu; onDeleted: () => void }): ReactElement {
   const { t } = useTranslation();
   const mutation = useDeleteMenu();
   const dinerCount = useMealCounts(menu.date).data?.totals[menu.meal];
-  const isServed = hasElapsed(menu.endAt, useNow()) && Boolean(dinerCount);
+  const hasServedBookings = menu.isServed && Boolean(dinerCount);
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -30,11 +28,11 @@ export function DeleteMenuRow({ menu, onDeleted }: { menu: MenuResponse; onDelet
   return (
     <ListRow
       title={t('dining.editor.delete')}
-      titleColor={isServed ? 'textSecondary' : 'error'}
-      subtitle={isServed ? t('dining.editor.served') : undefined}
+      titleColor={hasServedBookings ? 'textSecondary' : 'error'}
+      subtitle={hasServedBookings ? t('dining.editor.served') : undefined}
       value={dinerCount ? t('dining.editor.dinerCount', { count: dinerCount }) : undefined}
       hasChevron={false}
-      isDisabled={isServed || mutation.isPending}
+      isDisabled={hasServedBookings || mutation.isPending}
       onPress={confirmDeletion}
     />
   );

@@ -6,12 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, DateTimeRow, FormSheet, TextField } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useSaveMenu } from '@/hooks/dining/useMenuMutations';
+import type { ListedMenu } from '@/hooks/dining/useMenus';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
 import { createFormResolver } from '@/services/api/formResolver';
-import type { Meal, MenuCreate, MenuResponse } from '@/services/api/generated';
+import type { Meal, MenuCreate } from '@/services/api/generated';
 import { validateMenuCreate } from '@/services/api/generated/validators.gen';
-import { hasElapsed, shiftIsoDate } from '@/utils/dates';
+import { shiftIsoDate } from '@/utils/dates';
 import { isPastCutoff, parseDishNames } from '@/utils/dining/menus';
 
 import { DeleteMenuRow } from './DeleteMenuRow';
@@ -20,7 +21,7 @@ import { DeleteMenuRow } from './DeleteMenuRow';
 export interface MenuSlot {
   date: string;
   meal: Meal;
-  menu: MenuResponse | undefined;
+  menu: ListedMenu | undefined;
 }
 
 export function MenuFormSheet({ date, meal, menu, onClose }: MenuSlot & { onClose: () => void }): ReactElement {
@@ -35,9 +36,7 @@ export function MenuFormSheet({ date, meal, menu, onClose }: MenuSlot & { onClos
   const itemsError = items.fieldState.error;
   const cutoff = useController({ control, name: 'cutoffAt' });
   const defaultCutoffAt = `${shiftIsoDate(date, -1)}T16:00:00+08:00`;
-  const now = useNow();
-  const isLocked = isPastCutoff({ cutoffAt: cutoff.field.value ?? defaultCutoffAt }, now);
-  const hasMealEnded = hasElapsed(menu?.endAt, now);
+  const isLocked = isPastCutoff({ cutoffAt: cutoff.field.value ?? defaultCutoffAt }, useNow());
   const [dishText, setDishText] = useState(items.field.value.join('\n'));
 
   function changeDishText(text: string): void {
@@ -73,7 +72,7 @@ export function MenuFormSheet({ date, meal, menu, onClose }: MenuSlot & { onClos
           suggestedValue={defaultCutoffAt}
           onChange={cutoff.field.onChange}
         />
-        {isLocked && !hasMealEnded && (
+        {isLocked && !menu?.isServed && (
           <Banner isFullWidth icon="lock-closed-outline" text={t('dining.editor.cutoffPassed')} />
         )}
         {menu && <DeleteMenuRow menu={menu} onDeleted={onClose} />}
