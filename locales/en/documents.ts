@@ -14,6 +14,7 @@ export const documents: Translation<typeof source.documents> = {
   },
   progress: { sign: 'Step {{position}}/{{total}}', read: '{{position}}/{{total}} read' },
   dueAt: 'Due: {{time}}',
+  dueOn: 'Due: {{day}}',
   overdueToday: 'Overdue · {{time}}',
   overdueDays: '{{count}} days overdue · {{day}}',
   overdueDays_one: '1 day overdue · {{day}}',

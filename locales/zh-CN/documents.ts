@@ -7,6 +7,7 @@ export const documents = {
   states: { draft: '草稿', completed: '已办结', returned: '已退回', withdrawn: '已撤回', purged: '文件已清除' },
   progress: { sign: '第 {{position}}/{{total}} 步', read: '{{position}}/{{total}} 人已阅' },
   dueAt: '{{time}} 截止',
+  dueOn: '{{day}}截止',
   overdueToday: '已逾期 · {{time}} 截止',
   overdueDays: '已逾期 {{count}} 天 · {{day}}截止',
   uploading: '正在上传 {{percent}}%',

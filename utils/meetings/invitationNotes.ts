@@ -63,7 +63,7 @@ function getStatusNote(
       color: 'error',
     };
   }
-  const position = person.departmentName + person.title;
+  const position = joinDetails(person.departmentName, person.title);
   if (channel) {
     const statusText = t(`meetings.tally.counts.${status}`);
     const channelText = t(`meetings.channel.${channel}`, { name: recordedByName });

@@ -39,13 +39,15 @@ export function DocumentFacts({ document }: { document: DocumentDetail }): React
         {sizeBytes !== null && (
           <Fact label={t('documents.facts.file')} value={joinDetails(fileName, formatFileSize(sizeBytes))} />
         )}
-        <ListRow
-          title={t('documents.facts.copyId')}
-          titleColor="primaryText"
-          subtitle={t('documents.facts.copyIdHint')}
-          hasChevron={false}
-          onPress={() => copyText(document.id, t('documents.facts.idCopied'))}
-        />
+        {!document.purgedAt && (
+          <ListRow
+            title={t('documents.facts.copyId')}
+            titleColor="primaryText"
+            subtitle={t('documents.facts.copyIdHint')}
+            hasChevron={false}
+            onPress={() => copyText(document.id, t('documents.facts.idCopied'))}
+          />
+        )}
       </ListCard>
     </>
   );

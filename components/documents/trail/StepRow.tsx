@@ -76,9 +76,9 @@ export function StepRow({ document, step }: StepRowProps): ReactElement {
     if (!dueAt || step.action === 'read') {
       return undefined;
     }
-    return t('documents.dueAt', {
-      time: getDayOffset(dueAt, now) === 0 ? formatClockTime(dueAt) : formatRelativeDay(dueAt),
-    });
+    return getDayOffset(dueAt, now) === 0
+      ? t('documents.dueAt', { time: formatClockTime(dueAt) })
+      : t('documents.dueOn', { day: formatRelativeDay(dueAt) });
   }
 
   return (

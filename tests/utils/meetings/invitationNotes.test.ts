@@ -14,13 +14,13 @@ const context = {
 };
 
 test.each<[Partial<InvitationDetail>, string]>([
-  [{ sendCount: 0, smsStatus: null }, '县政府副县长\nNot texted'],
-  [{ sendCount: 3, smsStatus: 'queued' }, '县政府副县长\nQueued · 3/3 sends'],
+  [{ sendCount: 0, smsStatus: null }, '县政府 · 副县长\nNot texted'],
+  [{ sendCount: 3, smsStatus: 'queued' }, '县政府 · 副县长\nQueued · 3/3 sends'],
   [{ sendCount: 3 }, '3/3 sends. Please call.'],
   [{ smsStatus: 'failed', smsFailureReason: 'outcome_unknown' }, 'SMS failed, but may have gone out'],
   [
     { status: 'confirmed', channel: 'phone', recordedByName: '林晓雯' },
-    '县政府副县长\nConfirmed · By phone, recorded by 林晓雯',
+    '县政府 · 副县长\nConfirmed · By phone, recorded by 林晓雯',
   ],
 ])('an invitation with %j has the note %j', (overrides, expectedText) => {
   expect(listInvitationNotes(buildInvitation(overrides), context)).toMatchObject([{ text: expectedText }]);
@@ -31,5 +31,5 @@ test('no call is suggested once the meeting accepts no responses', () => {
 
   const notes = listInvitationNotes(invitation, { ...context, acceptsResponses: false });
 
-  expect(notes).toMatchObject([{ text: '县政府副县长\nDelivered · 3/3 sends' }]);
+  expect(notes).toMatchObject([{ text: '县政府 · 副县长\nDelivered · 3/3 sends' }]);
 });
