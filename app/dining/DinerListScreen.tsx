@@ -49,7 +49,7 @@ export function DinerListScreen({ route }: StackScreenProps<'DinerList'>): React
 
 function DinerRow({ diner }: { diner: PersonMealCounts }): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrowScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   const mealNames = MEALS.filter((meal) => diner[meal] > 0).map((meal) => t(`dining.meals.${meal}`));
-  return <PersonRow person={diner} value={isNarrow ? mealNames.join('\n') : joinDetails(...mealNames)} />;
+  return <PersonRow person={diner} value={isNarrowScreen ? mealNames.join('\n') : joinDetails(...mealNames)} />;
 }

@@ -16,7 +16,7 @@ const RESULT_BADGES = {
 export function AccessEventRow({ event, onPress }: { event: AccessEventResponse; onPress?: () => void }): ReactElement {
   const { t } = useTranslation();
   const { formatTimeWithSeconds } = useDateFormatter();
-  const isNarrow = useIsNarrowScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <ListRow
       leading={event.personName ? <Avatar name={event.personName} /> : <IconContainer icon="help" tone="neutral" />}
@@ -28,7 +28,7 @@ export function AccessEventRow({ event, onPress }: { event: AccessEventResponse;
           {event.doorName}
           {event.reason && (
             <>
-              {isNarrow ? '\n' : ' · '}
+              {isNarrowScreen ? '\n' : ' · '}
               <Typography variant="bodySmall" color="error">
                 {t(`access.denialReasons.${event.reason}`)}
               </Typography>

@@ -55,7 +55,7 @@ export function TallySummaryCard({ tally }: { tally: MeetingTally }): ReactEleme
 }
 
 function LegendItem({ label, count, color }: { label: string; count: number; color: ColorToken }): ReactElement {
-  const isNarrow = useIsNarrowScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   const labelText = (
     <Typography variant="bodySmall" color="textSecondary">
       {label}
@@ -65,10 +65,10 @@ function LegendItem({ label, count, color }: { label: string; count: number; col
     <View accessible>
       <Row gap={spacing.xs}>
         <Icon name="ellipse" size={10} color={color} />
-        {!isNarrow && labelText}
+        {!isNarrowScreen && labelText}
         <Typography variant="titleMedium">{count}</Typography>
       </Row>
-      {isNarrow && labelText}
+      {isNarrowScreen && labelText}
     </View>
   );
 }

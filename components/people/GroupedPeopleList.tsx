@@ -36,7 +36,7 @@ export function GroupedPeopleList({
   ...listProps
 }: GroupedPeopleListProps): ReactElement {
   const ownDepartmentId = useCurrentPerson().departmentId;
-  const isNarrow = useIsNarrowScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   const [isExpandedById, setIsExpandedById] = useState<Record<string, boolean>>({});
   const rows = useMemo(
     () =>
@@ -52,7 +52,8 @@ export function GroupedPeopleList({
   function renderRow(row: DirectoryRow): ReactElement {
     if (row.kind === 'person') {
       const { person } = row;
-      const subtitle = isNarrow && person.title ? person.title : joinDetails(person.title, formatPhone(person.phone));
+      const subtitle =
+        isNarrowScreen && person.title ? person.title : joinDetails(person.title, formatPhone(person.phone));
       return <PersonRow person={person} subtitle={subtitle} {...getRowProps(person)} />;
     }
     return (

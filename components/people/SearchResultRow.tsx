@@ -27,9 +27,9 @@ export function SearchResultRow({
   terms,
   ...rowProps
 }: SearchResultRowProps): ReactElement {
-  const isNarrow = useIsNarrowScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   const pinyinMatch = highlightPinyin(person, terms);
-  const pinyinFits = person.namePinyin.length <= MAX_DISPLAYED_SYLLABLE_COUNT && !(isNarrow && person.isLeader);
+  const pinyinFits = person.namePinyin.length <= MAX_DISPLAYED_SYLLABLE_COUNT && !(isNarrowScreen && person.isLeader);
   const showsPinyin = pinyinMatch !== null && pinyinFits;
   const matchedDetails = [person.duties, formatPhone(person.phone), person.officePhone].filter((detail) =>
     hasMatch(highlightText(detail, terms)),

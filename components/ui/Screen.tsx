@@ -40,7 +40,7 @@ export function Screen({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const isNarrow = useIsNarrowScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -67,7 +67,7 @@ export function Screen({
             {title}
           </Typography>
           <Row gap={0} style={styles.end}>
-            <ConnectionIndicator isLabelHidden={Boolean(headerAction) && isNarrow} />
+            <ConnectionIndicator isLabelHidden={Boolean(headerAction) && isNarrowScreen} />
             {headerAction ?? <View style={styles.endMargin} />}
           </Row>
         </Row>

@@ -18,14 +18,14 @@ interface ContactRowProps {
 export function ContactRow({ contact, relation }: ContactRowProps): ReactElement {
   const { t } = useTranslation();
   const isCurrentPerson = useCurrentPerson().phone === contact.phone;
-  const isNarrow = useIsNarrowScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   const relationName = t(`vehicles.relations.${relation}`);
   return (
     <PersonRow
       person={contact}
       maxTitleLines={2}
-      badge={isNarrow && <Badge label={relationName} />}
-      subtitle={joinDetails(!isNarrow && relationName, formatPhone(contact.phone))}
+      badge={isNarrowScreen && <Badge label={relationName} />}
+      subtitle={joinDetails(!isNarrowScreen && relationName, formatPhone(contact.phone))}
       actions={!isCurrentPerson && <CallButton person={contact} variant="tonal" />}
     />
   );

@@ -71,10 +71,10 @@ function PeriodSummary({ period }: { period: Period }): ReactElement {
   const { t } = useTranslation();
   const { formatDayWithWeekday, formatDayWithWeekdayAndTime } = useDateFormatter();
   const { formatPeriod, formatTimeRange } = usePeriodFormatter();
-  const isNarrow = useIsNarrowScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   if (getDayOffset(period.endAt, period.startAt) === 0) {
     // A narrow screen would otherwise break the line inside the time range.
-    const value = isNarrow
+    const value = isNarrowScreen
       ? `${formatDayWithWeekday(period.startAt)}\n${formatTimeRange(period, period.startAt)}`
       : formatPeriod(period);
     return <SummaryField label={t('vehicles.detail.period')} value={value} isStrong />;

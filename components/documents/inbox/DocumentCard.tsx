@@ -24,7 +24,7 @@ interface DocumentCardProps {
 export function DocumentCard({ document, tab }: DocumentCardProps): ReactElement {
   const navigation = useNavigation();
   const { formatClockTime, formatDay } = useDateFormatter();
-  const isNarrow = useIsNarrowScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   const now = useNow();
   const isReadWaiting = useIsReadWaiting(document.id);
   const { id, state, createdAt, referenceNumber } = document;
@@ -44,7 +44,7 @@ export function DocumentCard({ document, tab }: DocumentCardProps): ReactElement
           {document.title}
         </Typography>
         <Row>
-          {isNarrow && <UrgencyBadge urgency={document.urgency} />}
+          {isNarrowScreen && <UrgencyBadge urgency={document.urgency} />}
           <Typography variant="bodySmall" color="textSecondary" numberOfLines={1}>
             {joinDetails(document.authorName, document.authorDepartmentName)}
           </Typography>
@@ -59,7 +59,7 @@ export function DocumentCard({ document, tab }: DocumentCardProps): ReactElement
         )}
         <Row isJustified wraps style={styles.status}>
           <Row style={styles.deadline}>
-            {!isNarrow && <UrgencyBadge urgency={document.urgency} />}
+            {!isNarrowScreen && <UrgencyBadge urgency={document.urgency} />}
             <DueDateOrMode document={document} tab={tab} />
           </Row>
           {isReadWaiting ? <WaitingBadge /> : <DocumentStatusBadge document={document} />}

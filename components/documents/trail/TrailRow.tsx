@@ -31,7 +31,7 @@ export function TrailRow({
   children,
 }: TrailRowProps): ReactElement {
   const { colors } = useTheme();
-  const isNarrow = useIsNarrowScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   const lineColor = marker.tone === 'success' ? colors.success : colors.buttonBorder;
   const timeLabel = time !== undefined && (
     <Typography variant="caption" color={timeColor}>
@@ -54,14 +54,14 @@ export function TrailRow({
             <Typography variant="bodyStrong">{name}</Typography>
             {badge}
           </Row>
-          {!isNarrow && timeLabel}
+          {!isNarrowScreen && timeLabel}
         </Row>
         {details !== '' && (
           <Typography variant="caption" color="textSecondary">
             {details}
           </Typography>
         )}
-        {isNarrow && timeLabel}
+        {isNarrowScreen && timeLabel}
         {children}
       </View>
     </View>
